@@ -1,0 +1,25 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import * as field from '../rules/fields';
+import { lineSchema } from './line';
+
+export const QUOTE_STATUSES = ['draft', 'sent', 'accepted', 'declined'] as const;
+
+export const quoteSchema = z.strictObject({
+  ...field.authored,
+  /** Q-0001. Null until the server has the quote. */
+  number: z.string().nullable(),
+  requestId: field.id.nullable(),
+  clientId: field.id,
+  siteId: field.id.nullable(),
+  lines: z.array(lineSchema).max(LIMITS.lines),
+  taxRate: field.rate,
+  subtotalMinor: field.amount,
+  taxMinor: field.amount,
+  totalMinor: field.amount,
+  status: z.enum(QUOTE_STATUSES),
+  validUntil: field.date,
+  sentAt: field.instant.nullable(),
+});
+
+export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
