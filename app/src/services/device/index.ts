@@ -1,0 +1,3 @@
+export type * from './device';
+export * from './DeviceContext';
+export type * from './storage';
