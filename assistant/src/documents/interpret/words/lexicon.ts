@@ -1,0 +1,124 @@
+import { fold } from '@vanclerk/core';
+
+/** A known word or phrase, with its offsets in the text where it was found. */
+export interface Term<Kind> {
+  kind: Kind;
+  start: number;
+  end: number;
+  /** False when a letter was misread, or the term runs on into more letters. */
+  isExact: boolean;
+}
+
+/** Finds terms from left to right, the longest at each place. */
+export type Lexicon<Kind> = (text: string) => Term<Kind>[];
+
+interface Branch<Kind> {
+  next: Map<string, Branch<Kind>>;
+  length: number;
+  kind?: Kind;
+}
+
+interface Letter {
+  letter: string;
+  offset: number;
+  startsWord: boolean;
+}
+
+/** Shapes that print and OCR confuse count as one letter. */
+const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'l', i: 'l', 5: 's', 8: 'b' };
+/** A letter, a sign that labels use, or a lone digit inside a word. */
+const LETTER = /[\p{L}#]|(?<=\p{L})[0158](?=\p{L})|(?<=\p{L}{3})1(?![\d.,])/gu;
+
+function lettersOf(text: string): Letter[] {
+  const letters: Letter[] = [];
+  let previous = { offset: -2, isLower: false, isSign: false };
+  for (const { 0: character, index: offset } of text.matchAll(LETTER)) {
+    const lower = character.toLowerCase();
+    const isSign = character === '#' || character === '1';
+    let startsWord =
+      offset > previous.offset + 1 ||
+      isSign ||
+      previous.isSign ||
+      (previous.isLower && lower !== character);
+    for (const letter of lower <= 'z' ? lower : fold(lower)) {
+      letters.push({ letter: LOOKALIKES[letter] ?? letter, offset, startsWord });
+      startsWord = false;
+    }
+    previous = { offset, isSign, isLower: character !== character.toUpperCase() };
+  }
+  return letters;
+}
+
+function treeOf<Kind extends string>(lists: Partial<Record<Kind, string>>[]): Branch<Kind> {
+  const root: Branch<Kind> = { next: new Map(), length: 0 };
+  for (const [kind, terms] of lists.flatMap(list => Object.entries(list) as [Kind, string][])) {
+    for (const term of terms.split(',')) {
+      let branch = root;
+      for (const { letter } of lettersOf(term)) {
+        const next = branch.next.get(letter) ?? { next: new Map(), length: branch.length + 1 };
+        branch.next.set(letter, next);
+        branch = next;
+      }
+      branch.kind ??= kind;
+    }
+  }
+  return root;
+}
+
+function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, looseFrom: number) {
+  let best: { kind: Kind; to: number; isExact: boolean; merit: number } | undefined;
+  const walk = (branch: Branch<Kind> | undefined, at: number, hasSlipped: boolean) => {
+    if (!branch) {
+      return;
+    }
+    const { kind, length, next } = branch;
+    const endsWord = letters[at]?.startsWord ?? at === letters.length;
+    const isExact = endsWord && !hasSlipped;
+    const isNear = length >= looseFrom && (endsWord || !hasSlipped);
+    const merit = isExact ? length : Math.min(length, at - from) - 1.5;
+    if (kind && at > from && (isExact || isNear) && merit > (best?.merit ?? 0)) {
+      best = { kind, to: at, isExact, merit };
+    }
+    walk(next.get(letters[at]?.letter ?? ''), at + 1, hasSlipped);
+    if (!hasSlipped && looseFrom < Infinity) {
+      if (!endsWord || letters[at + 1]?.startsWord === false) {
+        walk(branch, at + 1, true);
+      }
+      for (const other of next.values()) {
+        walk(other, at + 1, true);
+        walk(other, at, true);
+      }
+    }
+  };
+  walk(root, from, false);
+  return best;
+}
+
+/**
+ * Makes a finder from comma-separated lists. It ignores case, accents, spaces and punctuation.
+ * A term of `looseFrom` letters or more is also found with one wrong letter, or glued to the next.
+ */
+export function lexicon<Kind extends string>(
+  lists: Partial<Record<Kind, string>>[],
+  looseFrom = Infinity,
+): Lexicon<Kind> {
+  const root = treeOf(lists);
+  return text => {
+    const letters = lettersOf(text);
+    const terms: Term<Kind>[] = [];
+    let resumeAt = 0;
+    letters.forEach(({ offset, startsWord }, at) => {
+      const mayStart = at === resumeAt || (at > resumeAt && startsWord);
+      const found = mayStart && longestAt(root, letters, at, looseFrom);
+      if (found) {
+        const end = (letters[found.to - 1]?.offset ?? offset) + 1;
+        terms.push({ kind: found.kind, start: offset, end, isExact: found.isExact });
+        resumeAt = found.to;
+      }
+    });
+    return terms;
+  };
+}
+
+export const hasKind = <Kind>(terms: Term<Kind>[], ...kinds: Kind[]) =>
+  terms.some(term => kinds.includes(term.kind));
