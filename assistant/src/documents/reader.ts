@@ -52,7 +52,9 @@ export interface Imaging {
   close(): Promise<void>;
 }
 
-export type FileRejection = 'unsupported' | 'cut_short' | 'too_many_pixels';
+export const FILE_REJECTIONS = ['unsupported', 'cut_short', 'too_many_pixels'] as const;
+
+export type FileRejection = (typeof FILE_REJECTIONS)[number];
 
 export class RejectedFile extends Error {
   readonly reason: FileRejection;

@@ -1,0 +1,44 @@
+import { LIMITS, type PageSize } from '@vanclerk/core';
+import type { Sharp } from 'sharp';
+import { RejectedFile, type PreparedFile } from '../reader';
+
+// The reader works on the stored copy, so it keeps the detail of faint print.
+const STORED_JPEG = { quality: 92, optimiseCoding: false };
+const STORED_PNG = { compressionLevel: 3 };
+const SHOWN_JPEG = { quality: 82 };
+
+export function hasTooManyPixels({ width, height }: PageSize): boolean {
+  return width * height > LIMITS.uploadMegapixels * 1_000_000;
+}
+
+export function checkPixels(size: PageSize): void {
+  if (hasTooManyPixels(size)) {
+    throw new RejectedFile('too_many_pixels');
+  }
+}
+
+/** Encoding anew leaves all metadata behind, and with it where the photo was taken. */
+export async function encodeForStorage(
+  photo: Sharp,
+  format: 'jpeg' | 'png',
+): Promise<PreparedFile> {
+  const upright = photo.autoOrient();
+  const encoder =
+    format === 'png'
+      ? upright.png(STORED_PNG)
+      : upright.flatten({ background: 'white' }).jpeg(STORED_JPEG);
+  const { data, info } = await encoder.toBuffer({ resolveWithObject: true });
+  return {
+    mime: `image/${format}`,
+    bytes: data,
+    pages: [{ width: info.width, height: info.height }],
+  };
+}
+
+export function encodeForDisplay(picture: Sharp, longSide: number): Promise<Uint8Array> {
+  return picture
+    .resize(longSide, longSide, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg(SHOWN_JPEG)
+    .toBuffer();
+}

@@ -1,0 +1,51 @@
+// What imaging runs in child processes: the WebAssembly decoders, which block.
+import decodeHeic from 'heic-decode';
+import sharp from 'sharp';
+import { drawPage, pageSizes, withPage, withPdf } from '../pdf/document';
+import { pdfium } from '../pdf/pdfium';
+import { RejectedFile, UnreadableDocument, type PreparedFile } from '../reader';
+import { checkPixels, encodeForDisplay, encodeForStorage } from './photo';
+
+const END_MARK_WITHIN_BYTES = 1024;
+
+export async function prepareHeic(bytes: Uint8Array): Promise<PreparedFile> {
+  const images = await decodeHeic.all({ buffer: bytes });
+  try {
+    const [image] = images;
+    if (!image) {
+      throw new RejectedFile('cut_short');
+    }
+    checkPixels(image);
+    const { data, width, height } = await image.decode();
+    return await encodeForStorage(sharp(data, { raw: { width, height, channels: 4 } }), 'jpeg');
+  } finally {
+    images.dispose();
+  }
+}
+
+export async function preparePdf(bytes: Uint8Array): Promise<PreparedFile['pages']> {
+  try {
+    return await withPdf(bytes, pdf => {
+      // PDFium opens what there is of a file that stops halfway.
+      const hasEndMark = Buffer.from(bytes.subarray(-END_MARK_WITHIN_BYTES)).includes('%%EOF');
+      if (!hasEndMark && !pdfium.FPDF_DocumentHasValidCrossReferenceTable(pdf)) {
+        throw new RejectedFile('cut_short');
+      }
+      return pageSizes(pdf);
+    });
+  } catch (error) {
+    if (error instanceof UnreadableDocument && error.reason === 'locked_pdf') {
+      return [];
+    }
+    throw error;
+  }
+}
+
+export async function renderPdfPage(input: { bytes: Uint8Array; page: number; longSide: number }) {
+  const { pixels, raw } = await withPdf(input.bytes, pdf =>
+    withPage(pdf, input.page - 1, page =>
+      drawPage(page, input.longSide / Math.max(page.width, page.height)),
+    ),
+  );
+  return encodeForDisplay(sharp(pixels, { raw }), input.longSide);
+}
