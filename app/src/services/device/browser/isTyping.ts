@@ -1,0 +1,2 @@
+export const isTyping = ({ target }: Event) =>
+  target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
