@@ -1,0 +1,114 @@
+import { useLayoutEffect, useState } from 'react';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
+import { useFormat } from '../../hooks/useFormat';
+import type { FieldProps } from './field';
+import { InputField, type TypingProps } from './InputField';
+import { useFocusTarget } from './useFocusTarget';
+
+/** Emits null when empty, and NaN for text that is no number, which a schema then refuses. */
+export interface NumberFieldProps extends FieldProps<number, number | null>, TypingProps {
+  /** Brings up a keypad that has a minus sign. */
+  signed?: boolean;
+}
+
+interface Notation {
+  atRest(value: number): string;
+  forEditing(value: number): string;
+  parse(text: string): number | null;
+}
+
+const UNSIGNED_KEYPAD: TextInputProps = { inputMode: 'decimal' };
+const SIGNED_KEYPAD = Platform.select<TextInputProps>({
+  ios: { keyboardType: 'numbers-and-punctuation' },
+  android: { keyboardType: 'numeric' },
+});
+
+function NumberField({
+  ref,
+  value = null,
+  onChange,
+  onFocus,
+  onBlur,
+  signed,
+  atRest,
+  forEditing,
+  parse,
+  ...field
+}: NumberFieldProps & Notation) {
+  const input = useFocusTarget<TextInput & { select?(): void }>(ref);
+  const [isEditing, setIsEditing] = useState(false);
+  const [typed, setTyped] = useState<string | null>(null);
+  const [lastValue, setLastValue] = useState(value);
+  const read = (text: string) => (text.trim() === '' ? null : (parse(text) ?? NaN));
+
+  // A value that was set from outside replaces what was typed.
+  if (!Object.is(value, lastValue)) {
+    setLastValue(value);
+    if (typed !== null && (read(typed) || 0) !== (value || 0)) {
+      setTyped(null);
+    }
+  }
+
+  // A browser drops the selection when the text changes to its plain form.
+  useLayoutEffect(() => {
+    if (isEditing) {
+      input.current?.select?.();
+    }
+  }, [isEditing, input]);
+
+  const write = isEditing ? forEditing : atRest;
+  return (
+    <InputField
+      {...field}
+      onFocus={() => {
+        setIsEditing(!field.disabled);
+        onFocus?.();
+      }}
+      onBlur={() => {
+        setIsEditing(false);
+        setTyped(text => (text !== null && Number.isNaN(read(text)) ? text : null));
+        onBlur?.();
+      }}
+      input={{
+        ...(signed ? SIGNED_KEYPAD : UNSIGNED_KEYPAD),
+        ref: input,
+        autoComplete: 'off',
+        autoCorrect: false,
+        selectTextOnFocus: true,
+        value: typed ?? (value === null || Number.isNaN(value) ? '' : write(value)),
+        onChangeText(text) {
+          setTyped(text);
+          onChange(read(text));
+        },
+      }}
+    />
+  );
+}
+
+/** Money in minor units, of the business's currency unless another is given. */
+export function AmountField({ currency, ...field }: NumberFieldProps & { currency?: string }) {
+  const format = useFormat();
+  return (
+    <NumberField
+      {...field}
+      atRest={minor => format.money(minor, currency)}
+      forEditing={minor => format.plainAmount(minor, currency)}
+      parse={text => {
+        // A fraction of a cent would be shown rounded, which hides what is wrong with it.
+        const minor = format.parseAmount(text, currency);
+        return Number.isInteger(minor) ? minor : null;
+      }}
+    />
+  );
+}
+
+export function QuantityField(field: NumberFieldProps) {
+  const { quantity, parseQuantity } = useFormat();
+  return <NumberField {...field} atRest={quantity} forEditing={quantity} parse={parseQuantity} />;
+}
+
+/** Its value is a rate: 0.2 shows, and is typed, as 20%. */
+export function PercentField(field: NumberFieldProps) {
+  const { percent, plainPercent, parsePercent } = useFormat();
+  return <NumberField {...field} atRest={percent} forEditing={plainPercent} parse={parsePercent} />;
+}

@@ -1,0 +1,74 @@
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { spacing } from '../../../theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { positionIn, type RowPosition } from '../ui/ListRow';
+import { useFrameStyle } from './frame';
+
+/** Keeps a few screenfuls of rows mounted, however long the list is. */
+export const VIRTUALISED = {
+  initialNumToRender: 16,
+  maxToRenderPerBatch: 16,
+  windowSize: 5,
+  keyboardShouldPersistTaps: 'handled',
+} as const;
+
+export interface ListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'onEndReached' | 'onRefresh' | 'refreshing'
+> {
+  ref?: Ref<FlatList<Item>>;
+  items: readonly Item[];
+  keyOf(item: Item): string;
+  renderItem(item: Item, position: RowPosition, index: number): ReactElement | null;
+  /** The rows touch, and `position` makes them one card. Otherwise each is a card of its own. */
+  grouped?: boolean;
+  /** Scrolls with the rows. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+}
+
+/** The body of a screen that doesn't scroll by itself. It brings its own gutters. */
+export function List<Item>({
+  items,
+  keyOf,
+  renderItem,
+  grouped,
+  header,
+  footer,
+  empty,
+  ...rest
+}: ListProps<Item>) {
+  const isWide = useIsWide();
+  const frame = useFrameStyle();
+  return (
+    <FlatList
+      {...VIRTUALISED}
+      {...rest}
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) =>
+        renderItem(item, grouped ? positionIn(index, items.length) : 'only', index)
+      }
+      ItemSeparatorComponent={grouped ? undefined : Gap}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : undefined}
+      ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
+      contentContainerStyle={[frame, styles.content, !isWide && styles.underBar]}
+    />
+  );
+}
+
+function Gap() {
+  return <View style={styles.gap} />;
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: spacing.lg },
+  underBar: { paddingTop: spacing.md },
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.md },
+  empty: { flexGrow: 1 },
+  gap: { height: spacing.sm },
+});

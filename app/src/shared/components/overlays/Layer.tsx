@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { Animated, Modal, StyleSheet, View } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { colors } from '../../../theme';
+import { useEased } from '../../hooks/useMotion';
+import { FrameContext } from '../layout/frame';
+import { KeyboardSafe } from '../layout/KeyboardSafe';
+import { ButtonsStretch } from '../ui/Button';
+
+interface LayerProps {
+  visible: boolean;
+  label: string;
+  /** Asked for by Escape, Android's Back, or a tap beside the content. */
+  onClose(): void;
+  onDismiss?(): void;
+  children: ReactNode;
+}
+
+/** A modal over the dimmed app. It measures its own safe area, as it covers banner and tab bar. */
+export function Layer({ visible, label, onClose, onDismiss, children }: LayerProps) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={label}
+      visible={visible}
+      onRequestClose={() => onClose()}
+      onDismiss={onDismiss}
+    >
+      <SafeAreaProvider>
+        <Scrim />
+        <KeyboardSafe>
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={event => {
+              // Or a browser would send the tap on to what the layer had covered.
+              event.preventDefault();
+              onClose();
+            }}
+            style={StyleSheet.absoluteFill}
+          />
+          <FrameContext value="sheet">
+            <ButtonsStretch value={false}>{children}</ButtonsStretch>
+          </FrameContext>
+        </KeyboardSafe>
+      </SafeAreaProvider>
+    </Modal>
+  );
+}
+
+function Scrim() {
+  const opacity = useEased(1, 0);
+  return <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]} />;
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+});

@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './shadows';
+export * from './spacing';
+export * from './typography';
