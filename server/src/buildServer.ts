@@ -1,0 +1,50 @@
+import fastify, { type FastifyInstance } from 'fastify';
+import * as z from 'zod';
+import { connect } from './database/connect';
+import { Store } from './database/store';
+import { features } from './features';
+import { requireMember, requireSession } from './plugins/authentication';
+import { browserApp } from './plugins/browserApp';
+import { BODY_MEGABYTES, errors } from './plugins/errors';
+import { protection } from './plugins/protection';
+import { schemas } from './plugins/schemas';
+import type { ServerParts } from './services';
+
+const GUARDS = [
+  ['openRoutes', []],
+  ['userRoutes', [requireSession]],
+  ['memberRoutes', [requireSession, requireMember]],
+] as const;
+
+export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
+  const app = fastify({
+    bodyLimit: BODY_MEGABYTES * 1024 * 1024,
+    logger: {
+      level: parts.settings.logLevel,
+      // Without the query, which can hold a signature or the words of a search.
+      serializers: { req: ({ method, url, ip }) => ({ method, url: url.split('?')[0], ip }) },
+    },
+  });
+  const sequelize = connect(parts.settings.databaseUrl);
+  app.decorate('services', { ...parts, database: new Store(sequelize), log: app.log });
+  app.addHook('onClose', () => sequelize.close());
+
+  await app.register(errors).register(protection).register(schemas);
+  await app.register(browserApp, { prefix: '/app' });
+  app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
+  app.get(
+    '/health',
+    { schema: { security: [], response: { 204: z.undefined() } }, logLevel: 'warn' },
+    (_request, reply) => reply.code(204).send(),
+  );
+
+  for (const [audience, guards] of GUARDS) {
+    await app.register(async scope => {
+      guards.forEach(guard => scope.addHook('onRequest', guard));
+      for (const routes of features.flatMap(feature => feature[audience] ?? [])) {
+        await scope.register(routes);
+      }
+    });
+  }
+  return app;
+}

@@ -1,0 +1,85 @@
+import { UnreadableDocument } from '@vanclerk/assistant/documents';
+import {
+  readingSchema,
+  shift,
+  type Draft,
+  type Reading,
+  type ReadingFailure,
+} from '@vanclerk/core';
+import { Op } from 'sequelize';
+import { openBusiness, todayOf, type BusinessContext } from '../../records/context';
+import { writeAsServer } from '../../records/write';
+import type { Task } from '../../services/tasks';
+import { attachments } from '../attachments/model';
+import { readFiles } from '../attachments/storage';
+import { drafts, type DraftRow } from './model';
+
+/** Longer than the reader gives any document. */
+const READING_MINUTES = 5;
+
+const failed = (failure: ReadingFailure): Partial<DraftRow> => ({ status: 'failed', failure });
+
+const doubtsOf = ({ evidence }: Reading): Draft['doubts'] =>
+  Object.fromEntries(
+    Object.entries(evidence).flatMap(([name, { doubt }]) => (doubt ? [[name, doubt]] : [])),
+  );
+
+async function outcomeOf(context: BusinessContext, draft: DraftRow): Promise<Partial<DraftRow>> {
+  const { services, store, business } = context;
+  const { name, address, country, currency, locale } = business;
+  try {
+    const files = await readFiles(services, await store.get(attachments, draft.sourceAttachmentId));
+    const read = await services.reader.read(
+      files.map(file => file.bytes),
+      {
+        docType: draft.docType,
+        today: todayOf(context),
+        business: { name, address, country, currency, language: locale },
+      },
+    );
+    // No negative amount and no impossible date gets into a draft, whatever the reader says.
+    const reading = readingSchema.parse(read);
+    return { ...reading, doubts: doubtsOf(reading), status: 'ready' };
+  } catch (error) {
+    if (error instanceof UnreadableDocument) {
+      return failed(error.reason);
+    }
+    services.log.error({ draftId: draft.id }, `A reading failed: ${String(error)}`);
+    return failed('reader_error');
+  }
+}
+
+export const readDraft: Task<{ businessId: string; draftId: string }> = {
+  name: 'read_draft',
+  isHeavy: true,
+  maxAttempts: 5,
+  async run(services, { businessId, draftId }) {
+    const context = await openBusiness(services, businessId);
+    const waiting = { id: draftId, status: 'processing' };
+    const readingDeadline = shift(context.now, READING_MINUTES, 'minute');
+    const [draft] = await context.store.updateWhere(drafts, waiting, { readingDeadline });
+    if (!draft) {
+      return;
+    }
+    const outcome = await outcomeOf(context, draft);
+    // Meanwhile the draft may have been entered by hand, discarded, or given another type.
+    await writeAsServer(services, businessId, ({ store }) =>
+      store.updateWhere(drafts, { ...waiting, docType: draft.docType }, outcome),
+    );
+  },
+};
+
+/** The queue keeps a killed worker's task locked for hours. Its draft must not wait that long. */
+export const failLostReadings: Task<unknown> = {
+  name: 'fail_lost_readings',
+  schedule: '* * * * *',
+  async run(services) {
+    const overdue = { status: 'processing', readingDeadline: { [Op.lt]: services.clock() } };
+    const lost = await services.database.findAll(drafts, { where: overdue });
+    for (const businessId of new Set(lost.map(draft => draft.businessId))) {
+      await writeAsServer(services, businessId, ({ store }) =>
+        store.updateWhere(drafts, overdue, failed('timed_out')),
+      );
+    }
+  },
+};

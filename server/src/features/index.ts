@@ -1,0 +1,22 @@
+import type { Feature } from '../records/feature';
+import { accountFeature } from './accounts/routes';
+import { attachmentFeature } from './attachments/routes';
+import { businessFeature } from './businesses/routes';
+import { draftFeature } from './drafts/routes';
+import { expenseFeature } from './expenses/routes';
+import { inviteFeature } from './invites/routes';
+import { memberFeature } from './members/routes';
+import { syncFeature } from './sync/routes';
+
+export const features: Feature[] = [
+  accountFeature,
+  attachmentFeature,
+  businessFeature,
+  draftFeature,
+  expenseFeature,
+  inviteFeature,
+  memberFeature,
+  syncFeature,
+];
+
+export const tasks = features.flatMap(feature => feature.tasks ?? []);

@@ -1,0 +1,33 @@
+import { COLLECTION_NAMES } from '@vanclerk/core';
+import * as z from 'zod';
+import { readAs } from '../../records/context';
+import { cursorSchema } from '../../records/cursor';
+import type { Feature } from '../../records/feature';
+import { positionSchema, readFeed } from './feed';
+
+const schema = {
+  tags: ['sync'],
+  querystring: z.object({ cursor: cursorSchema(positionSchema) }),
+  response: {
+    200: z.object({
+      changes: z.partialRecord(
+        z.enum(COLLECTION_NAMES),
+        z.object({ records: z.array(z.unknown()), dropped: z.array(z.string()) }),
+      ),
+      cursor: z.string(),
+      hasMore: z.boolean(),
+      reset: z.boolean(),
+    }),
+  },
+};
+
+export const syncFeature: Feature = {
+  async memberRoutes(app) {
+    const { services } = app;
+    app.get('/sync', { schema, logLevel: 'warn' }, ({ member, query }) =>
+      services.database.inSnapshot(async snapshot =>
+        readFeed(await readAs(services, member, snapshot), query.cursor),
+      ),
+    );
+  },
+};

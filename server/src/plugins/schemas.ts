@@ -1,0 +1,37 @@
+import swagger from '@fastify/swagger';
+import { errorBodySchema, notFound, validate } from '@vanclerk/core';
+import plugin from 'fastify-plugin';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type * as z from 'zod';
+import manifest from '../../package.json' with { type: 'json' };
+
+/** Checks requests by the same schemas as the app's forms, and publishes them as OpenAPI. */
+export const schemas = plugin(async app => {
+  app.setValidatorCompiler<z.ZodType>(({ schema, httpPart }) => input => {
+    try {
+      return { value: validate(schema, input ?? {}) };
+    } catch (error) {
+      return { error: httpPart === 'params' ? notFound() : (error as Error) };
+    }
+  });
+  // Response schemas are documentation. `present` has already chosen what may leave.
+  app.setSerializerCompiler(() => body => JSON.stringify(body));
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Vanclerk', version: manifest.version },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      security: [{ session: [] }],
+    },
+    transform: ({ schema = {}, ...route }) =>
+      jsonSchemaTransform({
+        ...route,
+        schema: {
+          ...schema,
+          response: { ...(schema.response as object), default: errorBodySchema },
+        },
+      }),
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, async () => app.swagger());
+});

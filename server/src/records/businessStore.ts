@@ -1,0 +1,109 @@
+import { randomUUID } from 'node:crypto';
+import { notFound, type CollectionName, type Instant } from '@vanclerk/core';
+import { Op } from 'sequelize';
+import type { Search, Store, Where } from '../database/store';
+import type { Identified, Table } from '../database/table';
+import type { Owned } from './resource';
+
+type OwnedTable<Row extends Owned> = Table<Row> & { collection?: CollectionName };
+
+export type NewRow<Row extends Owned> = Omit<NoInfer<Row>, keyof Owned> & { id?: string };
+
+/**
+ * The only way in which features reach the database. It never leaves its business, and it notes
+ * each record that it changes for the feed.
+ */
+export class BusinessStore {
+  readonly changed = new Map<CollectionName, Set<string>>();
+  private readonly store: Store;
+  private readonly businessId: string;
+  private readonly now: Instant;
+
+  constructor(store: Store, businessId: string, now: Instant) {
+    this.store = store;
+    this.businessId = businessId;
+    this.now = now;
+  }
+
+  findAll<Row extends Owned>(table: Table<Row>, search: Search<Row> = {}): Promise<Row[]> {
+    return this.store.findAll(table, { ...search, where: this.scoped(search.where) });
+  }
+
+  findOne<Row extends Owned>(table: Table<Row>, where: Where<Row>): Promise<Row | undefined> {
+    return this.store.findOne(table, this.scoped(where));
+  }
+
+  /** Whoever asks. `findVisible` is for an id that a member named. */
+  async get<Row extends Owned>(table: Table<Row>, id: string): Promise<Row> {
+    return (await this.findOne(table, { id } as Where<Row>)) ?? Promise.reject(notFound());
+  }
+
+  count<Row extends Owned>(table: Table<Row>, where?: Where<Row>): Promise<number> {
+    return this.store.count(table, this.scoped(where));
+  }
+
+  async create<Row extends Owned>(table: OwnedTable<Row>, values: NewRow<Row>): Promise<Row> {
+    const [row] = await this.createMany(table, [values]);
+    return row as Row;
+  }
+
+  async createMany<Row extends Owned>(table: OwnedTable<Row>, all: NewRow<Row>[]): Promise<Row[]> {
+    const { businessId, now: createdAt } = this;
+    const rows = all.map(
+      values =>
+        ({ ...values, id: values.id ?? randomUUID(), businessId, createdAt }) as Owned as Row,
+    );
+    await this.store.insert(table, rows);
+    return this.stamp(table, rows);
+  }
+
+  async update<Row extends Owned>(
+    table: OwnedTable<Row>,
+    id: string,
+    values: Partial<NoInfer<Row>>,
+  ) {
+    const [row] = await this.updateWhere(table, { id } as Where<Row>, values);
+    return row ?? this.get(table, id);
+  }
+
+  async updateWhere<Row extends Owned>(
+    table: OwnedTable<Row>,
+    where: Where<Row>,
+    values: Partial<NoInfer<Row>>,
+  ): Promise<Row[]> {
+    return this.stamp(table, await this.store.update(table, this.scoped(where), values));
+  }
+
+  async remove<Row extends Owned>(table: OwnedTable<Row>, id: string): Promise<void> {
+    await this.removeWhere(table, { id } as Where<Row>);
+  }
+
+  /** Returns the rows that it removed. */
+  async removeWhere<Row extends Owned>(table: OwnedTable<Row>, where: Where<Row>): Promise<Row[]> {
+    const rows = await this.findAll(table, { where });
+    await this.store.remove(table, this.scoped(where));
+    return this.stamp(table, rows);
+  }
+
+  /** Sends rows through the feed again. Call it when who may see them has changed. */
+  stamp<Row extends Identified>(
+    { collection }: { name: string; collection?: CollectionName },
+    rows: Row[],
+  ): Row[] {
+    if (collection && rows.length > 0) {
+      const ids = this.changed.get(collection) ?? new Set();
+      rows.forEach(row => ids.add(row.id));
+      this.changed.set(collection, ids);
+    }
+    return rows;
+  }
+
+  /** `$businessId` is bound too, and the SQL must use it. */
+  query<Row extends object>(sql: string, bind: Record<string, unknown> = {}): Promise<Row[]> {
+    return this.store.query(sql, { ...bind, businessId: this.businessId });
+  }
+
+  private scoped<Row>(where: Where<Row> = {}) {
+    return { [Op.and]: [{ businessId: this.businessId }, where] } as Where<Row>;
+  }
+}

@@ -1,0 +1,71 @@
+import { column, type Table } from '../database/table';
+import type { BusinessContext } from './context';
+import { ownedColumns, type Owned, type Resource } from './resource';
+
+/** What makes a repeated request recognisable. All null for the server's own writes. */
+export interface WriteOrigin {
+  memberId: string | null;
+  idempotencyKey: string | null;
+  route: string | null;
+  recordId: string | null;
+}
+
+export const writes: Table<Owned & WriteOrigin> = {
+  name: 'writes',
+  columns: {
+    ...ownedColumns,
+    memberId: column.id,
+    idempotencyKey: column.text,
+    route: column.text,
+    recordId: column.id,
+  },
+};
+
+const BY_SERVER: WriteOrigin = {
+  memberId: null,
+  idempotencyKey: null,
+  route: null,
+  recordId: null,
+};
+
+/** Logs the write, and gives each record that it changed the business's next sequence number. */
+export async function logWrite({ store, business }: BusinessContext, origin = BY_SERVER) {
+  const changed = [...store.changed].flatMap(([collection, ids]) =>
+    [...ids].map(id => ({ collection, id })),
+  );
+  if (changed.length === 0 && !origin.idempotencyKey) {
+    return;
+  }
+  const write = await store.create(writes, origin);
+  await store.query(
+    `WITH advanced AS (
+       UPDATE businesses SET sequence = $to, last_write_id = $writeId WHERE id = $businessId
+     )
+     INSERT INTO changes (business_id, collection, record_id, first_sequence, sequence)
+     SELECT $businessId, collection, id, $from + position, $from + position
+     FROM unnest($collections::text[], $ids::uuid[]) WITH ORDINALITY AS changed (collection, id, position)
+     ON CONFLICT (business_id, collection, record_id) DO UPDATE SET sequence = excluded.sequence`,
+    {
+      from: business.sequence,
+      to: business.sequence + changed.length,
+      writeId: write.id,
+      collections: changed.map(change => change.collection),
+      ids: changed.map(change => change.id),
+    },
+  );
+}
+
+/** Whether the business once had this record. An id that it never had is a different matter. */
+export async function wasDeleted<Row extends Owned>(
+  { store }: BusinessContext,
+  { name, collection }: Resource<Row>,
+  id: string,
+): Promise<boolean> {
+  const found = await store.query(
+    `SELECT 1 FROM changes
+     WHERE business_id = $businessId AND collection = $collection AND record_id = $id
+       AND NOT EXISTS (SELECT 1 FROM ${name} WHERE id = $id)`,
+    { collection, id },
+  );
+  return found.length > 0;
+}

@@ -1,0 +1,27 @@
+import { mkdir, readFile, rm } from 'node:fs/promises';
+import path from 'node:path';
+import writeFileAtomic from 'write-file-atomic';
+
+/** Keys are paths that the server made up. No user's text is ever part of one. */
+export interface FileStore {
+  /** The file is whole and on disk when this resolves. */
+  write(key: string, bytes: Uint8Array): Promise<void>;
+  read(key: string): Promise<Buffer | null>;
+  /** Removes a file, or a folder with all that is in it. */
+  remove(key: string): Promise<void>;
+}
+
+export function createDiskFiles(folder: string): FileStore {
+  const pathOf = (key: string) => path.join(folder, key);
+  return {
+    async write(key, bytes) {
+      await mkdir(path.dirname(pathOf(key)), { recursive: true });
+      await writeFileAtomic(pathOf(key), Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+    },
+    read: key =>
+      readFile(pathOf(key)).catch((error: NodeJS.ErrnoException) =>
+        error.code === 'ENOENT' ? null : Promise.reject(error),
+      ),
+    remove: key => rm(pathOf(key), { recursive: true, force: true }),
+  };
+}

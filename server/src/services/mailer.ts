@@ -1,0 +1,30 @@
+import { createTransport } from 'nodemailer';
+import type { Settings } from '../settings';
+
+/** Plain text, so that nothing a user typed can become markup. */
+export interface Mail {
+  to: string;
+  replyTo?: string;
+  subject: string;
+  text: string;
+  attachments?: { filename: string; content: Buffer; contentType: string }[];
+}
+
+export interface Mailer {
+  /** Resolves once the mail server has taken the message. */
+  send(mail: Mail): Promise<void>;
+}
+
+export function createSmtpMailer({ smtpUrl, mailFrom }: Settings): Mailer {
+  const transport = createTransport({
+    url: smtpUrl,
+    connectionTimeout: 10_000,
+    greetingTimeout: 10_000,
+    socketTimeout: 30_000,
+  });
+  return {
+    async send(mail) {
+      await transport.sendMail({ ...mail, from: mailFrom });
+    },
+  };
+}
