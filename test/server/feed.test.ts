@@ -1,0 +1,104 @@
+import { EXPENSE_DEFAULTS } from '@vanclerk/core';
+import { expenses } from '@vanclerk/server/features/expenses/model';
+import { writeAsServer } from '@vanclerk/server/records/write';
+import { expect, test } from 'vitest';
+import { EXPENSE, readDraft } from '../support/samples';
+import { serverForFile } from '../support/serverForFile';
+
+const server = await serverForFile();
+
+const sync = (caller, { cursor } = { cursor: '' }) => caller.get(`/sync?cursor=${cursor}`);
+const vendorsIn = page => page.changes.expenses?.records.map(({ vendor }) => vendor).sort() ?? [];
+const rowFor = ({ member }, vendor) => ({
+  ...EXPENSE_DEFAULTS,
+  ...EXPENSE,
+  vendor,
+  createdBy: member.id,
+});
+
+test('a first sync drops nothing, and later ones bring only what changed', async () => {
+  const admin = await server.business();
+  const [kept, gone] = [
+    await admin.post('/expenses', EXPENSE),
+    await admin.post('/expenses', EXPENSE),
+  ];
+  await admin.delete(`/expenses/${gone.id}`);
+
+  const first = await sync(admin);
+  expect(first.changes.expenses).toEqual({ records: [kept], dropped: [] });
+  expect(await sync(admin, first)).toEqual({
+    changes: {},
+    cursor: first.cursor,
+    hasMore: false,
+    reset: false,
+  });
+
+  await admin.delete(`/expenses/${kept.id}`);
+  expect((await sync(admin, first)).changes).toEqual({
+    expenses: { records: [], dropped: [kept.id] },
+  });
+});
+
+test('a technician’s feed holds nothing of a colleague’s expense', async () => {
+  const { admin, technician } = await server.team();
+  const before = await sync(technician);
+
+  await admin.post('/expenses', { ...EXPENSE, draftId: (await readDraft(admin)).id });
+
+  expect((await sync(technician, before)).changes).toEqual({});
+  expect(Object.keys((await sync(technician)).changes).sort()).toEqual(['businesses', 'members']);
+});
+
+test('it leaves out evidence, file addresses and finished drafts', async () => {
+  const admin = await server.business();
+  const draft = await readDraft(admin);
+
+  const first = await sync(admin);
+  expect(JSON.stringify(first.changes)).not.toMatch(/"(evidence|text|url)"/);
+
+  await admin.post('/expenses', { ...EXPENSE, draftId: draft.id });
+  expect((await sync(admin, first)).changes.drafts).toEqual({ records: [], dropped: [draft.id] });
+});
+
+test('a transaction that commits late, while others sync, is missed by no device', async () => {
+  const admin = await server.business();
+  let during, waiting;
+
+  await writeAsServer(server.services, admin.member.businessId, async ({ store }) => {
+    await store.create(expenses, rowFor(admin, 'Late'));
+    waiting = admin.post('/expenses', { ...EXPENSE, vendor: 'Next' });
+    during = await sync(admin, await sync(admin));
+  });
+  await waiting;
+
+  expect(vendorsIn(during)).toEqual([]);
+  expect(vendorsIn(await sync(admin, during))).toEqual(['Late', 'Next']);
+});
+
+test('a new role starts the feed over', async () => {
+  const { admin, dispatcher } = await server.team();
+  const before = await sync(dispatcher);
+
+  await admin.patch(`/members/${dispatcher.member.id}`, { role: 'technician' });
+
+  expect(await sync(dispatcher, before)).toMatchObject({ reset: true });
+});
+
+test('one large write comes in pages', async () => {
+  const admin = await server.business();
+  const vendors = Array.from({ length: 1200 }, (_, index) => `Vendor ${index}`);
+  await writeAsServer(server.services, admin.member.businessId, ({ store }) =>
+    store.createMany(
+      expenses,
+      vendors.map(vendor => rowFor(admin, vendor)),
+    ),
+  );
+
+  const pages = [await sync(admin)];
+  while (pages.at(-1).hasMore) {
+    pages.push(await sync(admin, pages.at(-1)));
+  }
+
+  expect(pages.length).toBeGreaterThan(1);
+  expect(pages.flatMap(vendorsIn).sort()).toEqual(vendors.sort());
+});
