@@ -6,7 +6,7 @@ import {
   heightOf,
   middleOf,
   sharedWidth,
-  spanOf,
+  spanOfMatch,
   widthOf,
   type Row,
 } from './span';
@@ -110,15 +110,13 @@ function rowOf(line: Run[], position: Pick<Row, 'index' | 'page' | 'isScanned'>)
       row.text += word.text;
     }
   }
-  row.cells = [...row.text.matchAll(/\S+(?: \S+)*/g)].map(cell =>
-    spanOf(row, cell.index, cell.index + cell[0].length),
-  );
+  row.cells = [...row.text.matchAll(/\S+(?: \S+)*/g)].map(cell => spanOfMatch(row, cell));
   return row;
 }
 
 /** The document's printed lines, top to bottom and page after page. */
 export function rowsOf(transcript: Transcript): Row[] {
-  return transcript.pages
+  const rows = transcript.pages
     .flatMap((page, index) =>
       linesOf(runsOf(page)).map(line => ({
         line,
@@ -127,4 +125,12 @@ export function rowsOf(transcript: Transcript): Row[] {
       })),
     )
     .map(({ line, ...position }, index) => rowOf(line, { ...position, index }));
+  for (const row of rows) {
+    const next = rows[row.index + 1];
+    if (next?.page === row.page) {
+      row.next = next;
+      next.previous = row;
+    }
+  }
+  return rows;
 }

@@ -19,6 +19,9 @@ export interface Row {
   cells: Span[];
   /** Whether the text came from a picture, and so may be misread. */
   isScanned: boolean;
+  /** Its neighbours on the same page. */
+  previous?: Row;
+  next?: Row;
 }
 
 /** A stretch of a row's text. */
@@ -66,6 +69,11 @@ export function spanOf(row: Row, start = 0, end = row.text.length): Span {
   });
   return { row, start, end, text: row.text.slice(start, end), rect: around(parts) };
 }
+
+export const spanOfMatch = (row: Row, match: RegExpExecArray) =>
+  spanOf(row, match.index, match.index + match[0].length);
+
+export const overlap = (a: Span, b: Span) => a.row === b.row && a.start < b.end && b.start < a.end;
 
 /** A part of a span, by offsets in the span's own text. */
 export const partOf = (span: Span, start: number, end = span.text.length) =>

@@ -1,4 +1,4 @@
-import { fold } from '@vanclerk/core';
+import { fold, type Language } from '@vanclerk/core';
 
 /** A known word or phrase, with its offsets in the text where it was found. */
 export interface Term<Kind> {
@@ -11,6 +11,9 @@ export interface Term<Kind> {
 
 /** Finds terms from left to right, the longest at each place. */
 export type Lexicon<Kind> = (text: string) => Term<Kind>[];
+
+/** For each language, the comma-separated terms of each kind. */
+export type WordLists<Kind extends string> = Record<Language, Partial<Record<Kind, string>>>;
 
 interface Branch<Kind> {
   next: Map<string, Branch<Kind>>;
@@ -49,9 +52,10 @@ function lettersOf(text: string): Letter[] {
   return letters;
 }
 
-function treeOf<Kind extends string>(lists: Partial<Record<Kind, string>>[]): Branch<Kind> {
+function treeOf<Kind extends string>(lists: WordLists<Kind>): Branch<Kind> {
   const root: Branch<Kind> = { next: new Map(), length: 0 };
-  for (const [kind, terms] of lists.flatMap(list => Object.entries(list) as [Kind, string][])) {
+  const entries = Object.values(lists).flatMap(list => Object.entries(list) as [Kind, string][]);
+  for (const [kind, terms] of entries) {
     for (const term of terms.split(',')) {
       let branch = root;
       for (const { letter } of lettersOf(term)) {
@@ -95,11 +99,11 @@ function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, lo
 }
 
 /**
- * Makes a finder from comma-separated lists. It ignores case, accents, spaces and punctuation.
+ * Makes a finder that ignores case, accents, spaces and punctuation.
  * A term of `looseFrom` letters or more is also found with one wrong letter, or glued to the next.
  */
 export function lexicon<Kind extends string>(
-  lists: Partial<Record<Kind, string>>[],
+  lists: WordLists<Kind>,
   looseFrom = Infinity,
 ): Lexicon<Kind> {
   const root = treeOf(lists);

@@ -1,0 +1,70 @@
+import type { ReadingContext } from '../../reader';
+import { heightOf, type Row } from '../layout/span';
+import { ORIGINS } from '../words/countries';
+import { findAmounts, withRole, type Amount } from './amounts';
+import { findDates, type PrintedDate } from './dates';
+import { findItems, type Item } from './items';
+import { findNames, type Name } from './names';
+import { findReferences, type Reference } from './references';
+import { tableHeadingIn, type TableHeading } from './table';
+import { findTaxLines, type TaxLine } from './taxes';
+import { findTitles, type Title } from './titles';
+
+/** Everything on a document that could be a field's value, before any of it is weighed. */
+export interface Findings {
+  context: ReadingContext;
+  rows: Row[];
+  text: string;
+  /** The height of its ordinary type. */
+  usualHeight: number;
+  /** Where it was printed: the business's country, unless it shows another. */
+  origin: { country: string; currency: string };
+  titles: Title[];
+  names: Name[];
+  dates: PrintedDate[];
+  references: Reference[];
+  amounts: Amount[];
+  taxLines: TaxLine[];
+  tableHeading: TableHeading | undefined;
+  items: Item[];
+}
+
+/** A document names its issuer and number within this many rows of its start or its end. */
+const OUTER_ROWS = 80;
+
+function originOf(text: string, business: ReadingContext['business']) {
+  const shown = ORIGINS.filter(({ mark }) => mark.test(text));
+  return shown.find(origin => origin.country === business.country) ?? shown[0] ?? business;
+}
+
+export function findCandidates(rows: Row[], context: ReadingContext): Findings {
+  const text = rows.map(row => row.text).join('\n');
+  const heights = rows.flatMap(row => row.words).map(word => heightOf(word.rect));
+  const usualHeight = heights.sort((a, b) => a - b)[heights.length >> 1] ?? 0;
+  const outerRows = rows.filter(({ index }) => Math.min(index, rows.length - index) < OUTER_ROWS);
+  const dates = findDates(rows, context.today);
+  const amounts = findAmounts(rows);
+  const taxLines = findTaxLines(amounts);
+  // A tax table under the total has headings much like those of the items.
+  const lastSum = withRole(amounts, 'grandTotal', 'total', 'subtotal').find(
+    (sum, _, all) => !sum.isHeading && (sum !== amounts[0] || all.length === 1),
+  );
+  const [tableHeading] = rows
+    .slice(0, lastSum?.row.index)
+    .flatMap(row => tableHeadingIn(row) ?? []);
+  return {
+    context,
+    rows,
+    text,
+    usualHeight,
+    origin: originOf(text, context.business),
+    titles: findTitles(outerRows),
+    names: findNames(outerRows, usualHeight),
+    dates,
+    references: findReferences(outerRows, dates),
+    amounts,
+    taxLines,
+    tableHeading,
+    items: findItems(amounts, taxLines, tableHeading),
+  };
+}

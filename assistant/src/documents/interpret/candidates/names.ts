@@ -1,0 +1,124 @@
+import { after, below, gapBetween } from '../layout/neighbours';
+import { heightOf, partOf, spanOf, trimmed, type Row, type Span } from '../layout/span';
+import { findHeadingWords, findLegalForms } from '../words/parties';
+import {
+  countDigits,
+  countLetters,
+  lettersAndDigits,
+  likeness,
+  withoutTerms,
+} from '../words/spelling';
+import { isAddress } from './addresses';
+
+/** Words that could be the name of whoever issued the document. */
+export interface Name {
+  text: string;
+  spans: [Span, ...Span[]];
+  /** Whether "sold by", "welcome to" or the like comes before it. */
+  isIntroduced: boolean;
+}
+
+const SEPARATOR = / ?[·•|] ?| [-–—] |[,;] ?| ?\(/g;
+const DANGLING = /(?:&|\b(?:and|et|und|y|de|du|des|of|the))$/i;
+
+export const bareName = (text: string) =>
+  lettersAndDigits(withoutTerms(text, findLegalForms(text)));
+
+/** A legal form that ends a name, or in French also one that starts it. */
+export function legalFormOf(text: string) {
+  return findLegalForms(text).findLast(({ start, end }) => {
+    const form = text.slice(start, end);
+    const isLast = countLetters(text.slice(end)) === 0;
+    const isPlain = countLetters(form) > 2 || (start > 0 && isLast);
+    return isPlain && (/\p{Lu}/u.test(form) || isLast);
+  });
+}
+
+/** A name without the address, branch number or registration that follows it on its line. */
+export function nameIn(span: Span): Span {
+  const cut = [...span.text.matchAll(SEPARATOR)].find(({ 0: separator, index }) => {
+    const rest = span.text.slice(index + separator.length);
+    const isInside = separator.endsWith('(')
+      ? /^\p{L}[\p{L} .]*\)/u.test(rest) && legalFormOf(rest)
+      : findLegalForms(rest)[0]?.start === 0 || /^\p{L}+ (?:&|and|et|und|y) /u.test(rest);
+    return index > 2 && !isInside;
+  });
+  const text = span.text
+    .slice(0, cut?.index)
+    .replace(/ ?(?:#|n[o°]\.?) ?\d+.*$| \d{3,}(?:-\w)?\)?$/i, '');
+  const form = legalFormOf(text);
+  const end = form && form.start > 2 ? form.end + Number(text[form.end] === '.') : text.length;
+  return trimmed(partOf(span, 0, end));
+}
+
+export function isSameParty(text: string, name: string): boolean {
+  const [printed, known] = [bareName(text), bareName(name)];
+  return (
+    known.length > 0 &&
+    (likeness(printed, known) >= 0.8 || (known.length >= 8 && printed.includes(known)))
+  );
+}
+
+/** A long name runs on in type of the same size. */
+function continuationOf(first: Span, usualHeight: number): Span | undefined {
+  const cell = below(first, 0.8);
+  const second = cell && nameIn(cell);
+  if (
+    !second ||
+    (isAddress(cell.text) && !legalFormOf(second.text)) ||
+    countDigits(second.text) > 0
+  ) {
+    return undefined;
+  }
+  const sizes = [heightOf(first.rect), heightOf(second.rect)];
+  const isOneTitle =
+    Math.min(...sizes) > Math.max(usualHeight * 1.25, Math.max(...sizes) * 0.8) &&
+    gapBetween(first, second) < 0.5 &&
+    !legalFormOf(first.text) &&
+    !bareName(second.text).includes(bareName(first.text));
+  const isRest =
+    second.text.startsWith('&') ||
+    (legalFormOf(` ${second.text}`) && bareName(second.text).length < 3);
+  return DANGLING.test(first.text) || isRest || isOneTitle ? second : undefined;
+}
+
+function introducedIn(cell: Span): Span[] {
+  return findHeadingWords(cell.text)
+    .filter(
+      ({ kind, start, end }) =>
+        kind === 'greeting' || (kind === 'seller' && (start === 0 || end - start > 8)),
+    )
+    .flatMap(term => {
+      const words = partOf(cell, term.start, term.end);
+      const isAlone = countLetters(cell.text.slice(term.end)) === 0;
+      return (
+        (isAlone && (term.kind === 'greeting' || !cell.text.endsWith(':'))
+          ? below(cell)
+          : (after(words) ?? below(cell))) ?? []
+      );
+    });
+}
+
+export function findNames(rows: Row[], usualHeight: number): Name[] {
+  const nameOf = (spans: Name['spans'], isIntroduced = false) => ({
+    text: spans
+      .map(span => span.text)
+      .join(' ')
+      .replace(/ +/g, ' '),
+    spans,
+    isIntroduced,
+  });
+  return rows
+    .flatMap(row => (row.cells.every(cell => cell.text.length <= 2) ? [spanOf(row)] : row.cells))
+    .filter(cell => countLetters(cell.text) > 1)
+    .flatMap(cell => {
+      const first = nameIn(cell);
+      const second = first.end === cell.end ? continuationOf(first, usualHeight) : undefined;
+      return [
+        nameOf([first]),
+        ...(second ? [nameOf([first, second])] : []),
+        ...introducedIn(cell).map(span => nameOf([nameIn(span)], true)),
+      ];
+    })
+    .filter(name => bareName(name.text).length > 1 && countLetters(name.text) > 1);
+}

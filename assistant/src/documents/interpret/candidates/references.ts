@@ -1,0 +1,52 @@
+import { overlap, spanOf, type Row, type Span } from '../layout/span';
+import { findReferenceLabels, type ReferenceLabel } from '../words/references';
+import { countDigits } from '../words/spelling';
+import type { PrintedDate } from './dates';
+import { labelOf, type Label } from './labels';
+
+/** A code with a digit in it, which may number the document or an order. */
+export interface Reference extends Span {
+  label: Label<ReferenceLabel>;
+}
+
+const CODE = /[\p{L}\d]+(?:[/_.-][\p{L}\d]+)*/gu;
+const LONGEST = 40;
+const MOST_REFERENCES = 200;
+
+/** OCR glues a label to its number, as in "Nr.4711". "INV-4711" is all number. */
+function withoutLabel(code: Span): Span {
+  const label = findReferenceLabels(code.text.replace(/\d.*/, '')).at(-1);
+  const rest = code.text.slice(label?.end);
+  const isGlued = label && (rest.startsWith('.') || label.end > 4 || /^n[or°º]/i.test(code.text));
+  return isGlued ? spanOf(code.row, code.end - rest.replace(/^[.-]/, '').length, code.end) : code;
+}
+
+/** A series may stand apart from its number, as in "FA 2041". */
+function withSeries(code: Span): Span {
+  const lead = code.row.text.slice(Math.max(0, code.start - 8), code.start);
+  const [series] = /(?<=^|[\s:#])[A-Z]{1,3} $/.exec(lead) ?? [];
+  return series && findReferenceLabels(series).length === 0 && /^\d/.test(code.text)
+    ? spanOf(code.row, code.start - series.length, code.end)
+    : code;
+}
+
+export function findReferences(rows: Row[], dates: PrintedDate[]): Reference[] {
+  const fullDates = dates.filter(date => date.hasYear && !date.isLoose);
+  const isDate = (code: Span) =>
+    fullDates.some(date => overlap(date, code) && code.text.length <= date.text.length);
+  const isFigure = ({ row, start, end, text }: Span) =>
+    /^\d+\.\d\d$/.test(text) ||
+    /^[,:]\d|^ ?%/.test(row.text.slice(end, end + 2)) ||
+    /\d[,:]$/.test(row.text.slice(Math.max(0, start - 2), start));
+  return rows
+    .flatMap(row =>
+      [...row.text.matchAll(CODE)]
+        .filter(([code]) => countDigits(code) > 0 && code.length <= LONGEST)
+        .map(({ 0: code, index }) => withoutLabel(spanOf(row, index, index + code.length))),
+    )
+    .filter(code => !isFigure(code))
+    .slice(0, MOST_REFERENCES)
+    .filter(code => !isDate(code))
+    .map(withSeries)
+    .map(code => ({ ...code, label: labelOf(code, findReferenceLabels) }));
+}

@@ -1,0 +1,123 @@
+import { above, rowsNear } from '../layout/neighbours';
+import { centreOf, partOf, sharedWidth, spanOf, widthOf, type Span } from '../layout/span';
+import { findAmountLabels, type AmountLabel } from '../words/amountLabels';
+import { CURRENCY_MARKS } from '../words/countries';
+import { hasKind, type Term } from '../words/lexicon';
+import { countLetters, coverageOf } from '../words/spelling';
+
+export type Role = Exclude<AmountLabel, 'including' | 'containing' | 'excluding'>;
+
+/** What the words by an amount say that it is. */
+export interface Caption {
+  role: Role | null;
+  /** From 0 to 1: how plainly they say so. */
+  clarity: number;
+  /** Whether they head its column, where they may as well head a column of line items. */
+  isHeading: boolean;
+}
+
+export const NO_CAPTION: Caption = { role: null, clarity: 0, isHeading: false };
+
+/** Of several words the most specific decides: "total discount" is a discount. */
+const PRECEDENCE: Role[] = [
+  'aside',
+  'carried',
+  'account',
+  'change',
+  'rounding',
+  'tip',
+  'discount',
+  'net',
+  'taxTotal',
+  'tax',
+  'surcharge',
+  'subtotal',
+  'grandTotal',
+  'due',
+  'card',
+  'cash',
+  'paid',
+  'total',
+  'amount',
+];
+
+function roleOf(terms: Term<AmountLabel>[]): Role | null {
+  const has = (...kinds: AmountLabel[]) => hasKind(terms, ...kinds);
+  const isSum = hasKind(
+    terms.slice(0, 1),
+    'grandTotal',
+    'total',
+    'amount',
+    'due',
+    'subtotal',
+    'net',
+  );
+  if (has('excluding') && (isSum || has('tax'))) {
+    return has('tax') ? 'net' : 'subtotal';
+  }
+  if (has('including') && (isSum || has('taxTotal'))) {
+    return has('subtotal') ? 'subtotal' : 'grandTotal';
+  }
+  if (has('due') && !has('account', 'change', 'tax', 'discount', 'grandTotal')) {
+    return 'due';
+  }
+  return PRECEDENCE.find(role => has(role)) ?? null;
+}
+
+const wordsIn = (text: string) => text.replace(CURRENCY_MARKS, ' ');
+
+/** Whether a text says more than a currency or a tax code. */
+export const isWorded = (text: string) => /\p{L}{2}/u.test(wordsIn(text)) || countLetters(text) > 4;
+
+export function captionOf(printed: string): Caption {
+  const text = wordsIn(printed);
+  const terms = findAmountLabels(text);
+  const role = roleOf(terms);
+  const isExact = terms.some(term => term.isExact);
+  const clarity = Math.min(1, coverageOf(text, terms) * 1.5) * (isExact ? 1 : 0.8);
+  return role && (isExact || clarity > 0.5) ? { role, clarity, isHeading: false } : NO_CAPTION;
+}
+
+/** Reads leftwards, and stops before the text of another column. */
+export function captionBefore(text: string): Caption {
+  const cells = text.split('  ').filter(cell => countLetters(wordsIn(cell)) > 0);
+  const [nearest, ...wider] = cells.map((_, count) => captionOf(cells.slice(-count - 1).join(' ')));
+  return wider
+    .slice(0, 8)
+    .reduce(
+      (best, caption) => (caption.clarity >= Math.min(best.clarity, 0.95) ? caption : best),
+      nearest ?? NO_CAPTION,
+    );
+}
+
+/** Headings that stand close are read as one cell, so the one over the amount is picked out. */
+function headingOver(amount: Span, cell: Span, isAlone: boolean): string {
+  const headings = findAmountLabels(cell.text).map(term => partOf(cell, term.start, term.end));
+  const offBy = (heading: Span) => Math.abs(centreOf(heading.rect) - centreOf(amount.rect));
+  const [nearest = cell] = isAlone ? [] : headings.sort((a, b) => offBy(a) - offBy(b));
+  return sharedWidth(nearest.rect, amount.rect) > -widthOf(amount.rect) ? nearest.text : '';
+}
+
+/** The heading of the amount's column, past any figures between. */
+export function captionAbove(amount: Span, isFigure: (cell: Span) => boolean): Caption {
+  const widened = {
+    ...amount,
+    rect: { ...amount.rect, left: amount.rect.left - widthOf(amount.rect) / 2 },
+  };
+  let cell = above(amount) ?? above(widened);
+  const nearRows = rowsNear(amount.row, 'previous', 4);
+  while (cell && !isWorded(cell.text) && nearRows.includes(cell.row)) {
+    cell = above(cell);
+  }
+  if (!cell || isFigure(cell)) {
+    return NO_CAPTION;
+  }
+  const { rect } = cell;
+  const figuresUnder = amount.row.words.filter(
+    word => /\d/.test(word.text) && sharedWidth(word.rect, rect) > 0,
+  );
+  return { ...captionOf(headingOver(amount, cell, figuresUnder.length < 2)), isHeading: true };
+}
+
+export const captionAfter = (amount: Span, end: number | undefined) =>
+  captionOf(spanOf(amount.row, amount.end, end).text);

@@ -1,0 +1,123 @@
+import { sumOf } from '@vanclerk/core';
+import { distinct } from '../evidence/weigh';
+import { above, rowsNear } from '../layout/neighbours';
+import type { Row } from '../layout/span';
+import { findAmountLabels } from '../words/amountLabels';
+import { USUAL_TAX_PERCENTS } from '../words/countries';
+import { hasKind } from '../words/lexicon';
+import { byRow, type Amount } from './amounts';
+
+/** A tax as one row prints it. */
+export interface TaxLine {
+  tax: Amount;
+  percent: number | null;
+  /** What it was charged on, where a printed amount bears the rate out. */
+  net: number | null;
+}
+
+/** Some of the tax lines, which together may be all of the document's tax. */
+export interface TaxSum {
+  lines: TaxLine[];
+  value: number;
+}
+
+const HIGHEST_PERCENT = 28;
+const MOST_LINES = 7;
+
+const numbersIn = (text: string, shape: RegExp) =>
+  [...text.matchAll(shape)].map(([number]) => Number(number.replace(',', '.').replace(' ', '')));
+
+const percentsIn = (text: string) =>
+  numbersIn(text, /(?<![\d.,])\d\d?(?:[.,] ?\d{1,4})?(?= ?%)/g).filter(
+    percent => percent > 0 && percent <= HIGHEST_PERCENT,
+  );
+
+/** Tills round each line's tax, so a cent or so is allowed. */
+export const isTaxOn = (net: number, percent: number, tax: number) =>
+  tax > 0 && Math.abs((net * percent) / 100 - tax) <= 1.2 + tax / 5000;
+
+const isUnderTaxHeading = (row: Row) =>
+  [row, ...rowsNear(row, 'previous', 4)].some(({ text }) =>
+    hasKind(findAmountLabels(text), 'tax', 'taxTotal'),
+  );
+
+/** A row of a tax table proves itself: one amount is the rate's share of another. */
+function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
+  const printed = percentsIn(row.text);
+  const bare = numbersIn(row.text, /\d+(?:[.,]\d+)?/g).filter(n => USUAL_TAX_PERCENTS.includes(n));
+  const values = amounts.map(amount => amount.value);
+  const lines = amounts.flatMap(tax =>
+    values
+      .filter(value => value > tax.value * 3)
+      .flatMap(value => [value, value - tax.value])
+      .flatMap(net => {
+        const isWhole = values.includes(net) && values.includes(net + tax.value);
+        const percent = [
+          ...printed,
+          ...bare,
+          ...(isWhole || tax.role === 'tax' ? USUAL_TAX_PERCENTS : []),
+        ].find(rate => isTaxOn(net, rate, tax.value));
+        const isProven =
+          percent && ((isWhole && printed.includes(percent)) || isUnderTaxHeading(row));
+        return isProven ? [{ tax, percent, net, isWhole }] : [];
+      }),
+  );
+  return lines.sort((a, b) => Number(b.isWhole) - Number(a.isWhole)).slice(0, 1);
+}
+
+/** A tax on a row of its own: so captioned, or the printed rate's share of a sum near it. */
+function standingAlone(tax: Amount, near: Amount[]): TaxLine[] {
+  const caption = tax.isHeading ? `${above(tax)?.text} ${tax.row.text}` : tax.row.text;
+  const percent =
+    percentsIn(tax.row.text.slice(0, tax.start)).at(-1) ?? percentsIn(caption)[0] ?? null;
+  const values = near.map(amount => amount.value);
+  const net =
+    [...values, ...values.map(value => value - tax.value)].find(
+      value => percent && isTaxOn(value, percent, tax.value),
+    ) ?? null;
+  const isCaptioned = (tax.role === 'tax' || tax.role === 'taxTotal') && tax.clarity > 0.2;
+  const isAdded = net !== null && values.includes(net) && values.includes(net + tax.value);
+  return isCaptioned || (isAdded && !tax.role && USUAL_TAX_PERCENTS.includes(percent ?? 0))
+    ? [{ tax, percent, net }]
+    : [];
+}
+
+/** With no word and no rate to go by: three amounts in a row that are net, a usual tax, and their sum. */
+function betweenNetAndTotal(tax: Amount, net?: Amount, total?: Amount): TaxLine[] {
+  if (!net || tax.role || net.value + tax.value !== total?.value || tax.value < 100) {
+    return [];
+  }
+  const percent = USUAL_TAX_PERCENTS.find(rate => isTaxOn(net.value, rate, tax.value));
+  return percent && tax.value % 50 !== 0 ? [{ tax, percent, net: net.value }] : [];
+}
+
+export function findTaxLines(amounts: Amount[]): TaxLine[] {
+  const proven = new Map(
+    [...byRow(amounts)].map(([row, inRow]) => [row, provenInRow(row, inRow.slice(-8))]),
+  );
+  return amounts.flatMap((amount, index) => {
+    const inRow = proven.get(amount.row) ?? [];
+    if (inRow.length > 0) {
+      return inRow.filter(line => line.tax === amount);
+    }
+    const alone = standingAlone(amount, amounts.slice(Math.max(0, index - 8), index + 6));
+    return alone.length > 0
+      ? alone
+      : betweenNetAndTotal(amount, amounts[index - 1], amounts[index + 1]);
+  });
+}
+
+/** Taxes are printed twice, by rate and in all, so every selection of them is a candidate. */
+export function taxSumsOf(all: TaxLine[]): TaxSum[] {
+  const detailOf = (line: TaxLine) => Number(line.net !== null) + Number(line.percent !== null);
+  const charged = all.filter(line => line.tax.value > 0).slice(-3 * MOST_LINES);
+  return distinct(
+    charged.toReversed().sort((a, b) => detailOf(b) - detailOf(a)),
+    line => line.tax.value,
+  )
+    .slice(0, MOST_LINES)
+    .sort((a, b) => a.tax.row.index - b.tax.row.index)
+    .reduce<TaxLine[][]>((sets, line) => [...sets, ...sets.map(set => [...set, line])], [[]])
+    .map(lines => ({ lines, value: sumOf(lines, line => line.tax.value) }))
+    .filter(({ lines, value }) => value > 0 && !lines.some(line => line.tax.value * 2 === value));
+}

@@ -1,0 +1,53 @@
+import { CHAIN_CATEGORIES } from '../words/chains';
+import { findAddressWords, findHeadingWords, LEGAL_FORMS, PARTICLES } from '../words/parties';
+import { countLetters } from '../words/spelling';
+
+const listed = (lists: Record<string, string>) =>
+  new Map(
+    Object.values(lists)
+      .flatMap(list => list.split(/[\s,]+/))
+      .map(word => [word.toLowerCase(), word]),
+  );
+
+const FORMS = listed(LEGAL_FORMS);
+const SMALL_WORDS = listed(PARTICLES);
+
+/** Mostly capitals, since OCR takes the odd capital for a small letter. */
+export const isShouted = (text: string) =>
+  (text.match(/\p{Lu}/gu)?.length ?? 0) > countLetters(text) * 0.7;
+
+/** Initials can't be spoken as a word: they lack a vowel, or are short and lack one in the middle. */
+const isInitials = (word: string) =>
+  findHeadingWords(word).length + findAddressWords(word).length === 0 &&
+  (!/[aeiouyà-ü]/i.test(word) || (word.length <= 3 && !/^[^aeiou][aeiouyà-ü]/i.test(word)));
+
+function capitalised(word: string, offset: number, text: string): string {
+  const lower = word.toLowerCase();
+  if (/\p{L}['’]$/u.test(text.slice(0, offset)) && word.length === 1) {
+    return lower;
+  }
+  if (SMALL_WORDS.has(lower) && offset > 0 && offset + word.length < text.length) {
+    return lower;
+  }
+  const plain = lower.replace(
+    /^(mc)?(.)/u,
+    (_, mc, first: string) => (mc ? 'Mc' : '') + first.toUpperCase(),
+  );
+  return SMALL_WORDS.has(lower)
+    ? plain
+    : (FORMS.get(lower) ?? (isInitials(word) ? word.toUpperCase() : plain));
+}
+
+/** A name as a person would write it. One that isn't in capitals is left as it is. */
+export function asName(printed: string): string {
+  const text = /^(?:\S +){3,}\S$/.test(printed) ? printed.replaceAll(' ', '') : printed;
+  return isShouted(text) && !CHAIN_CATEGORIES.has(text)
+    ? text.replace(/(?<![\p{L}\d])\p{L}+(?![\p{L}\d])/gu, capitalised)
+    : text;
+}
+
+export const asSentence = (text: string) =>
+  (isShouted(text)
+    ? text.replace(/(?<!\S)[^\s\d]+(?!\S)/g, word => word.toLowerCase())
+    : text
+  ).replace(/^\p{Ll}/u, first => first.toUpperCase());

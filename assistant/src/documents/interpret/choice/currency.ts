@@ -1,0 +1,56 @@
+import { sumOf } from '@vanclerk/core';
+import type { Findings } from '../candidates';
+import { withRole } from '../candidates/amounts';
+import { ranked } from '../evidence/weigh';
+import { spanOfMatch } from '../layout/span';
+import { CURRENCY_MARKS, CURRENCY_SIGNS, DOLLARS } from '../words/countries';
+import { plainly, type Choice } from './choice';
+
+/** OCR confuses "$", "£" and "€" with each other and with letters, so one sign proves little. */
+const WEIGHTS = { code: 1, scannedSign: 0.5, onTotal: 2, homeCurrency: 0.9 };
+
+/** The currency that the document shows, or else that of the foreign country it comes from. */
+export function chooseCurrency({
+  rows,
+  amounts,
+  origin,
+  context,
+}: Findings): Choice<string> | undefined {
+  const home = context.business.currency;
+  const local = origin.country === context.business.country ? home : origin.currency;
+  const dollar = [local, origin.currency, home].find(code => DOLLARS.includes(code)) ?? 'USD';
+  const totalRows = new Set(
+    withRole(amounts, 'grandTotal', 'total', 'due').map(total => total.row),
+  );
+  const marks = rows.flatMap(row =>
+    [...row.text.matchAll(CURRENCY_MARKS)].flatMap(match => {
+      const span = spanOfMatch(row, match);
+      const mark = span.text.toUpperCase();
+      const code = mark === '$' ? dollar : (CURRENCY_SIGNS[mark] ?? mark);
+      const isSign = mark.length === 1;
+      // Some codes are also words, such as PEN.
+      const isMoney =
+        isSign || totalRows.has(row) || [local, 'EUR', 'USD', 'GBP', 'CHF'].includes(code);
+      const weight = isSign && row.isScanned ? WEIGHTS.scannedSign : WEIGHTS.code;
+      return isMoney
+        ? [{ code, span, weight: weight * (totalRows.has(row) ? WEIGHTS.onTotal : 1) }]
+        : [];
+    }),
+  );
+  const [best, ...others] = ranked(
+    [...new Set([local, ...marks.map(mark => mark.code)])].map(code => {
+      const own = marks.filter(mark => mark.code === code).sort((a, b) => b.weight - a.weight);
+      const score = sumOf(own, mark => mark.weight) + (code === local ? WEIGHTS.homeCurrency : 0);
+      return { value: code, spans: own.slice(0, 1).map(mark => mark.span), score };
+    }),
+  );
+  if (!best || (best.value === home && best.spans.length === 0)) {
+    return undefined;
+  }
+  const isUnsure = best.value !== home && best.score < 2;
+  return {
+    ...plainly(best.value, best.spans),
+    doubt: isUnsure ? 'unconfirmed' : null,
+    alternatives: others.slice(0, 1),
+  };
+}

@@ -1,0 +1,155 @@
+import { divide, LIMITS, sumOf, type ExpenseLine } from '@vanclerk/core';
+import type { Findings } from '../candidates';
+import { signed } from '../candidates/amounts';
+import type { Item } from '../candidates/items';
+import { likenessToQuantity, numeralsOf } from '../candidates/quantities';
+import { tableHeadingIn, type TableHeading } from '../candidates/table';
+import { gapBetween, rowsNear } from '../layout/neighbours';
+import { overlap, sharedWidth, spanOf, type Row, type Span } from '../layout/span';
+import { findUnits } from '../words/columns';
+import { CURRENCY_MARKS } from '../words/countries';
+import { clipped, countDigits, countLetters, coverageOf } from '../words/spelling';
+import { plainly, type Choice } from './choice';
+import { minorUnits } from './money';
+
+type Columns = TableHeading['columns'];
+
+const wordsIn = (row: Row) => row.words.map(word => spanOf(row, word.start, word.end));
+const isUnit = ({ text }: Span) =>
+  countDigits(text) === 0 && coverageOf(text, findUnits(text)) === 1;
+const isUnder = (span: Span, column: Columns['qty']) =>
+  !!column && sharedWidth(column, span.rect) > 0;
+const isDescriptive = (words: Span[]) =>
+  words.some(word => /\p{L}{3}/u.test(word.text) && !isCode(word) && !isUnit(word));
+
+const isCode = ({ text }: Span) =>
+  /^[A-Z\d][A-Z\d./-]{3,}$/.test(text) &&
+  countDigits(text) >= 3 &&
+  !/^\d+(?:X\d+)*[A-Z]{1,3}$|^\d+X\d+$/.test(text);
+
+/** Without a price to check it by: what stands in the quantity's column, or a small number first. */
+function quantityOf({ total, pricing }: Item, columns: Columns): { qty: number; qtyAt?: Span } {
+  const qtyAt = numeralsOf(total.row, total.start).find(numeral =>
+    columns.qty
+      ? likenessToQuantity(numeral, columns.qty) >= 5
+      : numeral.start === 0 && /^\d\d? ?x? /i.test(total.row.text),
+  );
+  return pricing ?? { qty: qtyAt?.value || 1, qtyAt };
+}
+
+/** The words of an item's row that are not its figures, their units or its position. */
+function ownWords(item: Item, qtyAt: Span | undefined, columns: Columns): Span[] {
+  const { total, pricing } = item;
+  const figures = [
+    total,
+    ...(pricing ? [pricing.price, ...pricing.discounts] : []),
+    ...(qtyAt ? [qtyAt] : []),
+  ];
+  const isFigure = (word: Span | undefined) =>
+    !!word && figures.some(figure => overlap(figure, word));
+  const words = wordsIn(total.row);
+  const firstDescriptive = words.find(word => isDescriptive([word]))?.start ?? 0;
+  const end = figures
+    .filter(
+      figure => figure.row === total.row && figure.start > firstDescriptive && figure !== qtyAt,
+    )
+    .reduce((first, figure) => Math.min(first, figure.start), Infinity);
+  return words.filter(
+    (word, index) =>
+      word.start < end &&
+      !isFigure(word) &&
+      !(isUnit(word) && (isFigure(words[index - 1]) || isUnder(word, columns.unit))) &&
+      !(
+        /^\d{1,3}\.?$/.test(word.text) &&
+        [columns.position, columns.otherQty].some(column => isUnder(word, column))
+      ) &&
+      /[^@*×]/.test(word.text.replace(CURRENCY_MARKS, '')),
+  );
+}
+
+/** The rows without figures that belong to each item: those under it, or on many tills the one above. */
+function extraRowsOf({ items, amounts, tableHeading }: Findings): Row[][] {
+  const figureRows = new Set(amounts.map(amount => amount.row));
+  const runFrom = (row: Row, direction: 'previous' | 'next', count: number) => {
+    const near = rowsNear(row, direction, count);
+    const end = near.findIndex(
+      (other, index) =>
+        figureRows.has(other) ||
+        tableHeadingIn(other) ||
+        gapBetween(spanOf(near[index - 1] ?? row), spanOf(other)) > 0.9,
+    );
+    return end < 0 ? near : near.slice(0, end);
+  };
+  const isBare = (row: Row) => !isDescriptive(wordsIn(row));
+  const firstBare = items.map(item => item.total.row).find(isBare);
+  const namesComeFirst =
+    !!firstBare &&
+    runFrom(firstBare, 'previous', 1).length > 0 &&
+    (firstBare === items[0]?.total.row || !tableHeading);
+  return items.map(({ total: { row } }) => {
+    if (namesComeFirst) {
+      return isBare(row) ? runFrom(row, 'previous', 1) : [];
+    }
+    return tableHeading || isBare(row) ? runFrom(row, 'next', 2) : [];
+  });
+}
+
+function skuAmong(words: Span[], columns: Columns): Span[] {
+  const isWholeCell = (word: Span) => word.row.cells.some(cell => cell.text === word.text);
+  const cell = words[0]?.row.cells.find(
+    other =>
+      isUnder(other, columns.sku) &&
+      countDigits(other.text) > 1 &&
+      !/\p{L}{4}.* | .*\p{L}{4}/u.test(other.text),
+  );
+  const code = words
+    .filter(isCode)
+    .find(word => isWholeCell(word) || word === words[0] || countDigits(word.text) >= 8);
+  return words.filter(word => (cell ? overlap(word, cell) : word === code));
+}
+
+/** The line items. Those of a refund are positive, like its total. */
+export function chooseLines(
+  findings: Findings,
+  currency: string,
+): Choice<ExpenseLine[]> | undefined {
+  const { items, amounts } = findings;
+  const columns = findings.tableHeading?.columns ?? {};
+  const extraRows = extraRowsOf(findings);
+  const sum = sumOf(items, item => signed(item.total));
+  const textOf = (words: Span[], length: number) =>
+    clipped(words.map(word => word.text).join(' '), length);
+  const lines = items.flatMap((item, index) => {
+    const { qty: printedQty, qtyAt } = quantityOf(item, columns);
+    const words = [...ownWords(item, qtyAt, columns), ...(extraRows[index] ?? []).flatMap(wordsIn)];
+    const skuWords = skuAmong(words, columns);
+    const sku = textOf(skuWords, LIMITS.nameLength) || null;
+    const named = textOf(
+      words.filter(word => !skuWords.includes(word)),
+      LIMITS.descriptionLength,
+    );
+    const description = countLetters(named) > 1 ? named : sku;
+    const qty = Math.min(LIMITS.quantity, Number(printedQty.toFixed(3))) || 1;
+    const totalMinor =
+      minorUnits(item.total.value, currency) * (signed(item.total) < 0 === sum < 0 ? 1 : -1);
+    return description
+      ? [{ sku, description, qty, unitPriceMinor: unitPriceOf(totalMinor, qty), totalMinor }]
+      : [];
+  });
+  const isConfirmed = amounts.some(amount => amount.value === Math.abs(sum));
+  return lines.length > 0
+    ? {
+        ...plainly(
+          lines,
+          items.map(item => spanOf(item.total.row)),
+        ),
+        doubt: isConfirmed ? null : 'lines_disagree',
+      }
+    : undefined;
+}
+
+/** What one really cost, after any discount and whatever the price list counts in. */
+export function unitPriceOf(totalMinor: number, qty: number): number | null {
+  const each = divide(totalMinor, qty);
+  return Math.abs(each) <= LIMITS.amountMinor ? each : null;
+}

@@ -1,0 +1,126 @@
+import { addDays, daysBetween, type CalendarDate } from '@vanclerk/core';
+import type { Findings } from '../candidates';
+import type { DateOrder, PrintedDate } from '../candidates/dates';
+import { labelOf } from '../candidates/labels';
+import { before } from '../layout/neighbours';
+import { findDateLabels, type DateLabel } from '../words/calendar';
+import { MIXED_ORDER_COUNTRIES, MONTH_FIRST_COUNTRIES } from '../words/countries';
+import { hasKind } from '../words/lexicon';
+import { ranked, share, weigh, type Candidate } from './weigh';
+
+/** A printed date with its order of day and month settled. */
+export interface Day {
+  printed: PrintedDate;
+  value: CalendarDate;
+  /** What it means with day and month swapped, where that is about as likely. */
+  swapped: CalendarDate | undefined;
+  label: DateLabel | undefined;
+}
+
+export type DayCandidate = Day & Candidate<CalendarDate>;
+
+const OLDEST_DAYS = 25 * 365;
+const MOST_DATES = 100;
+const TIME = /\d[:h] ?[0-5]\d/;
+/** Of several words the most specific decides: "delivery date" is not the date. */
+const PRECEDENCE: DateLabel[] = ['due', 'issued', 'other', 'ordered', 'wanted', 'deadline', 'date'];
+
+/** The orders to try: that which the document's own dates prove, then that of its country. */
+function ordersOf({ dates, origin }: Findings): { orders: DateOrder[]; isSettled: boolean } {
+  const [usual, unusual]: [DateOrder, DateOrder] = MONTH_FIRST_COUNTRIES.includes(origin.country)
+    ? ['monthFirst', 'dayFirst']
+    : ['dayFirst', 'monthFirst'];
+  const proves = (order: DateOrder, other: DateOrder) =>
+    dates.some(({ meanings, isLoose }) => !isLoose && meanings[order] && !meanings[other]);
+  if (proves(unusual, usual) && !proves(usual, unusual)) {
+    return { orders: [unusual, usual, 'yearFirst'], isSettled: true };
+  }
+  const isSettled = proves(usual, unusual) || !MIXED_ORDER_COUNTRIES.includes(origin.country);
+  return { orders: [usual, unusual, 'yearFirst'], isSettled };
+}
+
+function labelFor(printed: PrintedDate): DateLabel | undefined {
+  const { terms } = labelOf(printed, findDateLabels);
+  // In "delivery note 4711 of 3 May" the telling word stands before the number.
+  const wider = terms.every(term => term.kind === 'date')
+    ? findDateLabels(before(printed)?.text.replace(/^.*\d[./-]\d\d?[./-]\d+/, '') ?? '')
+    : [];
+  return PRECEDENCE.find(label => hasKind([...terms, ...wider], label));
+}
+
+export function settleDays(findings: Findings): Day[] {
+  const { today, docType } = findings.context;
+  const { orders, isSettled } = ordersOf(findings);
+  const offBy = (date: CalendarDate) => Math.abs(daysBetween(date, today));
+  return findings.dates.slice(0, MOST_DATES).flatMap(printed => {
+    const label = labelFor(printed);
+    const meanings = [...new Set(orders.flatMap(order => printed.meanings[order] ?? []))];
+    const mayBeAhead =
+      docType === 'work_order' || (label && label !== 'issued' && label !== 'date');
+    const possible = meanings.filter(date => mayBeAhead || date <= addDays(today, 1));
+    const isSpelledOut = (date: CalendarDate) =>
+      findings.dates.some(other =>
+        Object.values(other.meanings).every(meant => !meant || meant === date),
+      );
+    const proven = meanings.find(isSpelledOut);
+    const value =
+      proven ??
+      (isSettled ? undefined : possible.toSorted((a, b) => offBy(a) - offBy(b))[0]) ??
+      meanings[0];
+    if (!value) {
+      return [];
+    }
+    const isOpen = !proven && (!isSettled || !possible.includes(value));
+    const swapped = possible.find(
+      date => isOpen && date !== value && Math.abs(daysBetween(date, value)) < 365,
+    );
+    return [{ printed, value, swapped, label }];
+  });
+}
+
+const WEIGHTS = {
+  calledIssueDate: 5,
+  calledDate: 2.5,
+  calledOrderDate: -1,
+  calledOtherwise: -4,
+  byTitle: 2,
+  withTime: 2,
+  repeated: 1.5,
+  early: 1.5,
+  loose: -1.5,
+  ahead: -4,
+  ancient: -4,
+  onItemRow: -2,
+};
+
+/** Ranks the dates as the day on which the document was made. */
+export function weighIssueDates(
+  days: Day[],
+  { context, rows, titles, items }: Findings,
+): DayCandidate[] {
+  const dated = days.filter(day => day.printed.hasYear);
+  return ranked(
+    dated.map(day => {
+      const { printed, value, label } = day;
+      const score = weigh(WEIGHTS, {
+        calledIssueDate: label === 'issued',
+        calledDate: label === 'date',
+        calledOrderDate: label === 'ordered' && context.docType !== 'work_order',
+        calledOtherwise:
+          label === 'due' ||
+          label === 'other' ||
+          label === 'deadline' ||
+          (label === 'wanted' && 0.4),
+        byTitle: titles.some(({ row }) => row === printed.row || row === printed.row.previous),
+        withTime: TIME.test(printed.row.text),
+        repeated: dated.some(other => other !== day && other.value === value),
+        early: share(1 - printed.row.index / rows.length),
+        loose: printed.isLoose,
+        ahead: value > addDays(context.today, 1),
+        ancient: daysBetween(value, context.today) > OLDEST_DAYS,
+        onItemRow: items.some(item => item.total.row === printed.row),
+      });
+      return { ...day, spans: [printed], score };
+    }),
+  );
+}

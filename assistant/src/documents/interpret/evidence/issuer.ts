@@ -1,0 +1,167 @@
+import { sumOf } from '@vanclerk/core';
+import type { Findings } from '../candidates';
+import { isAddress, WEB_ADDRESS } from '../candidates/addresses';
+import { bareName, isSameParty, legalFormOf, type Name } from '../candidates/names';
+import { after, below, blockUnder, cellOf } from '../layout/neighbours';
+import { heightOf, overlap, partOf, wordsOf, type Span } from '../layout/span';
+import { findAmountLabels } from '../words/amountLabels';
+import { findDateLabels } from '../words/calendar';
+import { findChains } from '../words/chains';
+import { hasKind } from '../words/lexicon';
+import { findHeadingWords } from '../words/parties';
+import { findReferenceLabels } from '../words/references';
+import {
+  countDigits,
+  countLetters,
+  countWords,
+  coverageOf,
+  lettersAndDigits,
+  likeness,
+} from '../words/spelling';
+import { ranked, share, weigh, type Candidate } from './weigh';
+
+const WEIGHTS = {
+  nearTop: 4,
+  largeType: 2.5,
+  legalForm: 3.5,
+  tradeWord: 1.5,
+  knownChain: 4,
+  introduced: 3,
+  aboveAddress: 1.5,
+  repeated: 2,
+  inWebAddress: 2.5,
+  twoLines: 1,
+  boilerplate: -7,
+  address: -6,
+  digits: -4,
+  amongFigures: -5,
+  sentence: -3,
+  lowerCase: -2,
+  scrap: -3,
+  hardToRead: -4,
+  inBuyersBlock: -6,
+};
+
+/** The cells under "bill to" and the like, and under the business's own name. */
+function buyersCells({ rows, context }: Findings): Span[] {
+  return rows
+    .filter(row => row.page === rows[0]?.page)
+    .flatMap(row => row.cells)
+    .flatMap(cell => {
+      if (isSameParty(cell.text, context.business.name)) {
+        return [cell, ...blockUnder(cell, 2)];
+      }
+      const [term] = findHeadingWords(cell.text);
+      if (
+        term?.kind !== 'buyer' ||
+        term.start > 0 ||
+        !/^\W*(?::|$)/.test(cell.text.slice(term.end))
+      ) {
+        return [];
+      }
+      const beside = after(partOf(cell, 0, term.end));
+      const first = beside && overlap(beside, cell) ? cell : (below(cell) ?? beside);
+      return first ? [cell, first, ...blockUnder(first, 2)] : [cell];
+    });
+}
+
+/** How much of a text is the wording of forms, which no firm is called. */
+function boilerplateIn(text: string): number {
+  const headings = findHeadingWords(text).filter(term => term.kind !== 'trade');
+  const labels = [findReferenceLabels, findAmountLabels, findDateLabels].map(find =>
+    coverageOf(
+      text,
+      find(text).filter(term => term.isExact || term.end - term.start > 6),
+    ),
+  );
+  const covered = coverageOf(text, headings) * 1.5 + Math.max(...labels);
+  return hasKind(headings, 'greeting') ? 1 : share((covered - 0.3) / 0.6);
+}
+
+/** A chain's name counts wherever it stands in a line, and comes out as the chain writes it. */
+function chainsIn({ names }: Findings): Name[] {
+  return [...new Set(names.map(name => cellOf(name.spans[0])))].flatMap(cell =>
+    findChains(cell.text).map(term => ({
+      text: term.kind,
+      spans: [partOf(cell, term.start, term.end)] as Name['spans'],
+      isIntroduced: hasKind(findHeadingWords(cell.text), 'greeting'),
+    })),
+  );
+}
+
+/** Ranks the names as that of the firm which issued the document. */
+export function weighIssuers(findings: Findings): Candidate<string>[] {
+  const { rows, names, amounts, dates, usualHeight, context } = findings;
+  const buyers = buyersCells(findings);
+  const figureRows = new Set(amounts.map(amount => amount.row));
+  const lines = [...new Set(names.map(name => name.spans[0].row))].map(row => ({
+    row,
+    plain: lettersAndDigits(row.text),
+  }));
+  const domains = rows.flatMap(
+    row => WEB_ADDRESS.exec(row.text)?.slice(1).filter(Boolean).map(lettersAndDigits) ?? [],
+  );
+  const wordedRows = rows.filter(row => countLetters(row.text) > 2).slice(0, 30);
+  const chains = chainsIn(findings);
+
+  function scoreOf(name: Name): number {
+    const { text, spans } = name;
+    const [first] = spans;
+    const last = spans.at(-1) ?? first;
+    const cell = cellOf(first);
+    const bare = bareName(text);
+    const words = spans.flatMap(wordsOf);
+    const isChain = chains.includes(name);
+    const hasLegalForm = !!legalFormOf(text);
+    const isMisplacedChain = isChain && first.start > cell.start + 4 && isAddress(cell.text);
+    return weigh(WEIGHTS, {
+      nearTop: 0.8 ** wordedRows.filter(row => row.index < first.row.index).length,
+      largeType: share(sumOf(words, word => heightOf(word.rect)) / words.length / usualHeight - 1),
+      legalForm: hasLegalForm,
+      tradeWord: hasKind(findHeadingWords(text), 'trade') && countWords(text) > 1,
+      knownChain: isChain && (bare.length > 5 || first.start === cell.start),
+      introduced: name.isIntroduced,
+      aboveAddress: [after(last), ...blockUnder(last, 2)].some(
+        near => near && isAddress(near.text),
+      ),
+      repeated:
+        bare.length > 3 &&
+        lines.some(
+          ({ row, plain }) => row !== first.row && row !== last.row && plain.includes(bare),
+        ),
+      inWebAddress:
+        bare.length > 2 &&
+        domains.some(
+          domain =>
+            bare.startsWith(domain) || domain.includes(bare) || likeness(domain, bare) > 0.75,
+        ),
+      twoLines: spans.length > 1,
+      boilerplate:
+        !isChain &&
+        Math.max(...spans.map(span => boilerplateIn(span.text))) * (hasLegalForm ? 0.5 : 1),
+      address:
+        isMisplacedChain ||
+        WEB_ADDRESS.test(text) ||
+        isAddress(text) ||
+        (!isChain && !hasLegalForm && isAddress(cell.text) && 0.3),
+      digits: share(countDigits(text) / 6),
+      amongFigures:
+        figureRows.has(first.row) || dates.some(date => date.hasYear && overlap(date, cell)),
+      sentence:
+        countWords(text) > 7 || /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text) || cell.text.endsWith(':'),
+      lowerCase: !isChain && !/\p{Lu}/u.test(text),
+      scrap: !isChain && share((5 - countLetters(text)) / 2),
+      hardToRead:
+        !isChain && share((0.8 - sumOf(words, word => word.confidence) / words.length) * 2),
+      inBuyersBlock: buyers.some(buyer => overlap(buyer, first)),
+    });
+  }
+
+  return ranked(
+    [...chains, ...names]
+      .filter(
+        name => ![name, ...name.spans].some(({ text }) => isSameParty(text, context.business.name)),
+      )
+      .map(name => ({ value: name.text, spans: name.spans, score: scoreOf(name) })),
+  );
+}

@@ -1,0 +1,121 @@
+import type { DocType } from '@vanclerk/core';
+import type { Findings } from '../candidates';
+import { isAddress } from '../candidates/addresses';
+import type { Reference } from '../candidates/references';
+import { cellOf } from '../layout/neighbours';
+import { heightOf } from '../layout/span';
+import { hasKind } from '../words/lexicon';
+import type { ReferenceLabel } from '../words/references';
+import { countDigits, countLetters, countWords } from '../words/spelling';
+import { ranked, share, weigh, type Candidate } from './weigh';
+
+type Strengths = Partial<Record<ReferenceLabel, number>>;
+
+const OF_PURCHASE = {
+  invoice: 1,
+  creditNote: 1.1,
+  receipt: 0.85,
+  number: 0.65,
+  reference: 0.5,
+  transaction: 0.55,
+  order: 0.4,
+};
+
+/** How surely each label names the document's own number. */
+const STRENGTHS: Record<DocType, Strengths> = {
+  receipt: OF_PURCHASE,
+  supplier_invoice: OF_PURCHASE,
+  work_order: {
+    workOrder: 1,
+    order: 0.9,
+    buyersOrder: 0.8,
+    receipt: 0.7,
+    reference: 0.7,
+    number: 0.7,
+  },
+};
+
+const WEIGHTS = {
+  labelled: 6,
+  calledNumber: 1,
+  byTitle: 2.5,
+  /** Letters or dashes set a document's number apart from a quantity or a postcode. */
+  serial: 1.5,
+  repeated: 0.5,
+  early: 1.5,
+  largeType: 1,
+  short: -3,
+  inAddress: -4,
+  inSentence: -2,
+  labelledOtherwise: -3,
+};
+
+/** A job's number, as the team gives it to suppliers. */
+export const JOB_NUMBER = /(?<![\p{L}\d-])J ?- ?\d{4,}\b/u;
+
+/** The last word that says more than "number", if no other words part it from the value. */
+function labelKindOf({ label }: Reference): { kind: ReferenceLabel; nearness: number } | undefined {
+  const { terms, text } = label;
+  const [previous, last = previous] = terms.filter(term => term.kind !== 'number').slice(-2);
+  const term = last ?? terms.at(-1);
+  if (!term) {
+    return undefined;
+  }
+  const isQualified =
+    previous?.kind === 'other' &&
+    countLetters(text.slice(previous.end, term.start)) === 0 &&
+    !/\d/.test(text);
+  const strayWords =
+    countWords(text.slice(terms.at(-1)?.end)) + (last ? 0 : countWords(text.slice(0, term.start)));
+  return {
+    kind: isQualified && term.kind !== 'invoice' ? 'other' : term.kind,
+    nearness: share(1 - strayWords * 0.2),
+  };
+}
+
+/** Ranks the codes as the document's own number. */
+export function weighNumbers({
+  references,
+  titles,
+  context,
+  usualHeight,
+  items,
+}: Findings): Candidate<string>[] {
+  const strengths = STRENGTHS[context.docType];
+  const itemRows = new Set(items.map(item => item.total.row));
+  return ranked(
+    references
+      .filter(
+        ({ text, row }) =>
+          !JOB_NUMBER.test(text) && (context.docType === 'work_order' || !itemRows.has(row)),
+      )
+      .map(reference => {
+        const { text, row, label } = reference;
+        const { kind, nearness = 0 } = labelKindOf(reference) ?? {};
+        const strength = kind && strengths[kind];
+        const cell = cellOf(reference).text;
+        const score = weigh(WEIGHTS, {
+          labelled: (strength ?? 0) * nearness * (label.isAbove ? 0.9 : 1),
+          calledNumber: hasKind(label.terms, 'number'),
+          byTitle:
+            (!strength || kind === 'number') &&
+            titles.some(title => Math.abs(row.index - title.row.index - 0.5) < 2),
+          serial:
+            countDigits(text) > 2 &&
+            /^\p{Lu}{1,4}[/-]?\d|\d[/-]\d{3}/u.test(text) &&
+            !/^(?:\d{3}-)?\d{3}-\d{4}$/.test(text),
+          repeated: references.some(other => other.text === text && other.row !== row),
+          early: share(1 - row.index / 30),
+          largeType: share(2 * (heightOf(reference.rect) / usualHeight - 1)),
+          short: share((3 - text.length) / 2),
+          inAddress:
+            (label.isAbove || !strength || kind === 'number') &&
+            countWords(cell) > 1 &&
+            isAddress(cell),
+          inSentence: share((countWords(cell) - 4) / 4),
+          labelledOtherwise: !!kind && !strength && nearness,
+        });
+        return { value: text, spans: [reference], score };
+      }),
+  );
+}
