@@ -42,6 +42,7 @@ export const colors = {
     border: '#fcd34d',
     tint: 'rgba(245, 158, 11, 0.16)',
   },
+  caution: { text: '#9a3412', border: '#fed7aa' },
   hero: {
     ground: '#b91c1c',
     tile: '#991b1b',

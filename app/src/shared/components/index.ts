@@ -11,7 +11,7 @@ export * from './fields/SelectField';
 export * from './fields/TextField';
 export * from './fields/Toggles';
 
-export * from './layout/Columns';
+export { Columns, Panel } from './layout/Columns';
 export * from './layout/Content';
 export * from './layout/Footer';
 export * from './layout/Header';

@@ -13,6 +13,9 @@ export interface ChoiceTilesProps<Value> extends FieldProps<Value> {
   options: readonly Choice<Value>[];
 }
 
+const HALF_LINE = 156;
+const THIRD_OF_LINE = 92;
+
 /** A few choices side by side. Its label is for screen readers only. */
 export function ChoiceTiles<Value>({
   ref,
@@ -26,7 +29,7 @@ export function ChoiceTiles<Value>({
   return (
     <FieldFrame {...frame}>
       <View role="radiogroup" aria-label={props.label} {...described}>
-        <FieldRow>
+        <FieldRow minWidth={options.length === 4 ? HALF_LINE : THIRD_OF_LINE}>
           {options.map((option, index) => {
             const isChosen = option.value === value;
             const tone = isChosen ? 'inverse' : 'secondary';

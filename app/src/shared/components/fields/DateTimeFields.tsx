@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../services/device';
@@ -22,6 +23,7 @@ interface PickerFieldProps extends DateTimeFieldProps {
 }
 
 const ICONS = { date: 'calendar-outline', time: 'time-outline' } as const;
+const ICON_FROM_WIDTH = { date: 156, time: 116 };
 
 function PickerField({
   ref,
@@ -38,6 +40,7 @@ function PickerField({
   const { locale } = useFormat();
   const { look, frame, described, focusEvents } = useField(props);
   const group = useFocusTarget<View>(ref);
+  const [isTight, setIsTight] = useState(false);
   const { label, disabled } = props;
   const canClear = clearable && Boolean(value) && !disabled;
 
@@ -49,7 +52,7 @@ function PickerField({
         canClear ? (
           <View style={styles.clearRoom} />
         ) : (
-          <Icon name={ICONS[mode]} size={18} tone="muted" />
+          !isTight && <Icon name={ICONS[mode]} size={18} tone="muted" />
         )
       }
     >
@@ -59,7 +62,13 @@ function PickerField({
 
   return (
     <FieldFrame {...frame}>
-      <View ref={group} role="group" tabIndex={-1} {...described}>
+      <View
+        ref={group}
+        role="group"
+        tabIndex={-1}
+        {...described}
+        onLayout={event => setIsTight(event.nativeEvent.layout.width < ICON_FROM_WIDTH[mode])}
+      >
         {disabled ? (
           face
         ) : (

@@ -10,9 +10,9 @@ interface FieldRowProps {
   children: ReactNode;
 }
 
-/** By default two or three fields just fit a small phone's line. */
+/** By default two fields fit a small phone's line, and three a usual phone's. */
 const SMALL_LINE = 280;
-const NARROWEST_FIELD = 92;
+const NARROWEST_FIELD = 108;
 
 /** Its children share a line, and stack where it is too narrow or the text is large. */
 export function FieldRow({ weights = [], minWidth, children }: FieldRowProps) {

@@ -41,10 +41,14 @@ function NumberField({
   const [lastValue, setLastValue] = useState(value);
   const read = (text: string) => (text.trim() === '' ? null : (parse(text) ?? NaN));
 
+  // Text that is no number, or that would be shown rounded, stays as typed beside its error.
+  const canRewrite = (number: number | null) =>
+    number === null || (Number.isFinite(number) && parse(forEditing(number)) === number);
+
   // A value that was set from outside replaces what was typed.
   if (!Object.is(value, lastValue)) {
     setLastValue(value);
-    if (typed !== null && (read(typed) || 0) !== (value || 0)) {
+    if (typed !== null && (!isEditing || (read(typed) || 0) !== (value || 0))) {
       setTyped(null);
     }
   }
@@ -66,7 +70,7 @@ function NumberField({
       }}
       onBlur={() => {
         setIsEditing(false);
-        setTyped(text => (text !== null && Number.isNaN(read(text)) ? text : null));
+        setTyped(text => (text !== null && !canRewrite(read(text)) ? text : null));
         onBlur?.();
       }}
       input={{
@@ -93,11 +97,7 @@ export function AmountField({ currency, ...field }: NumberFieldProps & { currenc
       {...field}
       atRest={minor => format.money(minor, currency)}
       forEditing={minor => format.plainAmount(minor, currency)}
-      parse={text => {
-        // A fraction of a cent would be shown rounded, which hides what is wrong with it.
-        const minor = format.parseAmount(text, currency);
-        return Number.isInteger(minor) ? minor : null;
-      }}
+      parse={text => format.parseAmount(text, currency)}
     />
   );
 }

@@ -7,8 +7,8 @@ import { useIsWide } from '../../hooks/useIsWide';
 export function Panel({ children }: { children: ReactNode }) {
   const isWide = useIsWide();
   return (
-    <View style={[styles.panel, isWide && styles.card]}>
-      <View style={isWide && styles.tucked}>{children}</View>
+    <View style={[styles.panel, isWide && panelLook.card]}>
+      <View style={isWide && panelLook.tucked}>{children}</View>
     </View>
   );
 }
@@ -39,9 +39,9 @@ export function Columns({ left, right, weights = [1, 1], bare }: ColumnsProps) {
   );
 }
 
-const styles = StyleSheet.create({
-  panel: { backgroundColor: colors.card },
+export const panelLook = StyleSheet.create({
   card: {
+    backgroundColor: colors.card,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.line,
@@ -50,6 +50,10 @@ const styles = StyleSheet.create({
   },
   // Hides the top line of a band that opens the card.
   tucked: { marginTop: -1 },
+});
+
+const styles = StyleSheet.create({
+  panel: { backgroundColor: colors.card },
   columns: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.lg },
   column: { gap: spacing.lg },
 });

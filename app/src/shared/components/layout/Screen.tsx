@@ -5,9 +5,8 @@ import { colors, sizes, spacing, type Space } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { ClearOfToasts } from '../overlays/ClearOfToasts';
 import { Stack } from '../ui/Stack';
-import { Panel } from './Columns';
-import { Content } from './Content';
-import { FrameContext, type ScreenWidth } from './frame';
+import { panelLook } from './Columns';
+import { FrameContext, useFrameStyle, type ScreenWidth } from './frame';
 import { KeyboardSafe } from './KeyboardSafe';
 
 export interface ScreenProps {
@@ -44,15 +43,6 @@ export function Screen({
   const isNarrow = isWide && width === 'narrow';
   const isCard = isNarrow && isWhite;
   const footerFollowsContent = isNarrow && Boolean(footer);
-  const hasGutters = !flush && (!isWide || isCard);
-  const body = (
-    <Stack
-      gap={gap}
-      style={[styles.body, hasGutters && (isCard ? styles.cardGutters : styles.gutters)]}
-    >
-      {children}
-    </Stack>
-  );
 
   return (
     <FrameContext value={width}>
@@ -73,11 +63,9 @@ export function Screen({
               style={footerFollowsContent && styles.hug}
               contentContainerStyle={styles.body}
             >
-              {isWide ? (
-                <Content style={styles.desktop}>{isCard ? <Panel>{body}</Panel> : body}</Content>
-              ) : (
-                body
-              )}
+              <ScrollingBody isCard={isCard} flush={flush} gap={gap}>
+                {children}
+              </ScrollingBody>
             </ScrollView>
           ) : (
             <View style={styles.room}>{children}</View>
@@ -93,6 +81,24 @@ export function Screen({
   );
 }
 
+type ScrollingBodyProps = Pick<ScreenProps, 'flush' | 'gap' | 'children'> & { isCard: boolean };
+
+/** The same views at every width, so that turning a tablet loses nothing that was typed. */
+function ScrollingBody({ isCard, flush, gap, children }: ScrollingBodyProps) {
+  const isWide = useIsWide();
+  const frame = useFrameStyle();
+  const gutters = isCard ? styles.cardGutters : !isWide && styles.gutters;
+  return (
+    <View style={[styles.body, isWide && [frame, styles.desktop]]}>
+      <View style={isCard ? panelLook.card : styles.body}>
+        <Stack gap={gap} style={[styles.body, isCard && panelLook.tucked, !flush && gutters]}>
+          {children}
+        </Stack>
+      </View>
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   white: { backgroundColor: colors.card },
@@ -101,5 +107,5 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1 },
   gutters: { paddingHorizontal: sizes.gutter, paddingTop: spacing.md, paddingBottom: spacing.lg },
   cardGutters: { padding: spacing.xl },
-  desktop: { flexGrow: 1, paddingBottom: spacing.md },
+  desktop: { paddingBottom: spacing.md },
 });

@@ -106,8 +106,8 @@ export function Table<Item>({
       stickyHeaderIndices={STICKY_ROWS}
       onEndReached={onEndReached}
       ListHeaderComponent={
-        <View style={styles.around}>
-          {header}
+        <View>
+          {header ? <View style={styles.header}>{header}</View> : null}
           {toolbar ? (
             <View style={[styles.slice, styles.top, styles.toolbar]}>{toolbar}</View>
           ) : null}
@@ -128,7 +128,7 @@ export function Table<Item>({
 
 const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xxl },
-  around: { gap: spacing.lg },
+  header: { gap: spacing.lg, paddingBottom: spacing.lg },
   footer: { paddingTop: spacing.lg },
   slice: {
     paddingHorizontal: spacing.lg,

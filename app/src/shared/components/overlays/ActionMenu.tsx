@@ -1,7 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { tones } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { Action } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -64,7 +63,7 @@ export function ActionMenu({ title, actions, renderTrigger }: ActionMenuProps) {
               leading={icon && <IconTile icon={icon} tone={destructive ? 'brand' : 'slate'} />}
               title={
                 destructive ? (
-                  <Text variant="label" color={tones.brand.text}>
+                  <Text variant="label" tone="brand">
                     {label}
                   </Text>
                 ) : (

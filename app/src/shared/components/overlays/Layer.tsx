@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Animated, Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { colors } from '../../../theme';
@@ -12,6 +12,7 @@ interface LayerProps {
   label: string;
   /** Asked for by Escape, Android's Back, or a tap beside the content. */
   onClose(): void;
+  /** Called once it has gone, also when it was unmounted while open. */
   onDismiss?(): void;
   children: ReactNode;
 }
@@ -27,10 +28,9 @@ export function Layer({ visible, label, onClose, onDismiss, children }: LayerPro
       aria-label={label}
       visible={visible}
       onRequestClose={() => onClose()}
-      onDismiss={onDismiss}
     >
       <SafeAreaProvider>
-        <Scrim />
+        <Scrim onGone={onDismiss} />
         <KeyboardSafe>
           <View
             onStartShouldSetResponder={() => true}
@@ -50,7 +50,10 @@ export function Layer({ visible, label, onClose, onDismiss, children }: LayerPro
   );
 }
 
-function Scrim() {
+/** A modal keeps its children until it has left the screen, on every platform. */
+function Scrim({ onGone }: { onGone?(): void }) {
+  const reportGone = useEffectEvent(() => onGone?.());
+  useEffect(() => () => reportGone(), []);
   const opacity = useEased(1, 0);
   return <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]} />;
 }

@@ -32,6 +32,9 @@ export interface SheetProps {
   children?: ReactNode;
 }
 
+/** The tallest sheet leaves the header of the screen under it in view. */
+const HEADER_ROOM = 56;
+
 /** A bottom sheet on a phone, a dialog on a desktop. A sheet that it opens goes in its children. */
 export function Sheet({ visible = true, onDismiss, ...panel }: SheetProps) {
   return (
@@ -64,7 +67,11 @@ function SheetPanel({
   return (
     <>
       <View
-        style={[styles.room, isWide && styles.centred, { paddingTop: insets.top + spacing.xxl }]}
+        style={[
+          styles.room,
+          isWide && styles.centred,
+          { paddingTop: insets.top + (isWide ? spacing.xxl : HEADER_ROOM) },
+        ]}
       >
         <Animated.View
           onAccessibilityEscape={onClose}

@@ -16,7 +16,7 @@ const LOOKS = {
     icon: 'checkmark-circle',
   },
   amber: { ...colors.doubt, icon: 'alert-circle' },
-  orange: { ...tones.orange, icon: 'alert-circle-outline' },
+  orange: { ...tones.orange, ...colors.caution, icon: 'alert-circle-outline' },
   red: { ...tones.red, icon: 'warning' },
 } as const;
 
@@ -87,7 +87,7 @@ const styles = StyleSheet.create({
   notice: { gap: spacing.sm, paddingVertical: spacing.sm },
   box: { paddingHorizontal: spacing.md, borderWidth: 1, borderRadius: radii.card },
   banner: { paddingHorizontal: sizes.gutter, borderBottomWidth: 1 },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 128 },
   lines: { flexShrink: 1 },
   action: { marginVertical: -spacing.xs },
 });

@@ -2,6 +2,7 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, ring, sizes, spacing, typography } from '../../../theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -26,9 +27,10 @@ export function SearchField({
 }: SearchFieldProps) {
   const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
+  const isWide = useIsWide();
   const label = placeholder ?? t('common.search');
   return (
-    <View style={[styles.box, isFocused && styles.focused, style]}>
+    <View style={[styles.box, isWide && styles.roomy, isFocused && styles.focused, style]}>
       <View style={styles.icon}>
         <Icon name="search-outline" tone="muted" />
       </View>
@@ -71,6 +73,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputLine,
     borderRadius: radii.input,
   },
+  roomy: { minWidth: 304 },
   focused: ring(colors.focus),
   icon: { position: 'absolute', left: 11, pointerEvents: 'none' },
   input: {

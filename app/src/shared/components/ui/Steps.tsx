@@ -48,14 +48,16 @@ export function Steps({ steps, current }: StepsProps) {
               </View>
               <View style={lineInto(index + 1)} />
             </View>
-            <Text
-              variant="caption"
-              align="center"
-              weight={isCurrent ? 'bold' : 'medium'}
-              tone={isCurrent ? 'default' : 'muted'}
-            >
-              {name}
-            </Text>
+            <View style={styles.name}>
+              <Text
+                variant="caption"
+                align="center"
+                weight={isCurrent ? 'bold' : 'medium'}
+                tone={isCurrent ? 'default' : 'muted'}
+              >
+                {name}
+              </Text>
+            </View>
           </View>
         );
       })}
@@ -66,6 +68,8 @@ export function Steps({ steps, current }: StepsProps) {
 const styles = StyleSheet.create({
   steps: { flexDirection: 'row' },
   step: { flex: 1, gap: spacing.xs },
+  // A long word may reach a little into its neighbours' room.
+  name: { marginHorizontal: -spacing.xs },
   track: { flexDirection: 'row', alignItems: 'center' },
   line: { flex: 1, height: 2 },
   lineAhead: { backgroundColor: colors.skeleton },
