@@ -63,9 +63,10 @@ function guessAt(row: Row): Figure[] {
   }
   const label = row.text.slice(0, figure.start);
   const { role, clarity } = captionBefore(label);
-  const isMoney = figure.isGuess || row.text.search(CURRENCY_MARKS) >= 0;
-  return isMoney && SUM_ROLES.includes(role) && clarity > 0.7 && !/\d/.test(label)
-    ? [{ ...figure, isGuess: true }]
+  const hasLostMark = row.isScanned && /^\d{3,5}$/.test(figure.text);
+  const isMoney = figure.isGuess || hasLostMark || row.text.search(CURRENCY_MARKS) >= 0;
+  return isMoney && SUM_ROLES.includes(role) && clarity > 0.7 && !/\d\W*$/.test(label)
+    ? [{ ...figure, value: figure.value / (hasLostMark ? 100 : 1), isGuess: true }]
     : [];
 }
 

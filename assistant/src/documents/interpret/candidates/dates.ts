@@ -15,7 +15,7 @@ export interface PrintedDate extends Span {
 
 const YEAR = String.raw`(?:19|20)\d\d|\d\d`;
 /** OCR drops the space before a time of day. */
-const END = String.raw`(?=\d\d?:\d\d|(?![.,:]?\d))`;
+const END = String.raw`(?=[,.-]?\d\d?:\d\d|(?![.,:]?\d))`;
 const SHAPES = [
   { isLoose: false, pattern: String.raw`(?<!\d)((?:19|20)\d\d)[./-](\d\d?)[./-](\d\d?)${END}` },
   {
@@ -24,6 +24,7 @@ const SHAPES = [
   },
   { isLoose: true, pattern: String.raw`(\d\d?)[./,-]{1,2} ?(\d\d)[./,-]{1,2} ?(20\d\d)` },
   { isLoose: true, pattern: String.raw`(\d\d)/(\d\d)/(\d\d)` },
+  { isLoose: true, pattern: String.raw`(?<![\d.,:])(\d\d)[.,](\d\d)[.,:](\d\d)(?![.,:]?\d)` },
   { isLoose: true, pattern: String.raw`(?<!\d)(\d\d)[ ./17-](\d\d)[ ./17-]?(20\d\d)${END}` },
   { isLoose: true, pattern: String.raw`(?<!\d)(\d\d)(\d\d)[./-](20\d\d)${END}` },
 ].map(({ isLoose, pattern }) => ({ isLoose, pattern: new RegExp(pattern, 'g') }));

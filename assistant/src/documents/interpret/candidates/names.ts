@@ -4,6 +4,7 @@ import { findHeadingWords, findLegalForms } from '../words/parties';
 import {
   countDigits,
   countLetters,
+  isShouted,
   lettersAndDigits,
   likeness,
   withoutTerms,
@@ -39,7 +40,7 @@ export function nameIn(span: Span): Span {
   const cut = [...span.text.matchAll(SEPARATOR)].find(({ 0: separator, index }) => {
     const rest = span.text.slice(index + separator.length);
     const isInside = separator.endsWith('(')
-      ? /^\p{L}[\p{L} .]*\)/u.test(rest) && legalFormOf(rest)
+      ? /^[\p{L} .]+\)/u.test(rest) && legalFormOf(rest)
       : findLegalForms(rest)[0]?.start === 0 || /^\p{L}+ (?:&|and|et|und|y) /u.test(rest);
     return index > 2 && !isInside;
   });
@@ -59,6 +60,14 @@ export function isSameParty(text: string, name: string): boolean {
   );
 }
 
+/** "& Sons", "Trading Ltd" or "(North) Ltd": no name by itself. */
+export function isNameEnding(text: string): boolean {
+  const rest = text.replace(/^\([^)]*\)/, '');
+  const trades = findHeadingWords(rest).filter(term => term.kind === 'trade');
+  const isGeneric = trades.length > 0 || !!legalFormOf(` ${rest}`);
+  return text.startsWith('&') || (isGeneric && bareName(withoutTerms(rest, trades)).length < 2);
+}
+
 /** A long name runs on in type of the same size. */
 function continuationOf(first: Span, usualHeight: number): Span | undefined {
   const cell = below(first, 0.8);
@@ -74,11 +83,10 @@ function continuationOf(first: Span, usualHeight: number): Span | undefined {
   const isOneTitle =
     Math.min(...sizes) > Math.max(usualHeight * 1.25, Math.max(...sizes) * 0.8) &&
     gapBetween(first, second) < 0.5 &&
+    isShouted(first.text) === isShouted(second.text) &&
     !legalFormOf(first.text) &&
     !bareName(second.text).includes(bareName(first.text));
-  const isRest =
-    second.text.startsWith('&') ||
-    (legalFormOf(` ${second.text}`) && bareName(second.text).length < 3);
+  const isRest = isNameEnding(second.text) && !legalFormOf(first.text);
   return DANGLING.test(first.text) || isRest || isOneTitle ? second : undefined;
 }
 

@@ -1,3 +1,4 @@
+import { divide, LIMITS } from '@vanclerk/core';
 import type { Rect } from '../../transcript';
 import { after, before, cellOf } from '../layout/neighbours';
 import { sharedWidth, spanOfMatch, type Row, type Span } from '../layout/span';
@@ -129,4 +130,10 @@ export function explain(total: number, numerals: Numeral[], qtyColumn?: Rect): P
   return found
     .filter(({ score, qty }) => score >= 2 && qty > 0)
     .sort((a, b) => b.score - a.score)[0];
+}
+
+/** What one really cost, after any discount and whatever the price list counts in. */
+export function unitPriceOf(totalMinor: number, qty: number): number | null {
+  const each = divide(totalMinor, qty);
+  return Math.abs(each) <= LIMITS.amountMinor ? each : null;
 }

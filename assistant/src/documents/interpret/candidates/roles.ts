@@ -55,7 +55,7 @@ function roleOf(terms: Term<AmountLabel>[]): Role | null {
   if (has('excluding') && (isSum || has('tax'))) {
     return has('tax') ? 'net' : 'subtotal';
   }
-  if (has('including') && (isSum || has('taxTotal'))) {
+  if (has('including', 'rounding') && (isSum || has('taxTotal'))) {
     return has('subtotal') ? 'subtotal' : 'grandTotal';
   }
   if (has('due') && !has('account', 'change', 'tax', 'discount', 'grandTotal')) {
@@ -80,7 +80,10 @@ export function captionOf(printed: string): Caption {
 
 /** Reads leftwards, and stops before the text of another column. */
 export function captionBefore(text: string): Caption {
-  const cells = text.split('  ').filter(cell => countLetters(wordsIn(cell)) > 0);
+  const cells = text
+    .replace(/^.* {2}[\d.,]+ {2}(?=.*\p{L}{3})/u, '')
+    .split('  ')
+    .filter(cell => countLetters(wordsIn(cell)) > 0);
   const [nearest, ...wider] = cells.map((_, count) => captionOf(cells.slice(-count - 1).join(' ')));
   return wider
     .slice(0, 8)

@@ -76,10 +76,10 @@ function standingAlone(tax: Amount, near: Amount[]): TaxLine[] {
       value => percent && isTaxOn(value, percent, tax.value),
     ) ?? null;
   const isCaptioned = (tax.role === 'tax' || tax.role === 'taxTotal') && tax.clarity > 0.2;
+  // Local sales taxes have odd rates, which no discount or surcharge has.
+  const isUsual = USUAL_TAX_PERCENTS.includes(percent ?? 0) || !Number.isInteger(percent);
   const isAdded = net !== null && values.includes(net) && values.includes(net + tax.value);
-  return isCaptioned || (isAdded && !tax.role && USUAL_TAX_PERCENTS.includes(percent ?? 0))
-    ? [{ tax, percent, net }]
-    : [];
+  return isCaptioned || (isAdded && !tax.role && isUsual) ? [{ tax, percent, net }] : [];
 }
 
 /** With no word and no rate to go by: three amounts in a row that are net, a usual tax, and their sum. */

@@ -1,6 +1,6 @@
 import { CHAIN_CATEGORIES } from '../words/chains';
 import { findAddressWords, findHeadingWords, LEGAL_FORMS, PARTICLES } from '../words/parties';
-import { countLetters } from '../words/spelling';
+import { isShouted } from '../words/spelling';
 
 const listed = (lists: Record<string, string>) =>
   new Map(
@@ -11,10 +11,6 @@ const listed = (lists: Record<string, string>) =>
 
 const FORMS = listed(LEGAL_FORMS);
 const SMALL_WORDS = listed(PARTICLES);
-
-/** Mostly capitals, since OCR takes the odd capital for a small letter. */
-export const isShouted = (text: string) =>
-  (text.match(/\p{Lu}/gu)?.length ?? 0) > countLetters(text) * 0.7;
 
 /** Initials can't be spoken as a word: they lack a vowel, or are short and lack one in the middle. */
 const isInitials = (word: string) =>

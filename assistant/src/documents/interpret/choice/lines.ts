@@ -1,8 +1,8 @@
-import { divide, LIMITS, sumOf, type ExpenseLine } from '@vanclerk/core';
+import { LIMITS, sumOf, type ExpenseLine } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { signed } from '../candidates/amounts';
 import type { Item } from '../candidates/items';
-import { likenessToQuantity, numeralsOf } from '../candidates/quantities';
+import { likenessToQuantity, numeralsOf, unitPriceOf } from '../candidates/quantities';
 import { tableHeadingIn, type TableHeading } from '../candidates/table';
 import { gapBetween, rowsNear } from '../layout/neighbours';
 import { overlap, sharedWidth, spanOf, type Row, type Span } from '../layout/span';
@@ -146,10 +146,4 @@ export function chooseLines(
         doubt: isConfirmed ? null : 'lines_disagree',
       }
     : undefined;
-}
-
-/** What one really cost, after any discount and whatever the price list counts in. */
-export function unitPriceOf(totalMinor: number, qty: number): number | null {
-  const each = divide(totalMinor, qty);
-  return Math.abs(each) <= LIMITS.amountMinor ? each : null;
 }

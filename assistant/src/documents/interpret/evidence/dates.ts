@@ -6,6 +6,7 @@ import { before } from '../layout/neighbours';
 import { findDateLabels, type DateLabel } from '../words/calendar';
 import { MIXED_ORDER_COUNTRIES, MONTH_FIRST_COUNTRIES } from '../words/countries';
 import { hasKind } from '../words/lexicon';
+import { countWords } from '../words/spelling';
 import { ranked, share, weigh, type Candidate } from './weigh';
 
 /** A printed date with its order of day and month settled. */
@@ -17,7 +18,7 @@ export interface Day {
   label: DateLabel | undefined;
 }
 
-export type DayCandidate = Day & Candidate<CalendarDate>;
+export type DayCandidate = Candidate<CalendarDate> & Pick<Day, 'swapped'>;
 
 const OLDEST_DAYS = 25 * 365;
 const MOST_DATES = 100;
@@ -40,7 +41,11 @@ function ordersOf({ dates, origin }: Findings): { orders: DateOrder[]; isSettled
 }
 
 function labelFor(printed: PrintedDate): DateLabel | undefined {
-  const { terms } = labelOf(printed, findDateLabels);
+  const { terms, text } = labelOf(printed, findDateLabels);
+  if (countWords(text) > 6) {
+    // In a sentence it is the nearest word that speaks of the date.
+    return terms.findLast(term => term.kind !== 'date')?.kind;
+  }
   // In "delivery note 4711 of 3 May" the telling word stands before the number.
   const wider = terms.every(term => term.kind === 'date')
     ? findDateLabels(before(printed)?.text.replace(/^.*\d[./-]\d\d?[./-]\d+/, '') ?? '')

@@ -1,8 +1,8 @@
 import { sumOf } from '@vanclerk/core';
 import type { Findings } from '../candidates';
-import { isAddress, WEB_ADDRESS } from '../candidates/addresses';
-import { bareName, isSameParty, legalFormOf, type Name } from '../candidates/names';
-import { after, below, blockUnder, cellOf } from '../layout/neighbours';
+import { isAddress, namesStreet, WEB_ADDRESS } from '../candidates/addresses';
+import { bareName, isNameEnding, isSameParty, legalFormOf, type Name } from '../candidates/names';
+import { after, below, blockOver, blockUnder, cellOf } from '../layout/neighbours';
 import { heightOf, overlap, partOf, wordsOf, type Span } from '../layout/span';
 import { findAmountLabels } from '../words/amountLabels';
 import { findDateLabels } from '../words/calendar';
@@ -33,6 +33,8 @@ const WEIGHTS = {
   twoLines: 1,
   boilerplate: -7,
   address: -6,
+  afterAddress: -1.5,
+  fragment: -3,
   digits: -4,
   amongFigures: -5,
   sentence: -3,
@@ -68,6 +70,9 @@ function buyersCells({ rows, context }: Findings): Span[] {
 /** How much of a text is the wording of forms, which no firm is called. */
 function boilerplateIn(text: string): number {
   const headings = findHeadingWords(text).filter(term => term.kind !== 'trade');
+  if (headings.length === 0 && findHeadingWords(text).length > 0) {
+    return 0;
+  }
   const labels = [findReferenceLabels, findAmountLabels, findDateLabels].map(find =>
     coverageOf(
       text,
@@ -91,7 +96,7 @@ function chainsIn({ names }: Findings): Name[] {
 
 /** Ranks the names as that of the firm which issued the document. */
 export function weighIssuers(findings: Findings): Candidate<string>[] {
-  const { rows, names, amounts, dates, usualHeight, context } = findings;
+  const { rows, names, amounts, items, dates, usualHeight, context } = findings;
   const buyers = buyersCells(findings);
   const figureRows = new Set(amounts.map(amount => amount.row));
   const lines = [...new Set(names.map(name => name.spans[0].row))].map(row => ({
@@ -103,6 +108,9 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
   );
   const wordedRows = rows.filter(row => countLetters(row.text) > 2).slice(0, 30);
   const chains = chainsIn(findings);
+  const isAmongItems = (index: number) =>
+    index > (items[0]?.total.row.index ?? Infinity) &&
+    index <= (items.at(-1)?.total.row.index ?? 0) + 1;
 
   function scoreOf(name: Name): number {
     const { text, spans } = name;
@@ -143,10 +151,15 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
         isMisplacedChain ||
         WEB_ADDRESS.test(text) ||
         isAddress(text) ||
-        (!isChain && !hasLegalForm && isAddress(cell.text) && 0.3),
+        (!isChain && !hasLegalForm && isAddress(cell.text) && (namesStreet(cell.text) ? 0.3 : 0.8)),
+      afterAddress:
+        !isChain && !hasLegalForm && blockOver(first, 2).some(line => namesStreet(line.text)),
+      fragment: !isChain && (isNameEnding(text) || text.startsWith('(')),
       digits: share(countDigits(text) / 6),
       amongFigures:
-        figureRows.has(first.row) || dates.some(date => date.hasYear && overlap(date, cell)),
+        figureRows.has(first.row) ||
+        isAmongItems(first.row.index) ||
+        dates.some(date => date.hasYear && overlap(date, cell)),
       sentence:
         countWords(text) > 7 || /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text) || cell.text.endsWith(':'),
       lowerCase: !isChain && !/\p{Lu}/u.test(text),

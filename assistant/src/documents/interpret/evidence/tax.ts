@@ -18,6 +18,8 @@ const WEIGHTS = {
   provenLines: 0.7,
   basesExceedTotal: -4,
   repeatsRate: -1.5,
+  /** So small a share is a zero that was misread. */
+  negligible: -1,
 };
 
 /** No country's tax is a larger share of the total. */
@@ -62,6 +64,7 @@ export function taxWeigher({ amounts, taxLines }: Findings): (total: number) => 
       basesExceedTotal:
         sumOf([...new Set(lines.map(line => line.net ?? 0))], net => net) > total + 5,
       repeatsRate: percents.length - new Set(percents).size,
+      negligible: value < total / 500,
     };
     return {
       lines,

@@ -54,7 +54,18 @@ export const isOneDigitOff = (a: number, b: number) => distance(String(a), Strin
 function isSuperseded(total: TotalCandidate, all: TotalCandidate[], workings: Workings): boolean {
   const isSettlement = (parts: Amount[]) =>
     withRole(parts, 'account', 'paid', 'cash', 'card', 'change', 'aside').length > 0;
+  const [printed] = total.printings;
+  const isPart = printed?.role === 'subtotal' || printed?.role === 'net';
   const successors = [
+    ...all
+      .filter(
+        ({ value, printings: [later] }) =>
+          isPart &&
+          later?.role !== 'cash' &&
+          (later?.row.index ?? 0) > printed.row.index &&
+          Math.abs(value / total.value - 1) < 0.3,
+      )
+      .map(({ value }) => value),
     ...workings.roundings.filter(({ from }) => from === total.value).map(({ to }) => to),
     ...workings.columnSums
       .filter(({ from, parts }) => from.value === total.value && !isSettlement(parts))

@@ -25,6 +25,7 @@ interface Letter {
   letter: string;
   offset: number;
   startsWord: boolean;
+  word: { length: number };
 }
 
 /** Shapes that print and OCR confuse count as one letter. */
@@ -44,7 +45,9 @@ function lettersOf(text: string): Letter[] {
       previous.isSign ||
       (previous.isLower && lower !== character);
     for (const letter of lower <= 'z' ? lower : fold(lower)) {
-      letters.push({ letter: LOOKALIKES[letter] ?? letter, offset, startsWord });
+      const word = (!startsWord && letters.at(-1)?.word) || { length: 0 };
+      word.length += 1;
+      letters.push({ letter: LOOKALIKES[letter] ?? letter, offset, startsWord, word });
       startsWord = false;
     }
     previous = { offset, isSign, isLower: character !== character.toUpperCase() };
@@ -71,6 +74,8 @@ function treeOf<Kind extends string>(lists: WordLists<Kind>): Branch<Kind> {
 
 function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, looseFrom: number) {
   let best: { kind: Kind; to: number; isExact: boolean; merit: number } | undefined;
+  // One wrong letter turns a short word into another: "total eat in" is no "total vat".
+  const isInLongWord = (at: number) => (letters[at]?.word.length ?? 0) > 3;
   const walk = (branch: Branch<Kind> | undefined, at: number, hasSlipped: boolean) => {
     if (!branch) {
       return;
@@ -84,12 +89,16 @@ function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, lo
       best = { kind, to: at, isExact, merit };
     }
     walk(next.get(letters[at]?.letter ?? ''), at + 1, hasSlipped);
-    if (!hasSlipped && looseFrom < Infinity) {
+    if (
+      !hasSlipped &&
+      looseFrom < Infinity &&
+      (isInLongWord(at) || (isInLongWord(at - 1) && endsWord))
+    ) {
       if (!endsWord || letters[at + 1]?.startsWord === false) {
         walk(branch, at + 1, true);
       }
       for (const other of next.values()) {
-        walk(other, at + 1, true);
+        walk(isInLongWord(at) ? other : undefined, at + 1, true);
         walk(other, at, true);
       }
     }

@@ -47,3 +47,7 @@ export function clipped(text: string, length: number): string {
         .replace(/\s\S{0,30}$|[\ud800-\udbff]$/, '')
         .trim();
 }
+
+/** Mostly capitals, since OCR takes the odd capital for a small letter. */
+export const isShouted = (text: string) =>
+  (text.match(/\p{Lu}/gu)?.length ?? 0) > countLetters(text) * 0.7;

@@ -1,0 +1,35 @@
+import { LIMITS } from '@vanclerk/core';
+import type { Findings } from '../candidates';
+import { isAmong, sheetOf } from '../candidates/sheet';
+import { weighClients } from '../evidence/client';
+import { weighSites } from '../evidence/site';
+import { weighWantedDays } from '../evidence/wanted';
+import { clipped } from '../words/spelling';
+import { asName } from './casing';
+import { choose, type Bar, type Choices } from './choice';
+import { chooseContact } from './contact';
+import { chooseDay } from './dates';
+import { chooseName } from './issuer';
+import { chooseNumber } from './references';
+import { chooseWork } from './work';
+
+const SITE: Bar = { taken: 0.5, sure: 5 };
+const WANTED: Bar = { taken: 2, sure: 4 };
+
+export function chooseWorkOrder(findings: Findings): Choices {
+  const sheet = sheetOf(findings);
+  const clientName = chooseName(weighClients(findings, sheet));
+  const sites = weighSites(findings, sheet, clientName?.value)
+    .filter(
+      (site, index, all) => !all.slice(0, index).some(better => isAmong(site.spans, better.spans)),
+    )
+    .map(site => ({ ...site, value: clipped(asName(site.value), LIMITS.nameLength) }));
+  return {
+    clientName,
+    address: choose(sites, SITE),
+    date: chooseDay(weighWantedDays(findings), WANTED),
+    number: chooseNumber(findings),
+    ...chooseContact(findings, sheet),
+    ...chooseWork(findings, sheet),
+  };
+}

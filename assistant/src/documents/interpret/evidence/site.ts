@@ -1,0 +1,114 @@
+import type { Findings } from '../candidates';
+import { addressesIn, EMAIL, hasPostcode, isAddress, namesStreet } from '../candidates/addresses';
+import { isSameParty } from '../candidates/names';
+import { entriesOf, isAmong, isProse, linesOf, type Sheet } from '../candidates/sheet';
+import { below, blockOver, cellOf } from '../layout/neighbours';
+import { excerptOf, type Paragraph } from '../layout/paragraphs';
+import type { Span } from '../layout/span';
+import { hasKind } from '../words/lexicon';
+import { countDigits, countLetters, lettersAndDigits } from '../words/spelling';
+import { findFormLabels, findLetterWords } from '../words/workOrders';
+import { ranked, weigh, type Candidate } from './weigh';
+
+const WEIGHTS = {
+  hasStreet: 3,
+  hasNumber: 1,
+  calledSite: 4,
+  calledAddress: 2.5,
+  inSentence: 2,
+  afterSiteWord: 1.5,
+  /** The client's own address is the site only where there is no other. */
+  clientsOwn: -2.5,
+  inSmallPrint: -3,
+  atPageEdge: -1,
+};
+
+const joined = (lines: Span[]): Paragraph => ({
+  lines,
+  text: lines.map(line => line.text.replace(/,$/, '')).join(', '),
+});
+
+const isPartOfAddress = ({ text }: Span) =>
+  !EMAIL.test(text) &&
+  countDigits(text) < countLetters(text) + 6 &&
+  (isAddress(text) || !isProse(text));
+
+/** An address that ends its line may have its town on the next, or in a box of its own. */
+function withTown(address: Paragraph, sheet: Sheet): Paragraph {
+  const last = address.lines.at(-1);
+  if (
+    !last ||
+    hasPostcode(address.text.slice(1).replace(/^\d+/, '')) ||
+    last.end < cellOf(last).end
+  ) {
+    return address;
+  }
+  const under = below(last, 1);
+  const boxes = entriesOf(sheet, 'town').flatMap(entry => entry.lines.slice(0, 1));
+  const towns =
+    under &&
+    hasPostcode(under.text) &&
+    !namesStreet(under.text) &&
+    !isProse(under.text) &&
+    !isAmong([under], boxes)
+      ? [under]
+      : boxes.filter(({ row }) => Math.abs(row.index - last.row.index - 1) <= 1);
+  return {
+    lines: [...address.lines, ...towns],
+    text: [address, ...towns].map(part => part.text).join(', '),
+  };
+}
+
+/** Ranks the addresses as the place where the work is to be done. */
+export function weighSites(
+  { rows, context }: Findings,
+  sheet: Sheet,
+  client = '',
+): Candidate<string>[] {
+  const labelled = entriesOf(sheet, 'site', 'address').map(entry =>
+    joined(entry.lines.slice(0, 4).filter(isPartOfAddress)),
+  );
+  const found = sheet.paragraphs.flatMap(paragraph =>
+    addressesIn(paragraph.text).map(({ start, end }) => ({
+      ...excerptOf(paragraph, start, end),
+      lead: paragraph.text.slice(Math.max(0, start - 60), start),
+      isInSentence: isProse(paragraph.text.slice(0, start) + paragraph.text.slice(end)),
+    })),
+  );
+  const ownStreet = lettersAndDigits(
+    context.business.address?.split(/[,\n]/).find(namesStreet) ?? '',
+  );
+  const isOwn = ({ text, lines }: Paragraph) =>
+    isAmong(lines, sheet.ownBlock) ||
+    (ownStreet !== '' && text.split(',').some(part => lettersAndDigits(part) === ownStreet));
+  return ranked(
+    [...labelled.map(address => ({ ...address, lead: '', isInSentence: false })), ...found]
+      .filter(address => address.text && !isOwn(address))
+      .map(address => {
+        const { text, lines, lead, isInSentence } = address;
+        const over = lines.slice(0, 1).flatMap(line => blockOver(line, 3));
+        const calledSite = isAmong(lines, linesOf(sheet, 'site'));
+        const score = weigh(WEIGHTS, {
+          hasStreet: namesStreet(text) || addressesIn(text).length > 0,
+          hasNumber: /\d/.test(text),
+          calledSite: calledSite && (/\d/.test(text) && countLetters(text) > 5 ? 1 : 0.4),
+          calledAddress: !calledSite && isAmong(lines, linesOf(sheet, 'address')),
+          inSentence: isInSentence || isAmong(lines, linesOf(sheet, 'subject', 'work')),
+          afterSiteWord:
+            !calledSite &&
+            [lead, ...over.map(line => line.text)].some(words =>
+              hasKind(findFormLabels(words), 'site', 'contact'),
+            ),
+          clientsOwn:
+            !calledSite &&
+            !isInSentence &&
+            (isAmong(lines, [...sheet.signature, ...linesOf(sheet, 'payer', 'sender')]) ||
+              [lead, ...over.map(line => line.text)].some(words => isSameParty(words, client))),
+          inSmallPrint: hasKind(findLetterWords(lead), 'smallPrint'),
+          atPageEdge: lines.some(({ row }) => row.index < 4 || row.index >= rows.length - 2),
+        });
+        const whole = withTown(address, sheet);
+        return { value: whole.text, spans: whole.lines, score };
+      }),
+  );
+}
