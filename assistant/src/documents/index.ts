@@ -1,2 +1,3 @@
 export * from './reader';
 export { createImaging } from './imaging/createImaging';
+export { createReader, READING_TIMEOUT_MS, type ReaderOptions } from './createReader';

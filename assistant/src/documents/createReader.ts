@@ -1,0 +1,37 @@
+import { availableParallelism } from 'node:os';
+import { READING_FAILURES } from '@vanclerk/core';
+import { createProcessPool, TaskTimedOut } from './processes/processPool';
+import { reasonOf } from './processes/reasonOf';
+import { UnreadableDocument, type DocumentReader } from './reader';
+import type * as tasks from './readerTasks';
+
+export interface ReaderOptions {
+  /** How many documents are read at once. Others wait their turn. */
+  processes?: number;
+  /** For one document, from when its turn comes. */
+  timeoutMs?: number;
+}
+
+export const READING_TIMEOUT_MS = 90_000;
+
+export function createReader({
+  processes = availableParallelism() >= 4 ? 2 : 1,
+  timeoutMs = READING_TIMEOUT_MS,
+}: ReaderOptions = {}): DocumentReader {
+  const readers = createProcessPool<typeof tasks>({
+    tasks: new URL('./readerTasks.ts', import.meta.url),
+    processes,
+    keepWarm: true,
+    timeoutMs,
+  });
+
+  return {
+    read: (files, context) =>
+      readers.run('read', { files, context }).catch((cause: unknown) => {
+        const reason =
+          cause instanceof TaskTimedOut ? 'timed_out' : reasonOf(cause, READING_FAILURES);
+        throw new UnreadableDocument(reason ?? 'reader_error', { cause });
+      }),
+    close: () => readers.close(),
+  };
+}
