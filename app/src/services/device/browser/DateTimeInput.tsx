@@ -1,6 +1,7 @@
 import { isCalendarDate } from '@vanclerk/core';
 import { useEffect, useRef, useState, type CSSProperties } from 'react';
 import { View } from 'react-native';
+import { colors, sizes } from '../../../theme';
 import type { DateTimeInputProps } from '../device';
 
 /** Without a last day, browsers let a year run to six digits. */
@@ -52,18 +53,29 @@ export function DateTimeInput(props: DateTimeInputProps) {
   );
 }
 
-// The inset leaves the face's own border and focus ring in sight.
-const shown: CSSProperties = {
+const unseen: CSSProperties = {
   position: 'absolute',
-  inset: 2,
-  width: 'calc(100% - 4px)',
-  height: 'calc(100% - 4px)',
-  boxSizing: 'border-box',
-  padding: '0 10px',
+  bottom: 0,
+  left: 0,
+  width: '100%',
+  height: '100%',
+  padding: 0,
   border: 0,
-  borderRadius: 6,
   outline: 0,
   font: 'inherit',
+  opacity: 0,
+  cursor: 'pointer',
 };
 
-const unseen: CSSProperties = { ...shown, opacity: 0, cursor: 'pointer' };
+// Covers the face's value, and leaves its label, ring and button in sight.
+const shown: CSSProperties = {
+  ...unseen,
+  bottom: 3,
+  left: 10,
+  width: `calc(100% - ${10 + sizes.touch}px)`,
+  height: '50%',
+  color: colors.text,
+  background: colors.card,
+  opacity: 1,
+  cursor: 'text',
+};

@@ -28,3 +28,8 @@ body {
   width: 96px;
   margin: auto;
 }
+
+/* A date or time field draws its own icon. */
+::-webkit-calendar-picker-indicator {
+  display: none;
+}
