@@ -1,15 +1,17 @@
-import { transformSync } from '@babel/core';
 import { LANGUAGES } from '@vanclerk/core';
+import { execFileSync } from 'node:child_process';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 const app = path.join(__dirname, '../../app');
 
 describe("a release's server address", () => {
+  // In a process of its own, because Jest compiles this file with the very config under test.
   function compileWith(address: string) {
-    process.env.VANCLERK_SERVER_URL = address;
-    const options = { cwd: app, filename: 'index.js', envName: 'production' };
-    return transformSync('fetch(process.env.VANCLERK_SERVER_URL)', options).code;
+    const script = `require('@babel/core').transformSync(
+      'fetch(process.env.VANCLERK_SERVER_URL)', { filename: 'index.js' }).code`;
+    const env = { BABEL_ENV: 'production', VANCLERK_SERVER_URL: address };
+    return String(execFileSync(process.execPath, ['-p', script], { cwd: app, env, stdio: 'pipe' }));
   }
 
   it('is written into the code', () => {
@@ -17,7 +19,7 @@ describe("a release's server address", () => {
   });
 
   it.each(['', 'office.example', 'http://office.example'])('cannot be "%s"', address => {
-    expect(() => compileWith(address)).toThrow('VANCLERK_SERVER_URL');
+    expect(() => compileWith(address)).toThrow('Set VANCLERK_SERVER_URL');
   });
 });
 
