@@ -70,10 +70,12 @@ const unseen: CSSProperties = {
 // Covers the face's value, and leaves its label, ring and button in sight.
 const shown: CSSProperties = {
   ...unseen,
-  bottom: 3,
+  bottom: 6,
   left: 10,
   width: `calc(100% - ${10 + sizes.touch}px)`,
-  height: '50%',
+  height: '46%',
+  fontSize: 15,
+  fontWeight: 600,
   color: colors.text,
   background: colors.card,
   opacity: 1,
