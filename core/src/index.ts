@@ -34,4 +34,5 @@ export * as field from './rules/fields';
 export * from './rules/permissions';
 export * from './rules/refusal';
 export * from './rules/validate';
+export * from './sortBy';
 export * from './text/fold';

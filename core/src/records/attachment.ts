@@ -33,6 +33,8 @@ export const newAttachmentSchema = z.strictObject({
   kind: z.enum(ATTACHMENT_KINDS).default('capture'),
   /** What the sender believes. The server goes by the content. */
   mime: field.text(100).optional(),
+  /** Instead of the first file's own name. */
+  name: field.name.optional(),
   jobId: field.id.optional(),
   expenseId: field.id.optional(),
 });

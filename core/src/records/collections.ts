@@ -158,3 +158,7 @@ export function assertMaySet(role: Role, collection: CollectionName, input: obje
     throw new Refusal('forbidden', 'errors.forbidden', { fields });
   }
 }
+
+/** Where a collection's routes are: `/expenses`, `/job-lines`. */
+export const pathOf = (collection: CollectionName) =>
+  `/${collection.replace(/[A-Z]/g, letter => `-${letter.toLowerCase()}`)}`;

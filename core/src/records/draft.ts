@@ -68,3 +68,7 @@ export type Duplicate = z.output<typeof duplicateSchema>;
 export type DraftEvidence = z.output<typeof draftEvidenceSchema>;
 export type NewDraft = z.output<typeof newDraftSchema>;
 export type DraftPatch = z.output<typeof draftPatchSchema>;
+
+/** Its reading has ended, well or badly, and now it needs a person. */
+export const awaitsReview = ({ status }: { status: DraftStatus }) =>
+  status === 'ready' || status === 'failed';

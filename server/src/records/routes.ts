@@ -4,6 +4,7 @@ import {
   assertMaySet,
   COLLECTIONS,
   field,
+  pathOf,
   Refusal,
   type Permission,
 } from '@vanclerk/core';
@@ -40,12 +41,12 @@ const idOf = (request: FastifyRequest) => (request.params as Identified).id;
 /** The REST routes of one resource. Each feature says which it has, who may, and what they do. */
 export function recordRoutes<Row extends Owned>(
   app: FastifyInstance,
-  path: string,
   resource: Resource<Row>,
   details?: Details<Row>,
 ) {
   const { collection } = resource;
   const { schema, read } = COLLECTIONS[collection];
+  const path = pathOf(collection);
   const tags = [collection];
   const record = z.object({ ...schema.shape, ...details?.schema.shape }).partial();
 

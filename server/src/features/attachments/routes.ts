@@ -25,7 +25,7 @@ export const attachmentFeature: Feature = {
   async memberRoutes(app) {
     const { database, files } = app.services;
     await app.register(multipart, { limits: UPLOAD_LIMITS });
-    const routes = recordRoutes(app, '/attachments', attachments, attachmentLinks);
+    const routes = recordRoutes(app, attachments, attachmentLinks);
     routes.read();
     routes.remove('attachments.manage', deleteAttachment);
 

@@ -73,9 +73,10 @@ export async function receiveUpload(request: FastifyRequest, storageKey: string)
   if (stored.length > 1 && stored.some(file => file.mime === PDF)) {
     throw rejected('pdf_among_others');
   }
+  const given = validate(newAttachmentSchema, Object.fromEntries(fields));
   return {
-    ...validate(newAttachmentSchema, Object.fromEntries(fields)),
-    name: first.name,
+    ...given,
+    name: given.name ?? first.name,
     mime: first.mime,
     storageKey,
     fileMimes: stored.map(file => file.mime),

@@ -29,6 +29,6 @@ export const businessFeature: Feature = {
   },
 
   async memberRoutes(app) {
-    recordRoutes(app, '/businesses', businesses).read();
+    recordRoutes(app, businesses).read();
   },
 };

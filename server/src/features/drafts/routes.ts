@@ -7,7 +7,7 @@ import { failLostReadings, readDraft } from './reading';
 
 export const draftFeature: Feature = {
   async memberRoutes(app) {
-    const routes = recordRoutes(app, '/drafts', drafts, {
+    const routes = recordRoutes(app, drafts, {
       schema: draftEvidenceSchema,
       load: (_context, rows) => rows.map(({ evidence }) => ({ evidence })),
     });

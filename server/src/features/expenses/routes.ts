@@ -6,7 +6,7 @@ import { expenses } from './model';
 
 export const expenseFeature: Feature = {
   async memberRoutes(app) {
-    const routes = recordRoutes(app, '/expenses', expenses);
+    const routes = recordRoutes(app, expenses);
     routes.read();
     routes.create('expenses.manage', newExpenseSchema, createExpense);
     routes.update('expenses.manage', expensePatchSchema, updateExpense);

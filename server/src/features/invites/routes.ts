@@ -19,7 +19,7 @@ export const inviteFeature: Feature = {
   },
 
   async memberRoutes(app) {
-    const routes = recordRoutes(app, '/invites', invites);
+    const routes = recordRoutes(app, invites);
     routes.read();
     routes.create('team.manage', newInviteSchema, createInvite);
     routes.action('resend', 'team.manage', z.strictObject({}), resendInvite);

@@ -6,7 +6,7 @@ import { members } from './model';
 
 export const memberFeature: Feature = {
   async memberRoutes(app) {
-    const routes = recordRoutes(app, '/members', members);
+    const routes = recordRoutes(app, members);
     routes.read();
     routes.update('team.profile', memberPatchSchema, updateMember);
     routes.remove('team.manage', removeMember);
