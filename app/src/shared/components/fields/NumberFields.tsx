@@ -78,7 +78,8 @@ function NumberField({
         ref: input,
         autoComplete: 'off',
         autoCorrect: false,
-        selectTextOnFocus: true,
+        // In a browser this selects on a timer, which would swallow the first keys typed.
+        selectTextOnFocus: Platform.OS !== 'web',
         value: typed ?? (value === null || Number.isNaN(value) ? '' : write(value)),
         onChangeText(text) {
           setTyped(text);

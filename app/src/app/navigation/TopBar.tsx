@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { awaitsReview } from '@vanclerk/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useCollection, useIsOnline, useMember } from '../../services/workspace';
+import {
+  ActionMenu,
+  Avatar,
+  Button,
+  IconButton,
+  Logo,
+  Row,
+  Text,
+  Touchable,
+} from '../../shared/components';
+import { colors, radii, sizes, spacing } from '../../theme';
+import { screensFor } from './screens';
+import { openSection, SECTIONS, type Section } from './sections';
+import { TopBarItem } from './TopBarItem';
+
+/** From this width the two buttons have their labels, and seven sections fit beside them. */
+const ROOMY = 1380;
+
+/** The desktop's navigation. `current` is the name of the screen in view. */
+export function TopBar({ current }: { current: string | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const member = useMember();
+  const isOnline = useIsOnline();
+  const { width } = useWindowDimensions();
+  const draftCount = useCollection('drafts').all.filter(awaitsReview).length;
+
+  const screens = screensFor(member.role);
+  const areaOf = (name?: string) =>
+    screens.find(screen => screen.name === name)?.path.split('/')[0];
+  const itemFor = (name: Section) => ({
+    label: t(`navigation.sections.${name}`),
+    isActive: areaOf(name) === areaOf(current),
+    count: name === 'Drafts' ? draftCount : 0,
+    onPress: () => openSection(navigation, name),
+  });
+  const items = SECTIONS.filter(areaOf).map(itemFor);
+  const overflow = items.splice(width >= 1180 ? 7 : 4);
+  const assistant = {
+    icon: 'sparkles',
+    label: t('navigation.askAssistant'),
+    disabled: !isOnline,
+    onPress: () => navigation.navigate('Chat'),
+  } as const;
+  const capture = {
+    icon: 'camera-outline',
+    label: t('navigation.capture'),
+    onPress: () => navigation.navigate('Capture'),
+  } as const;
+
+  return (
+    <Row role="banner" style={styles.bar}>
+      <Logo size={40} />
+      <Text variant="title" style={styles.name}>
+        Vanclerk
+      </Text>
+      <Row role="navigation" gap="xs" grow>
+        {items.map(item => (
+          <TopBarItem key={item.label} {...item} />
+        ))}
+        <ActionMenu
+          title={t('navigation.sections.More')}
+          actions={overflow}
+          renderTrigger={open => (
+            <TopBarItem
+              label={t('navigation.sections.More')}
+              isActive={overflow.some(item => item.isActive)}
+              opensMenu
+              onPress={open}
+            />
+          )}
+        />
+      </Row>
+      {width >= ROOMY ? (
+        <Button {...assistant} variant="secondary" />
+      ) : (
+        <IconButton {...assistant} variant="outlined" />
+      )}
+      {width >= ROOMY ? (
+        <Button {...capture} variant="tinted" />
+      ) : (
+        <IconButton {...capture} variant="tinted" />
+      )}
+      <Touchable
+        aria-label={t('navigation.sections.Settings')}
+        style={styles.avatar}
+        onPress={() => openSection(navigation, 'Settings')}
+      >
+        <Avatar name={member.name} tone="brand" size={sizes.touch} />
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    paddingVertical: spacing.md,
+    paddingHorizontal: sizes.wideGutter,
+    backgroundColor: colors.card,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+  },
+  name: { marginRight: spacing.lg },
+  avatar: { borderRadius: radii.full },
+});

@@ -1,0 +1,3 @@
+export * from './FirstSyncScreen';
+export * from './SignInScreen';
+export * from './WelcomeScreen';

@@ -1,0 +1,3 @@
+export * from './components/Thumbnail';
+export * from './hooks/useImage';
+export * from './hooks/useUpload';

@@ -1,0 +1,4 @@
+import { useQueue } from '../../../services/workspace';
+
+export const useRefusedCount = () =>
+  useQueue(entries => entries.filter(entry => entry.state === 'refused').length);

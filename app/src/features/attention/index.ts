@@ -1,0 +1,3 @@
+export * from './components/AttentionBanner';
+export * from './components/OfflineBanner';
+export * from './hooks/useRefusedCount';

@@ -1,0 +1,2 @@
+export * from './components/ExpenseRow';
+export * from './hooks/useCategories';

@@ -1,0 +1,3 @@
+export * from './FormFooter';
+export * from './useForm';
+export * from './useLeaveGuard';

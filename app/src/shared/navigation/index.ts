@@ -1,0 +1,2 @@
+export * from './MissingRecord';
+export type * from './routes';
