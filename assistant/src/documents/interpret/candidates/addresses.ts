@@ -9,7 +9,7 @@ const POSTCODES = [
   /\b[A-Z]\d[A-Z] ?\d[A-Z]\d\b/,
 ];
 
-export const EMAIL = /[\w.+-]{1,64}@[\w-]{1,63}(?:\.[\w-]{1,63}){0,3}\.[a-z]{2,12}\b/i;
+export const EMAIL = /[\w.+-]{1,64} ?@ ?[\w-]{1,63}(?:\.[\w-]{1,63}){0,3}\.[a-z]{2,12}\b/i;
 export const WEB_ADDRESS =
   /(?:www\.|@|\/\/)([a-z\d-]{3,63})\.[a-z]|\b([a-z\d-]{3,63})\.(?:com|net|co\.uk|ca|fr|be|de|at|ch|es|mx)\b/i;
 

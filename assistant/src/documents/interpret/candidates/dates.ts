@@ -27,12 +27,13 @@ const SHAPES = [
   { isLoose: true, pattern: String.raw`(?<![\d.,:])(\d\d)[.,](\d\d)[.,:](\d\d)(?![.,:]?\d)` },
   { isLoose: true, pattern: String.raw`(?<!\d)(\d\d)[ ./17-](\d\d)[ ./17-]?(20\d\d)${END}` },
   { isLoose: true, pattern: String.raw`(?<!\d)(\d\d)(\d\d)[./-](20\d\d)${END}` },
+  { isLoose: true, pattern: String.raw`(?<!\d)(\d\d)(\d\d)(20\d\d)(?= *\d\d?:\d\d)` },
 ].map(({ isLoose, pattern }) => ({ isLoose, pattern: new RegExp(pattern, 'g') }));
 
 const DAY_AND_MONTH = /(?<![\d./-])(\d\d?)(?:\/(\d\d)(?![\d/"])|\.(\d\d?)\.(?!\d))/g;
 const ORDINAL = '(?:st|nd|rd|th|er|[º°])?';
 const DAY_BEFORE = new RegExp(
-  String.raw`(?<!\d[:.,]?)(\d\d?)${ORDINAL}[ ./-]{0,2}(?:(?:de|of) ?)?$`,
+  String.raw`(?<!#|\d[:.,]?)(\d\d?)${ORDINAL}[ ./-]{0,2}(?:(?:de|of) ?)?$`,
   'i',
 );
 const YEAR_AFTER = new RegExp(
@@ -40,7 +41,7 @@ const YEAR_AFTER = new RegExp(
   'i',
 );
 const DAY_AND_YEAR_AFTER = new RegExp(
-  String.raw`^[ ./-]{0,2}(\d\d?)${ORDINAL}(?:[ .,/'’-]{1,3}|(?=20\d\d))(${YEAR})(?! ?[ap]m\b)${END}`,
+  String.raw`^[ ./-]{0,2}(\d\d?)${ORDINAL}(?:[ .,/'’-]{1,4}|(?=20\d\d))(${YEAR})(?! ?[ap]m\b)${END}`,
   'i',
 );
 const DAY_AFTER = new RegExp(String.raw`^\.? (\d\d?)${ORDINAL}(?![.,:]?\d)`, 'i');
@@ -96,7 +97,7 @@ function namedDates(row: Row, thisYear: string): PrintedDate[] {
       shape.exec(rest),
     );
     return [
-      both?.[2]?.length === 4 && printed('', both[0], both[1], both[2]),
+      both && /\d{4}|['’]/.test(both[0]) && printed('', both[0], both[1], both[2]),
       dayBefore && yearAfter && printed(dayBefore[0], yearAfter[0], dayBefore[1], yearAfter[1]),
       both && printed('', both[0], both[1], both[2]),
       dayBefore && printed(dayBefore[0], '', dayBefore[1]),

@@ -1,8 +1,8 @@
 import { after, below, gapBetween } from '../layout/neighbours';
-import { heightOf, partOf, trimmed, type Row, type Span } from '../layout/span';
+import { partOf, sharedWidth, trimmed, type Row, type Span } from '../layout/span';
 import { findDateLabels } from '../words/calendar';
 import { findReferenceLabels } from '../words/references';
-import { countDigits, countLetters, countWords, coverageOf } from '../words/spelling';
+import { countDigits, countLetters, countWords, coverageOf, isShouted } from '../words/spelling';
 import { findFormLabels, findLetterWords, type FormLabel } from '../words/workOrders';
 
 /** A label on a form, with the lines that were filled in for it. */
@@ -18,48 +18,40 @@ const MOST_LINES = 25;
 /** In heights of the text. Tasks stand further apart than the lines of an address. */
 const WIDEST_GAP = { work: 2.2, other: 1 };
 
+const PARTIES: FormLabel[] = ['payer', 'customer', 'contact', 'contractor', 'site'];
+/** Labels after which handwriting follows, with no colon between. */
+const FILLED_IN: FormLabel[] = ['customer', 'name', 'contact', 'site', 'address', 'phone'];
+
 /** The label that a cell starts with. An unknown one is told by its colon. */
 function promptIn(cell: Span): Prompt | undefined {
   const [head] = /^(?:\d\d?[.)]? )?[^:\d]{1,40}?(?::|\.{3,})/.exec(cell.text) ?? [];
   const text = head ?? cell.text;
+  const promptOf = (kind: FormLabel, end = text.length) => ({ kind, label: partOf(cell, 0, end) });
   const terms = findFormLabels(text);
-  const [first] = terms;
-  const label = partOf(cell, 0, text.length);
-  const otherCoverage = Math.max(
-    ...[findReferenceLabels, findDateLabels].map(find => coverageOf(text, find(text))),
-  );
+  const term = terms.find(({ kind }) => kind !== 'heading');
+  const coverage = coverageOf(text, terms);
+  const asDateOrNumber = Math.max(...[findReferenceLabels, findDateLabels].map(find => coverageOf(text, find(text))));
   const isBare = !!head || countDigits(text.slice(2)) === 0;
-  if (
-    !first ||
-    countLetters(text.slice(0, first.start)) > 0 ||
-    otherCoverage > coverageOf(text, terms)
-  ) {
-    return (head && countWords(head) <= 4) || (isBare && otherCoverage > 0.7)
-      ? { kind: 'other', label }
-      : undefined;
+  const isUnknown = head ? countWords(head) <= 4 && !/^\p{Ll}|\p{Ll}{4}\. |^[-•]/u.test(head) : isBare && Math.max(asDateOrNumber, coverage) > 0.7;
+  const unknown = isUnknown ? promptOf('other') : undefined;
+  if (!term || countLetters(text.slice(0, terms[0]?.start)) > 0 || asDateOrNumber > coverage) {
+    return unknown;
   }
-  const isNumbered =
-    findReferenceLabels(text.slice(first.end))[0]?.kind === 'number' &&
-    first.kind !== 'address' &&
-    first.kind !== 'phone';
-  const isTiny = first.end - first.start < 4;
-  const isWhole = isTiny
-    ? countWords(text) <= 1
-    : countWords(text) <= 5 && (!!head || coverageOf(text, terms) >= 0.55);
-  if (isBare && isWhole) {
-    return { kind: isNumbered ? 'other' : first.kind, label };
+  const rest = text.slice(term.end);
+  if (findReferenceLabels(rest)[0]?.kind === 'number' && isBare && !['address', 'phone'].includes(term.kind)) {
+    return countWords(text) <= 4 ? promptOf('other') : undefined;
   }
-  if (head) {
-    return countWords(head) <= 4 ? { kind: 'other', label } : undefined;
+  if (term.end - term.start < 4) {
+    return countWords(text) <= 1 ? promptOf(term.kind) : unknown;
   }
-  // Handwriting follows a printed label with nothing between.
-  const isFilledIn =
-    cell.row.isScanned && !isTiny && /^\W{0,2}[\p{Lu}\d]/u.test(text.slice(first.end));
-  return isFilledIn &&
-    !isNumbered &&
-    ['customer', 'name', 'contact', 'address', 'phone'].includes(first.kind)
-    ? { kind: first.kind, label: partOf(cell, 0, first.end) }
-    : undefined;
+  const isFilledIn = isBare ? cell.row.isScanned && terms.length === 1 && !isShouted(text) && countWords(rest) > 1 : true;
+  if (!head && isFilledIn && FILLED_IN.includes(term.kind) && /^\.? ?[\p{Lu}\d]/u.test(rest) && (term.kind !== 'site' || !isBare)) {
+    return promptOf(term.kind, term.end);
+  }
+  // In "tenant phone" and "customer address" the last word says what follows.
+  const kind = terms.at(-1)?.kind === 'phone' || (term.kind === 'customer' && terms.at(-1)?.kind === 'address') ? terms.at(-1)?.kind : undefined;
+  const isLabel = head ? coverage > 0.25 : coverage >= 0.55 && !/^\p{Ll}.*\.$/u.test(text);
+  return isBare && isLabel && countWords(text) <= 6 ? promptOf(kind ?? term.kind) : unknown;
 }
 
 const richnessOf = ({ text }: Span) =>
@@ -90,6 +82,38 @@ function firstLineOf(
   return !isInStrip && (lead > 0 || gapBetween(cell, under) > 1) ? beside : under;
 }
 
+/** A value goes on downwards until a blank, a greeting, or the row of another label. */
+function linesOf(prompt: Prompt, cell: Span, prompts: Map<Span, Prompt>): Span[] {
+  const lines: Span[] = [];
+  let line = firstLineOf(prompt, cell, prompts);
+  const isBeside = line?.row === cell.row && line.start > cell.end;
+  const isAnother = (next: Span) =>
+    prompts.has(next) ||
+    findLetterWords(next.text).some(({ kind, start }) => start === 0 && (kind === 'salutation' || kind === 'closing')) ||
+    (isBeside && next.row.cells.some(other => sharedWidth(other.rect, cell.rect) > 0));
+  while (line && lines.length < (prompt.kind === 'subject' ? 1 : MOST_LINES)) {
+    lines.push(line);
+    const next = below(line, prompt.kind === 'work' ? WIDEST_GAP.work : WIDEST_GAP.other);
+    line = next && !isAnother(next) ? next : undefined;
+  }
+  return lines;
+}
+
+/** "Name" and "Address" belong to the party whose heading they stand under. */
+function inSection(entry: Entry, earlier: Entry[]): Entry {
+  const { label, kind } = entry;
+  const heading = earlier.findLast(
+    other =>
+      PARTIES.includes(other.kind) &&
+      other.lines.length === 0 &&
+      other.label.row !== label.row &&
+      label.row.index - other.label.row.index <= 5 &&
+      other.label.rect.left < label.rect.right,
+  );
+  const isAdopted = kind === 'name' || (kind === 'address' && heading?.kind !== 'customer' && heading?.kind !== 'contact');
+  return heading && isAdopted ? { ...entry, kind: heading.kind } : entry;
+}
+
 export function findEntries(rows: Row[]): Entry[] {
   const prompts = new Map(
     rows
@@ -99,22 +123,7 @@ export function findEntries(rows: Row[]): Entry[] {
         return prompt ? [[cell, prompt] as const] : [];
       }),
   );
-  return [...prompts].map(([cell, prompt]) => {
-    const lines: Span[] = [];
-    let line = firstLineOf(prompt, cell, prompts);
-    while (line && lines.length < MOST_LINES) {
-      lines.push(line);
-      const next = below(line, prompt.kind === 'work' ? WIDEST_GAP.work : WIDEST_GAP.other);
-      const [opening] = findLetterWords(next?.text ?? '');
-      const isGreeting =
-        opening?.start === 0 && (opening.kind === 'salutation' || opening.kind === 'closing');
-      const isOutdented =
-        next &&
-        prompt.kind !== 'work' &&
-        line.start > cell.end &&
-        next.rect.left < line.rect.left - 2 * heightOf(line.rect);
-      line = next && !prompts.has(next) && !isGreeting && !isOutdented ? next : undefined;
-    }
-    return { ...prompt, lines };
-  });
+  return [...prompts]
+    .map(([cell, prompt]) => ({ ...prompt, lines: linesOf(prompt, cell, prompts) }))
+    .map((entry, index, all) => inSection(entry, all.slice(0, index)));
 }

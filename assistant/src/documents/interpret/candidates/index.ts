@@ -18,7 +18,7 @@ export interface Findings {
   /** The height of its ordinary type. */
   usualHeight: number;
   /** Where it was printed: the business's country, unless it shows another. */
-  origin: { country: string; currency: string };
+  origin: { country: string; currency: string; isShown: boolean };
   titles: Title[];
   names: Name[];
   dates: PrintedDate[];
@@ -34,7 +34,8 @@ const OUTER_ROWS = 80;
 
 function originOf(text: string, business: ReadingContext['business']) {
   const shown = ORIGINS.filter(({ mark }) => mark.test(text));
-  return shown.find(origin => origin.country === business.country) ?? shown[0] ?? business;
+  const origin = shown.find(({ country }) => country === business.country) ?? shown[0];
+ return { ...(origin ?? business), isShown: !!origin };
 }
 
 export function findCandidates(rows: Row[], context: ReadingContext): Findings {

@@ -1,4 +1,4 @@
-import { above, before, cellOf } from '../layout/neighbours';
+import { above, after, before, cellOf } from '../layout/neighbours';
 import { centreOf, partOf, sharedWidth, type Span } from '../layout/span';
 import type { Lexicon, Term } from '../words/lexicon';
 import { countDigits, countWords } from '../words/spelling';
@@ -14,6 +14,10 @@ export interface Label<Kind> {
 function labelAbove<Kind>(value: Span, find: Lexicon<Kind>): Label<Kind> | undefined {
   const cell = above(value) ?? above(cellOf(value));
   if (!cell || countDigits(cell.text) > 2 || countWords(cell.text) > 8) {
+    return undefined;
+  }
+  const beside = after(cell)?.text ?? '';
+  if (/\d/.test(beside) && !/\p{L}{4}/u.test(beside)) {
     return undefined;
   }
   const terms = find(cell.text);

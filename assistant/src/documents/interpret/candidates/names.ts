@@ -44,8 +44,10 @@ export function nameIn(span: Span): Span {
       : findLegalForms(rest)[0]?.start === 0 || /^\p{L}+ (?:&|and|et|und|y) /u.test(rest);
     return index > 2 && !isInside;
   });
-  const text = span.text
-    .slice(0, cut?.index)
+  const registration = findReferenceLabels(span.text).find(
+    ({ kind, start, end }) => kind === 'other' && start > 3 && /^\W{0,3}\w{0,3}\W?\d{3}/.test(span.text.slice(end)),
+  );
+  const text = span.text.slice(0, cut?.index).slice(0, registration?.start)
     .replace(/ ?(?:#|n[o°]\.?) ?\d+.*$| \d{3,}(?:-\w)?\)?$/i, '');
   const form = legalFormOf(text);
   const end = form && form.start > 2 ? form.end + Number(text[form.end] === '.') : text.length;
@@ -81,7 +83,7 @@ function continuationOf(first: Span, usualHeight: number): Span | undefined {
   }
   const sizes = [heightOf(first.rect), heightOf(second.rect)];
   const isOneTitle =
-    Math.min(...sizes) > Math.max(usualHeight * 1.25, Math.max(...sizes) * 0.8) &&
+    Math.min(...sizes) > Math.max(usualHeight * 1.2, Math.max(...sizes) * 0.8) &&
     gapBetween(first, second) < 0.5 &&
     isShouted(first.text) === isShouted(second.text) &&
     !legalFormOf(first.text) &&

@@ -1,4 +1,5 @@
 import { overlap, spanOf, type Row, type Span } from '../layout/span';
+import { findDateLabels } from '../words/calendar';
 import { findReferenceLabels, type ReferenceLabel } from '../words/references';
 import { countDigits } from '../words/spelling';
 import type { PrintedDate } from './dates';
@@ -17,7 +18,7 @@ const MOST_REFERENCES = 200;
 function withoutLabel(code: Span): Span {
   const label = findReferenceLabels(code.text.replace(/\d.*/, '')).at(-1);
   const rest = code.text.slice(label?.end);
-  const isGlued = label && (rest.startsWith('.') || label.end > 4 || /^n[or°º]/i.test(code.text));
+  const isGlued = label && !rest.startsWith('_') && (rest.startsWith('.') || label.end > 4 || /^n[or°º]/i.test(code.text));
   return isGlued ? spanOf(code.row, code.end - rest.replace(/^[.-]/, '').length, code.end) : code;
 }
 
@@ -32,8 +33,12 @@ function withSeries(code: Span): Span {
 
 export function findReferences(rows: Row[], dates: PrintedDate[]): Reference[] {
   const fullDates = dates.filter(date => date.hasYear && !date.isLoose);
-  const isDate = (code: Span) =>
-    fullDates.some(date => overlap(date, code) && code.text.length <= date.text.length);
+  const withoutDate = (code: Span) => {
+    const date = fullDates.find(other => overlap(other, code) && other.end >= code.end);
+    const rest = date ? spanOf(code.row, code.start, Math.max(code.start, date.start - 1)) : code;
+    // A number such as "FA-26-10-31" only looks as if it ended in a date.
+    return date && countDigits(rest.text) < 3 ? (/\p{Lu}$/u.test(rest.text) && findDateLabels(rest.text).length === 0 ? [code] : []) : [rest];
+  };
   const isFigure = ({ row, start, end, text }: Span) =>
     /^\d+\.\d\d$/.test(text) ||
     /^[,:]\d|^ ?%/.test(row.text.slice(end, end + 2)) ||
@@ -46,7 +51,7 @@ export function findReferences(rows: Row[], dates: PrintedDate[]): Reference[] {
     )
     .filter(code => !isFigure(code))
     .slice(0, MOST_REFERENCES)
-    .filter(code => !isDate(code))
+    .flatMap(withoutDate)
     .map(withSeries)
     .map(code => ({ ...code, label: labelOf(code, findReferenceLabels) }));
 }

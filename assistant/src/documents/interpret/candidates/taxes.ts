@@ -5,7 +5,7 @@ import type { Row } from '../layout/span';
 import { findAmountLabels } from '../words/amountLabels';
 import { USUAL_TAX_PERCENTS } from '../words/countries';
 import { hasKind } from '../words/lexicon';
-import { byRow, type Amount } from './amounts';
+import { byRow, withRole, type Amount } from './amounts';
 
 /** A tax as one row prints it. */
 export interface TaxLine {
@@ -45,24 +45,29 @@ const isUnderTaxHeading = (row: Row) =>
 function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
   const printed = percentsIn(row.text);
   const bare = numbersIn(row.text, /\d+(?:[.,]\d+)?/g).filter(n => USUAL_TAX_PERCENTS.includes(n));
+  const isRate = (amount: Amount, index: number) => amounts.length > 2 && index < amounts.length - 1 && bare.length === 1 && bare[0] === amount.value / 100 && printed.length === 0;
   const values = amounts.map(amount => amount.value);
+  const rateValue = amounts.find(isRate)?.value;
   const lines = amounts.flatMap(tax =>
     values
       .filter(value => value > tax.value * 3)
       .flatMap(value => [value, value - tax.value])
       .flatMap(net => {
-        const isWhole = values.includes(net) && values.includes(net + tax.value);
+        const isBesideTotal = amounts.length === 2 && !values.includes(net) && tax.value > 200 && withRole([tax], 'total', 'grandTotal').length > 0;
+ const isWhole = values.includes(net) && values.includes(net + tax.value);
         const percent = [
           ...printed,
           ...bare,
-          ...(isWhole || tax.role === 'tax' ? USUAL_TAX_PERCENTS : []),
+          ...(isWhole || tax.role === 'tax' || isBesideTotal ? USUAL_TAX_PERCENTS : []),
         ].find(rate => isTaxOn(net, rate, tax.value));
         const isProven =
-          percent && ((isWhole && printed.includes(percent)) || isUnderTaxHeading(row));
-        return isProven ? [{ tax, percent, net, isWhole }] : [];
+          percent && ((isWhole && printed.includes(percent)) || isBesideTotal || isUnderTaxHeading(row));
+ const usesRateAsAmount = [net, net + tax.value, tax.value].includes(rateValue ?? -1);
+ const merit = 3 * Number(isWhole) + Number(values.includes(net)) - 2 * Number(usesRateAsAmount);
+ return isProven ? [{ tax, percent, net, merit }] : [];
       }),
   );
-  return lines.sort((a, b) => Number(b.isWhole) - Number(a.isWhole)).slice(0, 1);
+  return lines.sort((a, b) => b.merit - a.merit).slice(0, 1);
 }
 
 /** A tax on a row of its own: so captioned, or the printed rate's share of a sum near it. */
@@ -119,5 +124,5 @@ export function taxSumsOf(all: TaxLine[]): TaxSum[] {
     .sort((a, b) => a.tax.row.index - b.tax.row.index)
     .reduce<TaxLine[][]>((sets, line) => [...sets, ...sets.map(set => [...set, line])], [[]])
     .map(lines => ({ lines, value: sumOf(lines, line => line.tax.value) }))
-    .filter(({ lines, value }) => value > 0 && !lines.some(line => line.tax.value * 2 === value));
+    .filter(({ lines, value }) => value > 0 && !lines.some(line => line.tax.value * 2 === value && line.percent === null));
 }

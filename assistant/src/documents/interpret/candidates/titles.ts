@@ -16,8 +16,10 @@ export function findTitles(rows: Row[]): Title[] {
     .flatMap(cell => {
       const words = cell.text.replace(/\S*\d.*/, '');
       const terms = findReferenceLabels(words);
-      const named = terms.filter(term => term.end - term.start > 3).map(term => term.kind);
-      const kind = TITLE_KINDS.findLast(title => named.includes(title));
+      const named = terms.filter(term => term.end - term.start > (term.isExact ? 3 : 7)).map(term => term.kind);
+      // "Invoice / credit note" is a form that serves for both.
+      const kinds = TITLE_KINDS.filter(title => named.includes(title));
+      const kind = words.includes('/') ? kinds[0] : kinds.at(-1);
       return kind && coverageOf(words, terms) >= 0.5 ? [{ ...cell, kind }] : [];
     });
 }

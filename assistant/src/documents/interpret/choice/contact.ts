@@ -11,8 +11,8 @@ import { clipped, countLetters } from '../words/spelling';
 import { asName } from './casing';
 import { choose, plainly, type Choices } from './choice';
 
-const PHONE = /(?<![\w/-])[+(]?\d[\d ()./-]{6,18}\d(?![\w/-])/g;
-const WEIGHTS = { ofContact: 3, calledPhone: 2, ofClient: 1.5, inSentence: 1.5, inLetterhead: -1 };
+const PHONE = /(?<![\w/-])(?:\(\d{2,5}\)|\+?\d)[\d ()./-]{5,18}\d(?![\w/-])/g;
+const WEIGHTS = { ofContact: 3, calledPhone: 2, ofClient: 1.5, inSentence: 1.5, inLetterhead: 0.5 };
 
 /** Whoever will open the door comes before the office that sent the order. */
 function chooseAmong(
@@ -39,18 +39,18 @@ function chooseAmong(
           ]),
       )
       .map(({ text, lines }) => ({
-        value: text,
+        value: text.replace(/ ?@ ?/, '@'),
         spans: lines,
         score: weigh(WEIGHTS, {
           ofContact: isAmong(lines, linesOf(sheet, 'contact', 'site')),
           calledPhone: isAmong(lines, linesOf(sheet, 'phone')),
           ofClient: isAmong(lines, linesOf(sheet, 'customer', 'sender', 'payer')),
           inSentence: isProse(paragraph.text),
-          inLetterhead: lines.every(line => line.row.index < 4),
+          inLetterhead: lines.every(line => line.row.index < 4) || isAmong(lines, sheet.signature) || text.includes('@'),
         }),
       })),
   );
-  return choose(ranked(candidates), { taken: -1, sure: -1 });
+  return choose(ranked(candidates), { taken: 0.5, sure: 0.5 });
 }
 
 export function chooseContact(findings: Findings, sheet: Sheet): Choices {

@@ -18,7 +18,8 @@ export function chooseCurrency({
 }: Findings): Choice<string> | undefined {
   const home = context.business.currency;
   const local = origin.country === context.business.country ? home : origin.currency;
-  const dollar = [local, origin.currency, home].find(code => DOLLARS.includes(code)) ?? 'USD';
+  // Tills the world over print "$" for the money of their own country.
+ const dollar = DOLLARS.includes(local) || (origin.isShown && context.docType === 'receipt') ? local : 'USD';
   const totalRows = new Set(
     withRole(amounts, 'grandTotal', 'total', 'due').map(total => total.row),
   );

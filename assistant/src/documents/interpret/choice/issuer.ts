@@ -1,18 +1,31 @@
 import { LIMITS } from '@vanclerk/core';
 import { bareName } from '../candidates/names';
 import { distinct, type Candidate } from '../evidence/weigh';
-import { clipped, likeness } from '../words/spelling';
+import { confidenceOf } from '../layout/span';
+import { CHAIN_CATEGORIES } from '../words/chains';
+import { clipped, lettersAndDigits, likeness } from '../words/spelling';
 import { asName } from './casing';
 import { choose, type Bar, type Choice } from './choice';
 
 const NAME: Bar = { taken: 0.5, sure: 3.5 };
+
+const LETTER_FOR: Record<string, string> = { 0: 'O', 1: 'I', 5: 'S', 8: 'B' };
+
+/** Mends what OCR did to a name: a digit inside a word, or a few wrong letters in a chain's logo. */
+function respelled({ value, spans }: Candidate<string>): string {
+  if (confidenceOf(spans) > 0.9) {
+    return value;
+  }
+  const chain = [...CHAIN_CATEGORIES.keys()].find(known => likeness(lettersAndDigits(known), bareName(value)) >= 0.8);
+  return chain ?? value.replace(/(?<=\p{Lu})[0158](?=\p{Lu}{2})|(?<=\p{Lu}{2})[0158](?=\p{Lu})/gu, digit => LETTER_FOR[digit] ?? digit).replace(/ [^\p{L}\d&+]$/u, '');
+}
 
 /** Takes the likeliest name. Another spelling of it is offered, but is no cause for doubt. */
 export function chooseName(candidates: Candidate<string>[]): Choice<string> | undefined {
   const names = distinct(
     candidates
       .slice(0, 12)
-      .map(name => ({ ...name, value: clipped(asName(name.value), LIMITS.nameLength) })),
+      .map(name => ({ ...name, value: clipped(asName(respelled(name)), LIMITS.nameLength) })),
     name => bareName(name.value),
   );
   const best = bareName(names[0]?.value ?? '');

@@ -25,7 +25,7 @@ const isDescriptive = (words: Span[]) =>
 const isCode = ({ text }: Span) =>
   /^[A-Z\d][A-Z\d./-]{3,}$/.test(text) &&
   countDigits(text) >= 3 &&
-  !/^\d+(?:X\d+)*[A-Z]{1,3}$|^\d+X\d+$/.test(text);
+  !/^\d+(?:X\d+)*[A-Z]{1,3}$|^\d+X\d+$|^\d\d?[./]\d\d\b/.test(text);
 
 /** Without a price to check it by: what stands in the quantity's column, or a small number first. */
 function quantityOf({ total, pricing }: Item, columns: Columns): { qty: number; qtyAt?: Span } {
@@ -68,7 +68,7 @@ function ownWords(item: Item, qtyAt: Span | undefined, columns: Columns): Span[]
 }
 
 /** The rows without figures that belong to each item: those under it, or on many tills the one above. */
-function extraRowsOf({ items, amounts, tableHeading }: Findings): Row[][] {
+function extraRowsOf({ items, amounts, tableHeading, context }: Findings): Row[][] {
   const figureRows = new Set(amounts.map(amount => amount.row));
   const runFrom = (row: Row, direction: 'previous' | 'next', count: number) => {
     const near = rowsNear(row, direction, count);
@@ -90,16 +90,14 @@ function extraRowsOf({ items, amounts, tableHeading }: Findings): Row[][] {
     if (namesComeFirst) {
       return isBare(row) ? runFrom(row, 'previous', 1) : [];
     }
-    return tableHeading || isBare(row) ? runFrom(row, 'next', 2) : [];
+    return tableHeading || context.docType === 'supplier_invoice' || isBare(row) ? runFrom(row, 'next', 2) : [];
   });
 }
 
 function skuAmong(words: Span[], columns: Columns): Span[] {
   const isWholeCell = (word: Span) => word.row.cells.some(cell => cell.text === word.text);
   const cell = words[0]?.row.cells.find(
-    other =>
-      isUnder(other, columns.sku) &&
-      countDigits(other.text) > 1 &&
+    other => (columns.sku ? isUnder(other, columns.sku) : other.start === words[0]?.start) && countDigits(other.text) > (columns.sku ? 1 : 3) && !/^\d\d?[./]\d\d\b/.test(other.text) &&
       !/\p{L}{4}.* | .*\p{L}{4}/u.test(other.text),
   );
   const code = words

@@ -61,7 +61,7 @@ function impliedTax({ value, taxes: [read] }: TotalCandidate, { amounts }: Findi
   const net = withRole(amounts, 'net', 'subtotal').findLast(
     amount => amount.value < value && amount.value > value * 0.78 && !amount.isHeading,
   );
-  if (!net || read?.addsUp || read?.fitsRate) {
+  if (!net?.row.isScanned || read?.addsUp || read?.fitsRate || read?.lines[0]?.net) {
     return undefined;
   }
   const isNamed = hasKind(findAmountLabels(net.row.next?.text ?? ''), 'tax', 'taxTotal');

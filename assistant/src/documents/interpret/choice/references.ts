@@ -10,9 +10,11 @@ import { choose, plainly, type Bar, type Choice } from './choice';
 
 const NUMBER: Bar = { taken: 2.6, sure: 5 };
 
-export const chooseNumber = (findings: Findings) => choose(weighNumbers(findings), NUMBER);
+const RECEIPT_NUMBER: Bar = { taken: 5, sure: 5 };
 
-const isLabel = ({ text }: Span) =>
+export const chooseNumber = (findings: Findings) => choose(weighNumbers(findings), findings.context.docType === 'receipt' ? RECEIPT_NUMBER : NUMBER);
+
+const isLabel = ({ text }: Span) => text.includes(':') ||
   !/\d/.test(text) &&
   [findReferenceLabels, findDateLabels].some(find => coverageOf(text, find(text)) > 0.6);
 
@@ -28,7 +30,7 @@ function orderReferenceIn(cell: Span): Span | undefined {
   const rest = cell.text.slice(end);
   const beside = after(partOf(cell, term.start, end));
   if (/[\p{L}\d]/u.test(rest)) {
-    return /^\.? ?:|^\W*\S*\d/.test(rest) ? beside : undefined;
+    return /^\.? ?:|^\W+\S*\d/.test(rest) && !beside?.text.includes(':') ? beside : undefined;
   }
   const isInStrip =
     !rest.includes(':') && !/\d/.test(beside?.text ?? '') && cell.row.cells.length > 2;

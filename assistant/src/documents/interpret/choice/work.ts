@@ -12,6 +12,7 @@ import { asSentence } from './casing';
 import { plainly, type Choices } from './choice';
 
 const TITLE_LENGTH = 80;
+const LETTERHEAD_ROWS = 3;
 const SENTENCE_END = /(?<=[\p{L}\d)]{3}[.!?]) (?=[\p{Lu}¿¡])/u;
 
 const isSmallPrint = (text: string) => hasKind(findLetterWords(text), 'smallPrint');
@@ -22,10 +23,7 @@ function bodyOf(findings: Findings, sheet: Sheet): Paragraph[] {
   const values = sheet.entries.flatMap(entry =>
     entry.kind === 'other' ? entry.lines.slice(0, 1) : entry.lines,
   );
-  const headEnd = Math.min(
-    ...[...labels, ...findings.titles, ...findings.dates].slice(0, 50).map(span => span.row.index),
-    4,
-  );
+  const headEnd = linesOf(sheet, 'work').find(line => countWords(line.text) > 2)?.row.index ?? LETTERHEAD_ROWS;
   return sheet.paragraphs.filter(({ text, lines }) => {
     const [opening] = findLetterWords(text);
     const isGreeting =
@@ -71,7 +69,7 @@ function titleOf(text: string): string {
     .split('\n')
     .flatMap(line => line.replace(BULLET, '').replace(/^\d0 /, '').split(SENTENCE_END));
   const first =
-    sentences.find(sentence => countWords(sentence) > 1 && !sentence.endsWith(':')) ?? text;
+    sentences.find(sentence => countWords(sentence) > 1 && !sentence.endsWith(':') && coverageOf(sentence, findReferenceLabels(sentence)) < 0.4) ?? text;
   return asSentence(clipped(first.replace(/\s+/g, ' '), TITLE_LENGTH).replace(/[.,;:]$/, ''));
 }
 

@@ -2,8 +2,8 @@ import { addDays, daysBetween, type CalendarDate } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import type { DateOrder, PrintedDate } from '../candidates/dates';
 import { labelOf } from '../candidates/labels';
-import { before } from '../layout/neighbours';
-import { findDateLabels, type DateLabel } from '../words/calendar';
+import { before, cellOf } from '../layout/neighbours';
+import { findDateLabels, findWeekdays, type DateLabel } from '../words/calendar';
 import { MIXED_ORDER_COUNTRIES, MONTH_FIRST_COUNTRIES } from '../words/countries';
 import { hasKind } from '../words/lexicon';
 import { countWords } from '../words/spelling';
@@ -22,6 +22,8 @@ export type DayCandidate = Candidate<CalendarDate> & Pick<Day, 'swapped'>;
 
 const OLDEST_DAYS = 25 * 365;
 const MOST_DATES = 100;
+/** "Lyon, le" or "Bonn, den", before the date of a letter. */
+const DATELINE = /^\p{Lu}[\p{L} .'-]{3,30}, ?(?:\p{Ll}{1,3} ?)?$/u;
 const TIME = /\d[:h] ?[0-5]\d/;
 /** Of several words the most specific decides: "delivery date" is not the date. */
 const PRECEDENCE: DateLabel[] = ['due', 'issued', 'other', 'ordered', 'wanted', 'deadline', 'date'];
@@ -50,7 +52,11 @@ function labelFor(printed: PrintedDate): DateLabel | undefined {
   const wider = terms.every(term => term.kind === 'date')
     ? findDateLabels(before(printed)?.text.replace(/^.*\d[./-]\d\d?[./-]\d+/, '') ?? '')
     : [];
-  return PRECEDENCE.find(label => hasKind([...terms, ...wider], label));
+  const cell = cellOf(printed);
+  const trailing = findDateLabels(printed.row.text.slice(printed.end, cell.end).replace(/[\d,;:].*/, '')).filter(term => term.kind === 'due' && !cell.text.includes(':'));
+  const label = PRECEDENCE.find(kind => hasKind([...terms, ...wider, ...trailing], kind));
+  const isDateline = DATELINE.test(printed.row.text.slice(cell.start, printed.start)) && printed.end >= cell.end - 1 && findWeekdays(cell.text).length === 0;
+  return isDateline && (label ?? 'date') === 'date' ? 'issued' : label;
 }
 
 export function settleDays(findings: Findings): Day[] {
@@ -88,6 +94,7 @@ const WEIGHTS = {
   calledDate: 2.5,
   calledOrderDate: -1,
   calledOtherwise: -4,
+ calledUnknown: -0.7,
   byTitle: 2,
   withTime: 2,
   repeated: 1.5,
@@ -117,6 +124,7 @@ export function weighIssueDates(
           label === 'deadline' ||
           (label === 'wanted' && 0.4),
         byTitle: titles.some(({ row }) => row === printed.row || row === printed.row.previous),
+ calledUnknown: !label && /\p{L}{4} ?: *$/u.test(printed.row.text.slice(0, printed.start)),
         withTime: TIME.test(printed.row.text),
         repeated: dated.some(other => other !== day && other.value === value),
         early: share(1 - printed.row.index / rows.length),

@@ -120,23 +120,23 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
     const bare = bareName(text);
     const words = spans.flatMap(wordsOf);
     const isChain = chains.includes(name);
-    const hasLegalForm = !!legalFormOf(text);
+    const legalForm = legalFormOf(text);
+ const hasLegalForm = !!legalForm;
+ const isTrade = hasKind(findHeadingWords(text), 'trade');
+ const elsewhere = lines.filter(({ row }) => row !== first.row && row !== last.row);
+ const firstWord = lettersAndDigits(text.split(' ')[0] ?? '');
     const isMisplacedChain = isChain && first.start > cell.start + 4 && isAddress(cell.text);
     return weigh(WEIGHTS, {
       nearTop: 0.8 ** wordedRows.filter(row => row.index < first.row.index).length,
       largeType: share(sumOf(words, word => heightOf(word.rect)) / words.length / usualHeight - 1),
       legalForm: hasLegalForm,
-      tradeWord: hasKind(findHeadingWords(text), 'trade') && countWords(text) > 1,
+      tradeWord: isTrade && countWords(text) > 1,
       knownChain: isChain && (bare.length > 5 || first.start === cell.start),
       introduced: name.isIntroduced,
       aboveAddress: [after(last), ...blockUnder(last, 2)].some(
         near => near && isAddress(near.text),
       ),
-      repeated:
-        bare.length > 3 &&
-        lines.some(
-          ({ row, plain }) => row !== first.row && row !== last.row && plain.includes(bare),
-        ),
+      repeated: (bare.length > 3 && elsewhere.some(({ plain }) => plain.includes(bare))) || (hasLegalForm && firstWord.length > 3 && elsewhere.some(({ plain }) => plain.startsWith(firstWord)) && 0.5),
       inWebAddress:
         bare.length > 2 &&
         domains.some(
@@ -160,8 +160,7 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
         figureRows.has(first.row) ||
         isAmongItems(first.row.index) ||
         dates.some(date => date.hasYear && overlap(date, cell)),
-      sentence:
-        countWords(text) > 7 || /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text) || cell.text.endsWith(':'),
+      sentence: countWords(text) > 7 || /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text.slice(0, legalForm && legalForm.start - 2)) || cell.text.endsWith(':') || (!isChain && !legalForm && !isTrade && /^\S+(?: \p{Ll}+)* \p{Ll}{4,}$/u.test(text) && 0.8),
       lowerCase: !isChain && !/\p{Lu}/u.test(text),
       scrap: !isChain && share((5 - countLetters(text)) / 2),
       hardToRead:

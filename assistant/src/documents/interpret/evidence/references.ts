@@ -3,7 +3,7 @@ import type { Findings } from '../candidates';
 import { isAddress } from '../candidates/addresses';
 import type { Reference } from '../candidates/references';
 import { cellOf } from '../layout/neighbours';
-import { heightOf } from '../layout/span';
+import { heightOf, overlap } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import type { ReferenceLabel } from '../words/references';
 import { countDigits, countLetters, countWords } from '../words/spelling';
@@ -23,7 +23,8 @@ const OF_PURCHASE = {
 
 /** How surely each label names the document's own number. */
 const STRENGTHS: Record<DocType, Strengths> = {
-  receipt: OF_PURCHASE,
+  // A till prints many numbers that are the same on every slip, and would pass for duplicates.
+  receipt: { ...OF_PURCHASE, number: 0.15, reference: 0.15, order: 0.15 },
   supplier_invoice: OF_PURCHASE,
   work_order: {
     workOrder: 1,
@@ -38,6 +39,7 @@ const STRENGTHS: Record<DocType, Strengths> = {
 const WEIGHTS = {
   labelled: 6,
   calledNumber: 1,
+  inTitle: 2,
   byTitle: 2.5,
   /** Letters or dashes set a document's number apart from a quantity or a postcode. */
   serial: 1.5,
@@ -73,6 +75,9 @@ function labelKindOf({ label }: Reference): { kind: ReferenceLabel; nearness: nu
   };
 }
 
+/** OCR can't tell O from 0, but a series is letters and what follows it is digits. */
+const respelled = (code: string) => code.replace(/^0(?=[A-Z]{1,3}[\d/-])/, 'O').replace(/(?<=\d[/-]?)[Oo]+(?=\d|$)/g, ohs => '0'.repeat(ohs.length));
+
 /** Ranks the codes as the document's own number. */
 export function weighNumbers({
   references,
@@ -95,10 +100,10 @@ export function weighNumbers({
         const strength = kind && strengths[kind];
         const cell = cellOf(reference).text;
         const score = weigh(WEIGHTS, {
-          labelled: (strength ?? 0) * nearness * (label.isAbove ? 0.9 : 1),
+          labelled: (strength ?? 0) * nearness * (label.isAbove ? share(1.1 - 0.2 * Math.max(countWords(label.text), countWords(cell) * 2)) : 1),
           calledNumber: hasKind(label.terms, 'number'),
-          byTitle:
-            (!strength || kind === 'number') &&
+          inTitle: titles.some(title => overlap(title, reference)),
+ byTitle: (!strength || kind === 'number') &&
             titles.some(title => Math.abs(row.index - title.row.index - 0.5) < 2),
           serial:
             countDigits(text) > 2 &&
@@ -115,7 +120,7 @@ export function weighNumbers({
           inSentence: share((countWords(cell) - 4) / 4),
           labelledOtherwise: !!kind && !strength && nearness,
         });
-        return { value: text, spans: [reference], score };
+        return { value: row.isScanned ? respelled(text) : text, spans: [reference], score };
       }),
   );
 }

@@ -5,7 +5,7 @@ import type { Role } from '../candidates/roles';
 import { heightOf } from '../layout/span';
 import type { Workings } from './arithmetic';
 import { taxWeigher, type TaxCandidate } from './tax';
-import { highest, ranked, share, weigh, type Candidate, type Signs } from './weigh';
+import { distinct, highest, ranked, share, weigh, type Candidate, type Signs } from './weigh';
 
 const WEIGHTS = {
   captioned: 5,
@@ -26,6 +26,8 @@ const WEIGHTS = {
   otherwiseCaptioned: -3,
   tendered: -4,
   belowAnItem: -1.5,
+  /** It is what was bought at one of several tax rates. */
+  ofOneRate: -4,
 };
 
 /** A sum that tax, a tip or rounding turns into a later total passes most of its score on. */
@@ -102,7 +104,9 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
     amount => amount.role !== 'cash' && (!amount.role || standingOf(amount) > 0),
   );
   const largest = highest(plausible, amount => amount.value);
-  const dearestItem = highest(items, item => item.total.value);
+  const rated = distinct(findings.taxLines.filter(line => line.net), line => line.percent);
+ const rateGrosses = new Set(rated.map(line => (line.net ?? 0) + line.tax.value));
+ const dearestItem = highest(items, item => item.total.value);
 
   function candidateOf(value: number): TotalCandidate {
     const printings = amounts
@@ -137,6 +141,7 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
         highest(printings, amount => amount.clarity),
       tendered: workings.tendered.includes(value),
       belowAnItem: value < dearestItem,
+ ofOneRate: rateGrosses.size > 1 && rateGrosses.has(value) && value < largest,
     };
     return {
       value,

@@ -81,7 +81,7 @@ export const partOf = (span: Span, start: number, end = span.text.length) =>
 
 /** A span without the spaces and separators at its ends. */
 export function trimmed(span: Span): Span {
-  const isFiller = (index: number) => /[\s:;,|*=_·•–—-]/.test(span.text.charAt(index));
+  const isFiller = (index: number) => /[\s:;,|*=_~<>·•®©™–—-]/.test(span.text.charAt(index));
   let [start, end] = [0, span.text.length];
   while (start < end && (isFiller(start) || span.text[start] === '.')) {
     start += 1;

@@ -48,15 +48,15 @@ export const findColumns = lexicon<Column>(
       position: 'position, nr',
       sku: 'art nr, artikelnummer, artikelnr, bestellnr, material nr, sachnummer',
       description:
-        'bezeichnung, beschreibung, artikel, artikelbezeichnung, leistung, produkt, text',
+        'bezeichnung, beschreibung, artikel, artikelbezeichnung, leistung, produkt, text, material, ware',
       qty: 'menge, anzahl, anz, stück, stk, geliefert, liefermenge',
       otherQty: 'bestellt, rückstand',
       unit: 'einheit, einh, me, pe, eh',
-      price: 'preis, einzelpreis, e preis, ep, einzel, stückpreis, listenpreis, nettopreis',
+      price: 'preis, einzelpreis, e preis, ep, einzel, stückpreis, listenpreis, liste, bruttopreis, nettopreis',
       discount: 'rabatt, rab',
       tax: 'mwst, ust, steuer, steuersatz',
       total:
-        'gesamt, gesamtpreis, g preis, gp, betrag, summe, wert, netto, nettowert, gesamtbetrag',
+        'gesamt, gesamtpreis, g preis, gp, betrag, summe, wert, netto, nettowert, positionswert, gesamtbetrag',
     },
     es: {
       position: 'línea',

@@ -29,7 +29,7 @@ interface Letter {
 }
 
 /** Shapes that print and OCR confuse count as one letter. */
-const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'l', i: 'l', 5: 's', 8: 'b' };
+const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'l', i: 'l', v: 'u', 5: 's', 8: 'b' };
 /** A letter, a sign that labels use, or a lone digit inside a word. */
 const LETTER = /[\p{L}#]|(?<=\p{L})[0158](?=\p{L})|(?<=\p{L}{3})1(?![\d.,])/gu;
 

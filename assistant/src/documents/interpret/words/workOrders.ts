@@ -16,6 +16,8 @@ export type FormLabel =
   | 'subject'
   | 'work'
   | 'notes'
+  /** Adds nothing to the label that it goes with, as in "customer information". */
+  | 'heading'
   | 'other';
 
 export const findFormLabels = lexicon<FormLabel>(
@@ -29,6 +31,7 @@ export const findFormLabels = lexicon<FormLabel>(
       sender:
         'from, requested by, ordered by, issued by, raised by, reported by, requester, caller',
       name: 'name',
+ heading: 'information, info, data',
       contact: `contact, contact name, contact person, site contact, on site contact, tenant, tenants,
         resident, occupant, occupier, homeowner, insured, policyholder, ask for, keyholder, store manager,
         site manager, foreman, superintendent, caretaker, contract holder, member`,
@@ -61,6 +64,7 @@ export const findFormLabels = lexicon<FormLabel>(
       customer: 'nom du client, société, raison sociale, propriétaire, bailleur',
       sender: 'de, expéditeur, demandeur, demandé par, émetteur, émis par, signalé par',
       name: 'nom, nom et prénom',
+ heading: 'informations, coordonnées, coordonnées du, renseignements',
       contact: `locataire, occupante, résident, assuré, assurée, sur place, contact sur place, gardien,
         gardienne, concierge, interlocuteur, personne à contacter, chef de chantier, responsable`,
       contractor: `à, destinataire, fournisseur, prestataire, entreprise, intervenant, sous traitant,
@@ -96,7 +100,8 @@ export const findFormLabels = lexicon<FormLabel>(
         einsatzadresse, leistungsort, ausführungsort, montageort, arbeitsort, standort, schadenort,
         schadensort, gebäude, anwesen, filiale, lieferadresse, ort der ausführung, mietobjekt, wo`,
       address: 'anschrift, straße, strabe',
-      town: 'ort, plz, plz ort',
+      heading: 'angaben, angaben zum, angaben zur, daten',
+ town: 'ort, plz, plz ort',
       phone: 'telefon, handy, mobil, rufnummer',
       subject: 'betreff, betr, betrifft, kurztext, thema',
       work: `beschreibung, arbeiten, auszuführende arbeiten, leistung, leistungen, leistungsumfang,
@@ -115,6 +120,7 @@ export const findFormLabels = lexicon<FormLabel>(
         'cliente, nombre del cliente, datos del cliente, razón social, propietario, promotor',
       sender: 'remitente, solicitante, solicitado por, solicita, emitido por, peticionario',
       name: 'nombre, nombre y apellidos',
+ heading: 'datos, datos del, datos de la, información, información del',
       contact: `contacto, persona de contacto, inquilino, inquilina, arrendatario, asegurado, asegurada,
         ocupante, preguntar por, conserje, portero, encargado, jefe de obra, presidente`,
       contractor:
