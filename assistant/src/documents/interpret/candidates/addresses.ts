@@ -43,7 +43,7 @@ const AROUND_STREET_WORD = [
 ].map(([lead = '', trail = '']) => ({ lead: shape(lead), trail: shape(trail) }));
 
 const WITHOUT_STREET_WORD = [
-  String.raw`(?:${NAME})?${STREET_ENDINGS.source}\d{0,3}(?:-\d{1,3})?[a-z]?\b`,
+  String.raw`(?:(?:Alte|Neue|Große|Kleine|Obere|Untere) )?(?:${NAME})?${STREET_ENDINGS.source}\d{0,3}(?:-\d{1,3})?[a-z]?\b`,
   String.raw`\bC/ ?${NAMES},? ?(?:n\.?[º°o]\.? ?)?${HOUSE}`,
   String.raw`\b(?:Am|Im|An|Auf|In|Zum|Zur|Unter) ${NAMES}\d{1,3}[a-z]?(?=,| in |$)`,
   String.raw`${NAME} \d{1,3}[a-z]?(?=,? (?:in )?\d{4,5} \p{Lu})`,

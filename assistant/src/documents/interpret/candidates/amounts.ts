@@ -107,7 +107,12 @@ function withCaptions(figures: Figure[], all: Figure[][]): Amount[] {
 /** Every sum of money on the document, in reading order, with what its caption calls it. */
 export function findAmounts(rows: Row[]): Amount[] {
   const all = figuresByRow(rows);
-  return all.flatMap(figures => withCaptions(figures, all));
+  return all.flatMap(figures => {
+    const inRow = withCaptions(figures, all);
+    const isSuggestedTip =
+      inRow.length > 1 && inRow.some(({ role, row }) => role === 'tip' && row.text.includes('%'));
+    return isSuggestedTip ? inRow.map(amount => ({ ...amount, role: 'aside' as const })) : inRow;
+  });
 }
 
 /** The amounts that are plainly captioned with one of the roles. */

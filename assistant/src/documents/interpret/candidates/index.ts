@@ -35,7 +35,7 @@ const OUTER_ROWS = 80;
 function originOf(text: string, business: ReadingContext['business']) {
   const shown = ORIGINS.filter(({ mark }) => mark.test(text));
   const origin = shown.find(({ country }) => country === business.country) ?? shown[0];
- return { ...(origin ?? business), isShown: !!origin };
+  return { ...(origin ?? business), isShown: !!origin };
 }
 
 export function findCandidates(rows: Row[], context: ReadingContext): Findings {

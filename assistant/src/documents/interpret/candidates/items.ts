@@ -1,4 +1,4 @@
-import { LIMITS } from '@vanclerk/core';
+import { LIMITS, sumOf } from '@vanclerk/core';
 import type { Row } from '../layout/span';
 import { countLetters } from '../words/spelling';
 import { byRow, signed, type Amount } from './amounts';
@@ -13,6 +13,7 @@ export interface Item {
   pricing?: Pricing;
 }
 
+const LAST_COLUMN = 1.5;
 const SUMS: (Role | null)[] = ['grandTotal', 'total', 'due', 'subtotal', 'net', 'carried'];
 const PAYMENTS: (Role | null)[] = ['cash', 'card', 'paid', 'change'];
 const CHARGES: (Role | null)[] = [null, 'discount', 'surcharge', 'account'];
@@ -21,6 +22,16 @@ const CHARGES: (Role | null)[] = [null, 'discount', 'surcharge', 'account'];
 const isWorking = (row: Row) =>
   countLetters(row.text) <= 12 &&
   /\d.{0,6}(?:[@*×]|(?<!\p{L})x) {0,2}\D{0,4}\d+[.,]\d\d/iu.test(row.text);
+
+/** Rows without a price are mere notes if the others add up without them. */
+function withoutNotes(items: Item[], amounts: Amount[]): Item[] {
+  const addsUp = (some: Item[]) => {
+    const sum = Math.abs(sumOf(some, item => signed(item.total)));
+    return some.length > 1 && amounts.some(amount => amount.value === sum);
+  };
+  const priced = items.filter(item => item.pricing);
+  return !addsUp(items) && addsUp(priced) ? priced : items;
+}
 
 /** The rows from the table's heading, or from the first amount, down to the first sum. */
 export function findItems(amounts: Amount[], taxLines: TaxLine[], heading?: TableHeading): Item[] {
@@ -34,15 +45,21 @@ export function findItems(amounts: Amount[], taxLines: TaxLine[], heading?: Tabl
     if (!total || row.index < (heading?.row.index ?? 0) || items.length === LIMITS.lines) {
       continue;
     }
+    const meritOf = (item: Item) =>
+      (item.pricing?.score ?? 0) + (item.total === total ? LAST_COLUMN : 0);
     // A column of tax rates or amounts may follow that of the totals.
-    const [priced] = inRow
-      .slice(-2)
+    const readings = inRow
+      .slice(-3)
       .reverse()
       .map(amount => ({
         total: amount,
         pricing: explain(amount.value, numeralsOf(row, amount.start), qtyColumn),
-      }))
-      .filter(({ pricing }, index) => (index === 0 ? pricing : pricing?.qtyAt));
+      }));
+    const [priced] = readings
+      .filter(({ pricing }, index) =>
+        index === 0 ? pricing : pricing?.qtyAt && pricing.price.decimals > 1,
+      )
+      .sort((a, b) => meritOf(b) - meritOf(a));
     const role = total.isHeading || total.clarity < 0.6 ? null : total.role;
     const isProven = !!priced?.pricing?.qtyAt && CHARGES.includes(role);
     const isTaxRow = taxRows.has(row) && (!isProven || countLetters(row.text) < 6);
@@ -62,5 +79,8 @@ export function findItems(amounts: Amount[], taxLines: TaxLine[], heading?: Tabl
       isClosed = false;
     }
   }
-  return items.filter(item => item.total.value > 0);
+  return withoutNotes(
+    items.filter(item => item.total.value > 0),
+    amounts,
+  );
 }

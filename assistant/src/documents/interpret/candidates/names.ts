@@ -1,5 +1,5 @@
 import { after, below, gapBetween } from '../layout/neighbours';
-import { heightOf, partOf, spanOf, trimmed, type Row, type Span } from '../layout/span';
+import { partOf, spanOf, trimmed, typeSizeOf, type Row, type Span } from '../layout/span';
 import { findHeadingWords, findLegalForms } from '../words/parties';
 import {
   countDigits,
@@ -9,6 +9,7 @@ import {
   likeness,
   withoutTerms,
 } from '../words/spelling';
+import { findReferenceLabels } from '../words/references';
 import { isAddress } from './addresses';
 
 /** Words that could be the name of whoever issued the document. */
@@ -45,9 +46,12 @@ export function nameIn(span: Span): Span {
     return index > 2 && !isInside;
   });
   const registration = findReferenceLabels(span.text).find(
-    ({ kind, start, end }) => kind === 'other' && start > 3 && /^\W{0,3}\w{0,3}\W?\d{3}/.test(span.text.slice(end)),
+    ({ kind, start, end }) =>
+      kind === 'other' && start > 3 && /^\W{0,3}\w{0,3}\W?\d{3}/.test(span.text.slice(end)),
   );
-  const text = span.text.slice(0, cut?.index).slice(0, registration?.start)
+  const text = span.text
+    .slice(0, cut?.index)
+    .slice(0, registration?.start)
     .replace(/ ?(?:#|n[o°]\.?) ?\d+.*$| \d{3,}(?:-\w)?\)?$/i, '');
   const form = legalFormOf(text);
   const end = form && form.start > 2 ? form.end + Number(text[form.end] === '.') : text.length;
@@ -81,7 +85,7 @@ function continuationOf(first: Span, usualHeight: number): Span | undefined {
   ) {
     return undefined;
   }
-  const sizes = [heightOf(first.rect), heightOf(second.rect)];
+  const sizes = [typeSizeOf([first]), typeSizeOf([second])];
   const isOneTitle =
     Math.min(...sizes) > Math.max(usualHeight * 1.2, Math.max(...sizes) * 0.8) &&
     gapBetween(first, second) < 0.5 &&

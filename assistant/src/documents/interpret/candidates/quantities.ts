@@ -18,6 +18,8 @@ export interface Pricing {
   qtyAt?: Numeral;
   price: Numeral;
   discounts: Numeral[];
+  /** Higher for a plainer account: many rows can be made to multiply in more ways than one. */
+  score: number;
 }
 
 const NUMERAL =
@@ -92,7 +94,7 @@ const PRICING = {
 
 /** Finds the quantity and price, less any discount, that multiply to a total in hundredths. */
 export function explain(total: number, numerals: Numeral[], qtyColumn?: Rect): Pricing | undefined {
-  const found: (Pricing & { score: number })[] = [];
+  const found: Pricing[] = [];
   for (const price of numerals.filter(({ value }) => value > 0 && total > 0)) {
     for (const discounts of discountsAfter(price, numerals)) {
       const each = discounts.reduce((rest, off) => rest * (1 - off.value / 100), price.value * 100);

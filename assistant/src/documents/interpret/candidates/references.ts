@@ -10,7 +10,9 @@ export interface Reference extends Span {
   label: Label<ReferenceLabel>;
 }
 
-const CODE = /[\p{L}\d]+(?:[/_.-][\p{L}\d]+)*/gu;
+/** Groups of digits belong to a code if they end its cell, as in "27 00412". */
+const CODE =
+  /[\p{L}\d]+(?:[/_.-][\p{L}\d]+)*(?:(?<=\d)(?:(?: | ?[/-] ?)\d{2,8}){1,3}(?= {2}|$))?/gu;
 const LONGEST = 40;
 const MOST_REFERENCES = 200;
 
@@ -18,7 +20,10 @@ const MOST_REFERENCES = 200;
 function withoutLabel(code: Span): Span {
   const label = findReferenceLabels(code.text.replace(/\d.*/, '')).at(-1);
   const rest = code.text.slice(label?.end);
-  const isGlued = label && !rest.startsWith('_') && (rest.startsWith('.') || label.end > 4 || /^n[or°º]/i.test(code.text));
+  const isGlued =
+    label &&
+    !rest.startsWith('_') &&
+    (rest.startsWith('.') || label.end > 4 || /^n[or°º]/i.test(code.text));
   return isGlued ? spanOf(code.row, code.end - rest.replace(/^[.-]/, '').length, code.end) : code;
 }
 
@@ -37,7 +42,11 @@ export function findReferences(rows: Row[], dates: PrintedDate[]): Reference[] {
     const date = fullDates.find(other => overlap(other, code) && other.end >= code.end);
     const rest = date ? spanOf(code.row, code.start, Math.max(code.start, date.start - 1)) : code;
     // A number such as "FA-26-10-31" only looks as if it ended in a date.
-    return date && countDigits(rest.text) < 3 ? (/\p{Lu}$/u.test(rest.text) && findDateLabels(rest.text).length === 0 ? [code] : []) : [rest];
+    return date && countDigits(rest.text) < 3
+      ? /\p{Lu}$/u.test(rest.text) && findDateLabels(rest.text).length === 0
+        ? [code]
+        : []
+      : [rest];
   };
   const isFigure = ({ row, start, end, text }: Span) =>
     /^\d+\.\d\d$/.test(text) ||
@@ -46,7 +55,7 @@ export function findReferences(rows: Row[], dates: PrintedDate[]): Reference[] {
   return rows
     .flatMap(row =>
       [...row.text.matchAll(CODE)]
-        .filter(([code]) => countDigits(code) > 0 && code.length <= LONGEST)
+        .filter(([code]) => (countDigits(code) > 1 || /\d$/.test(code)) && code.length <= LONGEST)
         .map(({ 0: code, index }) => withoutLabel(spanOf(row, index, index + code.length))),
     )
     .filter(code => !isFigure(code))

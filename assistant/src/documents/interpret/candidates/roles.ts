@@ -52,6 +52,9 @@ function roleOf(terms: Term<AmountLabel>[]): Role | null {
     'subtotal',
     'net',
   );
+  if (has('containing') && !has('tax', 'taxTotal', 'net')) {
+    return terms.length > 1 ? 'aside' : null;
+  }
   if (has('excluding') && (isSum || has('tax'))) {
     return has('tax') ? 'net' : 'subtotal';
   }

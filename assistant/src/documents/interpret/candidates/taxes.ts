@@ -45,7 +45,12 @@ const isUnderTaxHeading = (row: Row) =>
 function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
   const printed = percentsIn(row.text);
   const bare = numbersIn(row.text, /\d+(?:[.,]\d+)?/g).filter(n => USUAL_TAX_PERCENTS.includes(n));
-  const isRate = (amount: Amount, index: number) => amounts.length > 2 && index < amounts.length - 1 && bare.length === 1 && bare[0] === amount.value / 100 && printed.length === 0;
+  const isRate = (amount: Amount, index: number) =>
+    amounts.length > 2 &&
+    index < amounts.length - 1 &&
+    bare.length === 1 &&
+    bare[0] === amount.value / 100 &&
+    printed.length === 0;
   const values = amounts.map(amount => amount.value);
   const rateValue = amounts.find(isRate)?.value;
   const lines = amounts.flatMap(tax =>
@@ -53,18 +58,24 @@ function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
       .filter(value => value > tax.value * 3)
       .flatMap(value => [value, value - tax.value])
       .flatMap(net => {
-        const isBesideTotal = amounts.length === 2 && !values.includes(net) && tax.value > 200 && withRole([tax], 'total', 'grandTotal').length > 0;
- const isWhole = values.includes(net) && values.includes(net + tax.value);
+        const isBesideTotal =
+          amounts.length === 2 &&
+          !values.includes(net) &&
+          tax.value > 200 &&
+          withRole([tax], 'total', 'grandTotal').length > 0;
+        const isWhole = values.includes(net) && values.includes(net + tax.value);
         const percent = [
           ...printed,
           ...bare,
           ...(isWhole || tax.role === 'tax' || isBesideTotal ? USUAL_TAX_PERCENTS : []),
         ].find(rate => isTaxOn(net, rate, tax.value));
         const isProven =
-          percent && ((isWhole && printed.includes(percent)) || isBesideTotal || isUnderTaxHeading(row));
- const usesRateAsAmount = [net, net + tax.value, tax.value].includes(rateValue ?? -1);
- const merit = 3 * Number(isWhole) + Number(values.includes(net)) - 2 * Number(usesRateAsAmount);
- return isProven ? [{ tax, percent, net, merit }] : [];
+          percent &&
+          ((isWhole && printed.includes(percent)) || isBesideTotal || isUnderTaxHeading(row));
+        const usesRateAsAmount = [net, net + tax.value, tax.value].includes(rateValue ?? -1);
+        const merit =
+          3 * Number(isWhole) + Number(values.includes(net)) - 2 * Number(usesRateAsAmount);
+        return isProven ? [{ tax, percent, net, merit }] : [];
       }),
   );
   return lines.sort((a, b) => b.merit - a.merit).slice(0, 1);
@@ -100,16 +111,18 @@ export function findTaxLines(amounts: Amount[]): TaxLine[] {
   const proven = new Map(
     [...byRow(amounts)].map(([row, inRow]) => [row, provenInRow(row, inRow.slice(-8))]),
   );
-  return amounts.flatMap((amount, index) => {
+  const lines = amounts.flatMap((amount, index) => {
     const inRow = proven.get(amount.row) ?? [];
     if (inRow.length > 0) {
       return inRow.filter(line => line.tax === amount);
     }
-    const alone = standingAlone(amount, amounts.slice(Math.max(0, index - 8), index + 6));
-    return alone.length > 0
-      ? alone
-      : betweenNetAndTotal(amount, amounts[index - 1], amounts[index + 1]);
+    return standingAlone(amount, amounts.slice(Math.max(0, index - 8), index + 6));
   });
+  return lines.length > 0
+    ? lines
+    : amounts.flatMap((amount, index) =>
+        betweenNetAndTotal(amount, amounts[index - 1], amounts[index + 1]),
+      );
 }
 
 /** Taxes are printed twice, by rate and in all, so every selection of them is a candidate. */
@@ -124,5 +137,8 @@ export function taxSumsOf(all: TaxLine[]): TaxSum[] {
     .sort((a, b) => a.tax.row.index - b.tax.row.index)
     .reduce<TaxLine[][]>((sets, line) => [...sets, ...sets.map(set => [...set, line])], [[]])
     .map(lines => ({ lines, value: sumOf(lines, line => line.tax.value) }))
-    .filter(({ lines, value }) => value > 0 && !lines.some(line => line.tax.value * 2 === value && line.percent === null));
+    .filter(
+      ({ lines, value }) =>
+        value > 0 && !lines.some(line => line.tax.value * 2 === value && line.percent === null),
+    );
 }

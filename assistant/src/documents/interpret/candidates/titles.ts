@@ -16,7 +16,9 @@ export function findTitles(rows: Row[]): Title[] {
     .flatMap(cell => {
       const words = cell.text.replace(/\S*\d.*/, '');
       const terms = findReferenceLabels(words);
-      const named = terms.filter(term => term.end - term.start > (term.isExact ? 3 : 7)).map(term => term.kind);
+      const named = terms
+        .filter(term => term.end - term.start > (term.isExact ? 3 : 7))
+        .map(term => term.kind);
       // "Invoice / credit note" is a form that serves for both.
       const kinds = TITLE_KINDS.filter(title => named.includes(title));
       const kind = words.includes('/') ? kinds[0] : kinds.at(-1);

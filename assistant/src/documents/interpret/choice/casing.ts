@@ -19,7 +19,10 @@ const isInitials = (word: string) =>
 
 function capitalised(word: string, offset: number, text: string): string {
   const lower = word.toLowerCase();
-  if (/\p{L}['’]$/u.test(text.slice(0, offset)) && word.length === 1) {
+  const isElided =
+    /\p{L}['’]$/u.test(text.slice(0, offset)) ||
+    (offset > 0 && /^[DL]['’]/.test(text.slice(offset)));
+  if (isElided && word.length === 1) {
     return lower;
   }
   if (SMALL_WORDS.has(lower) && offset > 0 && offset + word.length < text.length) {

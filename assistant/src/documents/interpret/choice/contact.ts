@@ -4,7 +4,7 @@ import type { Findings } from '../candidates';
 import { EMAIL, isAddress } from '../candidates/addresses';
 import { isSameParty } from '../candidates/names';
 import { entriesOf, isAmong, isProse, linesOf, type Sheet } from '../candidates/sheet';
-import { partyIn } from '../evidence/client';
+import { isFirm, partyIn } from '../evidence/client';
 import { ranked, weigh } from '../evidence/weigh';
 import { excerptOf } from '../layout/paragraphs';
 import { clipped, countLetters } from '../words/spelling';
@@ -46,7 +46,10 @@ function chooseAmong(
           calledPhone: isAmong(lines, linesOf(sheet, 'phone')),
           ofClient: isAmong(lines, linesOf(sheet, 'customer', 'sender', 'payer')),
           inSentence: isProse(paragraph.text),
-          inLetterhead: lines.every(line => line.row.index < 4) || isAmong(lines, sheet.signature) || text.includes('@'),
+          inLetterhead:
+            lines.every(line => line.row.index < 4) ||
+            isAmong(lines, sheet.signature) ||
+            text.includes('@'),
         }),
       })),
   );
@@ -65,6 +68,7 @@ export function chooseContact(findings: Findings, sheet: Sheet): Choices {
         countLetters(text) > 2 &&
         /^\p{Lu}/u.test(text) &&
         !isAddress(text) &&
+        !isFirm(text) &&
         !isProse(text) &&
         !isSameParty(text, ownName),
     );

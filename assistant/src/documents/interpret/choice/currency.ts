@@ -19,7 +19,8 @@ export function chooseCurrency({
   const home = context.business.currency;
   const local = origin.country === context.business.country ? home : origin.currency;
   // Tills the world over print "$" for the money of their own country.
- const dollar = DOLLARS.includes(local) || (origin.isShown && context.docType === 'receipt') ? local : 'USD';
+  const dollar =
+    DOLLARS.includes(local) || (origin.isShown && context.docType === 'receipt') ? local : 'USD';
   const totalRows = new Set(
     withRole(amounts, 'grandTotal', 'total', 'due').map(total => total.row),
   );

@@ -1,6 +1,7 @@
 import { addDays, isCalendarDate, type CalendarDate } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { weighIssueDates, type Day, type DayCandidate } from '../evidence/dates';
+import { cellOf } from '../layout/neighbours';
 import { findTermsWords } from '../words/calendar';
 import { hasKind } from '../words/lexicon';
 import { choose, firstDoubt, plainly, type Bar, type Choice } from './choice';
@@ -67,14 +68,15 @@ export function chooseDueDate(
   findings: Findings,
   issued?: CalendarDate,
 ): Choice<CalendarDate> | undefined {
-  const [printed] = days
+  const cells = days.filter(day => day.label === 'due').map(day => cellOf(day.printed));
+  const [last] = days
     .filter(
-      ({ label, value, printed: { hasYear } }) =>
-        label === 'due' && hasYear && value >= (issued ?? ''),
+      ({ value, printed }) =>
+        cells.includes(cellOf(printed)) && printed.hasYear && value >= (issued ?? ''),
     )
     .sort((a, b) => b.value.localeCompare(a.value));
-  if (printed) {
-    return plainly(printed.value, [printed.printed]);
+  if (last) {
+    return plainly(last.value, [last.printed]);
   }
   return issued && findings.context.docType === 'supplier_invoice'
     ? dueByTerms(findings, issued)

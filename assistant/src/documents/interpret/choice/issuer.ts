@@ -16,8 +16,18 @@ function respelled({ value, spans }: Candidate<string>): string {
   if (confidenceOf(spans) > 0.9) {
     return value;
   }
-  const chain = [...CHAIN_CATEGORIES.keys()].find(known => likeness(lettersAndDigits(known), bareName(value)) >= 0.8);
-  return chain ?? value.replace(/(?<=\p{Lu})[0158](?=\p{Lu}{2})|(?<=\p{Lu}{2})[0158](?=\p{Lu})/gu, digit => LETTER_FOR[digit] ?? digit).replace(/ [^\p{L}\d&+]$/u, '');
+  const chain = [...CHAIN_CATEGORIES.keys()].find(
+    known => likeness(lettersAndDigits(known), bareName(value)) >= 0.8,
+  );
+  return (
+    chain ??
+    value
+      .replace(
+        /(?<=\p{Lu})[0158](?=\p{Lu}{2})|(?<=\p{Lu}{2})[0158](?=\p{Lu})/gu,
+        digit => LETTER_FOR[digit] ?? digit,
+      )
+      .replace(/ [^\p{L}\d&+]$/u, '')
+  );
 }
 
 /** Takes the likeliest name. Another spelling of it is offered, but is no cause for doubt. */

@@ -90,14 +90,19 @@ function extraRowsOf({ items, amounts, tableHeading, context }: Findings): Row[]
     if (namesComeFirst) {
       return isBare(row) ? runFrom(row, 'previous', 1) : [];
     }
-    return tableHeading || context.docType === 'supplier_invoice' || isBare(row) ? runFrom(row, 'next', 2) : [];
+    return tableHeading || context.docType === 'supplier_invoice' || isBare(row)
+      ? runFrom(row, 'next', 2)
+      : [];
   });
 }
 
 function skuAmong(words: Span[], columns: Columns): Span[] {
   const isWholeCell = (word: Span) => word.row.cells.some(cell => cell.text === word.text);
   const cell = words[0]?.row.cells.find(
-    other => (columns.sku ? isUnder(other, columns.sku) : other.start === words[0]?.start) && countDigits(other.text) > (columns.sku ? 1 : 3) && !/^\d\d?[./]\d\d\b/.test(other.text) &&
+    other =>
+      (columns.sku ? isUnder(other, columns.sku) : other.start === words[0]?.start) &&
+      countDigits(other.text) > (columns.sku ? 1 : 3) &&
+      !/^\d\d?[./]\d\d\b/.test(other.text) &&
       !/\p{L}{4}.* | .*\p{L}{4}/u.test(other.text),
   );
   const code = words

@@ -56,7 +56,7 @@ function doubtOf(
   });
 }
 
-/** Where the tax is named and its figure is lost or misread, the subtotal and the total give it. */
+/** Where the tax's caption or figure is lost or misread, the subtotal and the total give it. */
 function impliedTax({ value, taxes: [read] }: TotalCandidate, { amounts }: Findings) {
   const net = withRole(amounts, 'net', 'subtotal').findLast(
     amount => amount.value < value && amount.value > value * 0.78 && !amount.isHeading,
@@ -65,8 +65,17 @@ function impliedTax({ value, taxes: [read] }: TotalCandidate, { amounts }: Findi
     return undefined;
   }
   const isNamed = hasKind(findAmountLabels(net.row.next?.text ?? ''), 'tax', 'taxTotal');
-  const isImplied = read ? isOneDigitOff(read.value, value - net.value) : isNamed;
-  return isImplied && value - net.value >= 5 ? { net, value: value - net.value } : undefined;
+  const unnamed = amounts.find(
+    amount =>
+      amount.row === net.row.next &&
+      !amount.role &&
+      amount.value === value - net.value &&
+      amount.value % 25 !== 0,
+  );
+  const isImplied = read ? isOneDigitOff(read.value, value - net.value) : isNamed || unnamed;
+  return isImplied && value - net.value >= 5
+    ? { net, value: value - net.value, spans: unnamed ? [unnamed] : [] }
+    : undefined;
 }
 
 function chooseTax(total: TotalCandidate, findings: Findings, currency: string): Choices {
@@ -81,7 +90,7 @@ function chooseTax(total: TotalCandidate, findings: Findings, currency: string):
   if (implied) {
     return {
       taxMinor: {
-        ...plainly(minor(implied.value)),
+        ...plainly(minor(implied.value), implied.spans),
         doubt: 'hard_to_read',
         alternatives: tax ? [optionOf(tax)] : [],
       },

@@ -12,11 +12,13 @@ const NUMBER: Bar = { taken: 2.6, sure: 5 };
 
 const RECEIPT_NUMBER: Bar = { taken: 5, sure: 5 };
 
-export const chooseNumber = (findings: Findings) => choose(weighNumbers(findings), findings.context.docType === 'receipt' ? RECEIPT_NUMBER : NUMBER);
+export const chooseNumber = (findings: Findings) =>
+  choose(weighNumbers(findings), findings.context.docType === 'receipt' ? RECEIPT_NUMBER : NUMBER);
 
-const isLabel = ({ text }: Span) => text.includes(':') ||
-  !/\d/.test(text) &&
-  [findReferenceLabels, findDateLabels].some(find => coverageOf(text, find(text)) > 0.6);
+const isLabel = ({ text }: Span) =>
+  text.includes(':') ||
+  (!/\d/.test(text) &&
+    [findReferenceLabels, findDateLabels].some(find => coverageOf(text, find(text)) > 0.6));
 
 /** The value of "your order" and the like, which may be a name as well as a number. */
 function orderReferenceIn(cell: Span): Span | undefined {
@@ -34,10 +36,10 @@ function orderReferenceIn(cell: Span): Span | undefined {
   }
   const isInStrip =
     !rest.includes(':') && !/\d/.test(beside?.text ?? '') && cell.row.cells.length > 2;
-  const value = !beside || isInStrip || isLabel(beside) ? below(cell) : beside;
-  return value && !isLabel(value) && countLetters(cell.text.slice(0, term.start)) < 4
-    ? value
-    : undefined;
+  const value = (isInStrip ? [below(cell), beside] : [beside, below(cell)]).find(
+    near => near && !isLabel(near),
+  );
+  return countLetters(cell.text.slice(0, term.start)) < 4 ? value : undefined;
 }
 
 export function chooseOrderReference({

@@ -1,7 +1,7 @@
 import type { Findings } from '../candidates';
 import { withRole } from '../candidates/amounts';
 import type { TotalCandidate } from '../evidence/total';
-import { heightOf, type Span } from '../layout/span';
+import { typeSizeOf, type Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import { findSettlementWords } from '../words/references';
 import { coverageOf } from '../words/spelling';
@@ -27,7 +27,7 @@ export function chooseRefund(
   const isOfTotal = ({ row }: Span) =>
     amounts.every(amount => amount.row !== row || amount.value === total?.value) &&
     row.index <= (printed?.row.index ?? Infinity);
-  const [mainTitle] = titles.filter(isOfTotal).sort((a, b) => heightOf(b.rect) - heightOf(a.rect));
+  const [mainTitle] = titles.filter(isOfTotal).sort((a, b) => typeSizeOf([b]) - typeSizeOf([a]));
   const title = [mainTitle, titles.find(isOfTotal)].find(named => named?.kind === 'creditNote');
   // An exchange has a notice too, over the one item that came back.
   const isExchange = new Set(items.map(item => item.total.isNegative)).size > 1;

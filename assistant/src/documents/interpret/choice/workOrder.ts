@@ -24,12 +24,18 @@ export function chooseWorkOrder(findings: Findings): Choices {
       (site, index, all) => !all.slice(0, index).some(better => isAmong(site.spans, better.spans)),
     )
     .map(site => ({ ...site, value: clipped(asName(site.value), LIMITS.nameLength) }));
+  const address = choose(sites, SITE);
+  const number = chooseNumber(findings);
   return {
     clientName,
-    address: choose(sites, SITE),
-    date: chooseDay(weighWantedDays(findings), WANTED),
-    number: chooseNumber(findings),
+    address,
+    date: chooseDay(weighWantedDays(findings, sheet), WANTED),
+    number,
     ...chooseContact(findings, sheet),
-    ...chooseWork(findings, sheet),
+    ...chooseWork(
+      findings,
+      sheet,
+      [clientName, address, number].flatMap(choice => choice?.spans ?? []),
+    ),
   };
 }

@@ -14,6 +14,8 @@ export interface Workings {
   columnSums: { sum: Amount; from: Amount; parts: Amount[] }[];
   /** Totals before and after rounding to the smallest coin. */
   roundings: { from: number; to: number }[];
+  /** The purchase's own total, and what is due after a deposit or with an old balance. */
+  settlements: { from: number; to: number }[];
 }
 
 const LONGEST_SUM = 7;
@@ -61,6 +63,29 @@ function roundingsOf(column: Amount[]): Workings['roundings'] {
   );
 }
 
+function settlementsOf(amounts: Amount[]): Workings['settlements'] {
+  const dues = withRole(amounts, 'due', 'grandTotal', 'total').slice(-6);
+  return withRole(amounts, 'account')
+    .filter(entry => entry.value > 0)
+    .slice(-3)
+    .flatMap(entry =>
+      dues
+        .filter(due => amounts.indexOf(due) > amounts.indexOf(entry))
+        .flatMap(due =>
+          amounts
+            .filter(own => own !== entry && Math.abs(due.value - own.value) === entry.value)
+            // After a subtotal a deposit is one on bottles or pallets, and part of the price.
+            .filter(
+              own =>
+                own.role !== 'subtotal' &&
+                own.role !== 'net' &&
+                Math.abs(own.row.index - entry.row.index) <= 2,
+            )
+            .map(own => ({ from: own.value, to: due.value })),
+        ),
+    );
+}
+
 export function workingsOf({ amounts, items, taxLines }: Findings): Workings {
   const itemRows = new Set(items.map(item => item.total.row));
   // Sums run down the right edge, or along a strip under their headings.
@@ -85,5 +110,6 @@ export function workingsOf({ amounts, items, taxLines }: Findings): Workings {
     itemSum: Math.abs(sumOf(items, item => signed(item.total))),
     columnSums: columnSumsOf(column),
     roundings: roundingsOf(column),
+    settlements: settlementsOf(amounts.filter(amount => !itemRows.has(amount.row))),
   };
 }

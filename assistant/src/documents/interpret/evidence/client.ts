@@ -2,6 +2,7 @@ import type { Findings } from '../candidates';
 import { EMAIL, namesStreet } from '../candidates/addresses';
 import { bareName, isSameParty, legalFormOf, nameIn } from '../candidates/names';
 import { entriesOf, isAmong, isProse, linesOf, type Sheet } from '../candidates/sheet';
+import { after, below } from '../layout/neighbours';
 import { partOf, trimmed, type Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import { findHeadingWords } from '../words/parties';
@@ -11,8 +12,17 @@ import { weighIssuers } from './issuer';
 import { ranked, weigh, type Candidate } from './weigh';
 
 /** On the scale of the issuers' scores, where a plain letterhead has about 7. */
-const LABELS = { payer: 13, customer: 6.5, sender: 4, name: 3.5, contact: 1.5 };
-const WEIGHTS = { isFirm: 3, signs: 3, onOwnForm: -4, isSomeoneElse: -6 };
+const LABELS = {
+  payer: 13,
+  customer: 6.5,
+  sender: 4,
+  name: 3.5,
+  contact: 1.5,
+  contractor: 0.5,
+  unknown: 0,
+  other: 0,
+};
+const WEIGHTS = { isFirm: 3, signs: 3, rightAboveAddress: 1, onOwnForm: -4, isSomeoneElse: -6 };
 
 /** A person's or a firm's name at the start of a line, without "Mrs" or a phone number. */
 export function partyIn(line: Span): Span {
@@ -29,7 +39,8 @@ export function partyIn(line: Span): Span {
   return countWords(name.text) === 1 ? partOf(line, 0, name.end - line.start) : name;
 }
 
-const isFirm = (name: string) => !!legalFormOf(name) || hasKind(findHeadingWords(name), 'trade');
+export const isFirm = (name: string) =>
+  !!legalFormOf(name) || findHeadingWords(name).some(term => term.kind === 'trade' && term.isExact);
 
 /** Ranks the names as that of the client: whoever orders the work and will get the invoice. */
 export function weighClients(findings: Findings, sheet: Sheet): Candidate<string>[] {
@@ -54,7 +65,13 @@ export function weighClients(findings: Findings, sheet: Sheet): Candidate<string
           issuer.spans.every(span => span.row.index >= ownRow) &&
           !legalFormOf(issuer.value) &&
           !isAmong(issuer.spans, sheet.signature),
-        isSomeoneElse: isAmong(issuer.spans, others),
+        rightAboveAddress:
+          isAmong(issuer.spans, sheet.signature) &&
+          issuer.spans.some(span => namesStreet((after(span) ?? below(span))?.text ?? '')),
+        isSomeoneElse:
+          isAmong(issuer.spans, others) ||
+          (hasKind(findLetterWords(issuer.value), 'jobTitle', 'salutation', 'closing') &&
+            !isFirm(issuer.value)),
       }),
   }));
   const labelled = (Object.keys(LABELS) as (keyof typeof LABELS)[]).flatMap(kind =>
@@ -70,7 +87,8 @@ export function weighClients(findings: Findings, sheet: Sheet): Candidate<string
       .map(name => ({
         value: name.text,
         spans: [name],
-        score: LABELS[kind] + (kind === 'sender' && isFirm(name.text) ? WEIGHTS.isFirm : 0),
+        score:
+          LABELS[kind] + (LABELS[kind] < LABELS.customer && isFirm(name.text) ? WEIGHTS.isFirm : 0),
       })),
   );
   return ranked([...labelled, ...unlabelled]).filter(

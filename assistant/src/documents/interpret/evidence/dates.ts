@@ -6,6 +6,7 @@ import { before, cellOf } from '../layout/neighbours';
 import { findDateLabels, findWeekdays, type DateLabel } from '../words/calendar';
 import { MIXED_ORDER_COUNTRIES, MONTH_FIRST_COUNTRIES } from '../words/countries';
 import { hasKind } from '../words/lexicon';
+import { findReferenceLabels } from '../words/references';
 import { countWords } from '../words/spelling';
 import { ranked, share, weigh, type Candidate } from './weigh';
 
@@ -26,7 +27,16 @@ const MOST_DATES = 100;
 const DATELINE = /^\p{Lu}[\p{L} .'-]{3,30}, ?(?:\p{Ll}{1,3} ?)?$/u;
 const TIME = /\d[:h] ?[0-5]\d/;
 /** Of several words the most specific decides: "delivery date" is not the date. */
-const PRECEDENCE: DateLabel[] = ['due', 'issued', 'other', 'ordered', 'wanted', 'deadline', 'date'];
+const PRECEDENCE: DateLabel[] = [
+  'due',
+  'issued',
+  'other',
+  'delivery',
+  'ordered',
+  'wanted',
+  'deadline',
+  'date',
+];
 
 /** The orders to try: that which the document's own dates prove, then that of its country. */
 function ordersOf({ dates, origin }: Findings): { orders: DateOrder[]; isSettled: boolean } {
@@ -53,9 +63,14 @@ function labelFor(printed: PrintedDate): DateLabel | undefined {
     ? findDateLabels(before(printed)?.text.replace(/^.*\d[./-]\d\d?[./-]\d+/, '') ?? '')
     : [];
   const cell = cellOf(printed);
-  const trailing = findDateLabels(printed.row.text.slice(printed.end, cell.end).replace(/[\d,;:].*/, '')).filter(term => term.kind === 'due' && !cell.text.includes(':'));
+  const trailing = findDateLabels(
+    printed.row.text.slice(printed.end, cell.end).replace(/[\d,;:].*/, ''),
+  ).filter(term => term.kind === 'due' && !cell.text.includes(':'));
   const label = PRECEDENCE.find(kind => hasKind([...terms, ...wider, ...trailing], kind));
-  const isDateline = DATELINE.test(printed.row.text.slice(cell.start, printed.start)) && printed.end >= cell.end - 1 && findWeekdays(cell.text).length === 0;
+  const isDateline =
+    DATELINE.test(printed.row.text.slice(cell.start, printed.start)) &&
+    printed.end >= cell.end - 1 &&
+    findWeekdays(cell.text).length === 0;
   return isDateline && (label ?? 'date') === 'date' ? 'issued' : label;
 }
 
@@ -94,11 +109,12 @@ const WEIGHTS = {
   calledDate: 2.5,
   calledOrderDate: -1,
   calledOtherwise: -4,
- calledUnknown: -0.7,
+  calledUnknown: -0.7,
   byTitle: 2,
   withTime: 2,
   repeated: 1.5,
   early: 1.5,
+  ofCorrectedInvoice: -6,
   loose: -1.5,
   ahead: -4,
   ancient: -4,
@@ -117,17 +133,20 @@ export function weighIssueDates(
       const score = weigh(WEIGHTS, {
         calledIssueDate: label === 'issued',
         calledDate: label === 'date',
-        calledOrderDate: label === 'ordered' && context.docType !== 'work_order',
+        calledOrderDate: label === 'ordered',
         calledOtherwise:
-          label === 'due' ||
           label === 'other' ||
+          label === 'delivery' ||
           label === 'deadline' ||
           (label === 'wanted' && 0.4),
         byTitle: titles.some(({ row }) => row === printed.row || row === printed.row.previous),
- calledUnknown: !label && /\p{L}{4} ?: *$/u.test(printed.row.text.slice(0, printed.start)),
+        calledUnknown: !label && /\p{L}{4} ?: *$/u.test(printed.row.text.slice(0, printed.start)),
         withTime: TIME.test(printed.row.text),
         repeated: dated.some(other => other !== day && other.value === value),
         early: share(1 - printed.row.index / rows.length),
+        ofCorrectedInvoice:
+          titles[0]?.kind === 'creditNote' &&
+          hasKind(findReferenceLabels(before(printed)?.text ?? ''), 'invoice'),
         loose: printed.isLoose,
         ahead: value > addDays(context.today, 1),
         ancient: daysBetween(value, context.today) > OLDEST_DAYS,

@@ -3,7 +3,7 @@ import type { Findings } from '../candidates';
 import { isAddress, namesStreet, WEB_ADDRESS } from '../candidates/addresses';
 import { bareName, isNameEnding, isSameParty, legalFormOf, type Name } from '../candidates/names';
 import { after, below, blockOver, blockUnder, cellOf } from '../layout/neighbours';
-import { heightOf, overlap, partOf, wordsOf, type Span } from '../layout/span';
+import { overlap, partOf, typeSizeOf, wordsOf, type Span } from '../layout/span';
 import { findAmountLabels } from '../words/amountLabels';
 import { findDateLabels } from '../words/calendar';
 import { findChains } from '../words/chains';
@@ -121,14 +121,14 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
     const words = spans.flatMap(wordsOf);
     const isChain = chains.includes(name);
     const legalForm = legalFormOf(text);
- const hasLegalForm = !!legalForm;
- const isTrade = hasKind(findHeadingWords(text), 'trade');
- const elsewhere = lines.filter(({ row }) => row !== first.row && row !== last.row);
- const firstWord = lettersAndDigits(text.split(' ')[0] ?? '');
+    const hasLegalForm = !!legalForm;
+    const isTrade = hasKind(findHeadingWords(text), 'trade');
+    const elsewhere = lines.filter(({ row }) => row !== first.row && row !== last.row);
+    const firstWord = lettersAndDigits(text.split(' ')[0] ?? '');
     const isMisplacedChain = isChain && first.start > cell.start + 4 && isAddress(cell.text);
     return weigh(WEIGHTS, {
       nearTop: 0.8 ** wordedRows.filter(row => row.index < first.row.index).length,
-      largeType: share(sumOf(words, word => heightOf(word.rect)) / words.length / usualHeight - 1),
+      largeType: share(typeSizeOf(spans) / usualHeight - 1),
       legalForm: hasLegalForm,
       tradeWord: isTrade && countWords(text) > 1,
       knownChain: isChain && (bare.length > 5 || first.start === cell.start),
@@ -136,7 +136,12 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
       aboveAddress: [after(last), ...blockUnder(last, 2)].some(
         near => near && isAddress(near.text),
       ),
-      repeated: (bare.length > 3 && elsewhere.some(({ plain }) => plain.includes(bare))) || (hasLegalForm && firstWord.length > 3 && elsewhere.some(({ plain }) => plain.startsWith(firstWord)) && 0.5),
+      repeated:
+        (bare.length > 3 && elsewhere.some(({ plain }) => plain.includes(bare))) ||
+        (hasLegalForm &&
+          firstWord.length > 3 &&
+          elsewhere.some(({ plain }) => plain.startsWith(firstWord)) &&
+          0.5),
       inWebAddress:
         bare.length > 2 &&
         domains.some(
@@ -160,7 +165,11 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
         figureRows.has(first.row) ||
         isAmongItems(first.row.index) ||
         dates.some(date => date.hasYear && overlap(date, cell)),
-      sentence: countWords(text) > 7 || /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text.slice(0, legalForm && legalForm.start - 2)) || cell.text.endsWith(':') || (!isChain && !legalForm && !isTrade && /^\S+(?: \p{Ll}+)* \p{Ll}{4,}$/u.test(text) && 0.8),
+      sentence:
+        countWords(text) > 7 ||
+        /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text.slice(0, legalForm && legalForm.start - 2)) ||
+        cell.text.endsWith(':') ||
+        (!isChain && !legalForm && !isTrade && /^\S+(?: \p{Ll}+)* \p{Ll}{4,}$/u.test(text) && 0.8),
       lowerCase: !isChain && !/\p{Lu}/u.test(text),
       scrap: !isChain && share((5 - countLetters(text)) / 2),
       hardToRead:

@@ -76,7 +76,10 @@ function labelKindOf({ label }: Reference): { kind: ReferenceLabel; nearness: nu
 }
 
 /** OCR can't tell O from 0, but a series is letters and what follows it is digits. */
-const respelled = (code: string) => code.replace(/^0(?=[A-Z]{1,3}[\d/-])/, 'O').replace(/(?<=\d[/-]?)[Oo]+(?=\d|$)/g, ohs => '0'.repeat(ohs.length));
+const respelled = (code: string) =>
+  code
+    .replace(/^0(?=[A-Z]{1,3}[\d/-])/, 'O')
+    .replace(/(?<=\d[/-]?)[Oo]+(?=\d|$)/g, ohs => '0'.repeat(ohs.length));
 
 /** Ranks the codes as the document's own number. */
 export function weighNumbers({
@@ -86,7 +89,11 @@ export function weighNumbers({
   usualHeight,
   items,
 }: Findings): Candidate<string>[] {
-  const strengths = STRENGTHS[context.docType];
+  // A credit note also names the invoice that it corrects.
+  const strengths = {
+    ...STRENGTHS[context.docType],
+    ...(titles[0]?.kind === 'creditNote' && { invoice: 0.45 }),
+  };
   const itemRows = new Set(items.map(item => item.total.row));
   return ranked(
     references
@@ -99,11 +106,18 @@ export function weighNumbers({
         const { kind, nearness = 0 } = labelKindOf(reference) ?? {};
         const strength = kind && strengths[kind];
         const cell = cellOf(reference).text;
+        const isInTitle = titles.some(title => title.kind === kind && overlap(title, reference));
         const score = weigh(WEIGHTS, {
-          labelled: (strength ?? 0) * nearness * (label.isAbove ? share(1.1 - 0.2 * Math.max(countWords(label.text), countWords(cell) * 2)) : 1),
+          labelled:
+            (strength ?? 0) *
+            (isInTitle ? 1 : nearness) *
+            (label.isAbove
+              ? share(1.1 - 0.2 * Math.max(countWords(label.text), countWords(cell) * 2))
+              : 1),
           calledNumber: hasKind(label.terms, 'number'),
-          inTitle: titles.some(title => overlap(title, reference)),
- byTitle: (!strength || kind === 'number') &&
+          inTitle: isInTitle,
+          byTitle:
+            (!strength || kind === 'number') &&
             titles.some(title => Math.abs(row.index - title.row.index - 0.5) < 2),
           serial:
             countDigits(text) > 2 &&

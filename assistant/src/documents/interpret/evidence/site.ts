@@ -44,7 +44,9 @@ function withTown(address: Paragraph, sheet: Sheet): Paragraph {
     return address;
   }
   const under = below(last, 1);
-  const boxes = entriesOf(sheet, 'town').flatMap(entry => entry.lines.slice(0, 1));
+  const boxes = entriesOf(sheet, 'town')
+    .flatMap(entry => entry.lines.slice(0, 1))
+    .filter(box => !isAmong([box], sheet.ownBlock));
   const towns =
     under &&
     hasPostcode(under.text) &&
@@ -52,7 +54,10 @@ function withTown(address: Paragraph, sheet: Sheet): Paragraph {
     !isProse(under.text) &&
     !isAmong([under], boxes)
       ? [under]
-      : boxes.filter(({ row }) => Math.abs(row.index - last.row.index - 1) <= 1);
+      : boxes.filter(
+          ({ row, rect }) =>
+            Math.abs(row.index - last.row.index - 1) <= 1 && rect.right > last.rect.left,
+        );
   return {
     lines: [...address.lines, ...towns],
     text: [address, ...towns].map(part => part.text).join(', '),

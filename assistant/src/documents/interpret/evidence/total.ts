@@ -15,6 +15,11 @@ const WEIGHTS = {
   cashLessChange: 3.5,
   sumOfItems: 2,
   sumOfColumn: 1.5,
+  /** It ends the column that starts with the subtotal. */
+  endsSummary: 2,
+  /** A deposit or an old balance turns it into the amount due. */
+  beforeAccount: 3,
+  afterAccount: -5,
   rounded: 2,
   repeated: 1.5,
   largeType: 1,
@@ -82,7 +87,7 @@ function isSuperseded(total: TotalCandidate, all: TotalCandidate[], workings: Wo
       (Number(signs.captioned) > 0.4 ||
         Number(signs.paid) > 0.4 ||
         signs.cashLessChange ||
-        (signs.sumOfColumn && signs.fitsTaxRate)),
+        (signs.sumOfColumn && !signs.otherwiseCaptioned && (isPart || signs.fitsTaxRate))),
   );
 }
 
@@ -104,9 +109,12 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
     amount => amount.role !== 'cash' && (!amount.role || standingOf(amount) > 0),
   );
   const largest = highest(plausible, amount => amount.value);
-  const rated = distinct(findings.taxLines.filter(line => line.net), line => line.percent);
- const rateGrosses = new Set(rated.map(line => (line.net ?? 0) + line.tax.value));
- const dearestItem = highest(items, item => item.total.value);
+  const rated = distinct(
+    findings.taxLines.filter(line => line.net),
+    line => line.percent,
+  );
+  const rateGrosses = new Set(rated.map(line => (line.net ?? 0) + line.tax.value));
+  const dearestItem = highest(items, item => item.total.value);
 
   function candidateOf(value: number): TotalCandidate {
     const printings = amounts
@@ -126,6 +134,16 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
         [0, tax?.value ?? 0].some(added => [value, unrounded].includes(workings.itemSum + added)) &&
         (items.length > 1 || printings.length > 1 || value !== workings.itemSum),
       sumOfColumn: workings.columnSums.some(({ sum }) => sum.value === value),
+      endsSummary:
+        !printings[0]?.role &&
+        workings.columnSums.some(
+          ({ sum, from }) =>
+            sum.value === value &&
+            (from.value === workings.itemSum || withRole([from], 'subtotal', 'net').length > 0) &&
+            !from.isHeading,
+        ),
+      beforeAccount: workings.settlements.some(({ from }) => from === value),
+      afterAccount: workings.settlements.some(({ to }) => to === value),
       rounded: unrounded !== undefined,
       repeated: share((new Set(printings.map(amount => amount.row)).size - 1) / 2),
       largeType: share(
@@ -141,7 +159,7 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
         highest(printings, amount => amount.clarity),
       tendered: workings.tendered.includes(value),
       belowAnItem: value < dearestItem,
- ofOneRate: rateGrosses.size > 1 && rateGrosses.has(value) && value < largest,
+      ofOneRate: rateGrosses.size > 1 && rateGrosses.has(value) && value < largest,
     };
     return {
       value,

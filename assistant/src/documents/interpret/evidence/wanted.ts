@@ -1,11 +1,15 @@
 import { addDays, isCalendarDate, weekdayOf, type CalendarDate } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { labelOf } from '../candidates/labels';
-import { isProse } from '../candidates/sheet';
+import { isAmong, isProse, type Sheet } from '../candidates/sheet';
 import { cellOf } from '../layout/neighbours';
+import { sentencesOf } from '../layout/paragraphs';
 import { partOf } from '../layout/span';
-import { findDateLabels, findWeekdays } from '../words/calendar';
-import { settleDays, weighIssueDates, type Day, type DayCandidate } from './dates';
+import { findDateLabels, findRelativeDays, findWeekdays } from '../words/calendar';
+import { hasKind } from '../words/lexicon';
+import { countWords } from '../words/spelling';
+import { findLetterWords } from '../words/workOrders';
+import { settleDays, type Day, type DayCandidate } from './dates';
 import { ranked, weigh } from './weigh';
 
 const WEIGHTS = {
@@ -17,6 +21,7 @@ const WEIGHTS = {
   inSentence: 1,
   withWeekday: 1.5,
   loose: -2,
+  aboutInvoicing: -4,
   /** The end of a span of days, whose start is the day to plan for. */
   secondOnRow: -0.6,
 };
@@ -30,60 +35,83 @@ function inYearOf(day: Day, issued: CalendarDate): Day {
   return day.printed.hasYear || !value ? day : { ...day, value };
 }
 
-/** "Can you come on Thursday?" means the first Thursday after the document's date. */
-function namedWeekdays({ rows, dates }: Findings, issued: CalendarDate): DayCandidate[] {
-  return rows
-    .filter(row => row.page === 1 && !dates.some(date => date.row === row))
-    .flatMap(row => row.cells)
-    .flatMap(cell =>
-      findWeekdays(cell.text).flatMap(term => {
-        const span = partOf(cell, term.start, term.end);
+/** The document's own day: the one so labelled, or else the earliest that stands by itself. */
+function issueDateOf(days: Day[]): CalendarDate | undefined {
+  const standing = days.filter(({ printed }) => printed.hasYear && !isProse(cellOf(printed).text));
+  const earliest = (...labels: Day['label'][]) =>
+    standing
+      .filter(day => labels.includes(day.label))
+      .map(day => day.value)
+      .sort()[0];
+  return (
+    earliest('issued') ?? earliest('ordered', 'date') ?? earliest(undefined) ?? earliest('other')
+  );
+}
+
+/** "Tomorrow" and "on Thursday" count from the document's own day. */
+function relativeDays({ dates }: Findings, sheet: Sheet, issued: CalendarDate): DayCandidate[] {
+  return sheet.paragraphs
+    .flatMap(paragraph => paragraph.lines)
+    .filter(cell => !isAmong([cell], dates))
+    .flatMap(cell => {
+      const named = [
+        ...findWeekdays(cell.text).map(term => ({
+          ...term,
+          ahead: ((Number(term.kind) - weekdayOf(issued) + 6) % 7) + 1,
+        })),
+        ...findRelativeDays(cell.text)
+          .filter(term => term.kind !== 'morning')
+          .map(term => ({ ...term, ahead: term.kind === 'tomorrow' ? 1 : 2 })),
+      ];
+      return named.flatMap(({ start, end, ahead, kind }) => {
+        const span = partOf(cell, start, end);
         const label = labelOf(span, findDateLabels).terms.findLast(
-          ({ kind }) => kind !== 'date',
+          term => term.kind !== 'date',
         )?.kind;
-        const value = addDays(issued, ((Number(term.kind) - weekdayOf(issued) + 6) % 7) + 1);
-        return label === 'wanted' || label === 'deadline'
-          ? [{ value, spans: [span], score: 2, swapped: undefined }]
+        const isAsked =
+          label === 'wanted' ||
+          label === 'deadline' ||
+          (kind === 'tomorrow' && countWords(cell.text) > 2);
+        const value = addDays(issued, ahead);
+        return isAsked && named.length === 1 && isCalendarDate(value)
+          ? [{ value, spans: [span], score: WEIGHTS.afterIssue, swapped: undefined }]
           : [];
-      }),
-    );
+      });
+    });
 }
 
 /** Ranks the dates as the day on which the work is wanted. */
-export function weighWantedDays(findings: Findings): DayCandidate[] {
+export function weighWantedDays(findings: Findings, sheet: Sheet): DayCandidate[] {
   const days = settleDays(findings);
-  const isInSentence = (day: Day) => isProse(cellOf(day.printed).text);
-  const mayBeIssue = days.filter(
-    day =>
-      day.label === 'issued' ||
-      day.label === 'ordered' ||
-      ((!day.label || day.label === 'date') && !isInSentence(day)),
-  );
-  const [first, ...others] = weighIssueDates(mayBeIssue, findings);
-  // Of two dates that nothing tells apart, the earlier is the document's.
-  const [issued] = [first, ...(days.some(day => day.label === 'issued') ? [] : others)]
-    .flatMap(day => day?.value ?? [])
-    .sort();
+  const issued = issueDateOf(days);
+  const sentences = sheet.paragraphs.filter(({ text }) => isProse(text)).flatMap(sentencesOf);
   const printed = days
     .map(day => inYearOf(day, issued ?? findings.context.today))
     .map(day => {
       const { label, value, printed: span } = day;
+      const sentence = sentences.find(({ lines }) => isAmong([span], lines))?.text ?? '';
+      const isAhead = !!issued && value > issued && value < addDays(issued, 200);
+      // A word that happens to stand in the same sentence says less than a form's label.
+      const firmness = sentence && isAhead ? 0.3 : 1;
       const score = weigh(WEIGHTS, {
-        calledWanted: label === 'wanted',
-        calledDeadline: label === 'deadline' || label === 'due',
-        calledOtherwise: label === 'issued' || label === 'ordered' || label === 'other',
-        afterIssue: !!issued && value > issued && value < addDays(issued, 200),
+        calledWanted:
+          label === 'wanted' || (!label && hasKind(findDateLabels(sentence), 'wanted') && 0.5),
+        calledDeadline: (label === 'deadline' || label === 'due') && firmness,
+        calledOtherwise:
+          (label === 'issued' || label === 'ordered' || label === 'other') && (isAhead ? 0.3 : 1),
+        afterIssue: isAhead,
         beforeIssue: !!issued && value < issued,
-        inSentence: isInSentence(day),
+        inSentence: sentence !== '',
         withWeekday:
           findWeekdays(span.row.text.slice(Math.max(0, span.start - 18), span.start)).length > 0 &&
           value !== issued,
-        loose: span.isLoose && !span.hasYear,
+        loose: span.isLoose && !span.hasYear && countWords(cellOf(span).text) > 1,
+        aboutInvoicing: hasKind(findLetterWords(sentence), 'smallPrint'),
         secondOnRow: days.some(
           ({ printed: other }) => cellOf(other) === cellOf(span) && other.start < span.start,
         ),
       });
       return { ...day, spans: [span], score };
     });
-  return ranked([...printed, ...(issued ? namedWeekdays(findings, issued) : [])]);
+  return ranked([...printed, ...(issued ? relativeDays(findings, sheet, issued) : [])]);
 }

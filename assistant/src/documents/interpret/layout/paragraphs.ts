@@ -8,7 +8,7 @@ export interface Paragraph {
 }
 
 export const BULLET = /^(?:[-–•·*☐☒□]|\(?[a-z\d]{1,2}\)|\d\d?\.(?= ?\p{L}))\s*/u;
-const SHORTEST_WRAPPED = 30;
+const SHORTEST_WRAPPED = 25;
 
 /** A line was wrapped if it is long, and the next is no list item and doesn't outrun it. */
 export const runsOn = (line: Span, next: Span) =>
@@ -44,4 +44,15 @@ export function excerptOf({ text, lines }: Paragraph, start: number, end: number
     return from < to ? [partOf(line, from, to)] : [];
   });
   return { text: text.slice(start, end), lines: parts };
+}
+
+const SENTENCE_END = /(?<=[\p{L}\d)]{3} ?[.!?]) (?=[\p{Lu}¿¡])/u;
+
+export function sentencesOf(paragraph: Paragraph): Paragraph[] {
+  let end = -1;
+  return paragraph.text.split(SENTENCE_END).map(sentence => {
+    const start = end + 1;
+    end = start + sentence.length;
+    return excerptOf(paragraph, start, end);
+  });
 }

@@ -1,4 +1,4 @@
-import type { FieldEvidence } from '@vanclerk/core';
+import { sumOf, type FieldEvidence } from '@vanclerk/core';
 import type { Rect, Word } from '../../transcript';
 
 /** A word with its offsets in its row's text. */
@@ -90,6 +90,12 @@ export function trimmed(span: Span): Span {
     end -= 1;
   }
   return partOf(span, start, end);
+}
+
+/** The height of the type itself, which a slant doesn't add to. */
+export function typeSizeOf(spans: Span[]): number {
+  const words = spans.flatMap(wordsOf);
+  return sumOf(words, word => heightOf(word.rect)) / words.length;
 }
 
 export const confidenceOf = (spans: Span[]) =>

@@ -37,7 +37,7 @@ export const findAmountLabels = lexicon<AmountLabel>(
         total gross, total payable, total amount payable, total to pay, rounded total, total rounded,
         total after rounding, total after adj, nett total, final total, receipt total, bill total,
         check total, transaction total, credit total, total credit, credit note total, total refund,
-        refund total, total this invoice, this invoice, total charges, current charges, new charges`,
+        refund total, total this invoice, this sale, this ticket, this invoice, total charges, current charges, new charges`,
       total: 'total, totals, tot, ttl, tl, total sales, gross, gross amount',
       amount: 'amount, amt, sale, purchase, value, refund, fuel sale',
       due: `amount due, balance due, total due, due, balance, bal, bal due, amt due, to pay, please pay,

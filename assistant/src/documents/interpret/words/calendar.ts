@@ -39,6 +39,7 @@ export type DateLabel =
   | 'ordered'
   | 'wanted'
   | 'deadline'
+  | 'delivery'
   | 'other';
 
 export const findDateLabels = lexicon<DateLabel>(
@@ -53,14 +54,15 @@ export const findDateLabels = lexicon<DateLabel>(
         net due, due for payment`,
       ordered: `order date, date ordered, ordered, date of order, po date, raised, date raised, reported,
         date reported, created, date created, logged, opened, received, submitted, sent, request date,
-        requested on, date of request, entered, approved`,
+        requested on, date of request, entered, approved, dispatched, taken, called in, assigned`,
       wanted: `wanted, required, date required, requested date, date requested, requested for, preferred,
         scheduled, schedule, appointment, service date, date of service, start, start date, visit,
         attend, attendance, booked, planned, work date, job date, install date, needed, come, do it,
-        carry out, carried out, access on, send someone, be there, arrive, arrival, when, dispatch`,
+        carry out, carried out, access on, send someone, be there, arrive, arrival, when, appt, promised, slot, eta, commence, commencement, begin, on site`,
       deadline: `target, target date, complete by, completed by, completion, deadline, no later than,
         required by, needed by, need by, done by, finish by, latest, respond by, before`,
-      other: `delivery, delivered, ship, shipped, shipping, despatch, despatched, expires, expiry, expire,
+      delivery: 'delivery, delivered, deliver, ship, shipped, shipping, despatch, despatched',
+      other: ` expires, expiry, expire,
         exp, expiration, valid, until, thru, through, return, returns, returned by, policy, warranty,
         period, since, ends, offer, printed, original invoice, original, against invoice, last,
         previous, installed, birth, if paid by, away, unavailable, not available, lease, move in, loss, incident`,
@@ -78,7 +80,8 @@ export const findDateLabels = lexicon<DateLabel>(
         intervenir, rendez vous, rdv, prévu, prévue, planifié, planifiée, à réaliser, à effectuer,
         exécution, début des travaux, date de début, passer, passage, venir, requise, demandée, convenu`,
       deadline: 'au plus tard, avant le, délai, date limite, date butoir, pour le, fin des travaux',
-      other: `livraison, livré, expédié, expédition, valable, validité, jusqu'au, échange, garantie,
+      delivery: 'livraison, livré, livrée, expédié, expédition',
+      other: ` valable, validité, jusqu'au, échange, garantie,
         période, depuis, imprimé, facture d'origine, bl, dernier, dernière, absent, absente, sinistre`,
     },
     de: {
@@ -92,10 +95,12 @@ export const findDateLabels = lexicon<DateLabel>(
       wanted: `wunschtermin, termin, terminwunsch, ausführung, ausführungstermin, ausführungsdatum,
         auszuführen, ausführen, gewünscht, gewünschter, einsatztermin, einsatzdatum, einsatz, beginn,
         arbeitsbeginn, ausführungsbeginn, geplant, montagetermin, reparaturtermin, kommen, vorbeikommen,
-        durchführung, durchführen, möglichst`,
+        durchführung, durchführen, möglichst, stattfinden, erfolgen`,
       deadline: `spätestens, frist, erledigung, erledigen, zu erledigen bis, fertigstellung, bis zum,
         ausführungsfrist`,
-      other: `lieferdatum, lieferung, lieferschein, geliefert, liefertag, leistungsdatum, leistungszeitraum,
+      delivery: `lieferdatum, liefertermin, lieferung, lieferschein, geliefert, liefertag, leistungsdatum,
+        leistungszeitraum`,
+      other: `
         zeitraum, gültig, umtausch, garantie, seit, gedruckt, skonto, ursprungsrechnung, zu rechnung,
         zur rechnung, letzte, letzten, urlaub, abwesend, schadentag, schadendatum`,
     },
@@ -111,7 +116,8 @@ export const findDateLabels = lexicon<DateLabel>(
         preferente, cita, visita, intervención, ejecución, realización, realizar, inicio, acudir, acudan,
         venir, pasar, pasen, requerida, fecha de servicio, fecha del servicio, actuación, concertada`,
       deadline: 'a más tardar, antes del, plazo, fecha límite, fecha tope, para el, finalización',
-      other: `entrega, entregado, albarán, válido, validez, hasta, caduca, caducidad, devolución,
+      delivery: 'entrega, entregado, albarán',
+      other: ` válido, validez, hasta, caduca, caducidad, devolución,
         devoluciones, garantía, periodo, desde, impreso, factura original, rectifica, siniestro,
         ocurrencia, última, último, ausente`,
     },
@@ -144,5 +150,21 @@ export const findTermsWords = lexicon<'terms' | 'days' | 'monthEnd' | 'discount'
     days: 'días',
     monthEnd: 'fin de mes',
     discount: 'descuento',
+  },
+});
+
+/** In German and Spanish the word for tomorrow also means morning. */
+export const findRelativeDays = lexicon<'tomorrow' | 'dayAfter' | 'morning'>({
+  en: { tomorrow: 'tomorrow', dayAfter: 'day after tomorrow' },
+  fr: { tomorrow: 'demain', dayAfter: 'après demain' },
+  de: {
+    tomorrow: 'morgen',
+    dayAfter: 'übermorgen',
+    morning: 'guten morgen, am morgen, heute morgen, jeden morgen',
+  },
+  es: {
+    tomorrow: 'mañana',
+    dayAfter: 'pasado mañana',
+    morning: 'la mañana, esta mañana, de mañana, cada mañana',
   },
 });

@@ -52,7 +52,8 @@ export const findColumns = lexicon<Column>(
       qty: 'menge, anzahl, anz, stück, stk, geliefert, liefermenge',
       otherQty: 'bestellt, rückstand',
       unit: 'einheit, einh, me, pe, eh',
-      price: 'preis, einzelpreis, e preis, ep, einzel, stückpreis, listenpreis, liste, bruttopreis, nettopreis',
+      price:
+        'preis, einzelpreis, e preis, ep, einzel, stückpreis, listenpreis, liste, bruttopreis, nettopreis',
       discount: 'rabatt, rab',
       tax: 'mwst, ust, steuer, steuersatz',
       total:

@@ -20,7 +20,7 @@ export const findReferenceLabels = lexicon<ReferenceLabel>(
     en: {
       invoice: 'invoice, inv, tax invoice, sales invoice, vat invoice, commercial invoice',
       creditNote: `credit note, credit memo, credit memorandum, credit invoice, adjustment note,
-        refund receipt, return receipt, credit no, credit number`,
+        refund receipt, return receipt, credit no, credit number, memo no, memo number`,
       receipt: 'receipt, rcpt, sales receipt, cash sale, cash bill, bill, slip, docket, ticket',
       workOrder: `work order, works order, wo, job order, service order, repair order, job sheet, job card,
         job ticket, work request, service request, maintenance request, repair request, service call,

@@ -18,7 +18,9 @@ export type FormLabel =
   | 'notes'
   /** Adds nothing to the label that it goes with, as in "customer information". */
   | 'heading'
-  | 'other';
+  | 'other'
+  /** In no list, and told only by its colon. */
+  | 'unknown';
 
 export const findFormLabels = lexicon<FormLabel>(
   {
@@ -31,7 +33,7 @@ export const findFormLabels = lexicon<FormLabel>(
       sender:
         'from, requested by, ordered by, issued by, raised by, reported by, requester, caller',
       name: 'name',
- heading: 'information, info, data',
+      heading: 'information, info, data',
       contact: `contact, contact name, contact person, site contact, on site contact, tenant, tenants,
         resident, occupant, occupier, homeowner, insured, policyholder, ask for, keyholder, store manager,
         site manager, foreman, superintendent, caretaker, contract holder, member`,
@@ -64,7 +66,7 @@ export const findFormLabels = lexicon<FormLabel>(
       customer: 'nom du client, société, raison sociale, propriétaire, bailleur',
       sender: 'de, expéditeur, demandeur, demandé par, émetteur, émis par, signalé par',
       name: 'nom, nom et prénom',
- heading: 'informations, coordonnées, coordonnées du, renseignements',
+      heading: 'informations, coordonnées, coordonnées du, renseignements',
       contact: `locataire, occupante, résident, assuré, assurée, sur place, contact sur place, gardien,
         gardienne, concierge, interlocuteur, personne à contacter, chef de chantier, responsable`,
       contractor: `à, destinataire, fournisseur, prestataire, entreprise, intervenant, sous traitant,
@@ -94,14 +96,14 @@ export const findFormLabels = lexicon<FormLabel>(
       contact: `ansprechpartner, ansprechpartnerin, ansprechperson, kontakt, kontaktperson, vor ort, mieter,
         mieterin, bewohner, nutzer, hausmeister, hauswart, bauleiter, polier, versicherungsnehmer,
         versicherungsnehmerin`,
-      contractor:
-        'an, auftragnehmer, firma, handwerker, nachunternehmer, lieferant, monteur, dienstleister',
+      contractor: `an, zugewiesen an, auftragnehmer, firma, handwerker, nachunternehmer, lieferant, monteur,
+        dienstleister`,
       site: `baustelle, bauvorhaben, objekt, objektadresse, objektanschrift, liegenschaft, einsatzort,
         einsatzadresse, leistungsort, ausführungsort, montageort, arbeitsort, standort, schadenort,
         schadensort, gebäude, anwesen, filiale, lieferadresse, ort der ausführung, mietobjekt, wo`,
       address: 'anschrift, straße, strabe',
       heading: 'angaben, angaben zum, angaben zur, daten',
- town: 'ort, plz, plz ort',
+      town: 'ort, plz, plz ort',
       phone: 'telefon, handy, mobil, rufnummer',
       subject: 'betreff, betr, betrifft, kurztext, thema',
       work: `beschreibung, arbeiten, auszuführende arbeiten, leistung, leistungen, leistungsumfang,
@@ -117,10 +119,10 @@ export const findFormLabels = lexicon<FormLabel>(
       payer: `facturar a, facturación, datos de facturación, ordenante, contratante, contratista principal,
         administrador, administración, compañía, aseguradora`,
       customer:
-        'cliente, nombre del cliente, datos del cliente, razón social, propietario, promotor',
+        'cliente, empresa, nombre del cliente, datos del cliente, razón social, propietario, promotor',
       sender: 'remitente, solicitante, solicitado por, solicita, emitido por, peticionario',
       name: 'nombre, nombre y apellidos',
- heading: 'datos, datos del, datos de la, información, información del',
+      heading: 'datos, datos del, datos de la, información, información del',
       contact: `contacto, persona de contacto, inquilino, inquilina, arrendatario, asegurado, asegurada,
         ocupante, preguntar por, conserje, portero, encargado, jefe de obra, presidente`,
       contractor:
@@ -144,7 +146,7 @@ export const findFormLabels = lexicon<FormLabel>(
   7,
 );
 
-export type LetterWord = 'salutation' | 'closing' | 'honorific' | 'smallPrint';
+export type LetterWord = 'salutation' | 'closing' | 'honorific' | 'jobTitle' | 'smallPrint';
 
 export const findLetterWords = lexicon<LetterWord>(
   {
@@ -153,6 +155,8 @@ export const findLetterWords = lexicon<LetterWord>(
         'dear, hi, hello, hey, good morning, good afternoon, morning, to whom it may concern',
       closing: `regards, kind regards, best regards, best wishes, best, sincerely, yours, thanks, thank you,
         many thanks, cheers`,
+      jobTitle: `manager, director, coordinator, administrator, assistant, officer, supervisor, surveyor,
+        secretary, negotiator, president, treasurer, department, team, desk`,
       honorific: 'mr, mrs, ms, miss, dr, mr and mrs',
       smallPrint: `invoice, invoices, invoicing, confidential, registered in, registered office, sent from my,
         terms and conditions, liability, payment terms, all rights, printed on, hereby`,
@@ -160,6 +164,8 @@ export const findLetterWords = lexicon<LetterWord>(
     fr: {
       salutation: 'bonjour, bonsoir, messieurs, madame monsieur, cher, chère',
       closing: 'cordialement, bien cordialement, salutations, merci, bien à vous, veuillez agréer',
+      jobTitle: `gestionnaire, gérant, gérante, directeur, directrice, responsable, assistante, chargé,
+        chargée, conducteur de travaux, secrétaire, service technique`,
       honorific: 'm, mme, mlle, monsieur, madame, m et mme',
       smallPrint: `facture, factures, facturation, facturer, confidentiel, au capital, siret, rcs, agréer,
         conditions générales, envoyé de mon, imprimé le`,
@@ -169,6 +175,8 @@ export const findLetterWords = lexicon<LetterWord>(
         'sehr geehrte, sehr geehrter, guten tag, guten morgen, hallo, liebe, lieber, grüezi',
       closing: `mit freundlichen grüßen, mit freundlichem gruß, freundliche grüße, viele grüße, beste grüße,
         gruß, grüße, mfg, vielen dank, danke`,
+      jobTitle: `sachbearbeiter, objektbetreuer, objektbetreuung, verwalter, leiter, leitung, bauleitung,
+        assistenz, sekretariat, abteilung, inhaber, inhaberin`,
       honorific: 'herr, herrn, frau, fam, familie, fa',
       smallPrint: `rechnung, rechnungen, vertraulich, amtsgericht, geschäftsführer, vorstand, handelsregister,
         agb, geschäftsbedingungen, iban, von meinem, gedruckt am`,
@@ -176,6 +184,8 @@ export const findLetterWords = lexicon<LetterWord>(
     es: {
       salutation: 'hola, buenos días, buenas tardes, estimado, estimada, estimados, muy señores',
       closing: 'atentamente, saludos, un saludo, cordialmente, gracias, muchas gracias',
+      jobTitle:
+        'gerente, directora, jefe, jefa, encargado, encargada, coordinador, departamento, dpto',
       honorific: 'sr, sra, srta, don, doña, dña',
       smallPrint: `factura, facturas, facturar, confidencial, registro mercantil, protección de datos,
         condiciones generales, enviado desde mi, impreso el`,
