@@ -1,1 +1,5 @@
+export * from './categories';
+export * from './history';
 export * from './rules';
+export * from './shares';
+export * from './taxes';

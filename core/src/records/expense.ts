@@ -64,9 +64,30 @@ const editable = z.strictObject({
   splits: z.array(expenseSplitSchema).max(50),
   /** Null follows the business's default. */
   markup: field.markup.nullable(),
+  /** As the document shows them, so in its own currency. */
   lines: z.array(expenseLineSchema).max(LIMITS.lines),
   notes: field.note,
   attachmentId: field.id.nullable(),
+});
+
+/** What a change can be about. The markup isn't among them, since not everyone may know of it. */
+export const EXPENSE_ASPECTS = [
+  'vendor',
+  'date',
+  'total',
+  'tax',
+  'category',
+  'job',
+  'billing',
+  'paidBy',
+  'details',
+] as const;
+
+export const expenseEventSchema = z.strictObject({
+  kind: z.enum(['edited', 'paid', 'unpaid', 'repaid', 'owedAgain']),
+  aspects: z.array(z.enum(EXPENSE_ASPECTS)),
+  memberId: field.id,
+  at: field.instant,
 });
 
 export const expenseSchema = editable.extend({
@@ -75,6 +96,8 @@ export const expenseSchema = editable.extend({
   billedJobIds: z.array(field.id),
   draftId: field.id.nullable(),
   confirmedBy: field.id.nullable(),
+  /** What was done to it after it was entered, oldest first. */
+  history: z.array(expenseEventSchema),
 });
 
 export const expensePatchSchema = editable.partial();
@@ -82,6 +105,12 @@ export const expensePatchSchema = editable.partial();
 export const newExpenseSchema = expensePatchSchema
   .required({ vendor: true, date: true, amountMinor: true })
   .extend({ id: field.id.optional(), draftId: field.id.optional() });
+
+/** Repays a member. `totalMinor` is the sum that the admin saw, so that a changed one is noticed. */
+export const repaymentSchema = z.strictObject({
+  expenseIds: z.array(field.id).min(1).max(10_000),
+  totalMinor: field.signedAmount.optional(),
+});
 
 /** What a new expense has where its maker says nothing, on the server and in the offline preview. */
 export const EXPENSE_DEFAULTS = {
@@ -107,6 +136,7 @@ export const EXPENSE_DEFAULTS = {
   billedJobIds: [],
   draftId: null,
   confirmedBy: null,
+  history: [],
 } satisfies Partial<z.output<typeof expenseSchema>>;
 
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
@@ -116,3 +146,6 @@ export type TaxAtRate = z.output<typeof taxAtRateSchema>;
 export type ExpenseSplit = z.output<typeof expenseSplitSchema>;
 export type NewExpense = z.output<typeof newExpenseSchema>;
 export type ExpensePatch = z.output<typeof expensePatchSchema>;
+export type ExpenseAspect = (typeof EXPENSE_ASPECTS)[number];
+export type ExpenseEvent = z.output<typeof expenseEventSchema>;
+export type Repayment = z.output<typeof repaymentSchema>;

@@ -26,6 +26,7 @@ CREATE TABLE expenses (
   attachment_id uuid,
   draft_id uuid UNIQUE,
   confirmed_by uuid,
+  history jsonb NOT NULL DEFAULT '[]',
   created_by uuid NOT NULL,
   created_at timestamptz NOT NULL,
   UNIQUE (business_id, id),
@@ -37,3 +38,4 @@ CREATE INDEX ON expenses (business_id, created_at, id);
 CREATE INDEX ON expenses (job_id);
 CREATE INDEX ON expenses (attachment_id);
 CREATE INDEX ON expenses (business_id, date, id);
+CREATE INDEX ON expenses USING gin (splits jsonb_path_ops);

@@ -1,3 +1,5 @@
+import { Op } from 'sequelize';
+import type { Where } from '../../database/store';
 import { column } from '../../database/table';
 import { authoredColumns, type Resource, type Stored } from '../../records/resource';
 
@@ -33,6 +35,11 @@ export const expenses: Resource<ExpenseRow> = {
     attachmentId: column.id,
     draftId: column.id,
     confirmedBy: column.id,
+    history: column.json,
   },
   own: () => 'created_by = :memberId',
 };
+
+/** The expenses that name this job, as their own or in a split. */
+export const namingJob = (jobId: string) =>
+  ({ [Op.or]: [{ jobId }, { splits: { [Op.contains]: [{ jobId }] } }] }) as Where<ExpenseRow>;
