@@ -1,6 +1,7 @@
 export * from './api/accounts';
 export * from './api/errors';
 export * from './api/feed';
+export * from './businesses';
 export * from './dates/calendar';
 export * from './dates/zone';
 export * from './expenses';

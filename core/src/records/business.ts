@@ -50,5 +50,10 @@ export const newBusinessSchema = z.strictObject({
   timeZone: field.timeZone,
 });
 
+export const businessPatchSchema = businessSchema
+  .omit({ id: true, takesCards: true, createdAt: true })
+  .partial();
+
+export type BusinessPatch = z.output<typeof businessPatchSchema>;
 export type TaxRate = z.output<typeof taxRateSchema>;
 export type NewBusiness = z.output<typeof newBusinessSchema>;

@@ -3,12 +3,16 @@ import { buildServer } from '@vanclerk/server/buildServer';
 import { businesses } from '@vanclerk/server/features/businesses/model';
 import type { Services } from '@vanclerk/server/services/index';
 import type { Demo } from './demo';
+import { seedSettings } from './settings';
 import { BUSINESS, seedTeam } from './team';
 
 const FOUNDED_DAYS_AGO = 240;
 
 /** In order: a later one finds what the earlier ones made. */
-const SEEDS: ((demo: Demo) => Promise<void>)[] = [];
+const SEEDS: ((demo: Demo) => Promise<void>)[] = [
+  // One line a feature.
+  seedSettings,
+];
 
 /** Fills an empty database with the demo business, through a server whose clock can be set back. */
 export async function seedIfEmpty(services: Services): Promise<void> {

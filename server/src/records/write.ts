@@ -15,7 +15,7 @@ const headersSchema = z.object({ 'idempotency-key': field.name.optional() });
  * Holding the business's row puts its writes in order, which makes numbering, balances and the
  * feed right by construction. Nothing slow may happen while it is held.
  */
-const lockBusiness = (services: Services, businessId: string, database: Store) =>
+export const lockBusiness = (services: Services, businessId: string, database: Store) =>
   openBusiness(services, businessId, { database, lock: Transaction.LOCK.NO_KEY_UPDATE });
 
 /** A write that no member asked for, such as a task's result. */

@@ -11,6 +11,7 @@ import { languageFor } from '../../plugins/errors';
 import type { Feature } from '../../records/feature';
 import { accountOf, userOf } from './account';
 import { redeemCode, sendCode } from './codes';
+import { deleteAccount } from './deletion';
 import { endSession, refreshSession, startSession } from './sessions';
 
 const tags = ['accounts'];
@@ -54,6 +55,11 @@ export const accountFeature: Feature = {
     app.get('/account', { schema: { tags, response: { 200: accountSchema } } }, async request =>
       accountOf(services, await userOf(services, request.session)),
     );
+
+    app.delete('/account', { schema: { tags, response: nothing } }, async (request, reply) => {
+      await deleteAccount(services, await userOf(services, request.session));
+      return reply.code(204).send();
+    });
 
     app.post('/auth/sign-out', { schema: { tags, response: nothing } }, async (request, reply) => {
       await endSession(services, request.session);

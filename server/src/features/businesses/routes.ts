@@ -1,9 +1,10 @@
-import { businessSchema, newBusinessSchema, type Whole } from '@vanclerk/core';
+import { businessPatchSchema, businessSchema, newBusinessSchema, type Whole } from '@vanclerk/core';
 import { readAs } from '../../records/context';
 import type { Feature } from '../../records/feature';
 import { recordRoutes } from '../../records/routes';
 import { present } from '../../records/visibility';
 import { userOf } from '../accounts/account';
+import { updateBusiness } from './actions';
 import { foundBusiness } from './founding';
 import { businesses } from './model';
 
@@ -29,6 +30,8 @@ export const businessFeature: Feature = {
   },
 
   async memberRoutes(app) {
-    recordRoutes(app, businesses).read();
+    const routes = recordRoutes(app, businesses);
+    routes.read();
+    routes.update('business.manage', businessPatchSchema, updateBusiness);
   },
 };
