@@ -77,6 +77,7 @@ export function createFormat(region: Region) {
 
   const date = (day: CalendarDate, style: DateStyle = 'medium') =>
     dateFormat(style).format(new Date(`${day}T12:00:00Z`));
+  const time = (instant: Instant) => timeFormat.format(new Date(instant));
   const parseThen = (typed: string, convert: (value: number) => number) => {
     const value = parseDecimal(typed, decimalMark);
     return value === null ? null : convert(value);
@@ -104,7 +105,12 @@ export function createFormat(region: Region) {
     date,
     /** The business's day at that instant. */
     dayOf: (instant: Instant, style?: DateStyle) => date(dateIn(instant, region.timeZone), style),
-    time: (instant: Instant) => timeFormat.format(new Date(instant)),
+    time,
+    /** 8:00–11:30 AM */
+    timeRange(start: Instant, end: Instant) {
+      const [from, to] = [time(start), time(end)];
+      return `${from.replace(/\D+$/, halfOfDay => (to.endsWith(halfOfDay) ? '' : halfOfDay))}–${to}`;
+    },
     parseAmount: (typed: string, currency = region.currency) =>
       parseThen(typed, major => toMinor(major, currency)),
     parseQuantity: (typed: string) => parseDecimal(typed, decimalMark),

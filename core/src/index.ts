@@ -6,6 +6,7 @@ export * from './dates/calendar';
 export * from './dates/zone';
 export * from './expenses';
 export * from './format';
+export * from './jobs';
 export * from './languages';
 export * from './limits';
 export * from './messages';

@@ -73,6 +73,8 @@ export const COLLECTIONS = {
       assigneeIds: 'jobs.write',
       start: 'jobs.write',
       end: 'jobs.write',
+      preferredDate: 'jobs.write',
+      plannedMinutes: 'jobs.write',
       notes: 'jobs.write',
       orderReference: 'jobs.write',
     },

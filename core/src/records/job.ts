@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import * as field from '../rules/fields';
 
+/** In the order in which a job may pass through them. */
 export const JOB_STATUSES = [
   'unscheduled',
   'scheduled',
@@ -10,25 +11,65 @@ export const JOB_STATUSES = [
   'cancelled',
 ] as const;
 
-export const jobSchema = z.strictObject({
-  ...field.authored,
-  /** J-0001. Null until the server has the job. */
-  number: z.string().nullable(),
+const editable = z.strictObject({
   clientId: field.id,
   siteId: field.id,
-  requestId: field.id.nullable(),
-  quoteId: field.id.nullable(),
   title: field.name,
-  assigneeIds: z.array(field.id).max(50),
+  assigneeIds: z
+    .array(field.id)
+    .max(50)
+    .overwrite(ids => [...new Set(ids)]),
+  /** Both are null while the job waits in the schedule's tray. */
   start: field.instant.nullable(),
   end: field.instant.nullable(),
+  /** The day wanted and the expected length, for whoever books it. */
+  preferredDate: field.date.nullable(),
+  plannedMinutes: field.quantity.int().nullable(),
   status: z.enum(JOB_STATUSES),
   /** The instructions. Dated entries are job notes. */
   notes: field.note,
   orderReference: field.orEmpty(field.name),
+});
+
+export const jobSchema = editable.extend({
+  ...field.authored,
+  /** J-0001. Null until the server has the job. */
+  number: z.string().nullable(),
+  requestId: field.id.nullable(),
+  quoteId: field.id.nullable(),
   completedAt: field.instant.nullable(),
   /** It has an invoice that isn't void. */
   isInvoiced: z.boolean(),
 });
 
+export const jobPatchSchema = editable.partial();
+
+/** What is left out comes from the request or quote, where one is named. */
+export const newJobSchema = jobPatchSchema.extend({
+  id: field.id.optional(),
+  requestId: field.id.nullish(),
+  quoteId: field.id.nullish(),
+  /** The work order that it is confirmed from. */
+  draftId: field.id.optional(),
+});
+
+/** What a new job has where its maker says nothing, on the server and in the offline preview. */
+export const JOB_DEFAULTS = {
+  number: null,
+  requestId: null,
+  quoteId: null,
+  assigneeIds: [],
+  start: null,
+  end: null,
+  preferredDate: null,
+  plannedMinutes: null,
+  status: 'unscheduled',
+  notes: '',
+  orderReference: null,
+  completedAt: null,
+  isInvoiced: false,
+} satisfies Partial<z.output<typeof jobSchema>>;
+
 export type JobStatus = (typeof JOB_STATUSES)[number];
+export type NewJob = z.output<typeof newJobSchema>;
+export type JobPatch = z.output<typeof jobPatchSchema>;

@@ -7,3 +7,9 @@ export const jobNoteSchema = z.strictObject({
   jobId: field.id,
   text: field.note.min(1),
 });
+
+export const newJobNoteSchema = jobNoteSchema
+  .pick({ id: true, jobId: true, text: true })
+  .partial({ id: true });
+
+export type NewJobNote = z.output<typeof newJobNoteSchema>;

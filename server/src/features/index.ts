@@ -5,6 +5,7 @@ import { businessFeature } from './businesses/routes';
 import { draftFeature } from './drafts/routes';
 import { expenseFeature } from './expenses/routes';
 import { inviteFeature } from './invites/routes';
+import { jobFeature } from './jobs/routes';
 import { memberFeature } from './members/routes';
 import { syncFeature } from './sync/routes';
 
@@ -15,6 +16,7 @@ export const features: Feature[] = [
   draftFeature,
   expenseFeature,
   inviteFeature,
+  jobFeature,
   memberFeature,
   syncFeature,
 ];

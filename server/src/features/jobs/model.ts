@@ -25,6 +25,8 @@ export const jobs: Resource<JobRow> = {
     formerAssigneeIds: column.ids,
     start: column.instant,
     end: column.instant,
+    preferredDate: column.date,
+    plannedMinutes: column.integer,
     status: column.text,
     notes: column.text,
     orderReference: column.text,

@@ -1,0 +1,68 @@
+import {
+  changeOfJob,
+  defaultAssigneeIds,
+  JOB_DEFAULTS,
+  newJobNoteSchema,
+  validate,
+  type Job,
+  type JobPatch,
+  type JobStatus,
+  type NewJob,
+} from '@vanclerk/core';
+import { useCollection, useMember, useWrites, type Effect } from '../../../services/workspace';
+import { useJobLineWrites } from './useJobLineWrites';
+
+/** What a new job does to whatever it was made from. */
+function conversionsOf({ requestId, quoteId, draftId }: NewJob): Effect[] {
+  const effects: Effect[] = [
+    {
+      collection: 'requests',
+      id: requestId ?? '',
+      kind: 'update',
+      values: { status: 'converted' },
+    },
+    { collection: 'quotes', id: quoteId ?? '', kind: 'update', values: { status: 'accepted' } },
+    { collection: 'drafts', id: draftId ?? '', kind: 'update', values: { status: 'confirmed' } },
+  ];
+  return effects.filter(effect => effect.id);
+}
+
+/** Every change to a job, its parts used and its notes. Each is checked first, and works offline. */
+export function useJobWrites() {
+  const writes = useWrites();
+  const { role } = useMember();
+  const members = useCollection('members');
+  const actor = () => ({ role, now: new Date().toISOString() });
+
+  async function update(job: Job, patch: JobPatch, { ifUnchanged = false } = {}) {
+    const preview = changeOfJob(job, patch, actor());
+    return writes.update('jobs', job, patch, { preview, ifUnchanged });
+  }
+
+  return {
+    ...useJobLineWrites(),
+
+    async create(input: NewJob, also: Effect[] = []) {
+      const values = changeOfJob(JOB_DEFAULTS, input, actor());
+      const { clientId = '', siteId = '', title = '' } = input;
+      const assigneeIds = input.assigneeIds ?? defaultAssigneeIds(members.all);
+      return writes.create('jobs', input, {
+        preview: { ...JOB_DEFAULTS, ...values, clientId, siteId, title, assigneeIds },
+        also: [...conversionsOf(input), ...also],
+      });
+    },
+    update,
+    setStatus: (job: Job, status: JobStatus) => update(job, { status }),
+    reschedule: (job: Job, booking: Pick<JobPatch, 'start' | 'end' | 'assigneeIds'>) =>
+      update(job, booking),
+    /** Back to the schedule's tray, with its team. */
+    unbook: (job: Job) => update(job, { start: null, end: null }),
+    assign: (job: Job, assigneeIds: string[]) => update(job, { assigneeIds }),
+    remove: (job: Job) => writes.remove('jobs', job),
+
+    async addNote(jobId: string, text: string) {
+      const note = validate(newJobNoteSchema, { jobId, text });
+      return writes.create('jobNotes', note, { preview: note });
+    },
+  };
+}

@@ -1,0 +1,5 @@
+export * from './components/JobField';
+export * from './components/JobRow';
+export * from './components/JobStatusBadge';
+export * from './hooks/useJobWords';
+export * from './hooks/useJobWrites';

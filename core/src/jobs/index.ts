@@ -1,0 +1,4 @@
+export * from './booking';
+export * from './changes';
+export * from './partsUsed';
+export * from './status';

@@ -1,0 +1,119 @@
+import {
+  changeOfJob,
+  defaultAssigneeIds,
+  invalid,
+  JOB_DEFAULTS,
+  jobFromSources,
+  type NewJob,
+} from '@vanclerk/core';
+import { Op } from 'sequelize';
+import type { MemberContext } from '../../records/context';
+import { getReferenced } from '../../records/visibility';
+import { attachments } from '../attachments/model';
+import { takeNumber } from '../businesses/numbering';
+import { confirmDraft } from '../drafts/confirm';
+import { members } from '../members/model';
+import { quotes, type QuoteRow } from '../quotes/model';
+import { requests, type RequestRow } from '../requests/model';
+import { jobs, type JobRow } from './model';
+import { resolvePlace } from './place';
+import { checkAssignable, stampClients } from './team';
+
+interface Sources {
+  request?: RequestRow;
+  quote?: QuoteRow;
+}
+
+async function getSources(context: MemberContext, input: NewJob): Promise<Sources> {
+  const quote = input.quoteId
+    ? await getReferenced(context, quotes, input.quoteId, 'quoteId')
+    : undefined;
+  const requestId = quote?.requestId ?? input.requestId;
+  const request = requestId
+    ? await getReferenced(context, requests, requestId, 'requestId')
+    : undefined;
+  if (quote?.status === 'declined') {
+    throw invalid('quoteId', 'jobs.rules.quoteDeclined');
+  }
+  return { request, quote };
+}
+
+/**
+ * Converting twice makes one job, unless that one was cancelled. A request's job takes the first
+ * quote that is converted after it; each further quote is other work, with a job of its own.
+ */
+async function findConverted({ store }: MemberContext, { request, quote }: Sources) {
+  const find = (where: Partial<JobRow>) =>
+    store.findOne(jobs, { ...where, status: { [Op.ne]: 'cancelled' } });
+  if (!quote) {
+    return request && find({ requestId: request.id });
+  }
+  const job =
+    (await find({ quoteId: quote.id })) ??
+    (request && (await find({ requestId: request.id, quoteId: null, isInvoiced: false })));
+  return job && store.update(jobs, job.id, { quoteId: quote.id });
+}
+
+async function insertJob(context: MemberContext, input: NewJob, { request, quote }: Sources) {
+  const { store, member, now } = context;
+  const { requestId, quoteId, ...inherited } = jobFromSources(request, quote);
+  const { title, ...values } = changeOfJob(
+    JOB_DEFAULTS,
+    { ...inherited, ...input },
+    { role: member.role, now },
+  );
+  const place = await resolvePlace(context, values);
+  if (!title) {
+    throw invalid('title', 'validation.required');
+  }
+  if ([request, quote].some(source => source && source.clientId !== place.clientId)) {
+    throw invalid('clientId', 'jobs.rules.sourceClient');
+  }
+  const assigneeIds = input.assigneeIds ?? defaultAssigneeIds(await store.findAll(members));
+  await checkAssignable(context, assigneeIds);
+  await stampClients(context, place.clientId);
+  return store.create(jobs, {
+    ...JOB_DEFAULTS,
+    ...values,
+    ...place,
+    title,
+    requestId,
+    quoteId,
+    assigneeIds,
+    formerAssigneeIds: [],
+    number: await takeNumber(context, 'job'),
+    createdBy: member.id,
+  });
+}
+
+const attachWorkOrder = ({ store }: MemberContext, job: JobRow, attachmentId: string) =>
+  store.update(attachments, attachmentId, { kind: 'document', jobId: job.id });
+
+async function convertToJob(context: MemberContext, input: NewJob): Promise<JobRow> {
+  const { store } = context;
+  const { request, quote } = await getSources(context, input);
+  const job =
+    (await findConverted(context, { request, quote })) ??
+    (await insertJob(context, input, { request, quote }));
+  if (quote) {
+    await store.update(quotes, quote.id, { status: 'accepted' });
+  }
+  if (request) {
+    await store.update(requests, request.id, { status: 'converted' });
+  }
+  if (request?.attachmentId) {
+    await attachWorkOrder(context, job, request.attachmentId);
+  }
+  return job;
+}
+
+export function createJob(context: MemberContext, { draftId, ...input }: NewJob) {
+  if (!draftId) {
+    return convertToJob(context, input);
+  }
+  return confirmDraft(context, draftId, jobs, async draft => {
+    const job = await convertToJob(context, input);
+    await attachWorkOrder(context, job, draft.sourceAttachmentId);
+    return job;
+  });
+}

@@ -1,0 +1,61 @@
+import { heldByInvoice, sumOf } from '@vanclerk/core';
+import type { MemberContext } from '../../records/context';
+import { deleteAttachments } from '../attachments/actions';
+import { attachments } from '../attachments/model';
+import { expenses, namingJob, type ExpenseRow } from '../expenses/model';
+import { invoices } from '../invoices/model';
+import { quotes } from '../quotes/model';
+import { requests } from '../requests/model';
+import { takeFromStock } from './lines';
+import { jobLines, jobNotes, jobs, type JobRow } from './model';
+import { stampClients } from './team';
+
+/**
+ * The job's share becomes a cost of no job. What splits leave belongs to the expense's own job, so
+ * that job's share turns into a split, or it would grow by the share that was freed.
+ */
+function withoutJob(expense: ExpenseRow, deletedId: string): Partial<ExpenseRow> {
+  const { jobId, billing, splits } = expense;
+  const amountMinor = expense.amountMinor - sumOf(splits, split => split.amountMinor);
+  const shares = jobId && amountMinor > 0 ? [{ jobId, amountMinor, billing }, ...splits] : splits;
+  return {
+    jobId: null,
+    billing: 'cost',
+    splits: shares.filter(share => share.jobId !== deletedId),
+  };
+}
+
+async function releaseExpenses({ store }: MemberContext, jobId: string) {
+  for (const expense of await store.findAll(expenses, { where: namingJob(jobId) })) {
+    await store.update(expenses, expense.id, withoutJob(expense, jobId));
+  }
+}
+
+/** A request whose only job is deleted waits for the office again. */
+async function reopenRequest({ store }: MemberContext, requestId: string) {
+  if (!(await store.count(jobs, { requestId }))) {
+    const status = (await store.count(quotes, { requestId })) ? 'quoted' : 'new';
+    await store.updateWhere(requests, { id: requestId, status: 'converted' }, { status });
+  }
+}
+
+export async function deleteJob(context: MemberContext, { id: jobId, ...job }: JobRow) {
+  const { store, member } = context;
+  // A void invoice holds its job too, since an invoice is never deleted.
+  if (await store.count(invoices, { jobId })) {
+    throw heldByInvoice(member.role, 'id');
+  }
+  for (const line of await store.removeWhere(jobLines, { jobId })) {
+    await takeFromStock(context, line.partId, -line.qty);
+  }
+  await store.removeWhere(jobNotes, { jobId });
+  await deleteAttachments(context, { jobId, kind: ['photo', 'document'] });
+  // A receipt that was shot from the job and still waits for review stays in the inbox.
+  await store.updateWhere(attachments, { jobId }, { jobId: null });
+  await releaseExpenses(context, jobId);
+  await store.remove(jobs, jobId);
+  await stampClients(context, job.clientId);
+  if (job.requestId) {
+    await reopenRequest(context, job.requestId);
+  }
+}

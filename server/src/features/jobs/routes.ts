@@ -1,0 +1,59 @@
+import {
+  jobLinePatchSchema,
+  jobLineSchema,
+  jobPatchSchema,
+  field,
+  newJobLineSchema,
+  newJobNoteSchema,
+  newJobSchema,
+} from '@vanclerk/core';
+import * as z from 'zod';
+import type { Feature } from '../../records/feature';
+import { recordRoutes, type Details } from '../../records/routes';
+import { present } from '../../records/visibility';
+import { getJobToAddTo } from './access';
+import { createJob } from './create';
+import { createJobLine, deleteJobLine, updateJobLine } from './lines';
+import { jobLines, jobNotes, jobs, type JobRow } from './model';
+import { deleteJob } from './remove';
+import { updateJob } from './update';
+
+const partsUsed: Details<JobRow> = {
+  schema: z.object({ partsUsed: z.array(jobLineSchema.partial({ unitCostMinor: true })) }),
+  async load(context, rows) {
+    const found = await context.store.findAll(jobLines, {
+      where: { jobId: rows.map(({ id }) => id) },
+      order: ['createdAt', 'id'],
+    });
+    const lines = present(context, jobLines, found);
+    return rows.map(job => ({ partsUsed: lines.filter(line => line.jobId === job.id) }));
+  },
+};
+
+const ofOneJob = {
+  query: z.object({ jobId: field.id.optional() }),
+  where: ({ jobId }: { jobId?: string }) => (jobId ? { jobId } : {}),
+};
+
+export const jobFeature: Feature = {
+  async memberRoutes(app) {
+    const jobRoutes = recordRoutes(app, jobs, partsUsed);
+    jobRoutes.read();
+    jobRoutes.create('jobs.write', newJobSchema, createJob);
+    jobRoutes.update('jobs.work', jobPatchSchema, updateJob);
+    jobRoutes.remove('jobs.write', deleteJob);
+
+    const lineRoutes = recordRoutes(app, jobLines);
+    lineRoutes.read(ofOneJob);
+    lineRoutes.create('jobs.work', newJobLineSchema, createJobLine);
+    lineRoutes.update('jobs.work', jobLinePatchSchema, updateJobLine);
+    lineRoutes.remove('jobs.work', deleteJobLine);
+
+    const noteRoutes = recordRoutes(app, jobNotes);
+    noteRoutes.read(ofOneJob);
+    noteRoutes.create('jobs.work', newJobNoteSchema, async (context, note) => {
+      await getJobToAddTo(context, note.jobId);
+      return context.store.create(jobNotes, { ...note, createdBy: context.member.id });
+    });
+  },
+};
