@@ -13,6 +13,7 @@ export * from './messages';
 export * from './money/arithmetic';
 export * from './money/currency';
 export * from './money/parseDecimal';
+export * from './parts';
 export * from './records/attachment';
 export * from './records/business';
 export * from './records/client';

@@ -7,6 +7,7 @@ import { expenseFeature } from './expenses/routes';
 import { inviteFeature } from './invites/routes';
 import { jobFeature } from './jobs/routes';
 import { memberFeature } from './members/routes';
+import { partFeature } from './parts/routes';
 import { syncFeature } from './sync/routes';
 
 export const features: Feature[] = [
@@ -18,6 +19,7 @@ export const features: Feature[] = [
   inviteFeature,
   jobFeature,
   memberFeature,
+  partFeature,
   syncFeature,
 ];
 

@@ -41,6 +41,7 @@ CREATE TABLE job_lines (
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
   job_id uuid NOT NULL,
   kind text NOT NULL,
+  -- No foreign key: the line of a deleted part still counts against the quote's line for it.
   part_id uuid,
   description text NOT NULL,
   qty numeric(15, 3) NOT NULL,
@@ -51,7 +52,6 @@ CREATE TABLE job_lines (
   created_at timestamptz NOT NULL,
   UNIQUE (business_id, id),
   FOREIGN KEY (business_id, job_id) REFERENCES jobs (business_id, id) INITIALLY DEFERRED,
-  FOREIGN KEY (business_id, part_id) REFERENCES parts (business_id, id) INITIALLY DEFERRED,
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, id) INITIALLY DEFERRED
 );
 CREATE INDEX ON job_lines (business_id, created_at, id);

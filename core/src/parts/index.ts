@@ -1,0 +1,3 @@
+export * from './barcode';
+export * from './matching';
+export * from './stock';
