@@ -3,6 +3,7 @@ import { buildServer } from '@vanclerk/server/buildServer';
 import { businesses } from '@vanclerk/server/features/businesses/model';
 import type { Services } from '@vanclerk/server/services/index';
 import type { Demo } from './demo';
+import { seedParts } from './parts';
 import { seedSettings } from './settings';
 import { BUSINESS, seedTeam } from './team';
 
@@ -12,6 +13,7 @@ const FOUNDED_DAYS_AGO = 240;
 const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   // One line a feature.
   seedSettings,
+  seedParts,
 ];
 
 /** Fills an empty database with the demo business, through a server whose clock can be set back. */
