@@ -1,4 +1,5 @@
 export * from './categories';
+export * from './filters';
 export * from './history';
 export * from './rules';
 export * from './shares';

@@ -1,21 +1,59 @@
 import { useNavigation } from '@react-navigation/native';
-import { signedAmountOf, type Expense } from '@vanclerk/core';
-import { ListRow } from '../../../shared/components';
+import { shareOfJob, signedAmountOf, type Expense } from '@vanclerk/core';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow, Row, Text, type RowPosition } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { Thumbnail } from '../../attachments';
-import { useCategories } from '../hooks/useCategories';
+import { useExpenseWords } from '../hooks/useExpenseWords';
+import { ExpenseBadge, isUnsettled } from './ExpenseBadge';
+import { ShareBadge } from './ShareBadge';
 
-export function ExpenseRow({ expense }: { expense: Expense }) {
+interface ExpenseRowProps {
+  expense: Expense;
+  position?: RowPosition;
+  /** On a job's screen, the row shows that job's share. */
+  jobId?: string;
+}
+
+export const ExpenseRow = memo(({ expense, position, jobId }: ExpenseRowProps) => {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
-  const { labelOf } = useCategories();
+  const { dateOf, categoryOf, jobsOf } = useExpenseWords();
+  const share = jobId ? shareOfJob(expense, jobId) : undefined;
+  const totalMinor = signedAmountOf(expense);
+  const facts = [
+    dateOf(expense),
+    categoryOf(expense),
+    expense.isRefund && t('expenses.refund'),
+    ...(share ? [] : jobsOf(expense).map(job => job.number)),
+  ];
+  const badge = share
+    ? share.billing !== 'cost' && <ShareBadge share={share} />
+    : isUnsettled(expense) && <ExpenseBadge expense={expense} />;
+
   return (
     <ListRow
+      position={position}
       leading={<Thumbnail attachmentId={expense.attachmentId} height={46} icon="receipt-outline" />}
       title={expense.vendor}
-      subtitle={`${format.date(expense.date, 'short')} · ${labelOf(expense.category)}`}
-      trailing={format.money(signedAmountOf(expense))}
-      onPress={() => navigation.navigate('ExpenseForm', { id: expense.id })}
-    />
+      subtitle={facts.filter(Boolean).join(' · ')}
+      trailing={
+        <>
+          <Text variant="amount" tone={expense.isRefund ? 'success' : 'default'}>
+            {format.money(share?.amountMinor ?? totalMinor)}
+          </Text>
+          {share && share.amountMinor !== totalMinor && (
+            <Text variant="caption" tone="muted">
+              {t('expenses.splits.of', { amount: format.money(totalMinor) })}
+            </Text>
+          )}
+        </>
+      }
+      onPress={() => navigation.navigate('Expense', { id: expense.id })}
+    >
+      {badge && <Row>{badge}</Row>}
+    </ListRow>
   );
-}
+});

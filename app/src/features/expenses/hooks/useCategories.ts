@@ -1,15 +1,14 @@
-import { categoriesOf, isBuiltInCategory } from '@vanclerk/core';
+import { categoriesOf, categoryLabel } from '@vanclerk/core';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusiness } from '../../../services/workspace';
 
-/** Built-in categories are shown translated, the business's own as they were typed. */
 export function useCategories() {
   const { t } = useTranslation();
-  const business = useBusiness();
-  const labelOf = (category: string) =>
-    isBuiltInCategory(category) ? t(`expenses.categories.${category}`) : category;
-  return {
-    labelOf,
-    options: categoriesOf(business).map(value => ({ value, label: labelOf(value) })),
-  };
+  const { expenseCategories } = useBusiness();
+  return useMemo(() => {
+    const labelOf = (category: string) => categoryLabel(category, key => t(key));
+    const all = categoriesOf({ expenseCategories });
+    return { labelOf, options: all.map(value => ({ value, label: labelOf(value) })) };
+  }, [t, expenseCategories]);
 }

@@ -1,34 +1,87 @@
 import {
   checkExpense,
-  EXPENSE_DEFAULTS,
+  checkExpenseChange,
+  lockedFieldsOf,
   newExpenseSchema,
   validate,
+  type Draft,
   type Expense,
+  type NewExpense,
 } from '@vanclerk/core';
-import { useToday, useWrites } from '../../../services/workspace';
+import { useState } from 'react';
+import { useBusiness, useCan, useMember, useToday, type Effect } from '../../../services/workspace';
 import { useForm } from '../../../shared/forms';
+import { taxesOf, valuesOf, valuesOfDraft, type ExpenseValues } from '../expenseValues';
+import { useExpenseWrites } from './useExpenseWrites';
+import { useLastPaidBy } from './useLastPaidBy';
 
-export function useExpenseForm(expense: Expense | undefined, onSaved: (id: string) => void) {
-  const writes = useWrites();
+interface ExpenseFormOptions {
+  /** The expense to edit. */
+  expense?: Expense;
+  /** The draft that fills the form, and that saving confirms. */
+  draft?: Draft;
+  initial?: Partial<ExpenseValues>;
+  /** Runs before the expense's own rules, and refuses as they do. */
+  check?(values: ExpenseValues): void;
+  /** More input for a new expense, and what that will do to other records. */
+  extra?: Partial<NewExpense>;
+  also?: Effect[];
+  /** Puts a new expense's receipt away, and resolves with its attachment's id. */
+  keepReceipt?(): Promise<string | undefined>;
+  onSaved(id: string, input: NewExpense): void;
+}
+
+export function useExpenseForm(options: ExpenseFormOptions) {
+  const { draft, initial, extra, also, onSaved } = options;
+  // As it was when the form opened, so that saving doesn't undo what others have changed since.
+  const [expense] = useState(options.expense);
+  const business = useBusiness();
+  const member = useMember();
   const today = useToday();
+  const writes = useExpenseWrites();
+  const setsMarkup = useCan('margins.manage');
+  const ownerId = (expense ?? draft)?.createdBy ?? member.id;
+  const paidBy = useLastPaidBy(ownerId);
+  const fresh = { ...(draft ? valuesOfDraft(draft, business) : valuesOf({ date: today })), paidBy };
 
-  return useForm({
-    initial: {
-      vendor: expense?.vendor ?? '',
-      date: expense?.date ?? today,
-      amountMinor: expense?.amountMinor ?? null,
-      taxMinor: expense?.taxMinor ?? null,
-      category: expense?.category ?? 'materials',
-    },
+  const form = useForm({
+    initial: { ...(expense ? valuesOf(expense) : fresh), ...initial },
     check(values) {
-      const input = validate(newExpenseSchema, values);
-      checkExpense({ ...expense, ...input });
+      options.check?.(values);
+      const { markup, ...entered } = values;
+      const isInvoice = values.docType === 'supplier_invoice';
+      const input = validate(newExpenseSchema, {
+        ...entered,
+        ...(setsMarkup && { markup }),
+        // Fields that the form has put out of sight don't count.
+        ...(!isInvoice && { isPaid: true, dueDate: null }),
+        ...(isInvoice && !values.isPaid && { paidBy: 'business' }),
+        ...(!values.jobId && { billing: 'cost' }),
+        ...(!values.originalCurrency && { originalAmountMinor: null }),
+        taxes: taxesOf(values),
+      });
+      if (expense) {
+        checkExpenseChange(expense, input);
+      } else {
+        checkExpense(input);
+      }
       return input;
     },
-    save: input =>
-      expense
-        ? writes.update('expenses', expense, input)
-        : writes.create('expenses', input, { preview: { ...EXPENSE_DEFAULTS, ...input } }),
+    async save(input) {
+      if (expense) {
+        return writes.update(expense, input);
+      }
+      const attachmentId = await options.keepReceipt?.();
+      return writes.create({ ...input, ...extra, attachmentId }, { draft, also });
+    },
     onSaved,
   });
+
+  const locked: readonly string[] = expense ? lockedFieldsOf(expense) : [];
+  return {
+    ...form,
+    isLocked: (name: keyof ExpenseValues) => locked.includes(name === 'splits' ? 'jobId' : name),
+    billedJobIds: expense?.billedJobIds ?? [],
+    ownerId,
+  };
 }

@@ -1,28 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
-import {
-  AmountField,
-  DateField,
-  FieldRow,
-  Header,
-  Screen,
-  SelectField,
-  TextField,
-  useToast,
-} from '../../../shared/components';
+import { Header, Screen, Section, useToast } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
-import { useCategories } from '../hooks/useCategories';
+import { ExpenseDetailFields } from '../components/form/ExpenseDetailFields';
+import { ExpenseFields } from '../components/form/ExpenseFields';
+import { ExpenseJobFields } from '../components/form/ExpenseJobFields';
+import { ExpensePaymentFields } from '../components/form/ExpensePaymentFields';
 import { useExpenseForm } from '../hooks/useExpenseForm';
 
 export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps<'ExpenseForm'>) {
   const { t } = useTranslation();
   const toast = useToast();
-  const categories = useCategories();
   const expense = useCollection('expenses').get(params?.id);
-  const form = useExpenseForm(expense, () => {
-    toast(t('common.saved'));
-    navigation.goBack();
+  const draft = useCollection('drafts').get(params?.draftId);
+  const form = useExpenseForm({
+    expense,
+    draft,
+    initial: params?.jobId ? { jobId: params.jobId } : {},
+    onSaved() {
+      toast(t('common.saved'));
+      navigation.goBack();
+    },
   });
   useLeaveGuard(form);
 
@@ -32,24 +31,22 @@ export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps
   }
   return (
     <Screen
+      flush
       ground="white"
       width="narrow"
       header={<Header title={title} onBack={navigation.goBack} />}
       footer={<FormFooter form={form} />}
     >
-      <FieldRow weights={[3, 2]}>
-        <TextField {...form.field('vendor')} label={t('expenses.fields.vendor')} />
-        <DateField {...form.field('date')} label={t('expenses.fields.date')} />
-      </FieldRow>
-      <FieldRow>
-        <AmountField {...form.field('amountMinor')} label={t('expenses.fields.total')} />
-        <AmountField {...form.field('taxMinor')} label={t('expenses.fields.tax')} />
-      </FieldRow>
-      <SelectField
-        {...form.field('category')}
-        label={t('expenses.fields.category')}
-        options={categories.options}
-      />
+      <Section icon="receipt-outline" title={t('expenses.sections.expense')}>
+        <ExpenseFields form={form} />
+        <ExpensePaymentFields form={form} />
+      </Section>
+      <Section icon="briefcase-outline" title={t('expenses.sections.job')}>
+        <ExpenseJobFields form={form} />
+      </Section>
+      <Section icon="options-outline" title={t('expenses.sections.details')}>
+        <ExpenseDetailFields form={form} />
+      </Section>
     </Screen>
   );
 }
