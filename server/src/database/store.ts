@@ -81,6 +81,15 @@ export class Store {
     );
   }
 
+  /** Writes whole rows over those with their ids, in one statement. */
+  async replace<Row extends Identified>(table: Table<Row>, rows: NoInfer<Row>[]): Promise<void> {
+    await this.model(table).bulkCreate(rows as never[], {
+      updateOnDuplicate: Object.keys(table.columns),
+      returning: false,
+      transaction: this.transaction,
+    });
+  }
+
   async remove<Row extends Identified>(table: Table<Row>, where: Where<Row>): Promise<void> {
     await this.model(table).destroy({ where, transaction: this.transaction });
   }

@@ -74,6 +74,12 @@ export class BusinessStore {
     return this.stamp(table, await this.store.update(table, this.scoped(where), values));
   }
 
+  /** Saves many changed rows at once. They must have been read in this same write. */
+  async replaceMany<Row extends Owned>(table: OwnedTable<Row>, rows: NoInfer<Row>[]) {
+    await this.store.replace(table, rows);
+    return this.stamp(table, rows);
+  }
+
   async remove<Row extends Owned>(table: OwnedTable<Row>, id: string): Promise<void> {
     await this.removeWhere(table, { id } as Where<Row>);
   }
