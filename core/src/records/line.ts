@@ -15,5 +15,9 @@ export const lineSchema = z.strictObject({
   unitPriceMinor: field.signedAmount.nullable(),
 });
 
+/** Without a `kind`, a line that names a part is a part and any other is text. */
+export const newLineSchema = lineSchema.partial({ id: true, kind: true, partId: true });
+
 export type LineKind = (typeof LINE_KINDS)[number];
 export type Line = z.output<typeof lineSchema>;
+export type NewLine = z.output<typeof newLineSchema>;

@@ -1,7 +1,8 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import * as field from '../rules/fields';
-import { lineSchema } from './line';
+import { placeSchema } from './client';
+import { lineSchema, newLineSchema } from './line';
 
 export const QUOTE_STATUSES = ['draft', 'sent', 'accepted', 'declined'] as const;
 
@@ -22,4 +23,17 @@ export const quoteSchema = z.strictObject({
   sentAt: field.instant.nullable(),
 });
 
+export const quotePatchSchema = placeSchema
+  .extend(quoteSchema.pick({ siteId: true, taxRate: true, status: true, validUntil: true }).shape)
+  .extend({ lines: z.array(newLineSchema).max(LIMITS.lines) })
+  .partial();
+
+/** With a `requestId` it takes that request's client and site. */
+export const newQuoteSchema = quotePatchSchema.extend({
+  id: field.id.optional(),
+  requestId: field.id.nullish(),
+});
+
 export type QuoteStatus = (typeof QUOTE_STATUSES)[number];
+export type NewQuote = z.output<typeof newQuoteSchema>;
+export type QuotePatch = z.output<typeof quotePatchSchema>;

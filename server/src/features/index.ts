@@ -2,24 +2,30 @@ import type { Feature } from '../records/feature';
 import { accountFeature } from './accounts/routes';
 import { attachmentFeature } from './attachments/routes';
 import { businessFeature } from './businesses/routes';
+import { clientFeature } from './clients/routes';
 import { draftFeature } from './drafts/routes';
 import { expenseFeature } from './expenses/routes';
 import { inviteFeature } from './invites/routes';
 import { jobFeature } from './jobs/routes';
 import { memberFeature } from './members/routes';
 import { partFeature } from './parts/routes';
+import { quoteFeature } from './quotes/routes';
+import { requestFeature } from './requests/routes';
 import { syncFeature } from './sync/routes';
 
 export const features: Feature[] = [
   accountFeature,
   attachmentFeature,
   businessFeature,
+  clientFeature,
   draftFeature,
   expenseFeature,
   inviteFeature,
   jobFeature,
   memberFeature,
   partFeature,
+  quoteFeature,
+  requestFeature,
   syncFeature,
 ];
 

@@ -3,6 +3,8 @@ CREATE TABLE requests (
   business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
   client_id uuid NOT NULL,
   site_id uuid NOT NULL,
+  entered_name text NOT NULL,
+  entered_address text NOT NULL,
   description text NOT NULL,
   preferred_date date,
   order_reference text,

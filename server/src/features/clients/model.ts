@@ -2,6 +2,12 @@ import { column } from '../../database/table';
 import { authoredColumns, type Resource, type Stored } from '../../records/resource';
 import { hasOwnJob } from '../jobs/model';
 
+/** SQL: the member entered this row with a request, and the office has added nothing to it since. */
+const isAsEntered = (table: string, requestColumn: string) =>
+  `(${table}.created_by = :memberId AND ${table}.edited_at IS NULL AND EXISTS (
+    SELECT 1 FROM requests
+    WHERE requests.${requestColumn} = ${table}.id AND requests.created_by = :memberId))`;
+
 export type ClientRow = Stored<'clients'>;
 
 export const clients: Resource<ClientRow> = {
@@ -17,8 +23,9 @@ export const clients: Resource<ClientRow> = {
     language: column.text,
     notes: column.text,
     archived: column.flag,
+    editedAt: column.instant,
   },
-  own: () => hasOwnJob('client_id', 'clients.id'),
+  own: () => `${hasOwnJob('client_id', 'clients.id')} OR ${isAsEntered('clients', 'client_id')}`,
 };
 
 export type SiteRow = Stored<'sites'>;
@@ -35,6 +42,7 @@ export const sites: Resource<SiteRow> = {
     contactName: column.text,
     contactPhone: column.text,
     access: column.text,
+    editedAt: column.instant,
   },
-  own: () => hasOwnJob('client_id', 'sites.client_id'),
+  own: () => `${hasOwnJob('client_id', 'sites.client_id')} OR ${isAsEntered('sites', 'site_id')}`,
 };

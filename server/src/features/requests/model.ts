@@ -10,6 +10,8 @@ export const requests: Resource<RequestRow> = {
     ...authoredColumns,
     clientId: column.id,
     siteId: column.id,
+    enteredName: column.text,
+    enteredAddress: column.text,
     description: column.text,
     preferredDate: column.date,
     orderReference: column.text,

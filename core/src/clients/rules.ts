@@ -1,0 +1,19 @@
+import type { Site } from '../records/collections';
+import type { SitePatch } from '../records/site';
+import { invalid } from '../rules/refusal';
+
+export function checkClientDeletion({ hasInvoices }: { hasInvoices: boolean }): void {
+  if (hasInvoices) {
+    throw invalid('id', 'clients.rules.hasInvoices');
+  }
+}
+
+export function checkSiteDeletion({ hasWork }: { hasWork: boolean }): void {
+  if (hasWork) {
+    throw invalid('id', 'clients.rules.siteInUse');
+  }
+}
+
+/** Maps prefer coordinates, so a new address drops those of the old one. */
+export const siteChanges = (site: Pick<Site, 'address'>, patch: SitePatch): SitePatch =>
+  patch.address && patch.address !== site.address ? { lat: null, lng: null, ...patch } : patch;
