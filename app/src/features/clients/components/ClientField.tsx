@@ -1,0 +1,104 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCollection } from '../../../services/workspace';
+import {
+  FieldRow,
+  IconButton,
+  SelectField,
+  TextField,
+  type BaseFieldProps,
+} from '../../../shared/components';
+import type { Form } from '../../../shared/forms';
+import { useClientsByName } from '../hooks/useClientsByName';
+import { usePlace, type PlaceValues } from '../hooks/usePlace';
+
+interface ClientFieldProps extends Partial<BaseFieldProps> {
+  form: Form<PlaceValues>;
+  siteOptional?: boolean;
+}
+
+function useClientOptions(chosenId: string | null) {
+  const clients = useClientsByName();
+  const sites = useCollection('sites');
+  return useMemo(
+    () =>
+      clients
+        .filter(({ id, archived }) => !archived || id === chosenId)
+        .map(({ id, name, phone, email }) => ({
+          value: id,
+          label: name,
+          subtitle: sites
+            .where('clientId', id)
+            .map(({ address }) => address)
+            .join(' · '),
+          keywords: [phone, email].join(' '),
+        })),
+    [clients, sites, chosenId],
+  );
+}
+
+export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
+  const { t } = useTranslation();
+  const place = usePlace();
+  const options = useClientOptions(form.values.clientId);
+  const optional = (label: string) => t('common.optional', { label });
+
+  function change(next: PlaceValues) {
+    const typed = form.values.site?.address;
+    // An address that was typed stays, unless the client has sites to choose from.
+    const site = next.site && (typed || !siteOptional) ? { address: typed ?? '' } : null;
+    form.set('clientId', next.clientId);
+    form.set('client', next.client);
+    form.set('siteId', next.site && !site ? null : next.siteId);
+    form.set('site', site);
+  }
+
+  if (!form.values.client) {
+    return (
+      <SelectField
+        {...form.field('clientId')}
+        label={t('clients.client')}
+        {...look}
+        searchable={options.length > 0}
+        options={options}
+        emptyMessage={t('clients.empty.title')}
+        onChange={clientId =>
+          clientId !== form.values.clientId && change(place.initial({ clientId }))
+        }
+        addNew={{ label: t('clients.new'), onPress: name => change(place.initialNew({ name })) }}
+      />
+    );
+  }
+  return (
+    <>
+      <TextField
+        {...form.field('client.name')}
+        label={t('clients.place.newClientName')}
+        {...look}
+        kind="name"
+        trailing={
+          options.length > 0 && (
+            <IconButton
+              icon="people-outline"
+              variant="muted"
+              label={t('clients.place.chooseClient')}
+              onPress={() => change(place.initial())}
+            />
+          )
+        }
+      />
+      <FieldRow>
+        <TextField
+          {...form.field('client.phone')}
+          kind="phone"
+          label={optional(t('clients.fields.phone'))}
+        />
+        <TextField
+          {...form.field('client.email')}
+          kind="email"
+          label={optional(t('clients.fields.email'))}
+        />
+      </FieldRow>
+    </>
+  );
+}

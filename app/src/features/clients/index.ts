@@ -1,0 +1,5 @@
+export * from './components/ClientRow';
+export * from './components/PlaceFields';
+export * from './components/SiteRow';
+export * from './hooks/usePlace';
+export * from './hooks/useReachOut';

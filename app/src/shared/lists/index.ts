@@ -1,0 +1,2 @@
+export * from './ListScreen';
+export type { ListFilter } from './useFilters';
