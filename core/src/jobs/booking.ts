@@ -26,6 +26,9 @@ export const isBooked = <Item extends Pick<Job, 'start' | 'end'>>(
   job: Item,
 ): job is Item & TimeWindow => job.start !== null && job.end !== null;
 
+/** It waits in the schedule's tray: it is new, or it needs another visit. */
+export const awaitsBooking = (job: Bookable) => isOpenJob(job) && job.start === null;
+
 /** From midnight to midnight in that zone, which isn't always 24 hours. */
 export const dayWindow = (date: CalendarDate, timeZone: string): TimeWindow => ({
   start: fromWallClock({ date, time: '00:00' }, timeZone),

@@ -1,12 +1,16 @@
 import { can, type Role } from '@vanclerk/core';
 import { attentionScreens } from '../../features/attention/screens';
 import { expenseScreens } from '../../features/expenses/screens';
+import { jobScreens } from '../../features/jobs/screens';
+import { todayScreens } from '../../features/today/screens';
 import type { ScreenSpec } from '../../shared/navigation';
 
 const SCREENS: ScreenSpec[] = [
   // One line a feature.
   ...attentionScreens,
   ...expenseScreens,
+  ...jobScreens,
+  ...todayScreens,
 ];
 
 export const screensFor = (role: Role) =>

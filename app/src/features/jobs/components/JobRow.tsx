@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Job } from '@vanclerk/core';
-import { ListRow, type RowPosition } from '../../../shared/components';
+import { StyleSheet } from 'react-native';
+import { ListRow, Row, type RowPosition } from '../../../shared/components';
 import { useJobWords } from '../hooks/useJobWords';
 import { JobStatusBadge } from './JobStatusBadge';
+import { JobTeam } from './JobTeam';
 import { StartTile } from './StartTile';
 
 interface JobRowProps {
@@ -10,19 +12,34 @@ interface JobRowProps {
   position?: RowPosition;
   /** Instead of the client and the street. */
   subtitle?: string;
+  /** For a row with a desktop's room. */
+  withTeam?: boolean;
 }
 
-export function JobRow({ job, position, subtitle }: JobRowProps) {
+export function JobRow({ job, position, subtitle, withTeam }: JobRowProps) {
   const navigation = useNavigation();
   const { clientOf, streetOf } = useJobWords();
+  const badge = <JobStatusBadge status={job.status} />;
   return (
     <ListRow
       position={position}
       leading={<StartTile start={job.start} />}
       title={job.title}
-      titleTrailing={<JobStatusBadge status={job.status} />}
+      titleTrailing={!withTeam && badge}
+      trailing={
+        withTeam && (
+          <Row style={styles.team}>
+            <JobTeam job={job} />
+            {badge}
+          </Row>
+        )
+      }
       subtitle={subtitle ?? [clientOf(job), streetOf(job)].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Job', { id: job.id })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  team: { width: 320, maxWidth: '100%' },
+});

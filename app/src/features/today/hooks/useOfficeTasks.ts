@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import { awaitsBooking, dateIn, dayWindow, findOverlaps } from '@vanclerk/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useBusiness, useCollection, useToday } from '../../../services/workspace';
+import type { IconName } from '../../../shared/components';
+import type { Tone } from '../../../theme';
+import { useJobWords } from '../../jobs';
+import { useTeam } from '../../team';
+
+interface OfficeTask {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  open(): void;
+}
+
+const firstFew = <Item>(items: readonly Item[], nameOf: (item: Item) => string | undefined) =>
+  items.slice(0, 2).map(nameOf).join(', ') + (items.length > 2 ? ', …' : '');
+
+/** What waits for the office, most pressing first. */
+export function useOfficeTasks(): OfficeTask[] {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { timeZone } = useBusiness();
+  const { firstNameOf } = useTeam();
+  const { windowOf } = useJobWords();
+  const clients = useCollection('clients');
+  const requests = useCollection('requests').where('status', 'new');
+  const { all: jobs } = useCollection('jobs');
+
+  const { overlaps, unbooked } = useMemo(() => {
+    const { start } = dayWindow(today, timeZone);
+    return {
+      overlaps: findOverlaps(jobs.filter(job => job.end && job.end > start)),
+      unbooked: jobs.filter(awaitsBooking),
+    };
+  }, [jobs, today, timeZone]);
+  const [overlap] = overlaps;
+
+  const tasks: (OfficeTask | false | undefined)[] = [
+    overlap && {
+      icon: 'warning-outline',
+      tone: 'red',
+      title: t('today.office.overlaps', { count: overlaps.length }),
+      subtitle: `${firstNameOf(overlap.memberId)} · ${windowOf(overlap)}`,
+      open: () =>
+        navigation.navigate('Tabs', {
+          screen: 'Schedule',
+          params: { date: dateIn(overlap.start, timeZone) },
+        }),
+    },
+    requests.length > 0 && {
+      icon: 'chatbox-outline',
+      tone: 'sky',
+      title: t('today.office.requests', { count: requests.length }),
+      subtitle: firstFew(requests, request => clients.get(request.clientId)?.name),
+      open: () => navigation.navigate('Requests'),
+    },
+    unbooked.length > 0 && {
+      icon: 'file-tray-outline',
+      tone: 'slate',
+      title: t('today.office.unbooked', { count: unbooked.length }),
+      subtitle: firstFew(unbooked, job => job.title),
+      open: () => navigation.navigate('Jobs', { filter: 'unscheduled' }),
+    },
+  ];
+  return tasks.filter(task => !!task);
+}
