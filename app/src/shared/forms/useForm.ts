@@ -86,6 +86,7 @@ export function useForm<Values extends FieldValues, Input, Result>({
       error: failure?.fields[name],
       ref: (control: Focusable | null) => void controls.set(name, control),
     }),
+    errorOf: (path: string) => failure?.fields[path],
     /** What went wrong, where no field shows it. */
     error: failure?.message || undefined,
     busy,

@@ -2,6 +2,7 @@ import { checkClientDeletion, checkSiteDeletion } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
 import { invoices } from '../invoices/model';
 import { jobs } from '../jobs/model';
+import { deleteJob } from '../jobs/remove';
 import { quotes } from '../quotes/model';
 import { deleteRequest } from '../requests/actions';
 import { requests } from '../requests/model';
@@ -12,6 +13,9 @@ export async function deleteClient(context: MemberContext, { id: clientId }: Cli
   const { store } = context;
   const where = { clientId };
   checkClientDeletion({ hasInvoices: (await store.count(invoices, where)) > 0 });
+  for (const job of await store.findAll(jobs, { where })) {
+    await deleteJob(context, job);
+  }
   await store.removeWhere(quotes, where);
   for (const request of await store.findAll(requests, { where })) {
     await deleteRequest(context, request);

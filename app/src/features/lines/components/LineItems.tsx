@@ -1,0 +1,48 @@
+import type { Line } from '@vanclerk/core';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Divider, Section, Text, type Action } from '../../../shared/components';
+import { LineSummary } from './LineSummary';
+import { LineTotals } from './LineTotals';
+
+const SHOWN_AT_FIRST = 40;
+
+interface LineItemsProps<Shown extends Line> {
+  lines: readonly Shown[];
+  taxRate: number;
+  /** Where a line came from, in a few words. */
+  sourceOf?(line: Shown): string | undefined;
+  /** At the end of the section's band. */
+  trailing?: ReactNode;
+  action?: Action;
+}
+
+/** The section that shows a quote's or an invoice's lines and totals. */
+export function LineItems<Shown extends Line>({
+  lines,
+  taxRate,
+  sourceOf,
+  ...band
+}: LineItemsProps<Shown>) {
+  const { t } = useTranslation();
+  const [showsAll, setShowsAll] = useState(false);
+  const shown = showsAll ? lines : lines.slice(0, SHOWN_AT_FIRST);
+  return (
+    <Section icon="list-outline" title={t('lines.title')} gap="md" {...band}>
+      {shown.map(line => (
+        <LineSummary key={line.id} line={line} source={sourceOf?.(line)} />
+      ))}
+      {lines.length === 0 && <Text tone="muted">{t('lines.noneYet')}</Text>}
+      {shown.length < lines.length && (
+        <Button
+          variant="link"
+          size="pill"
+          label={t('lines.showAll', { total: lines.length })}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      <Divider />
+      <LineTotals lines={lines} taxRate={taxRate} />
+    </Section>
+  );
+}

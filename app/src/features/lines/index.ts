@@ -1,0 +1,4 @@
+export * from './components/LineEditor';
+export * from './components/LineItems';
+export * from './components/TaxRateField';
+export type { LineValues } from './hooks/useLineList';
