@@ -5,6 +5,7 @@ export * from './businesses';
 export * from './clients';
 export * from './dates/calendar';
 export * from './dates/zone';
+export * from './drafts';
 export * from './expenses';
 export * from './format';
 export * from './jobs';

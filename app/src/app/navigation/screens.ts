@@ -1,4 +1,5 @@
 import { can, type Role } from '@vanclerk/core';
+import { attachmentScreens } from '../../features/attachments/screens';
 import { attentionScreens } from '../../features/attention/screens';
 import { expenseScreens } from '../../features/expenses/screens';
 import { jobScreens } from '../../features/jobs/screens';
@@ -7,6 +8,7 @@ import type { ScreenSpec } from '../../shared/navigation';
 
 const SCREENS: ScreenSpec[] = [
   // One line a feature.
+  ...attachmentScreens,
   ...attentionScreens,
   ...expenseScreens,
   ...jobScreens,

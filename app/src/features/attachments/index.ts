@@ -1,3 +1,11 @@
+export * from './components/CameraView';
+export * from './components/DocumentViewer';
 export * from './components/Thumbnail';
+export * from './components/UploadBadge';
+export * from './hooks/useFilePicker';
 export * from './hooks/useImage';
+export * from './hooks/useOrigin';
+export type { Highlight } from './hooks/usePageView';
+export * from './hooks/useShareAttachment';
 export * from './hooks/useUpload';
+export * from './hooks/useUploadStatus';

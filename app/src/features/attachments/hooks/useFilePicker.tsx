@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useDevice, type PickedFile } from '../../../services/device';
+import { Button, Notice, Row, Text, useToast, type Action } from '../../../shared/components';
+import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { CameraView } from '../components/CameraView';
+
+interface FilePickerOptions {
+  /** Never called without files. What it throws is shown. */
+  onPicked(files: PickedFile[]): unknown;
+  /** Pickers take several files, and the camera stays open and reports each photo as it is taken. */
+  multiple?: boolean;
+}
+
+/** Camera, gallery and documents, without leaving the screen. Render `camera` once. */
+export function useFilePicker({ onPicked, multiple = false }: FilePickerOptions) {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const toast = useToast();
+  const textOf = useErrorText();
+  const [shooting, setShooting] = useState<{ count: number; error?: string }>();
+  const close = () => setShooting(undefined);
+
+  async function pickWith(picking: Promise<PickedFile[]>) {
+    try {
+      const files = await picking;
+      if (files.length > 0) {
+        close();
+        await onPicked(files);
+      }
+    } catch (error) {
+      close();
+      toast(textOf(error).message, { tone: 'error' });
+    }
+  }
+
+  async function keep(photo: PickedFile) {
+    try {
+      await onPicked([photo]);
+      setShooting(open => (open && multiple ? { count: open.count + 1 } : undefined));
+    } catch (error) {
+      // A toast would lie under the camera.
+      setShooting(open => open && { ...open, error: textOf(error).message });
+    }
+  }
+
+  const takePhoto = () => setShooting({ count: 0 });
+  const pickPhotos = () => pickWith(device.pickPhotos({ multiple }));
+  const pickDocuments = () => pickWith(device.pickDocuments({ multiple }));
+  const actions: Required<Action>[] = [
+    { label: t('attachments.add.camera'), icon: 'camera-outline', onPress: takePhoto },
+    { label: t('attachments.add.gallery'), icon: 'images-outline', onPress: pickPhotos },
+    { label: t('attachments.add.document'), icon: 'document-text-outline', onPress: pickDocuments },
+  ];
+
+  const camera = shooting ? (
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('attachments.camera.title')}
+      onRequestClose={close}
+    >
+      <SafeAreaProvider>
+        <CameraView
+          title={t('attachments.camera.title')}
+          onGallery={pickPhotos}
+          onFiles={pickDocuments}
+          onPhoto={keep}
+          onClose={close}
+        >
+          {shooting.error ? <Notice tone="red" message={shooting.error} /> : null}
+          {shooting.count > 0 && (
+            <Row>
+              <Text role="status" variant="label" tone="inverse" grow>
+                {t('attachments.camera.added', { count: shooting.count })}
+              </Text>
+              <Button icon="checkmark" label={t('common.done')} onPress={close} />
+            </Row>
+          )}
+        </CameraView>
+      </SafeAreaProvider>
+    </Modal>
+  ) : null;
+
+  return { takePhoto, pickPhotos, pickDocuments, actions, camera };
+}

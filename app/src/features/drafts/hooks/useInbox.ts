@@ -1,0 +1,42 @@
+import { awaitsReview, sortBy, verdictOn, type Draft, type DraftVerdict } from '@vanclerk/core';
+import { useMemo } from 'react';
+import { useBusiness, useCollection, useIsOnline } from '../../../services/workspace';
+
+/** Before the server can say anything, a draft waits on the device, or its upload has failed. */
+export type DraftState = DraftVerdict | 'waiting' | 'uploading' | 'upload_failed';
+
+/** The open drafts, newest first, and where each stands. */
+export function useInbox() {
+  const drafts = useCollection('drafts');
+  const attachments = useCollection('attachments');
+  const { currency } = useBusiness();
+  const isOnline = useIsOnline();
+
+  return useMemo(() => {
+    function stateOf(draft: Draft): DraftState {
+      const uploadState = attachments.get(draft.sourceAttachmentId)?.uploadState;
+      if (uploadState === 'failed') {
+        return 'upload_failed';
+      }
+      const verdict = verdictOn(draft, currency);
+      if (verdict === 'reading' && !isOnline) {
+        return 'waiting';
+      }
+      return verdict === 'reading' && uploadState === 'pending' ? 'uploading' : verdict;
+    }
+
+    const open = sortBy(
+      drafts.all.filter(draft => draft.status === 'processing' || awaitsReview(draft)),
+      draft => draft.createdAt + draft.id,
+      'descending',
+    );
+    return {
+      open,
+      stateOf,
+      inState: (...states: DraftState[]) => open.filter(draft => states.includes(stateOf(draft))),
+      toReview: open.filter(awaitsReview),
+    };
+  }, [drafts, attachments, currency, isOnline]);
+}
+
+export type Inbox = ReturnType<typeof useInbox>;

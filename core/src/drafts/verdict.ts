@@ -1,0 +1,57 @@
+import type { Draft } from '../records/collections';
+import type { DocType, DraftFields } from '../records/reading';
+
+const EXPENSE_FIELDS = ['amountMinor', 'date', 'vendor', 'taxMinor'] as const;
+
+/** The fields whose doubts Review asks about, the weightiest first. */
+const REVIEWED = {
+  receipt: EXPENSE_FIELDS,
+  supplier_invoice: [...EXPENSE_FIELDS, 'number', 'dueDate'],
+  work_order: ['clientName', 'address', 'title', 'date', 'number'],
+} as const satisfies Record<DocType, readonly (keyof DraftFields)[]>;
+
+export type ReviewedField = (typeof REVIEWED)[DocType][number];
+
+const needed = (docType: DocType): readonly ReviewedField[] =>
+  docType === 'work_order' ? ['clientName', 'address', 'title'] : ['amountMinor', 'date', 'vendor'];
+
+export interface Concern {
+  field: ReviewedField;
+  kind: 'doubted' | 'missing' | 'foreign';
+}
+
+type Read = Pick<Draft, 'docType' | 'fields' | 'doubts'>;
+
+/** The document's currency, where that isn't the business's. */
+export const foreignCurrencyOf = ({ docType, fields }: Omit<Read, 'doubts'>, currency: string) =>
+  docType !== 'work_order' && fields.currency !== currency ? fields.currency : null;
+
+/** What keeps a reading from being confirmed at a glance, at most one for each field. */
+export function concernsOf(draft: Read, currency: string): Concern[] {
+  return REVIEWED[draft.docType].flatMap((field): Concern[] => {
+    if (draft.doubts[field]) {
+      return [{ field, kind: 'doubted' }];
+    }
+    if (!draft.fields[field] && needed(draft.docType).includes(field)) {
+      return [{ field, kind: 'missing' }];
+    }
+    const isForeign = field === 'amountMinor' && foreignCurrencyOf(draft, currency);
+    return isForeign ? [{ field, kind: 'foreign' }] : [];
+  });
+}
+
+export type DraftVerdict = 'reading' | 'failed' | 'duplicate' | 'needs_look' | 'ready';
+
+/** Where an open draft stands. */
+export function verdictOn(draft: Draft, currency: string): DraftVerdict {
+  if (draft.status === 'processing') {
+    return 'reading';
+  }
+  if (draft.failure || draft.status === 'failed') {
+    return 'failed';
+  }
+  if (draft.duplicate) {
+    return 'duplicate';
+  }
+  return concernsOf(draft, currency).length > 0 ? 'needs_look' : 'ready';
+}
