@@ -1,5 +1,7 @@
-import type { CalendarDate } from '../dates/calendar';
+import { addDays, type CalendarDate } from '../dates/calendar';
+import { fromWallClock } from '../dates/zone';
 import type { Expense } from '../records/collections';
+import { invalid } from '../rules/refusal';
 import { isOwedToMember } from './rules';
 import { awaitsBilling, sharesOf } from './shares';
 
@@ -8,6 +10,18 @@ export interface DateRange {
   from?: CalendarDate;
   to?: CalendarDate;
 }
+
+export function checkDateRange({ from, to }: DateRange): void {
+  if (from && to && to < from) {
+    throw invalid('to', 'expenses.rules.endBeforeStart');
+  }
+}
+
+/** The instants between which a period's days lie for the business. The end is left out. */
+export const instantsOfPeriod = ({ from, to }: Required<DateRange>, timeZone: string) => ({
+  start: fromWallClock({ date: from, time: '00:00' }, timeZone),
+  end: fromWallClock({ date: addDays(to, 1), time: '00:00' }, timeZone),
+});
 
 /** What may still have to be done about an expense. */
 export const EXPENSE_STATES = {

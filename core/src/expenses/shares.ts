@@ -84,3 +84,16 @@ export function expensesByJob<Item extends SharedExpense>(expenses: readonly Ite
   }
   return byJob;
 }
+
+/**
+ * Makes a job's share a cost of no job. What splits leave belongs to the expense's own job, so that
+ * job's share turns into a split, or it would grow by the share that was freed.
+ */
+export function withoutJobShare(expense: SharedExpense, jobId: string) {
+  const splits = sharesOf(expense).flatMap(share =>
+    share.jobId && share.jobId !== jobId
+      ? [{ jobId: share.jobId, amountMinor: Math.abs(share.amountMinor), billing: share.billing }]
+      : [],
+  );
+  return { jobId: null, billing: 'cost' as const, splits };
+}

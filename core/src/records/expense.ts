@@ -112,6 +112,13 @@ export const repaymentSchema = z.strictObject({
   totalMinor: field.signedAmount.optional(),
 });
 
+/** The accountant's period goes by the documents' dates, or by the days that they were entered. */
+export const exportPeriodSchema = z.object({
+  from: field.date,
+  to: field.date,
+  by: z.enum(['date', 'entered']).default('date'),
+});
+
 /** What a new expense has where its maker says nothing, on the server and in the offline preview. */
 export const EXPENSE_DEFAULTS = {
   taxMinor: null,
@@ -149,3 +156,4 @@ export type ExpensePatch = z.output<typeof expensePatchSchema>;
 export type ExpenseAspect = (typeof EXPENSE_ASPECTS)[number];
 export type ExpenseEvent = z.output<typeof expenseEventSchema>;
 export type Repayment = z.output<typeof repaymentSchema>;
+export type ExportPeriod = z.output<typeof exportPeriodSchema>;

@@ -11,14 +11,19 @@ import type { Column, Identified, Table } from './table';
 
 export type Where<Row> = WhereOptions<NoInfer<Row>>;
 
-export type Search<Row> = Pick<FindOptions, 'order' | 'limit' | 'lock' | 'replacements'> & {
+export type Search<Row> = Pick<
+  FindOptions,
+  'attributes' | 'order' | 'limit' | 'lock' | 'replacements'
+> & {
   where?: Where<Row>;
 };
 
 function toRows<Row extends Identified>(table: Table<Row>, found: object[]): Row[] {
   for (const [name, { read }] of Object.entries<Column>(table.columns)) {
     for (const row of read ? (found as Record<string, unknown>[]) : []) {
-      row[name] = row[name] === null ? null : read?.(row[name] as never);
+      if (row[name] !== null && row[name] !== undefined) {
+        row[name] = read?.(row[name] as never);
+      }
     }
   }
   return found as Row[];

@@ -5,6 +5,7 @@ import { businessFeature } from './businesses/routes';
 import { clientFeature } from './clients/routes';
 import { draftFeature } from './drafts/routes';
 import { expenseFeature } from './expenses/routes';
+import { exportFeature } from './exports/routes';
 import { inviteFeature } from './invites/routes';
 import { jobFeature } from './jobs/routes';
 import { memberFeature } from './members/routes';
@@ -20,6 +21,7 @@ export const features: Feature[] = [
   clientFeature,
   draftFeature,
   expenseFeature,
+  exportFeature,
   inviteFeature,
   jobFeature,
   memberFeature,

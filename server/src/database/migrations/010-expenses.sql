@@ -27,6 +27,10 @@ CREATE TABLE expenses (
   draft_id uuid UNIQUE,
   confirmed_by uuid,
   history jsonb NOT NULL DEFAULT '[]',
+  -- For search, folded: the expense's own words, its receipt's, and which attachment those are from.
+  words text NOT NULL DEFAULT '',
+  receipt_words text NOT NULL DEFAULT '',
+  receipt_words_of uuid,
   created_by uuid NOT NULL,
   created_at timestamptz NOT NULL,
   UNIQUE (business_id, id),
@@ -39,3 +43,8 @@ CREATE INDEX ON expenses (job_id);
 CREATE INDEX ON expenses (attachment_id);
 CREATE INDEX ON expenses (business_id, date, id);
 CREATE INDEX ON expenses USING gin (splits jsonb_path_ops);
+
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+CREATE INDEX expenses_search ON expenses USING gin ((words || ' ' || receipt_words) gin_trgm_ops);
+CREATE INDEX expenses_unread_receipts ON expenses (created_at)
+  WHERE attachment_id IS DISTINCT FROM receipt_words_of;

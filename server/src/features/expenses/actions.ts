@@ -1,9 +1,23 @@
 import {
   checkExpense,
+  checkExpenseChange,
+  checkExpenseRemoval,
   EXPENSE_DEFAULTS,
+  fitTaxes,
+  historyAfter,
   invalid,
+  isOwedToMember,
+  jobIdsOf,
+  knownCategory,
+  Refusal,
+  signedAmountOf,
+  sumOf,
+  sumOfTaxes,
+  withoutJobShare,
   type ExpensePatch,
   type NewExpense,
+  type Repayment,
+  type SharedExpense,
 } from '@vanclerk/core';
 import { wasDeleted } from '../../records/changeLog';
 import type { MemberContext } from '../../records/context';
@@ -13,26 +27,32 @@ import { attachments } from '../attachments/model';
 import { confirmDraft } from '../drafts/confirm';
 import { getJobToAddTo } from '../jobs/access';
 import { jobs } from '../jobs/model';
+import type { MemberRow } from '../members/model';
 import { expenses, type ExpenseRow } from './model';
+import { keepWords } from './search';
 
-/** A job that was deleted while the device was offline doesn't cost the member their expense. */
-async function jobStillExists(context: MemberContext, jobId: string, field: string) {
-  return (
-    !(await wasDeleted(context, jobs, jobId)) && Boolean(await getJobToAddTo(context, jobId, field))
-  );
-}
-
-async function withExistingJobs<Input extends ExpensePatch>(context: MemberContext, input: Input) {
-  const checked = { ...input };
-  if (input.jobId && !(await jobStillExists(context, input.jobId, 'jobId'))) {
-    Object.assign(checked, { jobId: null, billing: 'cost' });
-  }
-  for (const [index, split] of input.splits?.entries() ?? []) {
-    if (!(await jobStillExists(context, split.jobId, `splits.${index}.jobId`))) {
-      checked.splits = checked.splits?.filter(other => other !== split);
+/**
+ * Checks the jobs that the member has named. One that the expense had before stays, since the office
+ * may have chosen it. One that was deleted while the device was offline doesn't cost the expense.
+ */
+async function checkedJobs(context: MemberContext, expense: SharedExpense, before: string[] = []) {
+  const named = [
+    { jobId: expense.jobId, field: 'jobId' },
+    ...expense.splits.map(({ jobId }, index) => ({ jobId, field: `splits.${index}.jobId` })),
+  ];
+  let checked = expense;
+  for (const { jobId, field } of named) {
+    if (!jobId || before.includes(jobId)) {
+      continue;
+    }
+    if (await wasDeleted(context, jobs, jobId)) {
+      checked = { ...checked, ...withoutJobShare(checked, jobId) };
+    } else {
+      await getJobToAddTo(context, jobId, field);
     }
   }
-  return checked;
+  const { jobId, billing, splits } = checked;
+  return { jobId, billing: jobId ? billing : 'cost', splits };
 }
 
 async function attachReceipt(
@@ -52,17 +72,23 @@ async function attachReceipt(
   return setReceipt(context, expense, attachmentId);
 }
 
-async function insertExpense(
+export async function insertExpense(
   context: MemberContext,
   { attachmentId, ...input }: Omit<NewExpense, 'draftId'> & Partial<ExpenseRow>,
 ) {
-  checkExpense(input);
-  const expense = await context.store.create(expenses, {
+  const values = {
     ...EXPENSE_DEFAULTS,
     createdBy: context.member.id,
-    ...(await withExistingJobs(context, input)),
+    taxMinor: input.taxes?.length ? sumOfTaxes(input.taxes) : null,
+    ...input,
+  };
+  checkExpense(values);
+  const expense = await context.store.create(expenses, {
+    ...values,
+    category: knownCategory(context.business, values.category),
+    ...(await checkedJobs(context, values)),
   });
-  return attachReceipt(context, expense, attachmentId);
+  return keepWords(context, await attachReceipt(context, expense, attachmentId));
 }
 
 export function createExpense(context: MemberContext, { draftId, ...input }: NewExpense) {
@@ -87,16 +113,44 @@ export async function updateExpense(
   expense: ExpenseRow,
   { attachmentId, ...patch }: ExpensePatch,
 ) {
-  checkExpense({ ...expense, ...patch });
-  const updated = await context.store.update(
-    expenses,
-    expense.id,
-    await withExistingJobs(context, patch),
-  );
-  return attachReceipt(context, updated, attachmentId);
+  const { store, business, member, now } = context;
+  const changes = { taxes: fitTaxes({ ...expense, ...patch }), ...patch };
+  // A category that the business has removed stays on the expenses that have it.
+  if (patch.category && patch.category !== expense.category) {
+    changes.category = knownCategory(business, patch.category);
+  }
+  checkExpenseChange(expense, changes);
+  Object.assign(changes, await checkedJobs(context, { ...expense, ...changes }, jobIdsOf(expense)));
+  const history = historyAfter(expense, changes, { memberId: member.id, at: now });
+  const updated = await store.update(expenses, expense.id, { ...changes, history });
+  return keepWords(context, await attachReceipt(context, updated, attachmentId));
+}
+
+/** Marks what the member is owed for these expenses as repaid: all of them, or none. */
+export async function repayMember(
+  context: MemberContext,
+  member: MemberRow,
+  { expenseIds, totalMinor }: Repayment,
+) {
+  const { store, now } = context;
+  const named = await store.findAll(expenses, { where: { id: expenseIds, createdBy: member.id } });
+  if (named.length < new Set(expenseIds).size) {
+    throw invalid('expenseIds', 'validation.unknownRecord');
+  }
+  const owedMinor = sumOf(named, signedAmountOf);
+  if (!named.every(isOwedToMember) || owedMinor !== (totalMinor ?? owedMinor)) {
+    throw new Refusal('conflict', 'errors.changedMeanwhile');
+  }
+  const patch = { repaidAt: now };
+  for (const expense of named) {
+    const history = historyAfter(expense, patch, { memberId: context.member.id, at: now });
+    await store.update(expenses, expense.id, { ...patch, history });
+  }
+  return member;
 }
 
 export async function deleteExpense(context: MemberContext, expense: ExpenseRow) {
+  checkExpenseRemoval(expense);
   await deleteAttachments(context, { expenseId: expense.id });
   await context.store.remove(expenses, expense.id);
 }
