@@ -1,3 +1,4 @@
 export * from './FormFooter';
+export * from './useAsOpened';
 export * from './useForm';
 export * from './useLeaveGuard';
