@@ -38,6 +38,13 @@ export const isOpenQuote = ({ status }: Pick<Quote, 'status'>) =>
 export const hasExpired = (quote: Pick<Quote, 'status' | 'validUntil'>, today: CalendarDate) =>
   quote.status === 'sent' && quote.validUntil < today;
 
+export function checkOfferable(lines: Quote['lines']): void {
+  if (lines.length === 0) {
+    throw invalid('lines', 'lines.rules.none');
+  }
+  checkPriced(lines);
+}
+
 /** Checks a change to a quote, and gives it back with the totals and dates that follow from it. */
 export function reviseQuote<Changes extends QuoteChanges>(
   quote: QuoteState,
@@ -53,10 +60,7 @@ export function reviseQuote<Changes extends QuoteChanges>(
     throw invalid(changedTerm, 'quotes.rules.answered');
   }
   if (status === 'sent' || status === 'accepted') {
-    if (lines.length === 0) {
-      throw invalid('lines', 'lines.rules.none');
-    }
-    checkPriced(lines);
+    checkOfferable(lines);
   }
   const sentAt = quote.sentAt ?? (status === 'sent' ? now : null);
   return { ...changes, ...checkedTotals(lines, taxRate), sentAt };

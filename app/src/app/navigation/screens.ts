@@ -3,6 +3,8 @@ import { attachmentScreens } from '../../features/attachments/screens';
 import { attentionScreens } from '../../features/attention/screens';
 import { expenseScreens } from '../../features/expenses/screens';
 import { jobScreens } from '../../features/jobs/screens';
+import { quoteScreens } from '../../features/quotes/screens';
+import { requestScreens } from '../../features/requests/screens';
 import { todayScreens } from '../../features/today/screens';
 import type { ScreenSpec } from '../../shared/navigation';
 
@@ -12,6 +14,8 @@ const SCREENS: ScreenSpec[] = [
   ...attentionScreens,
   ...expenseScreens,
   ...jobScreens,
+  ...quoteScreens,
+  ...requestScreens,
   ...todayScreens,
 ];
 

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Footer, Notice } from '../components';
+import { Button, Footer, Notice, type IconName } from '../components';
 
 interface FormFooterProps {
   form: { error?: string; busy: boolean; submit(): void };
   label?: string;
+  icon?: IconName;
   /** Buttons that come before the one that saves. */
   children?: ReactNode;
 }
@@ -13,12 +14,17 @@ export const FormError = ({ form }: { form: { error?: string } }) =>
   form.error ? <Notice tone="red" message={form.error} /> : null;
 
 /** The button that saves, under whatever kept the form from being saved. */
-export function FormFooter({ form, label, children }: FormFooterProps) {
+export function FormFooter({ form, label, icon, children }: FormFooterProps) {
   const { t } = useTranslation();
   return (
     <Footer above={form.error ? <FormError form={form} /> : undefined}>
       {children}
-      <Button label={label ?? t('common.save')} busy={form.busy} onPress={form.submit} />
+      <Button
+        icon={icon}
+        label={label ?? t('common.save')}
+        busy={form.busy}
+        onPress={form.submit}
+      />
     </Footer>
   );
 }

@@ -37,8 +37,8 @@ export type StackRoutes = {
   RequestForm: Optional<'id' | 'clientId'>;
 
   Quotes: undefined;
-  Quote: ById;
-  QuoteForm: Optional<'id' | 'clientId' | 'requestId'>;
+  Quote: ById & { sheet?: 'send' };
+  QuoteForm: Optional<'id' | 'clientId' | 'requestId' | 'copyOf'>;
 
   Jobs: Optional<'filter'>;
   Job: ById & { tab?: string };

@@ -1,0 +1,29 @@
+import { splitAddress, summaryOf, type Quote } from '@vanclerk/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCollection } from '../../../services/workspace';
+
+/** How a quote is named wherever it shows. The functions keep their identity between draws. */
+export function useQuoteWords() {
+  const { t } = useTranslation();
+  const clients = useCollection('clients');
+  const sites = useCollection('sites');
+
+  return useMemo(() => {
+    const clientOf = ({ clientId }: Pick<Quote, 'clientId'>) => clients.get(clientId)?.name ?? '';
+    const addressOf = ({ siteId }: Pick<Quote, 'siteId'>) => sites.get(siteId)?.address ?? '';
+    return {
+      clientOf,
+      addressOf,
+      numberOf: ({ number }: Quote) => number ?? t('common.numberPending'),
+      /** Quote Q-0036 */
+      titleOf: ({ number }: Quote) =>
+        number ? t('quotes.numbered', { number }) : t('quotes.unnumbered'),
+      /** Grace Lee · 218 Alder Street */
+      placeOf: (place: Pick<Quote, 'clientId' | 'siteId'>) =>
+        [clientOf(place), splitAddress(addressOf(place)).street].filter(Boolean).join(' · '),
+      /** What it is for, going by its first line. */
+      subjectOf: ({ lines: [first] }: Quote) => (first ? summaryOf(first) : ''),
+    };
+  }, [t, clients, sites]);
+}

@@ -1,0 +1,3 @@
+export * from './components/QuoteBadge';
+export * from './components/QuoteRow';
+export * from './hooks/useQuoteWords';

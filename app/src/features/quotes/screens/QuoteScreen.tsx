@@ -1,0 +1,115 @@
+import { isOpenQuote, type Quote } from '@vanclerk/core';
+import { useTranslation } from 'react-i18next';
+import { useCollection } from '../../../services/workspace';
+import {
+  ActionMenu,
+  Columns,
+  Header,
+  HeaderAction,
+  Screen,
+  Section,
+} from '../../../shared/components';
+import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { PlaceSection } from '../../clients';
+import { JobRow, useJobWords } from '../../jobs';
+import { LineItems } from '../../lines';
+import { RequestRow } from '../../requests';
+import { QuoteFooter } from '../components/QuoteFooter';
+import { QuoteSteps } from '../components/QuoteSteps';
+import { QuoteTerms } from '../components/QuoteTerms';
+import { SendQuoteSheet } from '../components/SendQuoteSheet';
+import { useQuoteActions } from '../hooks/useQuoteActions';
+import { useQuoteWords } from '../hooks/useQuoteWords';
+
+export function QuoteScreen(props: ScreenProps<'Quote'>) {
+  const { t } = useTranslation();
+  const quote = useCollection('quotes').get(props.route.params.id);
+  return quote ? (
+    <QuoteDetail {...props} quote={quote} />
+  ) : (
+    <MissingRecord title={t('quotes.quote')} />
+  );
+}
+
+function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quote: Quote }) {
+  const { t } = useTranslation();
+  const { titleOf, placeOf } = useQuoteWords();
+  const { windowOf } = useJobWords();
+  const actions = useQuoteActions(quote);
+  const request = useCollection('requests').get(quote.requestId);
+  const [job] = useCollection('jobs').where('quoteId', quote.id);
+  const send = () => navigation.setParams({ sheet: 'send' });
+
+  const headerActions = (
+    <>
+      {isOpenQuote(quote) && (
+        <HeaderAction icon="create-outline" label={t('common.edit')} onPress={actions.edit} />
+      )}
+      <ActionMenu
+        title={titleOf(quote)}
+        actions={[
+          quote.status === 'sent' && {
+            icon: 'paper-plane-outline',
+            label: t('quotes.sendAgain'),
+            onPress: send,
+          },
+          { icon: 'copy-outline', label: t('quotes.copy'), onPress: actions.copy },
+          quote.status === 'draft' && {
+            icon: 'close-circle-outline',
+            label: t('quotes.decline.action'),
+            onPress: actions.decline.run,
+          },
+          !job && {
+            icon: 'trash-outline',
+            label: t('quotes.delete.action'),
+            destructive: true,
+            onPress: actions.remove.run,
+          },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      ground="white"
+      flush
+      header={
+        <Header
+          title={titleOf(quote)}
+          subtitle={placeOf(quote)}
+          onBack={navigation.goBack}
+          actions={headerActions}
+        />
+      }
+      footer={<QuoteFooter quote={quote} job={job} actions={actions} onSend={send} />}
+    >
+      <Columns
+        weights={[3, 2]}
+        left={
+          <>
+            <QuoteSteps status={quote.status} />
+            <LineItems lines={quote.lines} taxRate={quote.taxRate} />
+          </>
+        }
+        right={
+          <>
+            <QuoteTerms quote={quote} />
+            <PlaceSection clientId={quote.clientId} siteId={quote.siteId} />
+            {(request ?? job) && (
+              <Section icon="albums-outline" title={t('clients.work.title')}>
+                {job && <JobRow job={job} subtitle={windowOf(job)} />}
+                {request && <RequestRow request={request} />}
+              </Section>
+            )}
+          </>
+        }
+      />
+      <SendQuoteSheet
+        quote={quote}
+        visible={route.params.sheet === 'send'}
+        onClose={() => navigation.setParams({ sheet: undefined })}
+      />
+    </Screen>
+  );
+}

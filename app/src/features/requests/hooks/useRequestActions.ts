@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { chosenRequestStatus, sortBy, type ServiceRequest } from '@vanclerk/core';
+import { useTranslation } from 'react-i18next';
+import { useCollection, useWrites } from '../../../services/workspace';
+import { useConfirm, useToast } from '../../../shared/components';
+import { useAction } from '../../../shared/hooks/useAction';
+
+/** What has come of a request, and what the office can do with it. */
+export function useRequestActions(request: ServiceRequest) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const writes = useWrites();
+  const requestId = request.id;
+  const quotes = sortBy(
+    useCollection('quotes').where('requestId', requestId),
+    quote => quote.createdAt,
+    'descending',
+  );
+  const [job] = useCollection('jobs').where('requestId', requestId);
+  const accepted = quotes.find(({ status }) => status === 'accepted');
+
+  function setStatus(wanted: 'new' | 'closed') {
+    const outcome = { hasQuote: quotes.length > 0, hasJob: Boolean(job) };
+    return writes.update(
+      'requests',
+      request,
+      { status: wanted },
+      { preview: { status: chosenRequestStatus(wanted, outcome) } },
+    );
+  }
+
+  return {
+    quotes,
+    job,
+    close: useAction(async () => setStatus('closed')),
+    reopen: useAction(async () => setStatus('new')),
+    remove: useAction(async () => {
+      const question = {
+        title: t('requests.delete.title'),
+        message: t('requests.delete.message'),
+        confirmLabel: t('requests.delete.action'),
+        destructive: true,
+      };
+      if (await confirm(question)) {
+        await writes.remove('requests', request);
+        toast(t('requests.delete.done'));
+        navigation.goBack();
+      }
+    }),
+    edit: () => navigation.navigate('RequestForm', { id: requestId }),
+    createQuote: () => navigation.navigate('QuoteForm', { requestId }),
+    // From the accepted quote, so that the job is billed at the agreed price.
+    createJob: () =>
+      navigation.navigate('JobForm', accepted ? { quoteId: accepted.id } : { requestId }),
+  };
+}
+
+export type RequestActions = ReturnType<typeof useRequestActions>;

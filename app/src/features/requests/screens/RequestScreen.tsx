@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import { isOpenRequest, type ServiceRequest } from '@vanclerk/core';
+import { useTranslation } from 'react-i18next';
+import { useCan, useCollection } from '../../../services/workspace';
+import {
+  ActionMenu,
+  Columns,
+  Header,
+  HeaderAction,
+  Screen,
+  Section,
+  Text,
+} from '../../../shared/components';
+import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { PlaceSection } from '../../clients';
+import { JobRow, useJobWords } from '../../jobs';
+import { QuoteRow } from '../../quotes';
+import { RequestFacts } from '../components/RequestFacts';
+import { RequestFooter } from '../components/RequestFooter';
+import { useRequestActions } from '../hooks/useRequestActions';
+import { useRequestWords } from '../hooks/useRequestWords';
+
+export function RequestScreen({ route }: ScreenProps<'Request'>) {
+  const { t } = useTranslation();
+  const request = useCollection('requests').get(route.params.id);
+  return request ? (
+    <RequestDetail request={request} />
+  ) : (
+    <MissingRecord title={t('requests.request')} />
+  );
+}
+
+function RequestDetail({ request }: { request: ServiceRequest }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOffice = useCan('requests.write');
+  const { clientOf } = useRequestWords();
+  const { windowOf } = useJobWords();
+  const actions = useRequestActions(request);
+  const { quotes, job } = actions;
+
+  const headerActions = isOffice && (
+    <>
+      <HeaderAction icon="create-outline" label={t('common.edit')} onPress={actions.edit} />
+      <ActionMenu
+        title={t('requests.request')}
+        actions={[
+          isOpenRequest(request) && {
+            icon: 'archive-outline',
+            label: t('requests.close'),
+            subtitle: t('requests.closeHint'),
+            onPress: actions.close.run,
+          },
+          {
+            icon: 'trash-outline',
+            label: t('requests.delete.action'),
+            destructive: true,
+            onPress: actions.remove.run,
+          },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      ground="white"
+      flush
+      header={
+        <Header
+          title={t('requests.request')}
+          subtitle={clientOf(request)}
+          onBack={navigation.goBack}
+          actions={headerActions}
+        />
+      }
+      footer={isOffice && <RequestFooter status={request.status} actions={actions} />}
+    >
+      <Columns
+        weights={[3, 2]}
+        left={<RequestFacts request={request} />}
+        right={
+          <>
+            <PlaceSection
+              clientId={request.clientId}
+              siteId={request.siteId}
+              entered={{ name: request.enteredName, address: request.enteredAddress }}
+            />
+            <Section icon="albums-outline" title={t('clients.work.title')}>
+              {job && <JobRow job={job} subtitle={windowOf(job)} />}
+              {quotes.map(quote => (
+                <QuoteRow key={quote.id} quote={quote} />
+              ))}
+              {!job && quotes.length === 0 && (
+                <Text tone="muted">
+                  {t(isOffice ? 'requests.noWork' : 'requests.withTheOffice')}
+                </Text>
+              )}
+            </Section>
+          </>
+        }
+      />
+    </Screen>
+  );
+}
