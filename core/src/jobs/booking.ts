@@ -1,11 +1,13 @@
 import { addDays, type CalendarDate } from '../dates/calendar';
-import { fromWallClock, type Instant } from '../dates/zone';
+import { fromWallClock, minutesBetween, shift, toWallClock, type Instant } from '../dates/zone';
 import type { Job } from '../records/collections';
 import { sortBy } from '../sortBy';
 import { isOpenJob } from './status';
 
 /** How long a visit is booked for when nobody has said. */
 export const USUAL_VISIT_MINUTES = 120;
+
+const WORKING_DAY = { from: '08:00', until: '18:00' };
 
 export interface TimeWindow {
   start: Instant;
@@ -28,6 +30,31 @@ export const isBooked = <Item extends Pick<Job, 'start' | 'end'>>(
 
 /** It waits in the schedule's tray: it is new, or it needs another visit. */
 export const awaitsBooking = (job: Bookable) => isOpenJob(job) && job.start === null;
+
+/** The job's visit if it began then: as long as it is booked for, or was planned to be. */
+export function visitFrom(
+  start: Instant,
+  job: Pick<Job, 'start' | 'end' | 'plannedMinutes'>,
+): TimeWindow {
+  const minutes = isBooked(job) ? minutesBetween(job.start, job.end) : job.plannedMinutes;
+  return { start, end: shift(start, minutes || USUAL_VISIT_MINUTES, 'minute') };
+}
+
+/** The morning of the day wanted, or else the next full working hour. */
+export function suggestedStart(
+  { preferredDate: wanted }: Pick<Job, 'preferredDate'>,
+  now: Instant | Date,
+  timeZone: string,
+): Instant {
+  const { date, time } = toWallClock(shift(now, 1, 'hour'), timeZone);
+  const earliest = time < WORKING_DAY.until ? date : addDays(date, 1);
+  const day = wanted && wanted > earliest ? wanted : earliest;
+  const isUnderway = day === date && time > WORKING_DAY.from;
+  return fromWallClock(
+    { date: day, time: isUnderway ? `${time.slice(0, 2)}:00` : WORKING_DAY.from },
+    timeZone,
+  );
+}
 
 /** From midnight to midnight in that zone, which isn't always 24 hours. */
 export const dayWindow = (date: CalendarDate, timeZone: string): TimeWindow => ({
@@ -57,15 +84,10 @@ export function jobsOnDay<Item extends Bookable>(
   return jobsBetween(jobs, start, end);
 }
 
-/** The jobs that should have ended before that day and are still open, latest first. */
-export function unfinishedBefore<Item extends Bookable>(
-  jobs: readonly Item[],
-  date: CalendarDate,
-  timeZone: string,
-) {
+/** A test for the jobs that should have ended before that day, and are still open. */
+export function isUnfinishedBefore(date: CalendarDate, timeZone: string) {
   const { start } = dayWindow(date, timeZone);
-  const left = jobs.filter(isBooked).filter(job => job.end <= start && isOpenJob(job));
-  return sortBy(left, job => job.start, 'descending');
+  return (job: Bookable) => isBooked(job) && job.end <= start && isOpenJob(job);
 }
 
 function overlapsOfPair<Item extends Bookable>(jobs: Overlap<Item>['jobs']): Overlap<Item>[] {

@@ -1,12 +1,11 @@
 import { minutesBetween, type Instant } from '../dates/zone';
 import type { Job, Member, Quote, ServiceRequest } from '../records/collections';
 import type { JobPatch, JobStatus } from '../records/job';
+import { summaryOf } from '../requests';
 import type { Role } from '../rules/permissions';
 import { invalid } from '../rules/refusal';
 import { isBooked } from './booking';
 import { checkJobMove } from './status';
-
-const TITLE_LENGTH = 60;
 
 type Times = Pick<Job, 'start' | 'end'>;
 type Changeable = Times & Pick<Job, 'status' | 'isInvoiced'>;
@@ -31,30 +30,40 @@ function statusWith(times: Times, status: JobStatus): JobStatus {
   return isBooked(times) ? 'scheduled' : 'unscheduled';
 }
 
-/** The patch with all that follows from it, or a refusal. A new job is a change to the defaults. */
-export function changeOfJob<Patch extends JobPatch>(
+interface Actor {
+  role: Role;
+  now: Instant;
+}
+
+/** Checks a patch, and gives what else it changes about the job. */
+export function effectsOnJob(
   job: Changeable,
-  patch: Patch,
-  { role, now }: { role: Role; now: Instant },
-): Patch & Partial<Pick<Job, 'status' | 'completedAt' | 'plannedMinutes'>> {
+  patch: JobPatch,
+  { role, now }: Actor,
+): Partial<Pick<Job, 'status' | 'completedAt' | 'plannedMinutes'>> {
   const { start = job.start, end = job.end, status: wanted = job.status } = patch;
   checkTimes({ start, end }, patch.status);
-  checkJobMove(
-    {
-      ...job,
-      status: patch.status && !start ? statusWith({ start, end }, job.status) : job.status,
-    },
-    wanted,
-    role,
-  );
+  // Taking its times away is the one way back from scheduled to unscheduled.
+  const standing = start || !patch.status ? job.status : statusWith({ start, end }, job.status);
+  checkJobMove({ ...job, status: standing }, wanted, role);
   const status = statusWith({ start, end }, wanted);
+  const keepsLength = isBooked(job) && !start && patch.plannedMinutes === undefined;
   return {
-    ...(isBooked(job) && !start && { plannedMinutes: minutesBetween(job.start, job.end) || null }),
-    ...patch,
+    ...(keepsLength && { plannedMinutes: minutesBetween(job.start, job.end) || null }),
     ...((patch.status || status !== job.status) && { status }),
     ...(status !== job.status && { completedAt: status === 'completed' ? now : null }),
   };
 }
+
+/** The patch with all that follows from it, or a refusal. A new job is a change to the defaults. */
+export const changeOfJob = <Patch extends JobPatch>(
+  job: Changeable,
+  patch: Patch,
+  actor: Actor,
+) => ({
+  ...patch,
+  ...effectsOnJob(job, patch, actor),
+});
 
 /** Someone who works alone is on every new job. */
 export function defaultAssigneeIds(members: readonly Pick<Member, 'id' | 'active'>[]): string[] {
@@ -62,27 +71,15 @@ export function defaultAssigneeIds(members: readonly Pick<Member, 'id' | 'active
   return active.length === 1 ? active.map(({ id }) => id) : [];
 }
 
-/** The first sentence, or as many of its words as fit. */
-function titleFrom(text: string): string {
-  const [sentence = ''] = text.split(/\n|[.!?](?:\s|$)/);
-  const title = sentence.trim() || text;
-  return title.length > TITLE_LENGTH
-    ? `${[...title]
-        .slice(0, TITLE_LENGTH)
-        .join('')
-        .replace(/\s+\S*$/, '')}…`
-    : title;
-}
-
 /** What a job takes over from the request or the quote that it is made from. */
 export function jobFromSources(request: ServiceRequest | undefined, quote: Quote | undefined) {
-  const subject = request?.description ?? quote?.lines[0]?.description;
+  const subject = request ?? quote?.lines[0];
   return {
     requestId: request?.id ?? null,
     quoteId: quote?.id ?? null,
     clientId: quote?.clientId ?? request?.clientId,
     siteId: quote?.siteId ?? request?.siteId,
-    title: subject && titleFrom(subject),
+    title: subject && summaryOf(subject),
     notes: request?.description ?? '',
     orderReference: request?.orderReference ?? null,
     preferredDate: request?.preferredDate ?? null,

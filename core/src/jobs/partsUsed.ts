@@ -8,7 +8,7 @@ import { invalid } from '../rules/refusal';
 import { sortBy } from '../sortBy';
 
 interface LineSources {
-  part: Pick<Part, 'id' | 'name' | 'unitPriceMinor' | 'unitCostMinor'> | undefined;
+  part: Pick<Part, 'name' | 'unitPriceMinor' | 'unitCostMinor'> | undefined;
   labour: { name: string; rateMinor: number | undefined };
   /** How many lines the job has already. */
   lineCount: number;
@@ -21,7 +21,7 @@ export function valuesOfJobLine(input: NewJobLine, { part, labour, lineCount }: 
   if (lineCount >= LIMITS.lines) {
     throw invalid('jobId', { key: 'jobs.rules.tooManyLines', values: { max: LIMITS.lines } });
   }
-  if (part && kind !== 'part') {
+  if (input.partId && kind !== 'part') {
     throw invalid('partId', 'validation.invalid');
   }
   if (!description) {
@@ -31,7 +31,7 @@ export function valuesOfJobLine(input: NewJobLine, { part, labour, lineCount }: 
   return {
     jobId: input.jobId,
     kind,
-    partId: part?.id ?? null,
+    partId: input.partId ?? null,
     description,
     qty: input.qty ?? 1,
     unitPriceMinor: input.unitPriceMinor ?? usualPrice ?? null,
@@ -43,13 +43,6 @@ export function valuesOfJobLine(input: NewJobLine, { part, labour, lineCount }: 
 /** The office corrects any line; a technician those that they added. */
 export const mayChangeJobLine = (member: Pick<Member, 'id' | 'role'>, line: JobLine) =>
   can(member.role, 'jobs.write') || line.createdBy === member.id;
-
-/** A part's stock once that much is used, or put back if negative. Null where it isn't tracked. */
-export function stockAfterUsing({ stockQty }: Pick<Part, 'stockQty'>, qty: number) {
-  return stockQty === null
-    ? null
-    : Math.max(-LIMITS.quantity, Math.min(addQuantities(stockQty, -qty), LIMITS.quantity));
-}
 
 /** How a used line's quantity divides. The three add up to it. */
 export interface CountedLine<Used = JobLine> {

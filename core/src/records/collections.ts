@@ -68,7 +68,9 @@ export const COLLECTIONS = {
     hidden: { quoteId: 'quotes.manage', isInvoiced: 'invoices.manage' },
     guarded: {
       clientId: 'jobs.write',
+      client: 'jobs.write',
       siteId: 'jobs.write',
+      site: 'jobs.write',
       title: 'jobs.write',
       assigneeIds: 'jobs.write',
       start: 'jobs.write',

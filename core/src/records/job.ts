@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import * as field from '../rules/fields';
+import { placeSchema } from './client';
 
 /** In the order in which a job may pass through them. */
 export const JOB_STATUSES = [
@@ -42,7 +43,7 @@ export const jobSchema = editable.extend({
   isInvoiced: z.boolean(),
 });
 
-export const jobPatchSchema = editable.partial();
+export const jobPatchSchema = editable.partial().extend(placeSchema.shape);
 
 /** What is left out comes from the request or quote, where one is named. */
 export const newJobSchema = jobPatchSchema.extend({

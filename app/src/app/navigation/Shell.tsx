@@ -2,6 +2,7 @@ import { Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AttentionBanner, OfflineBanner, useRefusedCount } from '../../features/attention';
+import { KeptJobFiles } from '../../features/jobs';
 import { useIsOnline } from '../../services/workspace';
 import { useIsWide } from '../../shared/hooks/useIsWide';
 import { colors } from '../../theme';
@@ -23,6 +24,9 @@ export function Shell({ current, children }: { current: string | undefined; chil
         <Suspense>{isWide && <TopBar current={current} />}</Suspense>
         {needsAttention && <AttentionBanner />}
       </View>
+      <Suspense>
+        <KeptJobFiles />
+      </Suspense>
       <View role="main" style={styles.fill}>
         <CoveredEdge edge={hasBars ? 'top' : undefined}>{children}</CoveredEdge>
       </View>

@@ -4,6 +4,7 @@ import {
   invalid,
   JOB_DEFAULTS,
   jobFromSources,
+  reviseQuote,
   type NewJob,
 } from '@vanclerk/core';
 import { Op } from 'sequelize';
@@ -11,12 +12,13 @@ import type { MemberContext } from '../../records/context';
 import { getReferenced } from '../../records/visibility';
 import { attachments } from '../attachments/model';
 import { takeNumber } from '../businesses/numbering';
+import { withPlace } from '../clients/place';
 import { confirmDraft } from '../drafts/confirm';
 import { members } from '../members/model';
 import { quotes, type QuoteRow } from '../quotes/model';
 import { requests, type RequestRow } from '../requests/model';
+import { settleRequest } from '../requests/status';
 import { jobs, type JobRow } from './model';
-import { resolvePlace } from './place';
 import { checkAssignable, stampClients } from './team';
 
 interface Sources {
@@ -56,26 +58,31 @@ async function findConverted({ store }: MemberContext, { request, quote }: Sourc
 
 async function insertJob(context: MemberContext, input: NewJob, { request, quote }: Sources) {
   const { store, member, now } = context;
-  const { requestId, quoteId, ...inherited } = jobFromSources(request, quote);
-  const { title, ...values } = changeOfJob(
-    JOB_DEFAULTS,
+  const {
+    requestId,
+    quoteId,
+    clientId,
+    siteId = null,
+    ...inherited
+  } = jobFromSources(request, quote);
+  const placed = await withPlace(
+    context,
     { ...inherited, ...input },
-    { role: member.role, now },
+    clientId ? { clientId, siteId } : undefined,
   );
-  const place = await resolvePlace(context, values);
+  const { title, ...values } = changeOfJob(JOB_DEFAULTS, placed, { role: member.role, now });
   if (!title) {
     throw invalid('title', 'validation.required');
   }
-  if ([request, quote].some(source => source && source.clientId !== place.clientId)) {
+  if ([request, quote].some(source => source && source.clientId !== values.clientId)) {
     throw invalid('clientId', 'jobs.rules.sourceClient');
   }
   const assigneeIds = input.assigneeIds ?? defaultAssigneeIds(await store.findAll(members));
   await checkAssignable(context, assigneeIds);
-  await stampClients(context, place.clientId);
+  await stampClients(context, values.clientId);
   return store.create(jobs, {
     ...JOB_DEFAULTS,
     ...values,
-    ...place,
     title,
     requestId,
     quoteId,
@@ -96,11 +103,9 @@ async function convertToJob(context: MemberContext, input: NewJob): Promise<JobR
     (await findConverted(context, { request, quote })) ??
     (await insertJob(context, input, { request, quote }));
   if (quote) {
-    await store.update(quotes, quote.id, { status: 'accepted' });
+    await store.update(quotes, quote.id, reviseQuote(quote, { status: 'accepted' }, context.now));
   }
-  if (request) {
-    await store.update(requests, request.id, { status: 'converted' });
-  }
+  await settleRequest(context, request?.id);
   if (request?.attachmentId) {
     await attachWorkOrder(context, job, request.attachmentId);
   }

@@ -1,7 +1,6 @@
 import {
   mayChangeJobLine,
   Refusal,
-  stockAfterUsing,
   translator,
   addQuantities,
   valuesOfJobLine,
@@ -11,19 +10,16 @@ import {
 import { wasDeleted } from '../../records/changeLog';
 import type { BusinessContext, MemberContext } from '../../records/context';
 import { getReferenced } from '../../records/visibility';
+import { changeStock } from '../parts/actions';
 import { parts } from '../parts/model';
 import { getJobToAddTo } from './access';
 import { jobLines, type JobLineRow } from './model';
 
 /** A negative quantity puts stock back. */
-export async function takeFromStock(
-  { store }: BusinessContext,
-  partId: string | null,
-  qty: number,
-) {
-  const part = partId && qty !== 0 ? await store.get(parts, partId) : undefined;
-  if (part && part.stockQty !== null) {
-    await store.update(parts, part.id, { stockQty: stockAfterUsing(part, qty) });
+export async function takeFromStock(context: BusinessContext, partId: string | null, qty: number) {
+  const part = partId ? await context.store.findOne(parts, { id: partId }) : undefined;
+  if (part) {
+    await changeStock(context, part, -qty);
   }
 }
 

@@ -4,8 +4,7 @@ import { deleteAttachments } from '../attachments/actions';
 import { attachments } from '../attachments/model';
 import { expenses, namingJob, type ExpenseRow } from '../expenses/model';
 import { invoices } from '../invoices/model';
-import { quotes } from '../quotes/model';
-import { requests } from '../requests/model';
+import { settleRequest } from '../requests/status';
 import { takeFromStock } from './lines';
 import { jobLines, jobNotes, jobs, type JobRow } from './model';
 import { stampClients } from './team';
@@ -31,14 +30,6 @@ async function releaseExpenses({ store }: MemberContext, jobId: string) {
   }
 }
 
-/** A request whose only job is deleted waits for the office again. */
-async function reopenRequest({ store }: MemberContext, requestId: string) {
-  if (!(await store.count(jobs, { requestId }))) {
-    const status = (await store.count(quotes, { requestId })) ? 'quoted' : 'new';
-    await store.updateWhere(requests, { id: requestId, status: 'converted' }, { status });
-  }
-}
-
 export async function deleteJob(context: MemberContext, { id: jobId, ...job }: JobRow) {
   const { store, member } = context;
   // A void invoice holds its job too, since an invoice is never deleted.
@@ -55,7 +46,5 @@ export async function deleteJob(context: MemberContext, { id: jobId, ...job }: J
   await releaseExpenses(context, jobId);
   await store.remove(jobs, jobId);
   await stampClients(context, job.clientId);
-  if (job.requestId) {
-    await reopenRequest(context, job.requestId);
-  }
+  await settleRequest(context, job.requestId);
 }

@@ -1,22 +1,17 @@
 import { changeOfJob, heldByInvoice, invalid, type JobPatch } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
+import { withPlace } from '../clients/place';
 import { jobs, type JobRow } from './model';
-import { resolvePlace } from './place';
 import { checkAssignable, stampClients, stampJobContents } from './team';
 
-async function changePlace(context: MemberContext, job: JobRow, patch: JobPatch) {
-  const { clientId = job.clientId } = patch;
-  const keepsClient = clientId === job.clientId;
-  if (!keepsClient && job.isInvoiced) {
+async function changeClient(context: MemberContext, job: JobRow, clientId: string) {
+  if (job.isInvoiced) {
     throw heldByInvoice(context.member.role, 'clientId');
   }
-  if (!keepsClient && (job.quoteId || job.requestId)) {
+  if (job.quoteId || job.requestId) {
     throw invalid('clientId', 'jobs.rules.sourceClient');
   }
-  const siteId = patch.siteId ?? (keepsClient ? job.siteId : undefined);
-  const place = await resolvePlace(context, { clientId, siteId });
-  await stampClients(context, job.clientId, place.clientId);
-  return place;
+  await stampClients(context, job.clientId, clientId);
 }
 
 async function changeTeam(context: MemberContext, job: JobRow, assigneeIds: string[]) {
@@ -32,9 +27,12 @@ async function changeTeam(context: MemberContext, job: JobRow, assigneeIds: stri
 
 export async function updateJob(context: MemberContext, job: JobRow, patch: JobPatch) {
   const { store, member, now } = context;
+  const placed = await withPlace(context, patch, job);
+  if (placed.clientId !== job.clientId) {
+    await changeClient(context, job, placed.clientId);
+  }
   return store.update(jobs, job.id, {
-    ...changeOfJob(job, patch, { role: member.role, now }),
-    ...((patch.clientId || patch.siteId) && (await changePlace(context, job, patch))),
+    ...changeOfJob(job, placed, { role: member.role, now }),
     ...(patch.assigneeIds && (await changeTeam(context, job, patch.assigneeIds))),
   });
 }

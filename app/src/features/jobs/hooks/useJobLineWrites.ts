@@ -1,7 +1,6 @@
 import {
   addQuantities,
   newJobLineSchema,
-  stockAfterUsing,
   validate,
   valuesOfJobLine,
   type JobLine,
@@ -10,21 +9,13 @@ import {
   type Part,
 } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
-import { useBusiness, useCollection, useWrites, type Effect } from '../../../services/workspace';
+import { useBusiness, useCollection, useWrites } from '../../../services/workspace';
+import { stockEffects } from '../../parts';
 
 type UsedPart = Pick<Part, 'id' | 'name' | 'unitPriceMinor' | 'unitCostMinor' | 'stockQty'>;
 
-const takingFromStock = (part: UsedPart | undefined, qty: number): Effect[] =>
-  part && part.stockQty !== null
-    ? [
-        {
-          collection: 'parts',
-          id: part.id,
-          kind: 'update',
-          values: { stockQty: stockAfterUsing(part, qty) },
-        },
-      ]
-    : [];
+const takingFromStock = (part: UsedPart | undefined, qty: number) =>
+  part ? stockEffects(part, -qty) : [];
 
 export function useJobLineWrites() {
   const { t } = useTranslation();

@@ -1,4 +1,11 @@
-import { dateIn, daysBetween, isBooked, type Instant, type Job } from '@vanclerk/core';
+import {
+  dateIn,
+  daysBetween,
+  isBooked,
+  splitAddress,
+  type Instant,
+  type Job,
+} from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection, useToday } from '../../../services/workspace';
@@ -25,15 +32,17 @@ export function useJobWords() {
       return nearDay ? t(nearDay) : format.date(date, isThisYear ? 'weekdayAndDate' : 'medium');
     }
 
+    const momentOf = (instant: Instant) => `${dayOf(instant)}, ${format.time(instant)}`;
+
     /** Today, 8:00–11:30 AM */
     function windowOf(job: Pick<Job, 'start' | 'end'>): string {
       if (!isBooked(job)) {
         return t('jobs.notBooked');
       }
-      const [firstDay, lastDay] = [dayOf(job.start), dayOf(job.end)];
-      return firstDay === lastDay
-        ? `${firstDay}, ${format.timeRange(job.start, job.end)}`
-        : `${firstDay}, ${format.time(job.start)} – ${lastDay}, ${format.time(job.end)}`;
+      const day = dayOf(job.start);
+      return day === dayOf(job.end)
+        ? `${day}, ${format.timeRange(job.start, job.end)}`
+        : `${momentOf(job.start)} – ${momentOf(job.end)}`;
     }
 
     return {
@@ -42,8 +51,9 @@ export function useJobWords() {
       labelOf: (job: Job) => (job.number ? `${job.number} · ${job.title}` : job.title),
       clientOf: (job: Job) => clients.get(job.clientId)?.name ?? '',
       addressOf,
-      streetOf: (job: Job) => addressOf(job).split(/[,\n]/)[0] ?? '',
+      streetOf: (job: Job) => splitAddress(addressOf(job)).street,
       dayOf,
+      momentOf,
       windowOf,
     };
   }, [t, format, today, clients, sites]);

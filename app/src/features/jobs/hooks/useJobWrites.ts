@@ -1,6 +1,7 @@
 import {
   changeOfJob,
   defaultAssigneeIds,
+  effectsOnJob,
   JOB_DEFAULTS,
   newJobNoteSchema,
   validate,
@@ -10,6 +11,7 @@ import {
   type NewJob,
 } from '@vanclerk/core';
 import { useCollection, useMember, useWrites, type Effect } from '../../../services/workspace';
+import { usePlace } from '../../clients';
 import { useJobLineWrites } from './useJobLineWrites';
 
 /** What a new job does to whatever it was made from. */
@@ -32,23 +34,29 @@ export function useJobWrites() {
   const writes = useWrites();
   const { role } = useMember();
   const members = useCollection('members');
+  const place = usePlace();
   const actor = () => ({ role, now: new Date().toISOString() });
 
   async function update(job: Job, patch: JobPatch, { ifUnchanged = false } = {}) {
-    const preview = changeOfJob(job, patch, actor());
-    return writes.update('jobs', job, patch, { preview, ifUnchanged });
+    const { body, also } = place.preview(patch);
+    return writes.update('jobs', job, body, {
+      preview: effectsOnJob(job, patch, actor()),
+      also,
+      ifUnchanged,
+    });
   }
 
   return {
     ...useJobLineWrites(),
 
+    /** A new client or site comes with its id, as `PlaceFields` gives it. */
     async create(input: NewJob, also: Effect[] = []) {
-      const values = changeOfJob(JOB_DEFAULTS, input, actor());
-      const { clientId = '', siteId = '', title = '' } = input;
+      const placed = place.preview(input);
+      const values = changeOfJob(JOB_DEFAULTS, placed.values, actor());
       const assigneeIds = input.assigneeIds ?? defaultAssigneeIds(members.all);
-      return writes.create('jobs', input, {
-        preview: { ...JOB_DEFAULTS, ...values, clientId, siteId, title, assigneeIds },
-        also: [...conversionsOf(input), ...also],
+      return writes.create('jobs', placed.body, {
+        preview: { ...JOB_DEFAULTS, title: '', ...values, assigneeIds },
+        also: [...placed.also, ...conversionsOf(input), ...also],
       });
     },
     update,

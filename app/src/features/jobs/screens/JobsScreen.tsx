@@ -1,98 +1,72 @@
+import type { Job } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useCan } from '../../../services/workspace';
-import {
-  EmptyState,
-  FilterPills,
-  Header,
-  HeaderAction,
-  List,
-  Screen,
-  SearchField,
-} from '../../../shared/components';
-import { useIsWide } from '../../../shared/hooks/useIsWide';
+import { Stack, Text, type Column } from '../../../shared/components';
+import { ListScreen } from '../../../shared/lists';
 import type { ScreenProps } from '../../../shared/navigation';
 import { JobRow } from '../components/JobRow';
-import { JobTable } from '../components/JobTable';
+import { JobStatusBadge } from '../components/JobStatusBadge';
+import { JobTeam } from '../components/JobTeam';
 import { useJobList } from '../hooks/useJobList';
+import { useJobWords } from '../hooks/useJobWords';
+
+const twoLines = (first: string, second: string, variant: 'label' | 'body') => (
+  <Stack gap="none" grow>
+    <Text variant={variant} numberOfLines={1}>
+      {first}
+    </Text>
+    <Text variant="small" tone="muted" numberOfLines={1}>
+      {second}
+    </Text>
+  </Stack>
+);
 
 export function JobsScreen({ navigation, route: { params } }: ScreenProps<'Jobs'>) {
   const { t } = useTranslation();
-  const isWide = useIsWide();
   const isOffice = useCan('jobs.write');
-  const list = useJobList(params?.filter);
+  const list = useJobList();
+  const { numberOf, clientOf, streetOf, windowOf } = useJobWords();
 
-  const setFilter = (filter: string) => navigation.setParams({ filter });
-  const add = {
-    icon: 'add',
-    label: t('jobs.new'),
-    onPress: () => navigation.navigate('JobForm'),
-  } as const;
-  function showAll() {
-    list.setQuery('');
-    setFilter('all');
-  }
-
-  const tools = list.hasJobs && (
-    <>
-      <SearchField
-        value={list.query}
-        onChange={list.setQuery}
-        placeholder={t('jobs.list.search')}
-        style={isWide && styles.search}
-      />
-      <FilterPills
-        label={t('jobs.fields.status')}
-        options={list.filters}
-        value={list.filter}
-        onChange={setFilter}
-      />
-    </>
-  );
-  const empty = list.hasJobs ? (
-    <EmptyState
-      icon="search-outline"
-      tone="slate"
-      title={t('common.noMatch.title')}
-      message={t('common.noMatch.message')}
-      action={{ label: t('common.noMatch.action'), onPress: showAll }}
-    />
-  ) : (
-    <EmptyState
-      icon="construct-outline"
-      title={t('jobs.list.empty')}
-      message={t(isOffice ? 'jobs.list.emptyOffice' : 'jobs.list.emptyTechnician')}
-      action={isOffice ? add : undefined}
-    />
-  );
+  const columns: Column<Job>[] = [
+    { title: t('jobs.job'), flex: 5, render: job => twoLines(job.title, numberOf(job), 'label') },
+    {
+      title: t('jobs.fields.client'),
+      flex: 5,
+      render: job => twoLines(clientOf(job), streetOf(job), 'body'),
+    },
+    {
+      title: t('jobs.fields.when'),
+      flex: 6,
+      render: job => (
+        <Text tone="secondary" grow>
+          {windowOf(job)}
+        </Text>
+      ),
+    },
+    { title: t('jobs.fields.team'), flex: 4, render: job => <JobTeam job={job} /> },
+    {
+      title: t('jobs.fields.status'),
+      width: 116,
+      render: job => <JobStatusBadge status={job.status} />,
+    },
+  ];
 
   return (
-    <Screen
-      scroll={false}
-      header={
-        <Header
-          title={t('navigation.sections.Jobs')}
-          subtitle={list.hasJobs ? t('jobs.list.open', { count: list.openCount }) : undefined}
-          onBack={isWide ? undefined : navigation.goBack}
-          actions={isOffice && <HeaderAction primary {...add} />}
-        />
-      }
-    >
-      {isWide ? (
-        <JobTable items={list.jobs} toolbar={tools} empty={empty} />
-      ) : (
-        <List
-          items={list.jobs}
-          keyOf={job => job.id}
-          renderItem={job => <JobRow job={job} />}
-          header={tools}
-          empty={empty}
-        />
-      )}
-    </Screen>
+    <ListScreen<Job>
+      {...list}
+      title={t('navigation.sections.Jobs')}
+      searchPlaceholder={t('jobs.list.search')}
+      filter={params?.filter}
+      onFilter={filter => navigation.setParams({ filter })}
+      renderRow={job => <JobRow job={job} />}
+      columns={columns}
+      onOpen={({ id }) => navigation.navigate('Job', { id })}
+      add={isOffice && { label: t('jobs.new'), onPress: () => navigation.navigate('JobForm') }}
+      empty={{
+        icon: 'construct-outline',
+        title: t('jobs.list.empty'),
+        message: t(isOffice ? 'jobs.list.emptyOffice' : 'jobs.list.emptyTechnician'),
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { width: 304 },
-});

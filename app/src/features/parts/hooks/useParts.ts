@@ -21,7 +21,10 @@ export const partWithBarcode = (parts: Collection<Part>, code: string): Part | u
   barcodeSpellings(code).flatMap(spelling => parts.where('barcode', spelling))[0];
 
 /** The `also` of a write that makes the server change a part's stock. */
-export function stockEffects(part: Part | undefined, change: number): Effect[] {
+export function stockEffects(
+  part: Pick<Part, 'id' | 'stockQty'> | undefined,
+  change: number,
+): Effect[] {
   if (!part || part.stockQty === null) {
     return [];
   }

@@ -2,9 +2,10 @@ import {
   addDays,
   dayWindow,
   isOpenJob,
+  isUnfinishedBefore,
   jobsBetween,
   jobsOnDay,
-  unfinishedBefore,
+  sortBy,
 } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useBusiness, useCollection, useToday } from '../../../services/workspace';
@@ -22,7 +23,11 @@ export function useDay() {
     const ahead = jobsBetween(all, tonight, dayWindow(addDays(today, DAYS_AHEAD), timeZone).end);
     return {
       jobs: jobsOnDay(all, today, timeZone),
-      unfinished: unfinishedBefore(all, today, timeZone),
+      unfinished: sortBy(
+        all.filter(isUnfinishedBefore(today, timeZone)),
+        job => job.start + job.id,
+        'descending',
+      ),
       coming: ahead.filter(job => job.start >= tonight && isOpenJob(job)),
     };
   }, [all, today, timeZone]);

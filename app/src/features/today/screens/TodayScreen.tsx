@@ -1,10 +1,11 @@
-import type { JobStatus } from '@vanclerk/core';
+import type { Job, JobStatus } from '@vanclerk/core';
 import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan } from '../../../services/workspace';
 import { Card, Columns, EmptyState, Screen, Stack } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import type { ScreenProps } from '../../../shared/navigation';
+import { DraftsCard } from '../../drafts';
 import { Hero } from '../components/Hero';
 import { HeroStatusBar } from '../components/HeroStatusBar';
 import { JobGroup } from '../components/JobGroup';
@@ -32,7 +33,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
     onPress: () => navigation.navigate('RequestForm'),
   };
   const showAll = { label: t('today.showAll'), onPress: () => chooseStatus(null) };
-  const firstOf = (group: typeof jobs, filter: string) => ({
+  const firstOf = (group: Job[], filter: string) => ({
     jobs: group.slice(0, MOST_SHOWN),
     action:
       group.length > MOST_SHOWN
@@ -43,6 +44,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
   const hero = <Hero jobs={jobs} status={chosenStatus} onChooseStatus={chooseStatus} />;
   const paperwork = (
     <Stack>
+      <DraftsCard />
       <Shortcuts />
     </Stack>
   );

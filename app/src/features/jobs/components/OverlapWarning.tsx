@@ -1,0 +1,45 @@
+import { overlapsWith, type Job } from '@vanclerk/core';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCollection } from '../../../services/workspace';
+import { Notice } from '../../../shared/components';
+import { useTeam } from '../../team';
+import { useJobWords } from '../hooks/useJobWords';
+
+const MOST_NAMED = 3;
+
+interface OverlapWarningProps {
+  job: Pick<Job, 'id' | 'status' | 'assigneeIds' | 'start' | 'end'>;
+  /** A last line, under the other jobs. */
+  advice?: string;
+}
+
+/** Says who on the job's team is booked elsewhere at the same time, if anyone is. */
+export function OverlapWarning({
+  job: { id, status, assigneeIds, start, end },
+  advice,
+}: OverlapWarningProps) {
+  const { t } = useTranslation();
+  const { firstNameOf } = useTeam();
+  const { windowOf } = useJobWords();
+  const { all } = useCollection('jobs');
+  const overlaps = useMemo(
+    () => overlapsWith({ id, status, assigneeIds, start, end }, all),
+    [id, status, assigneeIds, start, end, all],
+  );
+  if (overlaps.length === 0) {
+    return null;
+  }
+  const names = [...new Set(overlaps.map(overlap => overlap.memberId))].map(firstNameOf);
+  const others = [...new Set(overlaps.map(overlap => overlap.other))].slice(0, MOST_NAMED);
+  return (
+    <Notice
+      tone="amber"
+      icon="warning"
+      title={t('jobs.doubleBooked', { count: names.length, names: names.join(', ') })}
+      message={[...others.map(other => `${other.title} · ${windowOf(other)}`), advice]
+        .filter(Boolean)
+        .join('\n')}
+    />
+  );
+}

@@ -1,0 +1,147 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  awaitsBooking,
+  canMoveJob,
+  isBooked,
+  isOpenJob,
+  nextJobStatus,
+  suggestedStart,
+  visitFrom,
+  type Job,
+  type JobStatus,
+} from '@vanclerk/core';
+import { useTranslation } from 'react-i18next';
+import { useBusiness, useCan, useIsOnline, useMember } from '../../../services/workspace';
+import { useConfirm, useToast, type MenuAction } from '../../../shared/components';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useJobWrites } from './useJobWrites';
+
+const STEP_ICONS = {
+  en_route: 'car-outline',
+  in_progress: 'construct-outline',
+  completed: 'checkmark',
+} as const;
+
+type Step = keyof typeof STEP_ICONS;
+
+/** What this member can do with the job now: the one next step, and the rest for its menu. */
+export function useJobActions(job: Job) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const writes = useJobWrites();
+  const { role } = useMember();
+  const { timeZone } = useBusiness();
+  const isOffice = useCan('jobs.write');
+  const mayReopen = useCan('jobs.reopen');
+  const isOnline = useIsOnline();
+  const { run, busy } = useAction((act: () => Promise<unknown>) => act());
+
+  const mayMove = (status: JobStatus) => canMoveJob(job, status, role);
+  const ask = (about: 'complete' | 'cancel' | 'delete') =>
+    confirm({
+      title: t(`jobs.ask.${about}.title`),
+      message: t(`jobs.ask.${about}.message`),
+      confirmLabel: t(`jobs.ask.${about}.yes`),
+      cancelLabel: t(about === 'complete' ? 'jobs.ask.notYet' : 'jobs.ask.keep'),
+      destructive: about !== 'complete',
+    });
+
+  const stepTo = (step: Step): MenuAction => ({
+    icon: STEP_ICONS[step],
+    label: t(`jobs.step.${step}`),
+    onPress: () =>
+      run(async () => {
+        // Those who can't take it back are asked first.
+        if (step !== 'completed' || mayReopen || (await ask('complete'))) {
+          await writes.setStatus(job, step);
+        }
+      }),
+  });
+
+  const startNow = () =>
+    writes.update(job, { ...visitFrom(new Date().toISOString(), job), status: 'in_progress' });
+
+  async function unbook() {
+    await writes.unbook(job);
+    const undo = () =>
+      run(() =>
+        writes.reschedule({ ...job, start: null, end: null }, { start: job.start, end: job.end }),
+      );
+    toast(t('jobs.done.unbooked'), { action: { label: t('common.undo'), onPress: undo } });
+  }
+
+  async function cancel() {
+    if (await ask('cancel')) {
+      await writes.setStatus(job, 'cancelled');
+    }
+  }
+
+  async function remove() {
+    if (await ask('delete')) {
+      await writes.remove(job);
+      toast(t('jobs.done.deleted'));
+      navigation.goBack();
+    }
+  }
+
+  const edit = () => navigation.navigate('JobForm', { id: job.id });
+  const book = () =>
+    navigation.navigate('JobForm', {
+      id: job.id,
+      start: suggestedStart(job, new Date(), timeZone),
+    });
+  const needsTime = isOffice && awaitsBooking(job);
+  const nextStep = needsTime ? null : nextJobStatus(job);
+  const skips = (['in_progress', 'completed'] as const).filter(
+    step => isOpenJob(job) && mayMove(step) && step !== (needsTime ? 'in_progress' : nextStep),
+  );
+
+  const next: MenuAction | null = needsTime
+    ? { icon: 'calendar-outline', label: t('jobs.actions.schedule'), onPress: book }
+    : nextStep && stepTo(nextStep);
+  const menu: (MenuAction | false)[] = [
+    isOffice && { icon: 'create-outline', label: t('jobs.edit'), onPress: edit },
+    needsTime && {
+      icon: 'play-outline',
+      label: t('jobs.actions.startNow'),
+      onPress: () => run(startNow),
+    },
+    ...skips.map(stepTo),
+    isOffice &&
+      isOpenJob(job) &&
+      isBooked(job) && {
+        icon: 'repeat-outline',
+        label: t('jobs.actions.anotherVisit'),
+        subtitle: t('jobs.actions.anotherVisitHint'),
+        onPress: () => run(unbook),
+      },
+    job.status === 'completed' &&
+      mayReopen && {
+        icon: 'arrow-undo-outline',
+        label: t('jobs.actions.reopen'),
+        onPress: () => run(() => writes.setStatus(job, 'in_progress')),
+      },
+    {
+      icon: 'sparkles-outline',
+      label: t('navigation.askAssistant'),
+      disabled: !isOnline,
+      onPress: () => navigation.navigate('Chat', { jobId: job.id }),
+    },
+    mayMove('cancelled') && {
+      icon: 'close-circle-outline',
+      label: t('jobs.ask.cancel.yes'),
+      destructive: true,
+      onPress: () => run(cancel),
+    },
+    isOffice &&
+      !job.isInvoiced && {
+        icon: 'trash-outline',
+        label: t('jobs.ask.delete.yes'),
+        destructive: true,
+        onPress: () => run(remove),
+      },
+  ];
+  return { next, menu, busy };
+}

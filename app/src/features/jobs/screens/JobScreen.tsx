@@ -1,0 +1,102 @@
+import type { Job } from '@vanclerk/core';
+import { Suspense } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCollection } from '../../../services/workspace';
+import {
+  ActionMenu,
+  Button,
+  Columns,
+  Footer,
+  Header,
+  Screen,
+  ScreenSkeleton,
+} from '../../../shared/components';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
+import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { useReachOut } from '../../clients';
+import { JobDetails } from '../components/JobDetails';
+import { JobStatusBadge } from '../components/JobStatusBadge';
+import { JobSummary } from '../components/JobSummary';
+import { JobTabs } from '../components/JobTabs';
+import { useJobActions } from '../hooks/useJobActions';
+import { useJobWords } from '../hooks/useJobWords';
+
+function JobView({ job, navigation, route }: ScreenProps<'Job'> & { job: Job }) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
+  const { call } = useReachOut();
+  const { numberOf, clientOf } = useJobWords();
+  const { next, menu, busy } = useJobActions(job);
+  const site = useCollection('sites').get(job.siteId);
+  const client = useCollection('clients').get(job.clientId);
+  const phone = site?.contactPhone ?? client?.phone;
+
+  const badge = <JobStatusBadge status={job.status} />;
+  const details = <JobDetails job={job} />;
+  const mainButton = next && <Button {...next} busy={busy} />;
+  const buttons = (phone || mainButton) && (
+    <>
+      {phone ? (
+        <Button
+          variant="secondary"
+          icon="call-outline"
+          label={t('jobs.actions.call')}
+          onPress={() => call(phone)}
+        />
+      ) : null}
+      {mainButton}
+    </>
+  );
+
+  return (
+    <Screen
+      ground="white"
+      flush
+      header={
+        <Header
+          title={job.title}
+          subtitle={`${numberOf(job)} · ${clientOf(job)}`}
+          onBack={navigation.goBack}
+          beside={isWide && badge}
+          actions={
+            <>
+              {isWide ? buttons : badge}
+              <ActionMenu title={job.title} actions={menu} />
+            </>
+          }
+        />
+      }
+      footer={!isWide && buttons ? <Footer>{buttons}</Footer> : undefined}
+    >
+      <Columns
+        weights={[2, 3]}
+        left={
+          <>
+            <JobSummary job={job} />
+            {isWide && details}
+          </>
+        }
+        right={
+          <Suspense fallback={<ScreenSkeleton rows={3} />}>
+            <JobTabs
+              job={job}
+              wanted={route.params.tab}
+              onChange={tab => navigation.setParams({ tab })}
+            />
+            {!isWide && details}
+          </Suspense>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function JobScreen(props: ScreenProps<'Job'>) {
+  const { t } = useTranslation();
+  const job = useCollection('jobs').get(props.route.params.id);
+  return job ? (
+    <JobView key={job.id} {...props} job={job} />
+  ) : (
+    <MissingRecord title={t('jobs.job')} />
+  );
+}
