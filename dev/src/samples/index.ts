@@ -1,0 +1,4 @@
+export * from './documents';
+export * from './letters';
+export * from './paper';
+export * from './receipt';
