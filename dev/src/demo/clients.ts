@@ -1,4 +1,4 @@
-import { fold, type NewClient } from '@vanclerk/core';
+import { fold, type Client, type NewClient, type Site } from '@vanclerk/core';
 import type { Demo } from './demo';
 
 const FIRST_CLIENT_DAYS_AGO = 236;
@@ -84,4 +84,9 @@ export async function seedClients({ team, at, setClock }: Demo): Promise<void> {
       sites: [{ address, access }, ...sites],
     });
   }
+}
+
+export async function clientsByName({ team }: Demo) {
+  const { items } = await team.dana.get<{ items: (Client & { sites: Site[] })[] }>('/clients');
+  return new Map(items.map(client => [client.name, client]));
 }

@@ -5,6 +5,7 @@ import type { Services } from '@vanclerk/server/services/index';
 import { seedClients } from './clients';
 import type { Demo } from './demo';
 import { seedParts } from './parts';
+import { seedQuotes } from './quotes';
 import { seedSettings } from './settings';
 import { BUSINESS, seedTeam } from './team';
 
@@ -16,6 +17,7 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedSettings,
   seedClients,
   seedParts,
+  seedQuotes,
 ];
 
 /** Fills an empty database with the demo business, through a server whose clock can be set back. */

@@ -1,6 +1,7 @@
 import { can, type Role } from '@vanclerk/core';
 import { attachmentScreens } from '../../features/attachments/screens';
 import { attentionScreens } from '../../features/attention/screens';
+import { clientScreens } from '../../features/clients/screens';
 import { expenseScreens } from '../../features/expenses/screens';
 import { jobScreens } from '../../features/jobs/screens';
 import { quoteScreens } from '../../features/quotes/screens';
@@ -12,6 +13,7 @@ const SCREENS: ScreenSpec[] = [
   // One line a feature.
   ...attachmentScreens,
   ...attentionScreens,
+  ...clientScreens,
   ...expenseScreens,
   ...jobScreens,
   ...quoteScreens,

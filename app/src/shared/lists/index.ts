@@ -1,2 +1,3 @@
 export * from './ListScreen';
 export type { ListFilter } from './useFilters';
+export * from './useFirstFew';

@@ -10,6 +10,7 @@ import {
 } from '../../../shared/components';
 import type { Form } from '../../../shared/forms';
 import { useClientsByName } from '../hooks/useClientsByName';
+import { useNamesakeHint } from '../hooks/useNamesakeHint';
 import { usePlace, type PlaceValues } from '../hooks/usePlace';
 
 interface ClientFieldProps extends Partial<BaseFieldProps> {
@@ -41,6 +42,7 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
   const { t } = useTranslation();
   const place = usePlace();
   const options = useClientOptions(form.values.clientId);
+  const namesakeHint = useNamesakeHint(form.values.client?.name);
   const optional = (label: string) => t('common.optional', { label });
 
   function change(next: PlaceValues) {
@@ -74,6 +76,7 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
       <TextField
         {...form.field('client.name')}
         label={t('clients.place.newClientName')}
+        hint={namesakeHint}
         {...look}
         kind="name"
         trailing={

@@ -1,7 +1,8 @@
 import type { Line } from '@vanclerk/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Divider, Section, Text, type Action } from '../../../shared/components';
+import { Divider, Section, Text, type Action } from '../../../shared/components';
+import { useFirstFew } from '../../../shared/lists';
 import { LineSummary } from './LineSummary';
 import { LineTotals } from './LineTotals';
 
@@ -25,22 +26,14 @@ export function LineItems<Shown extends Line>({
   ...band
 }: LineItemsProps<Shown>) {
   const { t } = useTranslation();
-  const [showsAll, setShowsAll] = useState(false);
-  const shown = showsAll ? lines : lines.slice(0, SHOWN_AT_FIRST);
+  const { shown, more } = useFirstFew(lines, SHOWN_AT_FIRST);
   return (
     <Section icon="list-outline" title={t('lines.title')} gap="md" {...band}>
       {shown.map(line => (
         <LineSummary key={line.id} line={line} source={sourceOf?.(line)} />
       ))}
       {lines.length === 0 && <Text tone="muted">{t('lines.noneYet')}</Text>}
-      {shown.length < lines.length && (
-        <Button
-          variant="link"
-          size="pill"
-          label={t('lines.showAll', { total: lines.length })}
-          onPress={() => setShowsAll(true)}
-        />
-      )}
+      {more}
       <Divider />
       <LineTotals lines={lines} taxRate={taxRate} />
     </Section>

@@ -6,10 +6,10 @@ import {
   type Line,
   type Quote,
 } from '@vanclerk/core';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { v4 as newId } from 'uuid';
 import { useBusiness, useToday } from '../../../services/workspace';
-import { useForm } from '../../../shared/forms';
+import { useAsOpened, useForm } from '../../../shared/forms';
 import { usePlace } from '../../clients';
 import { useQuoteWrites } from './useQuoteWrites';
 
@@ -28,7 +28,7 @@ export function useQuoteForm(
   const quoteWrites = useQuoteWrites();
   const place = usePlace().initial(source);
   const blank = blankQuote(useBusiness(), useToday());
-  const [shown] = useState(quote);
+  const shown = useAsOpened(quote);
   const isSending = useRef(false);
 
   const form = useForm({

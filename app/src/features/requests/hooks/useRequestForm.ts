@@ -1,7 +1,6 @@
 import { newRequestSchema, validate, type ServiceRequest } from '@vanclerk/core';
-import { useState } from 'react';
 import { useWrites } from '../../../services/workspace';
-import { useForm } from '../../../shared/forms';
+import { useAsOpened, useForm } from '../../../shared/forms';
 import { usePlace } from '../../clients';
 import { useCreateRequest } from './useCreateRequest';
 
@@ -13,8 +12,7 @@ export function useRequestForm(
   const writes = useWrites();
   const place = usePlace();
   const create = useCreateRequest();
-  // Compared with the request as the form opened, so that a colleague's change isn't written back.
-  const [opened] = useState(request);
+  const opened = useAsOpened(request);
 
   return useForm({
     initial: {

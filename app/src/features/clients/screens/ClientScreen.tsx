@@ -1,0 +1,121 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Client } from '@vanclerk/core';
+import { useTranslation } from 'react-i18next';
+import { useCan, useCollection } from '../../../services/workspace';
+import {
+  ActionMenu,
+  Button,
+  Columns,
+  Footer,
+  Header,
+  HeaderAction,
+  Notice,
+  Screen,
+} from '../../../shared/components';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
+import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { ClientContact } from '../components/ClientContact';
+import { ClientDetails } from '../components/ClientDetails';
+import { ClientSites } from '../components/ClientSites';
+import { ClientSummary } from '../components/ClientSummary';
+import { ClientWork } from '../components/ClientWork';
+import { useClientActions } from '../hooks/useClientActions';
+
+export function ClientScreen({ route }: ScreenProps<'Client'>) {
+  const { t } = useTranslation();
+  const client = useCollection('clients').get(route.params.id);
+  return client ? <ClientDetail client={client} /> : <MissingRecord title={t('clients.client')} />;
+}
+
+function ClientDetail({ client }: { client: Client }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isWide = useIsWide();
+  const isOffice = useCan('clients.write');
+  const { hasInvoices, setArchived, remove } = useClientActions(client);
+  const { id: clientId, archived } = client;
+
+  const newQuote = {
+    icon: 'pricetag-outline',
+    label: t('quotes.new'),
+    onPress: () => navigation.navigate('QuoteForm', { clientId }),
+  } as const;
+  const newJob = {
+    icon: 'briefcase-outline',
+    label: t('jobs.new'),
+    onPress: () => navigation.navigate('JobForm', { clientId }),
+  } as const;
+  const restore = { label: t('clients.restore'), onPress: () => setArchived.run(false) };
+  const archive = {
+    label: t('clients.archive'),
+    subtitle: t('clients.archiveHint'),
+    onPress: () => setArchived.run(true),
+  };
+
+  const actions = isOffice && (
+    <>
+      <HeaderAction
+        icon="create-outline"
+        label={t('common.edit')}
+        onPress={() => navigation.navigate('ClientForm', { id: clientId })}
+      />
+      <ActionMenu
+        title={client.name}
+        actions={[
+          !isWide && newQuote,
+          !isWide && newJob,
+          { ...(archived ? restore : archive), icon: 'archive-outline' },
+          {
+            icon: 'trash-outline',
+            label: t('clients.delete.action'),
+            subtitle: hasInvoices ? t('clients.rules.hasInvoices') : undefined,
+            destructive: true,
+            disabled: hasInvoices,
+            onPress: remove.run,
+          },
+        ]}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      ground="white"
+      flush
+      header={<Header title={t('clients.client')} onBack={navigation.goBack} actions={actions} />}
+      footer={
+        <Footer>
+          {isWide && isOffice && <Button {...newQuote} variant="secondary" />}
+          {isWide && isOffice && <Button {...newJob} variant="secondary" />}
+          <Button
+            icon="add"
+            label={t('requests.new')}
+            onPress={() => navigation.navigate('RequestForm', { clientId })}
+          />
+        </Footer>
+      }
+    >
+      <Columns
+        weights={[2, 3]}
+        left={
+          <>
+            {archived && (
+              <Notice
+                banner
+                tone="slate"
+                icon="archive-outline"
+                message={t('clients.isArchived')}
+                action={isOffice ? restore : undefined}
+              />
+            )}
+            <ClientSummary client={client} />
+            <ClientContact client={client} />
+            <ClientSites clientId={clientId} />
+            <ClientDetails client={client} />
+          </>
+        }
+        right={<ClientWork clientId={clientId} />}
+      />
+    </Screen>
+  );
+}
