@@ -8,6 +8,7 @@ export * from './dates/zone';
 export * from './drafts';
 export * from './expenses';
 export * from './format';
+export * from './invoices';
 export * from './jobs';
 export * from './languages';
 export * from './limits';

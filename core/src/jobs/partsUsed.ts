@@ -54,7 +54,8 @@ export interface CountedLine<Used = JobLine> {
   extraQty: number;
 }
 
-const quotedAs = ({ kind, partId }: Pick<Line, 'kind' | 'partId'>) =>
+/** What lines have in common if they count against each other: their part, or being labour. */
+export const quotedAs = ({ kind, partId }: Pick<Line, 'kind' | 'partId'>) =>
   kind === 'labour' ? kind : partId;
 
 /**

@@ -7,9 +7,11 @@ import { draftFeature } from './drafts/routes';
 import { expenseFeature } from './expenses/routes';
 import { exportFeature } from './exports/routes';
 import { inviteFeature } from './invites/routes';
+import { invoiceFeature } from './invoices/routes';
 import { jobFeature } from './jobs/routes';
 import { memberFeature } from './members/routes';
 import { partFeature } from './parts/routes';
+import { paymentFeature } from './payments/routes';
 import { quoteFeature } from './quotes/routes';
 import { requestFeature } from './requests/routes';
 import { syncFeature } from './sync/routes';
@@ -23,9 +25,11 @@ export const features: Feature[] = [
   expenseFeature,
   exportFeature,
   inviteFeature,
+  invoiceFeature,
   jobFeature,
   memberFeature,
   partFeature,
+  paymentFeature,
   quoteFeature,
   requestFeature,
   syncFeature,

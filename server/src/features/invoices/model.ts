@@ -1,7 +1,9 @@
+import type { Particulars } from '@vanclerk/core';
 import { column } from '../../database/table';
 import { authoredColumns, type Resource, type Stored } from '../../records/resource';
 
-export type InvoiceRow = Stored<'invoices'>;
+/** Devices don't keep the particulars, which are null until the invoice is issued. */
+export type InvoiceRow = Stored<'invoices'> & { particulars: Particulars | null };
 
 export const invoices: Resource<InvoiceRow> = {
   name: 'invoices',
@@ -17,8 +19,16 @@ export const invoices: Resource<InvoiceRow> = {
     taxMinor: column.integer,
     totalMinor: column.integer,
     paidMinor: column.integer,
+    refundDueMinor: column.integer,
     status: column.text,
     issueDate: column.date,
+    serviceDate: column.date,
     dueDate: column.date,
+    isDueDateChosen: column.flag,
+    sentAt: column.instant,
+    voidedAt: column.instant,
+    replacesId: column.id,
+    replacedById: column.id,
+    particulars: column.json,
   },
 };

@@ -13,6 +13,8 @@ export const payments: Resource<PaymentRow> = {
     method: column.text,
     externalRef: column.text,
     receivedAt: column.instant,
+    isRefund: column.flag,
     reversedAt: column.instant,
+    reversedBy: column.id,
   },
 };

@@ -1,0 +1,35 @@
+import {
+  invalid,
+  invoicePatchSchema,
+  invoiceSchema,
+  newInvoiceSchema,
+  particularsSchema,
+  refundSchema,
+} from '@vanclerk/core';
+import * as z from 'zod';
+import type { Feature } from '../../records/feature';
+import { recordRoutes } from '../../records/routes';
+import { recordRefund } from '../payments/actions';
+import { createInvoice, updateInvoice } from './actions';
+import { invoices } from './model';
+
+const filterSchema = z
+  .object(invoiceSchema.shape)
+  .pick({ jobId: true, clientId: true, status: true })
+  .partial();
+
+export const invoiceFeature: Feature = {
+  async memberRoutes(app) {
+    const routes = recordRoutes(app, invoices, {
+      schema: z.object({ particulars: particularsSchema.nullable() }),
+      load: (_context, rows) => rows.map(({ particulars }) => ({ particulars })),
+    });
+    routes.read({ query: filterSchema, where: query => filterSchema.parse(query) });
+    routes.create('invoices.manage', newInvoiceSchema, createInvoice);
+    routes.update('invoices.manage', invoicePatchSchema, updateInvoice);
+    routes.action('refund', 'invoices.manage', refundSchema, recordRefund);
+    routes.remove('invoices.manage', () =>
+      Promise.reject(invalid('id', 'invoices.rules.neverDeleted')),
+    );
+  },
+};
