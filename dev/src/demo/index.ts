@@ -4,6 +4,7 @@ import { businesses } from '@vanclerk/server/features/businesses/model';
 import type { Services } from '@vanclerk/server/services/index';
 import { seedClients } from './clients';
 import type { Demo } from './demo';
+import { seedJobs } from './jobs';
 import { seedParts } from './parts';
 import { seedQuotes } from './quotes';
 import { seedSettings } from './settings';
@@ -18,6 +19,7 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedClients,
   seedParts,
   seedQuotes,
+  seedJobs,
 ];
 
 /** Fills an empty database with the demo business, through a server whose clock can be set back. */
