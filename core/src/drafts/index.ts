@@ -1,1 +1,5 @@
+export * from './duplicates';
+export * from './names';
+export * from './partUpdates';
+export * from './places';
 export * from './verdict';

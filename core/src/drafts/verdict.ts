@@ -1,5 +1,7 @@
 import type { Draft } from '../records/collections';
-import type { DocType, DraftFields } from '../records/reading';
+import type { NewExpense } from '../records/expense';
+import type { DocType, DraftFields, Reading } from '../records/reading';
+import { invalid } from '../rules/refusal';
 
 const EXPENSE_FIELDS = ['amountMinor', 'date', 'vendor', 'taxMinor'] as const;
 
@@ -22,9 +24,26 @@ export interface Concern {
 
 type Read = Pick<Draft, 'docType' | 'fields' | 'doubts'>;
 
+export const doubtsOf = ({ evidence }: Pick<Reading, 'evidence'>): Draft['doubts'] =>
+  Object.fromEntries(
+    Object.entries(evidence).flatMap(([name, { doubt }]) => (doubt ? [[name, doubt]] : [])),
+  );
+
 /** The document's currency, where that isn't the business's. */
 export const foreignCurrencyOf = ({ docType, fields }: Omit<Read, 'doubts'>, currency: string) =>
   docType !== 'work_order' && fields.currency !== currency ? fields.currency : null;
+
+/** A foreign document is never booked as it stands. A null `originalCurrency` says that it was misread. */
+export function checkOriginalAmount(draft: Read, input: NewExpense, ownCurrency: string): void {
+  const currency = foreignCurrencyOf(draft, ownCurrency);
+  const { originalCurrency, originalAmountMinor } = input;
+  if (currency && originalCurrency !== null && !(originalCurrency && originalAmountMinor)) {
+    throw invalid('originalAmountMinor', {
+      key: 'drafts.rules.foreign',
+      values: { currency, ownCurrency },
+    });
+  }
+}
 
 /** What keeps a reading from being confirmed at a glance, at most one for each field. */
 export function concernsOf(draft: Read, currency: string): Concern[] {
@@ -47,7 +66,7 @@ export function verdictOn(draft: Draft, currency: string): DraftVerdict {
   if (draft.status === 'processing') {
     return 'reading';
   }
-  if (draft.failure || draft.status === 'failed') {
+  if (draft.status === 'failed') {
     return 'failed';
   }
   if (draft.duplicate) {

@@ -28,8 +28,10 @@ export const draftSchema = readingSchema.omit({ evidence: true, text: true }).ex
   /** The doubts alone, for the inbox: the feed leaves the evidence out. */
   doubts: z.partialRecord(draftFieldsSchema.keyof(), z.enum(DOUBTS)),
   duplicate: duplicateSchema.nullable(),
-  /** What on the document named `fields.jobId`. */
-  jobReason: z.enum(['job_number', 'site_address']).nullable(),
+  /** Where `fields.jobId` comes from. */
+  jobReason: z.enum(['job_number', 'site_address', 'captured_for']).nullable(),
+  /** `fields.vendor` is the name that the business knows this vendor by. */
+  vendorAsRead: z.string().nullable(),
   targetRecordId: field.id.nullable(),
 });
 
@@ -39,6 +41,8 @@ export const newDraftSchema = z.strictObject({
   id: field.id.optional(),
   sourceAttachmentId: field.id,
   docType: z.enum(DOC_TYPES),
+  /** The job from which the camera was opened. */
+  jobId: field.id.optional(),
 });
 
 /** `processing` reads the document again, as does a new type. `ready` or `failed` undoes a discard. */
@@ -60,8 +64,15 @@ export const DRAFT_DEFAULTS = {
   doubts: {},
   duplicate: null,
   jobReason: null,
+  vendorAsRead: null,
   targetRecordId: null,
 } satisfies Partial<z.output<typeof draftSchema>>;
+
+/** As `DRAFT_DEFAULTS`, for a document that may have been captured for a job. */
+export const unreadDraft = (jobId?: string | null) => ({
+  ...DRAFT_DEFAULTS,
+  ...(jobId && { fields: { ...EMPTY_DRAFT_FIELDS, jobId }, jobReason: 'captured_for' as const }),
+});
 
 export type DraftStatus = (typeof DRAFT_STATUSES)[number];
 export type Duplicate = z.output<typeof duplicateSchema>;

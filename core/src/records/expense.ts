@@ -104,7 +104,12 @@ export const expensePatchSchema = editable.partial();
 
 export const newExpenseSchema = expensePatchSchema
   .required({ vendor: true, date: true, amountMinor: true })
-  .extend({ id: field.id.optional(), draftId: field.id.optional() });
+  .extend({
+    id: field.id.optional(),
+    draftId: field.id.optional(),
+    /** The parts whose cost and stock follow the draft's lines. */
+    updatePartIds: z.array(field.id).max(LIMITS.lines).optional(),
+  });
 
 /** Repays a member. `totalMinor` is the sum that the admin saw, so that a changed one is noticed. */
 export const repaymentSchema = z.strictObject({

@@ -18,6 +18,8 @@ export interface Resource<Row extends Owned> extends Table<Row> {
   own?(role: Role): string;
   /** The rows that devices keep, where that isn't all of them. */
   inFeed?: Where<Row>;
+  /** The row without what it says of other records that this member may not see. */
+  seenBy?(member: { id: string; role: Role }, row: Row): Row;
 }
 
 export const ownedColumns = { id: column.id, businessId: column.id, createdAt: column.instant };

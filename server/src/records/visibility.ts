@@ -53,11 +53,12 @@ export const getReferenced = async <Row extends Owned>(
 /** Keeps the fields that the member's role may see. No row leaves the server in any other way. */
 export function present<Row extends Owned>(
   { member }: MemberContext,
-  { collection }: Resource<Row>,
+  { collection, seenBy }: Resource<Row>,
   rows: Row[],
 ): Partial<Row>[] {
   const fields = visibleFields(member.role, collection) as (keyof Row)[];
-  return rows.map(row => {
+  return rows.map(stored => {
+    const row = seenBy?.(member, stored) ?? stored;
     const record: Partial<Row> = {};
     for (const name of fields) {
       record[name] = row[name];

@@ -4,6 +4,7 @@ import { Transaction } from 'sequelize';
 import * as z from 'zod';
 import type { Store } from '../database/store';
 import type { Identified } from '../database/table';
+import { refreshDuplicates } from '../features/drafts/duplicates';
 import { members } from '../features/members/model';
 import type { Services } from '../services';
 import { logWrite, writes } from './changeLog';
@@ -27,6 +28,7 @@ export function writeAsServer<Result>(
   return services.database.inTransaction(async database => {
     const context = await lockBusiness(services, businessId, database);
     const result = await act(context);
+    await refreshDuplicates(context);
     await logWrite(context);
     return result;
   });
@@ -64,6 +66,7 @@ export function writeAsMember(
 
     assertCan(member.role, permission);
     const { id } = await act({ ...context, member });
+    await refreshDuplicates(context);
     await logWrite(context, { ...origin, route, recordId: id });
     return id;
   });

@@ -13,7 +13,9 @@ CREATE TABLE drafts (
   page_turns jsonb NOT NULL,
   text text NOT NULL,
   duplicate jsonb,
+  duplicate_owner_id uuid,
   job_reason text,
+  vendor_as_read text,
   target_record_id uuid,
   reading_deadline timestamptz,
   created_by uuid NOT NULL,
@@ -25,3 +27,16 @@ CREATE TABLE drafts (
 CREATE INDEX ON drafts (business_id, created_at, id);
 CREATE INDEX ON drafts (source_attachment_id);
 CREATE INDEX ON drafts (reading_deadline) WHERE status = 'processing';
+CREATE INDEX ON drafts (business_id) WHERE status IN ('processing', 'ready', 'failed');
+CREATE INDEX ON drafts (business_id, (fields ->> 'number')) WHERE doc_type = 'work_order';
+
+CREATE TABLE vendors (
+  id uuid PRIMARY KEY,
+  business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
+  key text NOT NULL,
+  name text NOT NULL,
+  category text NOT NULL,
+  letterhead jsonb NOT NULL,
+  created_at timestamptz NOT NULL,
+  UNIQUE (business_id, key)
+);

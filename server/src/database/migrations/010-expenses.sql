@@ -48,3 +48,4 @@ CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE INDEX expenses_search ON expenses USING gin ((words || ' ' || receipt_words) gin_trgm_ops);
 CREATE INDEX expenses_unread_receipts ON expenses (created_at)
   WHERE attachment_id IS DISTINCT FROM receipt_words_of;
+CREATE INDEX ON expenses (business_id, regexp_replace(lower(number), '[^a-z0-9]', '', 'g'));

@@ -1,16 +1,20 @@
-import { DRAFT_DEFAULTS, invalid, shift, type DraftPatch, type NewDraft } from '@vanclerk/core';
+import { invalid, shift, unreadDraft, type DraftPatch, type NewDraft } from '@vanclerk/core';
+import { wasDeleted } from '../../records/changeLog';
 import type { BusinessContext, MemberContext } from '../../records/context';
 import { getReferenced } from '../../records/visibility';
 import { enqueue } from '../../services/tasks';
 import { attachments } from '../attachments/model';
+import { getJobToAddTo } from '../jobs/access';
+import { jobs } from '../jobs/model';
 import { drafts, type DraftRow } from './model';
 import { readDraft } from './reading';
 
 /** How long a reading may wait for its turn. */
 const WAITING_HOURS = 1;
 
-const unread = ({ now }: BusinessContext) => ({
-  ...DRAFT_DEFAULTS,
+const unread = ({ now }: BusinessContext, jobId?: string | null) => ({
+  ...unreadDraft(jobId),
+  duplicateOwnerId: null,
   evidence: {},
   text: '',
   readingDeadline: shift(now, WAITING_HOURS, 'hour'),
@@ -21,7 +25,7 @@ async function queueReading({ store }: BusinessContext, draft: DraftRow): Promis
   return draft;
 }
 
-export async function createDraft(context: MemberContext, input: NewDraft) {
+export async function createDraft(context: MemberContext, { jobId, ...input }: NewDraft) {
   const { store, member } = context;
   const source = await getReferenced(
     context,
@@ -32,7 +36,10 @@ export async function createDraft(context: MemberContext, input: NewDraft) {
   if (source.expenseId) {
     throw invalid('sourceAttachmentId', 'attachments.alreadyAReceipt');
   }
-  const values = { ...unread(context), ...input, createdBy: member.id };
+  // A job that was deleted while the device was offline doesn't cost the member their draft.
+  const job =
+    jobId && !(await wasDeleted(context, jobs, jobId)) ? await getJobToAddTo(context, jobId) : null;
+  const values = { ...unread(context, job?.id), ...input, createdBy: member.id };
   return queueReading(context, await store.create(drafts, values));
 }
 
@@ -47,9 +54,10 @@ export async function updateDraft(context: MemberContext, draft: DraftRow, patch
   }
   const wasRead = draft.failure !== null || draft.pageTurns.length > 0;
   if (status === 'processing' || docType !== draft.docType || !wasRead) {
+    const jobId = draft.jobReason === 'captured_for' ? draft.fields.jobId : null;
     return queueReading(
       context,
-      await store.update(drafts, draft.id, { ...unread(context), docType }),
+      await store.update(drafts, draft.id, { ...unread(context, jobId), docType }),
     );
   }
   return store.update(drafts, draft.id, { status: draft.failure ? 'failed' : 'ready' });

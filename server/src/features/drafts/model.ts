@@ -1,11 +1,19 @@
-import { OPEN_DRAFT_STATUSES, type Evidence, type Instant } from '@vanclerk/core';
-import { column } from '../../database/table';
-import { authoredColumns, type Resource, type Stored } from '../../records/resource';
+import { OPEN_DRAFT_STATUSES, reachOf, type Evidence, type Instant } from '@vanclerk/core';
+import { column, type Table } from '../../database/table';
+import {
+  authoredColumns,
+  ownedColumns,
+  type Owned,
+  type Resource,
+  type Stored,
+} from '../../records/resource';
 
 export interface DraftRow extends Stored<'drafts'> {
   evidence: Evidence;
   /** The document's words, for search. */
   text: string;
+  /** Whose record `duplicate` names. */
+  duplicateOwnerId: string | null;
   /** When a reading that hasn't ended counts as lost. */
   readingDeadline: Instant | null;
 }
@@ -27,10 +35,37 @@ export const drafts: Resource<DraftRow> = {
     pageTurns: column.json,
     text: column.text,
     duplicate: column.json,
+    duplicateOwnerId: column.id,
     jobReason: column.text,
+    vendorAsRead: column.text,
     targetRecordId: column.id,
     readingDeadline: column.instant,
   },
   own: () => 'created_by = :memberId',
   inFeed: { status: [...OPEN_DRAFT_STATUSES] },
+  // Whoever may not see the other record learns only that there is one.
+  seenBy: ({ id, role }, draft) =>
+    draft.duplicate && draft.duplicateOwnerId !== id && reachOf(role, 'drafts.manage') !== 'all'
+      ? { ...draft, duplicate: { ...draft.duplicate, expenseId: null, draftId: null } }
+      : draft,
+};
+
+/** What the business's confirmed drafts have taught about one spelling of a vendor's name. */
+export interface VendorRow extends Owned {
+  key: string;
+  name: string;
+  category: string;
+  /** The words at the top of its last document. */
+  letterhead: string[];
+}
+
+export const vendors: Table<VendorRow> = {
+  name: 'vendors',
+  columns: {
+    ...ownedColumns,
+    key: column.text,
+    name: column.text,
+    category: column.text,
+    letterhead: column.json,
+  },
 };

@@ -1,28 +1,19 @@
 import { UnreadableDocument } from '@vanclerk/assistant/documents';
-import {
-  readingSchema,
-  shift,
-  type Draft,
-  type Reading,
-  type ReadingFailure,
-} from '@vanclerk/core';
+import { doubtsOf, readingSchema, shift, type ReadingFailure } from '@vanclerk/core';
 import { Op } from 'sequelize';
 import { openBusiness, todayOf, type BusinessContext } from '../../records/context';
 import { writeAsServer } from '../../records/write';
 import type { Task } from '../../services/tasks';
 import { attachments } from '../attachments/model';
 import { readFiles } from '../attachments/storage';
+import { suggestJob } from './jobSuggestion';
 import { drafts, type DraftRow } from './model';
+import { recallVendor } from './vendorMemory';
 
 /** Longer than the reader gives any document. */
 const READING_MINUTES = 5;
 
 const failed = (failure: ReadingFailure): Partial<DraftRow> => ({ status: 'failed', failure });
-
-const doubtsOf = ({ evidence }: Reading): Draft['doubts'] =>
-  Object.fromEntries(
-    Object.entries(evidence).flatMap(([name, { doubt }]) => (doubt ? [[name, doubt]] : [])),
-  );
 
 async function outcomeOf(context: BusinessContext, draft: DraftRow): Promise<Partial<DraftRow>> {
   const { services, store, business } = context;
@@ -38,8 +29,17 @@ async function outcomeOf(context: BusinessContext, draft: DraftRow): Promise<Par
       },
     );
     // No negative amount and no impossible date gets into a draft, whatever the reader says.
-    const reading = readingSchema.parse(read);
-    return { ...reading, doubts: doubtsOf(reading), status: 'ready' };
+    const asRead = readingSchema.parse(read);
+    const reading = await recallVendor(context, asRead);
+    const { jobId, jobReason } = await suggestJob(context, draft, reading);
+    return {
+      ...reading,
+      fields: { ...reading.fields, jobId },
+      jobReason,
+      vendorAsRead: asRead.fields.vendor,
+      doubts: doubtsOf(reading),
+      status: 'ready',
+    };
   } catch (error) {
     if (error instanceof UnreadableDocument) {
       return failed(error.reason);

@@ -24,7 +24,7 @@ import type { MemberContext } from '../../records/context';
 import { getReferenced } from '../../records/visibility';
 import { deleteAttachments, setReceipt } from '../attachments/actions';
 import { attachments } from '../attachments/model';
-import { confirmDraft } from '../drafts/confirm';
+import { bookDraft, learnFromCorrection } from '../drafts/booking';
 import { getJobToAddTo } from '../jobs/access';
 import { jobs } from '../jobs/model';
 import type { MemberRow } from '../members/model';
@@ -91,11 +91,14 @@ export async function insertExpense(
   return keepWords(context, await attachReceipt(context, expense, attachmentId));
 }
 
-export function createExpense(context: MemberContext, { draftId, ...input }: NewExpense) {
+export function createExpense(
+  context: MemberContext,
+  { draftId, updatePartIds, ...input }: NewExpense,
+) {
   if (!draftId) {
     return insertExpense(context, input);
   }
-  return confirmDraft(context, draftId, expenses, draft =>
+  return bookDraft(context, { ...input, draftId, updatePartIds }, draft =>
     insertExpense(context, {
       docType: draft.docType === 'supplier_invoice' ? 'supplier_invoice' : 'receipt',
       ...input,
@@ -123,6 +126,7 @@ export async function updateExpense(
   Object.assign(changes, await checkedJobs(context, { ...expense, ...changes }, jobIdsOf(expense)));
   const history = historyAfter(expense, changes, { memberId: member.id, at: now });
   const updated = await store.update(expenses, expense.id, { ...changes, history });
+  await learnFromCorrection(context, expense, updated);
   return keepWords(context, await attachReceipt(context, updated, attachmentId));
 }
 
