@@ -19,6 +19,7 @@ export * from './money/currency';
 export * from './money/parseDecimal';
 export * from './parts';
 export * from './quotes';
+export * from './pick';
 export * from './records/attachment';
 export * from './records/business';
 export * from './records/client';

@@ -7,6 +7,7 @@ import { jobScreens } from '../../features/jobs/screens';
 import { quoteScreens } from '../../features/quotes/screens';
 import { requestScreens } from '../../features/requests/screens';
 import { todayScreens } from '../../features/today/screens';
+import { settingsScreens } from '../../features/settings/screens';
 import type { ScreenSpec } from '../../shared/navigation';
 
 const SCREENS: ScreenSpec[] = [
@@ -19,6 +20,7 @@ const SCREENS: ScreenSpec[] = [
   ...quoteScreens,
   ...requestScreens,
   ...todayScreens,
+  ...settingsScreens,
 ];
 
 export const screensFor = (role: Role) =>

@@ -1,4 +1,4 @@
 export * from './components/InvitationRow';
 export * from './components/NewBusinessForm';
-export * from './hooks/useSignOut';
+export * from './hooks/useLeaving';
 export * from './options';

@@ -1,1 +1,2 @@
+export * from './components/TeamList';
 export * from './hooks/useTeam';

@@ -1,4 +1,4 @@
-import { pathOf, type CollectionName, type Records } from '@vanclerk/core';
+import { pathOf, pick, type CollectionName, type Records } from '@vanclerk/core';
 import isEqual from 'fast-deep-equal';
 import { v4 as newId } from 'uuid';
 import type { PickedFile } from '../device/storage';
@@ -28,9 +28,6 @@ const NAMING_FIELDS = ['vendor', 'title', 'name', 'number', 'description', 'addr
 
 const titleOf = (record: object) =>
   String(NAMING_FIELDS.map(name => (record as Body)[name]).find(Boolean) ?? '');
-
-const pick = (record: object, names: string[]) =>
-  Object.fromEntries(names.map(name => [name, (record as Body)[name]]));
 
 /** The ways to change a record. Each works offline, and resolves with the record's id once saved. */
 export function createWrites(save: (write: Write) => Promise<string>, memberId: string) {
@@ -71,8 +68,8 @@ export function createWrites(save: (write: Write) => Promise<string>, memberId: 
       if (names.length === 0) {
         return id;
       }
-      const changes = pick(wanted, names);
-      const body = ifUnchanged ? { ...changes, shown: pick(record, names) } : changes;
+      const changes = pick(wanted as Body, names);
+      const body = ifUnchanged ? { ...changes, shown: pick(record as Body, names) } : changes;
       const effect = { collection, id, kind: 'update', values: { ...changes, ...preview } };
       return queue(
         { method: 'PATCH', path: `${pathOf(collection)}/${id}`, body },

@@ -4,7 +4,7 @@ import { useWorkspace } from '../../../services/workspace';
 import { Button, Notice, ProgressBar, Text } from '../../../shared/components';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { AccountCard } from '../components/AccountCard';
-import { useSignOut } from '../hooks/useSignOut';
+import { useSignOut } from '../hooks/useLeaving';
 
 /** Stands in for the app until the device has all of a business's records: half of them would add up wrong. */
 export function FirstSyncScreen({ businessName }: { businessName: string }) {

@@ -6,7 +6,7 @@ import { Button, Stack, Text } from '../../../shared/components';
 import { AccountCard } from '../components/AccountCard';
 import { InvitationRow } from '../components/InvitationRow';
 import { NewBusinessForm } from '../components/NewBusinessForm';
-import { useSignOut } from '../hooks/useSignOut';
+import { useSignOut } from '../hooks/useLeaving';
 
 const LOOK_FOR_INVITES_MS = 5000;
 
