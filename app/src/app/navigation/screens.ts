@@ -1,7 +1,9 @@
 import { can, type Role } from '@vanclerk/core';
 import { attachmentScreens } from '../../features/attachments/screens';
 import { attentionScreens } from '../../features/attention/screens';
+import { captureScreens } from '../../features/capture/screens';
 import { clientScreens } from '../../features/clients/screens';
+import { draftScreens } from '../../features/drafts/screens';
 import { expenseScreens } from '../../features/expenses/screens';
 import { jobScreens } from '../../features/jobs/screens';
 import { quoteScreens } from '../../features/quotes/screens';
@@ -14,7 +16,9 @@ const SCREENS: ScreenSpec[] = [
   // One line a feature.
   ...attachmentScreens,
   ...attentionScreens,
+  ...captureScreens,
   ...clientScreens,
+  ...draftScreens,
   ...expenseScreens,
   ...jobScreens,
   ...quoteScreens,

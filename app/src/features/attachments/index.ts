@@ -1,4 +1,5 @@
 export * from './components/CameraView';
+export * from './components/DarkNotice';
 export * from './components/DocumentViewer';
 export * from './components/Thumbnail';
 export * from './components/UploadBadge';

@@ -1,1 +1,3 @@
 export * from './components/DraftsCard';
+export * from './hooks/useDroppedFiles';
+export * from './hooks/useNewDrafts';

@@ -20,8 +20,9 @@ export type StackRoutes = {
   NeedsAttention: undefined;
 
   Capture: Optional<'jobId'>;
-  Drafts: undefined;
-  Review: ById;
+  Drafts: Optional<'id'>;
+  /** `pile` is the ids of the drafts just captured, joined by underscores. */
+  Review: ById & { pile?: string; enter?: 'manually' };
   File: ById;
 
   ExpenseList: Optional<'month' | 'filter'>;

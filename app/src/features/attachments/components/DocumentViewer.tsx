@@ -18,6 +18,8 @@ interface DocumentViewerProps {
   toolbar?: boolean;
   /** Starts that line. */
   caption?: string;
+  /** For a small viewer: no button to rotate lies over the page. */
+  bare?: boolean;
   onExpand?(): void;
   /** It must give the viewer a height. */
   style?: StyleProp<ViewStyle>;
@@ -30,6 +32,7 @@ export function DocumentViewer({
   pageTurns,
   toolbar = false,
   caption,
+  bare,
   onExpand,
   style,
 }: DocumentViewerProps) {
@@ -74,7 +77,7 @@ export function DocumentViewer({
         <Row justify="between" align="end" padding="md" style={styles.corners}>
           <View>{pager}</View>
           <Stack>
-            {uri ? <RotateButton view={view} /> : null}
+            {uri && !bare ? <RotateButton view={view} /> : null}
             {onExpand && <ExpandButton onPress={onExpand} />}
           </Stack>
         </Row>

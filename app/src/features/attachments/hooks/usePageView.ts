@@ -11,6 +11,8 @@ export interface Highlight {
   page: number;
   box: Point[];
   isDoubt?: boolean;
+  /** It is only drawn, and doesn't bring itself into view. */
+  isPassive?: boolean;
 }
 
 /** The server measures each page. A photo that it doesn't have yet is measured here. */
@@ -40,16 +42,17 @@ export function usePageView(
   const [addedTurns, setAddedTurns] = useState<Record<number, number>>({});
   const [moved, setMoved] = useState<{ from: string; page: number; zoom?: Zoom }>();
 
-  const from = JSON.stringify([attachmentId, highlight?.page, highlight?.box]);
+  const sought = highlight?.isPassive ? undefined : highlight;
+  const from = JSON.stringify([attachmentId, sought?.page, sought?.box]);
   const current = moved?.from === from ? moved : undefined;
-  const page = current?.page ?? highlight?.page ?? 1;
+  const page = current?.page ?? sought?.page ?? 1;
   const turns = ((pageTurns[page - 1] ?? 0) + (addedTurns[page] ?? 0)) % 4;
   const box = highlight?.page === page ? highlight.box : undefined;
 
   const image = useImage(attachmentId, page);
   const { size, isUndecodable } = usePageSize(attachment?.pages[page - 1], image.data);
   const viewport = size && frame?.width ? viewportOf(size, turns, frame) : undefined;
-  const resting = viewport && box ? viewport.showing(box) : FITTED;
+  const resting = viewport && sought && box ? viewport.showing(box) : FITTED;
 
   // A pinch and a pan report in the same frame, so each builds on the state, not on what was drawn.
   const move = (change: (within: Viewport, zoom: Zoom) => Zoom) =>

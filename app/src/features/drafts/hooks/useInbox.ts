@@ -1,5 +1,6 @@
 import { awaitsReview, sortBy, verdictOn, type Draft, type DraftVerdict } from '@vanclerk/core';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useBusiness, useCollection, useIsOnline } from '../../../services/workspace';
 
 /** Before the server can say anything, a draft waits on the device, or its upload has failed. */
@@ -39,4 +40,18 @@ export function useInbox() {
   }, [drafts, attachments, currency, isOnline]);
 }
 
-export type Inbox = ReturnType<typeof useInbox>;
+/** "5 to review · 1 being read" */
+export function useInboxSummary(): string {
+  const { t } = useTranslation();
+  const { toReview, inState } = useInbox();
+  const counts = [
+    ['toReview', toReview],
+    ['reading', inState('uploading', 'reading')],
+    ['waiting', inState('waiting')],
+  ] as const;
+  return counts
+    .flatMap(([name, { length: count }]) =>
+      count > 0 ? t(`drafts.summary.${name}`, { count }) : [],
+    )
+    .join(' · ');
+}

@@ -15,7 +15,7 @@ export const VIRTUALISED = {
 
 export interface ListProps<Item> extends Pick<
   FlatListProps<Item>,
-  'onEndReached' | 'onRefresh' | 'refreshing'
+  'onEndReached' | 'onScrollToIndexFailed' | 'onRefresh' | 'refreshing'
 > {
   ref?: Ref<FlatList<Item>>;
   items: readonly Item[];
