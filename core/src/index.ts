@@ -10,6 +10,7 @@ export * from './expenses';
 export * from './format';
 export * from './invoices';
 export * from './jobs';
+export * from './imports';
 export * from './languages';
 export * from './limits';
 export * from './lines';

@@ -1,6 +1,6 @@
-/** The lengths in which one product number is printed: as UPC-A, as EAN-13, and on a carton. */
-const GTIN_LENGTHS = [12, 13, 14];
-const GTIN = /^\d{12,14}$/;
+/** One product number: as a UPC-A whose zero a spreadsheet dropped, a UPC-A, an EAN-13, and on a carton. */
+const GTIN_LENGTHS = [11, 12, 13, 14];
+const GTIN = /^\d{11,14}$/;
 
 /** Drops the gaps that a label prints between a product number's digits. Other codes keep theirs. */
 export function tidyBarcode(typed: string): string {

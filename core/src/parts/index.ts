@@ -1,3 +1,4 @@
 export * from './barcode';
 export * from './matching';
 export * from './stock';
+export * from './upcE';

@@ -6,6 +6,7 @@ import { clientFeature } from './clients/routes';
 import { draftFeature } from './drafts/routes';
 import { expenseFeature } from './expenses/routes';
 import { exportFeature } from './exports/routes';
+import { importFeature } from './imports/routes';
 import { inviteFeature } from './invites/routes';
 import { invoiceFeature } from './invoices/routes';
 import { jobFeature } from './jobs/routes';
@@ -24,6 +25,7 @@ export const features: Feature[] = [
   draftFeature,
   expenseFeature,
   exportFeature,
+  importFeature,
   inviteFeature,
   invoiceFeature,
   jobFeature,

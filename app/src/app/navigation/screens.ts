@@ -5,7 +5,9 @@ import { captureScreens } from '../../features/capture/screens';
 import { clientScreens } from '../../features/clients/screens';
 import { draftScreens } from '../../features/drafts/screens';
 import { expenseScreens } from '../../features/expenses/screens';
+import { importScreens } from '../../features/imports/screens';
 import { jobScreens } from '../../features/jobs/screens';
+import { partScreens } from '../../features/parts/screens';
 import { quoteScreens } from '../../features/quotes/screens';
 import { requestScreens } from '../../features/requests/screens';
 import { todayScreens } from '../../features/today/screens';
@@ -20,7 +22,9 @@ const SCREENS: ScreenSpec[] = [
   ...clientScreens,
   ...draftScreens,
   ...expenseScreens,
+  ...importScreens,
   ...jobScreens,
+  ...partScreens,
   ...quoteScreens,
   ...requestScreens,
   ...todayScreens,

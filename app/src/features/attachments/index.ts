@@ -1,3 +1,5 @@
+export * from './components/CameraFrame';
+export * from './components/CameraModal';
 export * from './components/CameraView';
 export * from './components/DarkNotice';
 export * from './components/DocumentViewer';

@@ -5,5 +5,6 @@ export * from './context';
 export * from './useCollection';
 export * from './useIsOnline';
 export * from './usePreference';
+export * from './useSendFile';
 export * from './useShareFile';
 export * from './workspace';

@@ -37,7 +37,17 @@ async function* partsOf(request: FastifyRequest) {
   }
 }
 
-const prepare = ({ imaging }: Services, bytes: Uint8Array): Promise<PreparedFile> =>
+/** The bytes of a request's first file, for one that is read and not kept. */
+export async function receiveFile(request: FastifyRequest): Promise<Buffer> {
+  for await (const part of partsOf(request)) {
+    if (part.type === 'file') {
+      return part.bytes;
+    }
+  }
+  throw invalid('file', 'attachments.noFile');
+}
+
+export const prepare = ({ imaging }: Services, bytes: Uint8Array): Promise<PreparedFile> =>
   imaging
     .prepare(bytes)
     .catch(error => Promise.reject(error instanceof RejectedFile ? rejected(error.reason) : error));

@@ -2,6 +2,7 @@ import { newPartSchema, partPatchSchema, stockChangeSchema } from '@vanclerk/cor
 import type { Feature } from '../../records/feature';
 import { recordRoutes } from '../../records/routes';
 import { changeStock, createPart, deletePart, updatePart } from './actions';
+import { barcodeRoutes } from './barcodes';
 import { parts } from './model';
 
 export const partFeature: Feature = {
@@ -14,5 +15,6 @@ export const partFeature: Feature = {
       changeStock(context, part, qty),
     );
     routes.remove('parts.write', deletePart);
+    await app.register(barcodeRoutes);
   },
 };

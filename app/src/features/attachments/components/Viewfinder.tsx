@@ -8,8 +8,14 @@ import { DarkNotice } from './DarkNotice';
 
 const CORNERS = ['topLeft', 'topRight', 'bottomRight', 'bottomLeft'] as const;
 
-/** Lies over the live picture: a frame for a document, or why there is no picture. */
-export function Viewfinder({ status, hint }: { status: CameraState['status']; hint?: string }) {
+interface ViewfinderProps {
+  status: CameraState['status'];
+  hint?: string;
+  isForCodes?: boolean;
+}
+
+/** Lies over the live picture: a frame for a document or a barcode, or why there is no picture. */
+export function Viewfinder({ status, hint, isForCodes }: ViewfinderProps) {
   const { t } = useTranslation();
   const { openSettings } = useDevice();
   const settings = useAction(async () => openSettings?.());
@@ -21,7 +27,11 @@ export function Viewfinder({ status, hint }: { status: CameraState['status']; hi
         <DarkNotice
           icon="videocam-off-outline"
           title={t(`attachments.camera.${status}.title`)}
-          message={t(`attachments.camera.${advice}.message`)}
+          message={t(
+            isForCodes && advice === 'missing'
+              ? 'parts.scan.withoutCamera'
+              : `attachments.camera.${advice}.message`,
+          )}
         >
           {advice === 'denied' && (
             <Button
@@ -35,7 +45,7 @@ export function Viewfinder({ status, hint }: { status: CameraState['status']; hi
     );
   }
   return (
-    <View style={[styles.fill, styles.guide]}>
+    <View style={[styles.fill, styles.guide, isForCodes && styles.centred]}>
       {hint ? (
         <>
           <View style={styles.hint}>
@@ -43,7 +53,8 @@ export function Viewfinder({ status, hint }: { status: CameraState['status']; hi
               {hint}
             </Text>
           </View>
-          <View style={styles.frame}>
+          <View style={isForCodes ? styles.codeFrame : styles.frame}>
+            {isForCodes && <View style={styles.beam} />}
             {CORNERS.map((corner, turns) => (
               <View
                 key={corner}
@@ -77,6 +88,16 @@ const styles = StyleSheet.create({
     backgroundColor: colors.dark.veil,
   },
   frame: { flex: 1, width: '100%', maxWidth: 480 },
+  centred: { justifyContent: 'center' },
+  codeFrame: {
+    flexShrink: 1,
+    justifyContent: 'center',
+    width: '100%',
+    maxWidth: 420,
+    height: 220,
+    marginBottom: 48,
+  },
+  beam: { height: 2, marginHorizontal: spacing.lg, backgroundColor: colors.danger },
   corner: {
     position: 'absolute',
     width: 36,

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useDevice, type PickedFile } from '../../../services/device';
 import { Button, Notice, Row, Text, useToast, type Action } from '../../../shared/components';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { CameraModal } from '../components/CameraModal';
 import { CameraView } from '../components/CameraView';
 
 interface FilePickerOptions {
@@ -56,32 +55,25 @@ export function useFilePicker({ onPicked, multiple = false }: FilePickerOptions)
   ];
 
   const camera = shooting ? (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('attachments.camera.title')}
-      onRequestClose={close}
-    >
-      <SafeAreaProvider>
-        <CameraView
-          title={t('attachments.camera.title')}
-          onGallery={pickPhotos}
-          onFiles={pickDocuments}
-          onPhoto={keep}
-          onClose={close}
-        >
-          {shooting.error ? <Notice tone="red" message={shooting.error} /> : null}
-          {shooting.count > 0 && (
-            <Row>
-              <Text role="status" variant="label" tone="inverse" grow>
-                {t('attachments.camera.added', { count: shooting.count })}
-              </Text>
-              <Button icon="checkmark" label={t('common.done')} onPress={close} />
-            </Row>
-          )}
-        </CameraView>
-      </SafeAreaProvider>
-    </Modal>
+    <CameraModal label={t('attachments.camera.title')} onClose={close}>
+      <CameraView
+        title={t('attachments.camera.title')}
+        onGallery={pickPhotos}
+        onFiles={pickDocuments}
+        onPhoto={keep}
+        onClose={close}
+      >
+        {shooting.error ? <Notice tone="red" message={shooting.error} /> : null}
+        {shooting.count > 0 && (
+          <Row>
+            <Text role="status" variant="label" tone="inverse" grow>
+              {t('attachments.camera.added', { count: shooting.count })}
+            </Text>
+            <Button icon="checkmark" label={t('common.done')} onPress={close} />
+          </Row>
+        )}
+      </CameraView>
+    </CameraModal>
   ) : null;
 
   return { takePhoto, pickPhotos, pickDocuments, actions, camera };

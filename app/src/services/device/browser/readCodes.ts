@@ -1,5 +1,5 @@
+import { toUpcE } from '@vanclerk/core';
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
-import { toUpcE } from './upcE';
 
 // Left alone, the library fetches its decoder from a CDN.
 const decoder = new URL('zxing-wasm/reader/zxing_reader.wasm', import.meta.url);

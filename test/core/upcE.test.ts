@@ -1,6 +1,7 @@
-import { toUpcE } from '@vanclerk/app/src/services/device/browser/upcE';
+import { toUpcE } from '@vanclerk/core';
+import { expect, test } from 'vitest';
 
-it.each([
+test.each([
   ['0042100005264', '04252614'],
   ['0012300000451', '01234531'],
   ['0012340000053', '01234543'],
