@@ -4,3 +4,4 @@ export * from './history';
 export * from './rules';
 export * from './shares';
 export * from './taxes';
+export * from './totals';

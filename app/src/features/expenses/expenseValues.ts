@@ -6,7 +6,7 @@ import {
   type ExpenseBilling,
   type ExpensePatch,
 } from '@vanclerk/core';
-import type { BaseFieldProps } from '../../shared/components/fields/field';
+import type { BaseFieldProps } from '../../shared/components';
 import type { Form } from '../../shared/forms';
 
 export interface SplitValues {

@@ -25,7 +25,7 @@ export type StackRoutes = {
   Review: ById & { pile?: string; enter?: 'manually' };
   File: ById;
 
-  ExpenseList: Optional<'month' | 'filter'>;
+  ExpenseList: Optional<'month' | 'filter' | 'category'>;
   Expense: ById;
   ExpenseForm: Optional<'id' | 'jobId' | 'draftId'>;
 

@@ -26,7 +26,7 @@ interface ExpenseFormOptions {
   /** More input for a new expense, and what that will do to other records. */
   extra?: Partial<NewExpense>;
   also?: Effect[];
-  /** Puts a new expense's receipt away, and resolves with its attachment's id. */
+  /** Puts a newly picked receipt away, and resolves with its attachment's id. */
   keepReceipt?(): Promise<string | undefined>;
   onSaved(id: string, input: NewExpense): void;
 }
@@ -68,11 +68,8 @@ export function useExpenseForm(options: ExpenseFormOptions) {
       return input;
     },
     async save(input) {
-      if (expense) {
-        return writes.update(expense, input);
-      }
       const attachmentId = await options.keepReceipt?.();
-      return writes.create({ ...input, ...extra, attachmentId }, { draft, also });
+      return expense ? writes.update(expense, { ...input, attachmentId }) : writes.create({ ...input, ...extra, attachmentId }, { draft, also });
     },
     onSaved,
   });
