@@ -26,7 +26,10 @@ export function expenseTotalsOf(expenses: readonly Expense[]): ExpenseTotals {
     byCategory.set(category, sum);
     totals.totalMinor += signedAmountOf(expense);
     totals.taxMinor += signedTaxOf(expense);
-    totals.onJobsMinor += signedFor(expense, jobId ? amountMinor : sumOf(splits, split => split.amountMinor));
+    totals.onJobsMinor += signedFor(
+      expense,
+      jobId ? amountMinor : sumOf(splits, split => split.amountMinor),
+    );
     totals.withoutReceipt += expense.attachmentId ? 0 : 1;
   }
   return { ...totals, count: expenses.length, byCategory };

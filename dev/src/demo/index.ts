@@ -4,6 +4,7 @@ import { businesses } from '@vanclerk/server/features/businesses/model';
 import type { Services } from '@vanclerk/server/services/index';
 import { seedClients } from './clients';
 import type { Demo } from './demo';
+import { seedExpenses } from './expenses';
 import { seedJobs } from './jobs';
 import { seedParts } from './parts';
 import { seedQuotes } from './quotes';
@@ -20,6 +21,7 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedParts,
   seedQuotes,
   seedJobs,
+  seedExpenses,
 ];
 
 /** Fills an empty database with the demo business, through a server whose clock can be set back. */

@@ -22,7 +22,9 @@ export const isSameRange = (a: DateRange, b: DateRange) => a.from === b.from && 
 
 /** The month, if the range is exactly one. */
 export const monthOfRange = (range: DateRange) =>
-  range.from && isSameRange(range, monthsFrom(monthOf(range.from))) ? monthOf(range.from) : undefined;
+  range.from && isSameRange(range, monthsFrom(monthOf(range.from)))
+    ? monthOf(range.from)
+    : undefined;
 
 /** The periods that books are kept by. */
 export function usualPeriods(today: CalendarDate) {

@@ -4,7 +4,9 @@ import { Content, Panel, Screen, type ScreenProps } from '../../../shared/compon
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { spacing } from '../../../theme';
 
-type BesideReceiptProps = Pick<ScreenProps, 'header' | 'footer' | 'children'> & { receipt: ReactNode };
+type BesideReceiptProps = Pick<ScreenProps, 'header' | 'footer' | 'children'> & {
+  receipt: ReactNode;
+};
 
 /** A screen about one expense. On a desktop its receipt stays in view while the rest scrolls. */
 export function BesideReceipt({ receipt, children, ...frame }: BesideReceiptProps) {
@@ -22,7 +24,11 @@ export function BesideReceipt({ receipt, children, ...frame }: BesideReceiptProp
         <View style={styles.receipt}>
           <Panel>{receipt}</Panel>
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.rest} contentContainerStyle={styles.end}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.rest}
+          contentContainerStyle={styles.end}
+        >
           <Panel>{children}</Panel>
         </ScrollView>
       </Content>

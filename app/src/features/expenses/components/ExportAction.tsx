@@ -29,7 +29,11 @@ export function ExportAction({ range }: { range: DateRange }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <View>
-      <HeaderAction icon="download-outline" label={t('exports.action')} onPress={() => setIsOpen(true)} />
+      <HeaderAction
+        icon="download-outline"
+        label={t('exports.action')}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <ExportSheet
           range={range.from && range.to ? range : monthsFrom(monthOf(today))}
@@ -84,9 +88,14 @@ function ExportSheet({ range, onClose }: { range: DateRange; onClose(): void }) 
         />
       )}
       {totals && totals.withoutReceipt > 0 && (
-        <Notice tone="amber" message={t('exports.withoutReceipt', { count: totals.withoutReceipt })} />
+        <Notice
+          tone="amber"
+          message={t('exports.withoutReceipt', { count: totals.withoutReceipt })}
+        />
       )}
-      {!isOnline && <Notice tone="slate" icon="cloud-offline-outline" message={t('exports.offline')} />}
+      {!isOnline && (
+        <Notice tone="slate" icon="cloud-offline-outline" message={t('exports.offline')} />
+      )}
       {isOnline && hasUnsent && <Notice tone="amber" message={t('exports.unsent')} />}
     </Sheet>
   );

@@ -5,5 +5,12 @@ import { HeaderAction } from '../../../shared/components';
 export function NewExpenseAction() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return <HeaderAction primary icon="add" label={t('expenses.new')} onPress={() => navigation.navigate('ExpenseForm')} />;
+  return (
+    <HeaderAction
+      primary
+      icon="add"
+      label={t('expenses.new')}
+      onPress={() => navigation.navigate('ExpenseForm')}
+    />
+  );
 }

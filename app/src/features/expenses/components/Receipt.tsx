@@ -25,7 +25,13 @@ function useReceiptSize() {
   return { height: useIsWide() ? Math.max(360, height - DESKTOP_FRAME) : Math.round(height * 0.3) };
 }
 
-export function ReceiptViewer({ attachmentId, caption }: { attachmentId: string; caption?: string }) {
+export function ReceiptViewer({
+  attachmentId,
+  caption,
+}: {
+  attachmentId: string;
+  caption?: string;
+}) {
   const navigation = useNavigation();
   return (
     <DocumentViewer
@@ -64,7 +70,9 @@ export function ReceiptPrompt({ actions }: { actions: Action[] }) {
       <ActionMenu
         title={title}
         actions={actions}
-        renderTrigger={open => <ListRow {...{ leading, title }} subtitle={message} onPress={open} />}
+        renderTrigger={open => (
+          <ListRow {...{ leading, title }} subtitle={message} onPress={open} />
+        )}
       />
     </Stack>
   );
@@ -77,14 +85,21 @@ export function PickedReceipt({ file, onRemove }: { file: PickedFile; onRemove()
   const isPhoto = file.mime.startsWith('image/');
   return (
     <View style={isPhoto && { height }}>
-      {isPhoto && <Image aria-hidden source={{ uri: file.uri }} resizeMode="contain" style={styles.photo} />}
+      {isPhoto && (
+        <Image aria-hidden source={{ uri: file.uri }} resizeMode="contain" style={styles.photo} />
+      )}
       <Stack padding="md">
         <ListRow
           position="plain"
           leading={<IconTile icon={isPhoto ? 'image-outline' : 'document-text-outline'} />}
           title={file.name}
           action={
-            <IconButton icon="trash-outline" variant="muted" label={t('expenses.receipt.remove')} onPress={onRemove} />
+            <IconButton
+              icon="trash-outline"
+              variant="muted"
+              label={t('expenses.receipt.remove')}
+              onPress={onRemove}
+            />
           }
         />
       </Stack>

@@ -8,9 +8,8 @@ import {
   type Expense,
   type NewExpense,
 } from '@vanclerk/core';
-import { useState } from 'react';
 import { useBusiness, useCan, useMember, useToday, type Effect } from '../../../services/workspace';
-import { useForm } from '../../../shared/forms';
+import { useAsOpened, useForm } from '../../../shared/forms';
 import { taxesOf, valuesOf, valuesOfDraft, type ExpenseValues } from '../expenseValues';
 import { useExpenseWrites } from './useExpenseWrites';
 import { useLastPaidBy } from './useLastPaidBy';
@@ -33,8 +32,7 @@ interface ExpenseFormOptions {
 
 export function useExpenseForm(options: ExpenseFormOptions) {
   const { draft, initial, extra, also, onSaved } = options;
-  // As it was when the form opened, so that saving doesn't undo what others have changed since.
-  const [expense] = useState(options.expense);
+  const expense = useAsOpened(options.expense);
   const business = useBusiness();
   const member = useMember();
   const today = useToday();
@@ -69,7 +67,9 @@ export function useExpenseForm(options: ExpenseFormOptions) {
     },
     async save(input) {
       const attachmentId = await options.keepReceipt?.();
-      return expense ? writes.update(expense, { ...input, attachmentId }) : writes.create({ ...input, ...extra, attachmentId }, { draft, also });
+      return expense
+        ? writes.update(expense, { ...input, attachmentId })
+        : writes.create({ ...input, ...extra, attachmentId }, { draft, also });
     },
     onSaved,
   });

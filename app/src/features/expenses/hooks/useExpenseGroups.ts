@@ -51,7 +51,8 @@ export function useExpenseGroups(expenses: readonly Expense[], filter: ExpenseFi
     const { from = '', to = '', state } = filter;
     if (state === 'unpaid') {
       const soon = addDays(today, 7);
-      const whenOf = (due: string) => (due < today ? 'overdue' : due <= soon ? 'dueSoon' : 'dueLater');
+      const whenOf = (due: string) =>
+        due < today ? 'overdue' : due <= soon ? 'dueSoon' : 'dueLater';
       return withGroups(expenses, {
         keyOf: ({ dueDate }) => (dueDate ? whenOf(dueDate) : 'noDueDate'),
         titleOf: key => t(`expenses.groups.${key as ReturnType<typeof whenOf> | 'noDueDate'}`),

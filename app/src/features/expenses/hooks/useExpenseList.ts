@@ -40,7 +40,8 @@ export function useExpenseList({ month, state, category: firstCategory }: Start)
     const totals = expenseTotalsOf(ofAnyCategory);
     const items = category ? ofAnyCategory.filter(one => one.category === category) : ofAnyCategory;
     return {
-      items: filter.state === 'unpaid' ? sortBy(items, one => one.dueDate ?? AFTER_ANY_DATE) : items,
+      items:
+        filter.state === 'unpaid' ? sortBy(items, one => one.dueDate ?? AFTER_ANY_DATE) : items,
       totals,
       totalMinor: (category ? totals.byCategory.get(category) : totals)?.totalMinor ?? 0,
     };

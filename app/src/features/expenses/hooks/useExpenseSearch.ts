@@ -25,7 +25,9 @@ function useReceiptMatches(query: string) {
     enabled: query === paused && query.length >= SHORTEST_ONLINE_SEARCH,
     // While a word is being finished, what its beginning found stays in view.
     placeholderData: (shown, earlier) =>
-      onlineManager.isOnline() && query.startsWith(String(earlier?.queryKey[1])) ? shown : undefined,
+      onlineManager.isOnline() && query.startsWith(String(earlier?.queryKey[1]))
+        ? shown
+        : undefined,
   }).data?.ids;
 }
 
@@ -43,7 +45,9 @@ export function useExpenseSearch(expenses: readonly Expense[]) {
       expense.number,
       expense.notes,
       labels.get(expense.category) ?? expense.category,
-      toMajor(expense.amountMinor, format.currency).toFixed(decimals).replace('.', format.decimalMark),
+      toMajor(expense.amountMinor, format.currency)
+        .toFixed(decimals)
+        .replace('.', format.decimalMark),
       ...jobIdsOf(expense).flatMap(id => [jobs.get(id)?.number, jobs.get(id)?.title]),
       ...expense.lines.flatMap(line => [line.sku, line.description]),
     ];

@@ -10,7 +10,13 @@ import {
   type ExportPeriod,
 } from '@vanclerk/core';
 import { useMemo } from 'react';
-import { useBusiness, useCollection, useQueue, useSend, useShareFile } from '../../../services/workspace';
+import {
+  useBusiness,
+  useCollection,
+  useQueue,
+  useSend,
+  useShareFile,
+} from '../../../services/workspace';
 import { useForm } from '../../../shared/forms';
 
 /** The choice of the accountant's period, what it will hold, and the download. */
@@ -21,7 +27,8 @@ export function useExport({ from: first, to: last }: DateRange, onDone: () => vo
   const { all } = useCollection('expenses');
   const hasUnsent = useQueue(entries =>
     entries.some(
-      ({ state, effects }) => state !== 'sent' && effects.some(one => one.collection === 'expenses'),
+      ({ state, effects }) =>
+        state !== 'sent' && effects.some(one => one.collection === 'expenses'),
     ),
   );
 

@@ -1,9 +1,8 @@
 import { expenseLockOf } from '@vanclerk/core';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { Header, Notice, Section, Segmented, useToast } from '../../../shared/components';
-import { FormFooter, useLeaveGuard } from '../../../shared/forms';
+import { FormFooter, useAsOpened, useLeaveGuard } from '../../../shared/forms';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
 import { BesideReceipt } from '../components/BesideReceipt';
 import { ExpenseDetailFields } from '../components/form/ExpenseDetailFields';
@@ -24,7 +23,7 @@ export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps
   const toast = useToast();
   const expense = useCollection('expenses').get(params?.id);
   // Kept, since a confirmed draft leaves the device.
-  const [draft] = useState(useCollection('drafts').get(params?.draftId));
+  const draft = useAsOpened(useCollection('drafts').get(params?.draftId));
   const picked = usePickedReceipt();
   const form = useExpenseForm({
     expense,
@@ -52,7 +51,11 @@ export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps
     if (picked.file) {
       return <PickedReceipt file={picked.file} onRemove={picked.remove} />;
     }
-    return attachmentId ? <ReceiptViewer attachmentId={attachmentId} /> : <ReceiptPrompt actions={picked.actions} />;
+    return attachmentId ? (
+      <ReceiptViewer attachmentId={attachmentId} />
+    ) : (
+      <ReceiptPrompt actions={picked.actions} />
+    );
   }
 
   const lock = expense && expenseLockOf(expense);
@@ -63,7 +66,9 @@ export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps
       receipt={receipt()}
     >
       <Section icon="receipt-outline" title={t('expenses.sections.expense')}>
-        {lock ? <Notice tone="slate" icon="lock-closed-outline" message={t(`expenses.locked.${lock}`)} /> : null}
+        {lock ? (
+          <Notice tone="slate" icon="lock-closed-outline" message={t(`expenses.locked.${lock}`)} />
+        ) : null}
         <ExpenseFields form={form} belowVendor={<VendorSuggestions form={form} />} />
       </Section>
       <Section icon="briefcase-outline" title={t('expenses.sections.job')}>

@@ -23,7 +23,11 @@ export function ExpenseListScreen({ navigation, route: { params } }: ScreenProps
   function title() {
     const month = monthOfRange(list.filter);
     if (list.filter.state || !month) {
-      return t(list.filter.state ? `expenses.filters.${list.filter.state}` : 'navigation.sections.Expenses');
+      return t(
+        list.filter.state
+          ? `expenses.filters.${list.filter.state}`
+          : 'navigation.sections.Expenses',
+      );
     }
     const style = month.startsWith(thisYear) ? 'month' : 'monthAndYear';
     return t('expenses.ofMonth', { month: format.date(firstDayOf(month), style) });
@@ -46,7 +50,10 @@ export function ExpenseListScreen({ navigation, route: { params } }: ScreenProps
         />
       }
     >
-      <ExpenseBrowser list={list} startsSearching={!params?.month && !params?.filter && !params?.category} />
+      <ExpenseBrowser
+        list={list}
+        startsSearching={!params?.month && !params?.filter && !params?.category}
+      />
     </Screen>
   );
 }

@@ -35,7 +35,11 @@ export function ExpenseScreen({ route: { params } }: ScreenProps<'Expense'>) {
   }
   // One that is being deleted here stays in view until the screen has closed.
   const expense = current ?? (expenses.isPending(params.id) ? last : undefined);
-  return expense ? <ExpenseDetail expense={expense} /> : <MissingRecord title={t('expenses.sections.expense')} />;
+  return expense ? (
+    <ExpenseDetail expense={expense} />
+  ) : (
+    <MissingRecord title={t('expenses.sections.expense')} />
+  );
 }
 
 function ExpenseDetail({ expense }: { expense: Expense }) {
@@ -55,19 +59,43 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
         title={t('expenses.receipt.replace')}
         actions={[
           ...picker.actions,
-          { label: t('expenses.receipt.remove'), icon: 'trash-outline', destructive: true, onPress: removeReceipt.run },
+          {
+            label: t('expenses.receipt.remove'),
+            icon: 'trash-outline',
+            destructive: true,
+            onPress: removeReceipt.run,
+          },
         ]}
-        renderTrigger={open => <HeaderAction icon="camera-reverse-outline" label={t('expenses.receipt.replace')} onPress={open} />}
+        renderTrigger={open => (
+          <HeaderAction
+            icon="camera-reverse-outline"
+            label={t('expenses.receipt.replace')}
+            onPress={open}
+          />
+        )}
       />
     </>
   );
 
   return (
     <BesideReceipt
-      header={<Header title={t('expenses.sections.expense')} onBack={navigation.goBack} actions={receiptActions} />}
+      header={
+        <Header
+          title={t('expenses.sections.expense')}
+          onBack={navigation.goBack}
+          actions={receiptActions}
+        />
+      }
       footer={
         <Footer>
-          {!lock && <Button variant="danger" icon="trash-outline" label={t('common.delete')} onPress={remove.run} />}
+          {!lock && (
+            <Button
+              variant="danger"
+              icon="trash-outline"
+              label={t('common.delete')}
+              onPress={remove.run}
+            />
+          )}
           <Button
             variant="secondary"
             icon="create-outline"
@@ -77,7 +105,11 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
         </Footer>
       }
       receipt={
-        attachmentId ? <ReceiptViewer attachmentId={attachmentId} caption={origin} /> : <ReceiptPrompt actions={picker.actions} />
+        attachmentId ? (
+          <ReceiptViewer attachmentId={attachmentId} caption={origin} />
+        ) : (
+          <ReceiptPrompt actions={picker.actions} />
+        )
       }
     >
       <Stack padding="lg" gap="md">
@@ -88,7 +120,9 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
         )}
         <ExpenseFacts expense={expense} />
         <PaymentNotice expense={expense} onChange={change.run} />
-        {lock === 'billed' && <Notice tone="slate" icon="lock-closed-outline" message={t('expenses.locked.billed')} />}
+        {lock === 'billed' && (
+          <Notice tone="slate" icon="lock-closed-outline" message={t('expenses.locked.billed')} />
+        )}
       </Stack>
       <SharesSection expense={expense} />
       {lines.length > 0 && (

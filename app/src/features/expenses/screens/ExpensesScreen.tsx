@@ -28,7 +28,10 @@ interface MonthProps {
 export function ExpensesScreen({ navigation, route }: ScreenProps<'Expenses'>) {
   const today = useToday();
   const month = asMonth(route.params?.month) ?? monthOf(today);
-  const onPick = useCallback((picked: string) => navigation.setParams({ month: picked }), [navigation]);
+  const onPick = useCallback(
+    (picked: string) => navigation.setParams({ month: picked }),
+    [navigation],
+  );
   const Layout = useIsWide() ? MonthWithTable : MonthAtAGlance;
   return <Layout month={month} onPick={onPick} />;
 }
@@ -45,7 +48,13 @@ function MonthWithTable(props: MonthProps) {
   return (
     <Screen
       scroll={false}
-      header={<Header title={t('navigation.sections.Expenses')} beside={<MonthPicker {...props} />} actions={actions} />}
+      header={
+        <Header
+          title={t('navigation.sections.Expenses')}
+          beside={<MonthPicker {...props} />}
+          actions={actions}
+        />
+      }
     >
       <ExpenseBrowser
         list={list}
@@ -69,7 +78,11 @@ function MonthAtAGlance({ month, onPick }: MonthProps) {
   const latest = ofMonth ?? newestFirst;
   const actions = (
     <>
-      <HeaderAction icon="search-outline" label={t('common.search')} onPress={() => navigation.navigate('ExpenseList')} />
+      <HeaderAction
+        icon="search-outline"
+        label={t('common.search')}
+        onPress={() => navigation.navigate('ExpenseList')}
+      />
       <ExportAction range={monthsFrom(month)} />
       <NewExpenseAction />
     </>
@@ -87,7 +100,8 @@ function MonthAtAGlance({ month, onPick }: MonthProps) {
               title={t('expenses.overview.latest')}
               action={{
                 label: t('expenses.overview.seeAll', { total: latest.length }),
-                onPress: () => navigation.navigate('ExpenseList', ofMonth ? { month } : { filter: 'all' }),
+                onPress: () =>
+                  navigation.navigate('ExpenseList', ofMonth ? { month } : { filter: 'all' }),
               }}
             />
             {latest.slice(0, LATEST_SHOWN).map(expense => (

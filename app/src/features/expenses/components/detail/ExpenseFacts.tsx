@@ -14,13 +14,20 @@ export function ExpenseFacts({ expense }: { expense: Expense }) {
   const format = useFormat();
   const { labelOf } = useCategories();
   const { taxMinor, taxes, isRefund, originalAmountMinor, originalCurrency, dueDate } = expense;
-  const money = (minor: number, currency?: string) => format.money(signedFor(expense, minor), currency);
+  const money = (minor: number, currency?: string) =>
+    format.money(signedFor(expense, minor), currency);
   const tax = t('expenses.fields.tax');
   const rates = taxes.length === 0 && taxMinor !== null ? [{ rate: null, taxMinor }] : taxes;
 
   const facts = [
-    [t('expenses.fields.net'), taxMinor !== null && format.money(signedAmountOf(expense) - signedTaxOf(expense))],
-    ...rates.map(one => [one.rate === null ? tax : `${tax} ${format.percent(one.rate)}`, money(one.taxMinor)]),
+    [
+      t('expenses.fields.net'),
+      taxMinor !== null && format.money(signedAmountOf(expense) - signedTaxOf(expense)),
+    ],
+    ...rates.map(one => [
+      one.rate === null ? tax : `${tax} ${format.percent(one.rate)}`,
+      money(one.taxMinor),
+    ]),
     [t(`expenses.fields.number.${expense.docType}`), expense.number],
     [t('expenses.fields.dueDate'), expense.isPaid && dueDate && format.date(dueDate)],
     [
@@ -28,7 +35,11 @@ export function ExpenseFacts({ expense }: { expense: Expense }) {
       originalAmountMinor && originalCurrency && money(originalAmountMinor, originalCurrency),
     ],
   ].filter(([, value]) => value);
-  const about = [format.date(expense.date), labelOf(expense.category), isRefund && t('expenses.refund')];
+  const about = [
+    format.date(expense.date),
+    labelOf(expense.category),
+    isRefund && t('expenses.refund'),
+  ];
 
   return (
     <>

@@ -43,7 +43,11 @@ export function PaymentNotice({ expense, onChange }: PaymentNoticeProps) {
       tone={repaidAt ? 'green' : 'sky'}
       icon="wallet-outline"
       title={t(isRefund ? 'expenses.repay.refundedTo' : 'expenses.repay.paidBy', { name })}
-      message={repaidAt ? t('expenses.repay.repaidOn', { date: format.dayOf(repaidAt) }) : t('expenses.repay.notYet')}
+      message={
+        repaidAt
+          ? t('expenses.repay.repaidOn', { date: format.dayOf(repaidAt) })
+          : t('expenses.repay.notYet')
+      }
       action={mayRepay ? action : undefined}
     />
   );

@@ -29,7 +29,15 @@ export function SharesSection({ expense }: { expense: Expense }) {
   );
 }
 
-function Share({ expense, share, isSplit }: { expense: Expense; share: ExpenseShare; isSplit: boolean }) {
+function Share({
+  expense,
+  share,
+  isSplit,
+}: {
+  expense: Expense;
+  share: ExpenseShare;
+  isSplit: boolean;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
@@ -40,8 +48,16 @@ function Share({ expense, share, isSplit }: { expense: Expense; share: ExpenseSh
   return (
     <Stack>
       <ListRow
-        leading={<IconTile icon={share.jobId ? 'briefcase-outline' : 'cube-outline'} tone={job ? 'orange' : 'slate'} size={40} />}
-        title={job?.title ?? t(share.jobId ? 'expenses.job.setByOffice' : 'expenses.overview.overheads')}
+        leading={
+          <IconTile
+            icon={share.jobId ? 'briefcase-outline' : 'cube-outline'}
+            tone={job ? 'orange' : 'slate'}
+            size={40}
+          />
+        }
+        title={
+          job?.title ?? t(share.jobId ? 'expenses.job.setByOffice' : 'expenses.overview.overheads')
+        }
         subtitle={job && `${numberOf(job)} · ${clientOf(job)}`}
         trailing={isSplit && format.money(share.amountMinor)}
         onPress={job && (() => navigation.navigate('Job', { id: job.id }))}
@@ -54,9 +70,12 @@ function Share({ expense, share, isSplit }: { expense: Expense; share: ExpenseSh
       </ListRow>
       {seesMarkup && share.billing === 'billable' && (
         <KeyValue
-          label={t(business.reclaimsTax ? 'expenses.billing.priceOnNet' : 'expenses.billing.priceOnCost', {
-            markup: format.percent(markupOf(expense, business)),
-          })}
+          label={t(
+            business.reclaimsTax ? 'expenses.billing.priceOnNet' : 'expenses.billing.priceOnCost',
+            {
+              markup: format.percent(markupOf(expense, business)),
+            },
+          )}
           value={format.money(priceOfShare(share, expense, business))}
         />
       )}

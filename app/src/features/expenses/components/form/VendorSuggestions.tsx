@@ -13,8 +13,14 @@ export function VendorSuggestions({ form }: ExpenseFieldsProps) {
   const { options } = useCategories();
   const vendors = useMemo(() => {
     const latest = new Map<string, Expense>();
-    newestFirst.forEach(expense => latest.has(expense.vendor) || latest.set(expense.vendor, expense));
-    return [...latest.values()].map(({ vendor, category }) => ({ vendor, category, text: fold(vendor) }));
+    newestFirst.forEach(
+      expense => latest.has(expense.vendor) || latest.set(expense.vendor, expense),
+    );
+    return [...latest.values()].map(({ vendor, category }) => ({
+      vendor,
+      category,
+      text: fold(vendor),
+    }));
   }, [newestFirst]);
 
   const typed = form.values.vendor.trim();
@@ -33,7 +39,12 @@ export function VendorSuggestions({ form }: ExpenseFieldsProps) {
   return (
     <Row wrap gap="xs">
       {fitting.slice(0, MOST_OFFERED).map(({ vendor, category }) => (
-        <Pill key={vendor} icon="time-outline" label={vendor} onPress={() => take(vendor, category)} />
+        <Pill
+          key={vendor}
+          icon="time-outline"
+          label={vendor}
+          onPress={() => take(vendor, category)}
+        />
       ))}
     </Row>
   );

@@ -9,6 +9,7 @@ import {
   Row,
   SearchField,
   Stack,
+  Text,
   type RowPosition,
 } from '../../../../shared/components';
 import { useFormat } from '../../../../shared/hooks/useFormat';
@@ -45,7 +46,9 @@ export function ExpenseBrowser({ list, header, startsSearching }: ExpenseBrowser
       onChange={list.setQuery}
     />
   );
-  const owed = list.filter.state === 'toRepay' && items.length > 0 && <OwedToMembers expenses={items} />;
+  const owed = list.filter.state === 'toRepay' && items.length > 0 && (
+    <OwedToMembers expenses={items} />
+  );
   const empty = <NoExpenses list={list} />;
   const footer = foundElsewhere > 0 && (
     <Row justify="center">
@@ -65,7 +68,9 @@ export function ExpenseBrowser({ list, header, startsSearching }: ExpenseBrowser
         <Stack grow>
           <CategoryPills list={list} />
         </Stack>
-        {header && isNarrowed ? <Text variant="amount">{format.money(list.totalMinor)}</Text> : null}
+        {header && isNarrowed ? (
+          <Text variant="amount">{format.money(list.totalMinor)}</Text>
+        ) : null}
         <FilterButton list={list} />
       </>
     );
@@ -93,14 +98,21 @@ function CategoryPills({ list: { totals, category, setCategory } }: { list: Expe
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { labelOf } = useCategories();
-  const present = sortBy([...totals.byCategory], ([, sum]) => -sum.totalMinor).map(([name]) => name);
+  const present = sortBy([...totals.byCategory], ([, sum]) => -sum.totalMinor).map(
+    ([name]) => name,
+  );
   const options = [...new Set([null, ...present, category])].map(value => ({
     value,
     label: value ? labelOf(value) : t('common.all'),
     count: isWide ? ((value ? totals.byCategory.get(value) : totals)?.count ?? 0) : undefined,
   }));
   return (
-    <FilterPills label={t('expenses.fields.category')} options={options} value={category} onChange={setCategory} />
+    <FilterPills
+      label={t('expenses.fields.category')}
+      options={options}
+      value={category}
+      onChange={setCategory}
+    />
   );
 }
 

@@ -51,7 +51,12 @@ export function ExpenseTable(props: ExpenseTableProps) {
       flex: 7,
       render: expense => (
         <>
-          <Thumbnail attachmentId={expense.attachmentId} width={36} height={42} icon="receipt-outline" />
+          <Thumbnail
+            attachmentId={expense.attachmentId}
+            width={36}
+            height={42}
+            icon="receipt-outline"
+          />
           <Text variant="label" numberOfLines={2}>
             {expense.vendor}
           </Text>

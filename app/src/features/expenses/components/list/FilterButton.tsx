@@ -3,7 +3,15 @@ import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCollection, useMember } from '../../../../services/workspace';
-import { Button, Footer, Pill, Row, SelectField, Sheet, Skeleton } from '../../../../shared/components';
+import {
+  Button,
+  Footer,
+  Pill,
+  Row,
+  SelectField,
+  Sheet,
+  Skeleton,
+} from '../../../../shared/components';
 import { sizes } from '../../../../theme';
 import { JobField } from '../../../jobs';
 import type { ExpenseListState } from '../../hooks/useExpenseList';
@@ -38,8 +46,15 @@ export function FilterButton({ list }: { list: ExpenseListState }) {
         onClose={close}
         footer={
           <Footer>
-            <Button variant="secondary" label={t('expenses.filters.reset')} onPress={list.resetFilter} />
-            <Button label={t('expenses.filters.show', { count: list.items.length })} onPress={close} />
+            <Button
+              variant="secondary"
+              label={t('expenses.filters.reset')}
+              onPress={list.resetFilter}
+            />
+            <Button
+              label={t('expenses.filters.show', { count: list.items.length })}
+              onPress={close}
+            />
           </Footer>
         }
       >
@@ -72,7 +87,10 @@ export function FilterButton({ list }: { list: ExpenseListState }) {
           <SelectField
             label={t('expenses.addedBy')}
             noneLabel={t('expenses.filters.anyone')}
-            options={sortBy(members.all, ({ name }) => fold(name)).map(({ id, name }) => ({ value: id, label: name }))}
+            options={sortBy(members.all, ({ name }) => fold(name)).map(({ id, name }) => ({
+              value: id,
+              label: name,
+            }))}
             value={filter.memberId}
             onChange={memberId => change({ memberId })}
           />

@@ -36,10 +36,21 @@ export function NoExpenses({ list }: { list: ExpenseListState }) {
   };
   if (list.isSearching || list.category || list.filterCount > (state ? 1 : 0)) {
     const words = { title: t('common.noMatch.title'), message: t('common.noMatch.message') };
-    return <EmptyState {...words} icon="search-outline" action={list.foundElsewhere ? undefined : action} />;
+    return (
+      <EmptyState
+        {...words}
+        icon="search-outline"
+        action={list.foundElsewhere ? undefined : action}
+      />
+    );
   }
   return state ? (
-    <EmptyState icon="checkmark-done" tone="green" title={t(`expenses.empty.${state}`)} action={action} />
+    <EmptyState
+      icon="checkmark-done"
+      tone="green"
+      title={t(`expenses.empty.${state}`)}
+      action={action}
+    />
   ) : (
     <EmptyState icon="calendar-outline" title={t('expenses.empty.month')} action={action} />
   );

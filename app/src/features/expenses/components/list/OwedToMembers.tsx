@@ -2,7 +2,14 @@ import { signedAmountOf, sortBy, sumOf, type Expense, type Member } from '@vancl
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCan, useCollection } from '../../../../services/workspace';
-import { Avatar, Button, ListRow, positionIn, useConfirm, useToast } from '../../../../shared/components';
+import {
+  Avatar,
+  Button,
+  ListRow,
+  positionIn,
+  useConfirm,
+  useToast,
+} from '../../../../shared/components';
 import { useAction } from '../../../../shared/hooks/useAction';
 import { useFormat } from '../../../../shared/hooks/useFormat';
 import { useExpenseWrites } from '../../hooks/useExpenseWrites';
@@ -52,7 +59,12 @@ export function OwedToMembers({ expenses }: { expenses: readonly Expense[] }) {
           })}
           action={
             mayRepay && (
-              <Button variant="tinted" size="pill" label={t('expenses.repay.action')} onPress={() => repay.run(debt)} />
+              <Button
+                variant="tinted"
+                size="pill"
+                label={t('expenses.repay.action')}
+                onPress={() => repay.run(debt)}
+              />
             )
           }
         />

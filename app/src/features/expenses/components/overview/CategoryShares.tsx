@@ -23,31 +23,39 @@ export function CategoryShares({ categories }: Pick<MonthOverview, 'categories'>
 
   return (
     <Stack>
-      {categories.slice(0, isShortened ? SHOWN_AT_FIRST : undefined).map(({ category, label, color, totalMinor }) => {
-        const share = Math.max(0, totalMinor) / spentMinor;
-        const bar = <ProgressBar {...{ label, color }} value={share} style={[styles.track, !isWide && styles.inline]} />;
-        return (
-          <Stack key={category} gap="xs">
-            <Row>
-              <Dot color={color} />
-              <Text variant="small" weight="medium" grow={isWide} style={!isWide && styles.name}>
-                {label}
-              </Text>
-              {isWide ? (
-                <Text variant="small" tone="muted">
-                  {format.percent(Math.round(share * 100) / 100)}
+      {categories
+        .slice(0, isShortened ? SHOWN_AT_FIRST : undefined)
+        .map(({ category, label, color, totalMinor }) => {
+          const share = Math.max(0, totalMinor) / spentMinor;
+          const bar = (
+            <ProgressBar
+              {...{ label, color }}
+              value={share}
+              style={[styles.track, !isWide && styles.inline]}
+            />
+          );
+          return (
+            <Stack key={category} gap="xs">
+              <Row>
+                <Dot color={color} />
+                <Text variant="small" weight="medium" grow={isWide} style={!isWide && styles.name}>
+                  {label}
                 </Text>
-              ) : (
-                bar
-              )}
-              <Text variant="smallLabel" align="right" style={styles.amount}>
-                {format.money(totalMinor)}
-              </Text>
-            </Row>
-            {isWide && bar}
-          </Stack>
-        );
-      })}
+                {isWide ? (
+                  <Text variant="small" tone="muted">
+                    {format.percent(Math.round(share * 100) / 100)}
+                  </Text>
+                ) : (
+                  bar
+                )}
+                <Text variant="smallLabel" align="right" style={styles.amount}>
+                  {format.money(totalMinor)}
+                </Text>
+              </Row>
+              {isWide && bar}
+            </Stack>
+          );
+        })}
       {isShortened && (
         <Button
           variant="link"
@@ -72,5 +80,10 @@ const styles = StyleSheet.create({
   track: { backgroundColor: chartColors.track },
   inline: { flex: 1 },
   amount: { minWidth: 76 },
-  more: { alignSelf: 'flex-start', marginLeft: -spacing.sm, marginTop: -spacing.sm, marginBottom: -spacing.md },
+  more: {
+    alignSelf: 'flex-start',
+    marginLeft: -spacing.sm,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
 });

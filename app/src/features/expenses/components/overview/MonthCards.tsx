@@ -2,7 +2,15 @@ import { firstDayOf, type CalendarMonth } from '@vanclerk/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, Divider, GroupLabel, KeyValue, Row, Stack, Text } from '../../../../shared/components';
+import {
+  Card,
+  Divider,
+  GroupLabel,
+  KeyValue,
+  Row,
+  Stack,
+  Text,
+} from '../../../../shared/components';
 import { useFormat } from '../../../../shared/hooks/useFormat';
 import { useIsWide } from '../../../../shared/hooks/useIsWide';
 import { useMonthOverview } from '../../hooks/useMonthOverview';
@@ -68,9 +76,21 @@ export const MonthCards = memo(({ month, onPick }: MonthCardsProps) => {
         </Stack>
         <Divider />
         <Stack>
-          <KeyValue variant="small" label={t('expenses.overview.onJobs')} value={format.money(onJobsMinor)} />
-          <KeyValue variant="small" label={t('expenses.overview.overheads')} value={format.money(totalMinor - onJobsMinor)} />
-          <KeyValue variant="small" label={t('expenses.overview.tax')} value={format.money(overview.taxMinor)} />
+          <KeyValue
+            variant="small"
+            label={t('expenses.overview.onJobs')}
+            value={format.money(onJobsMinor)}
+          />
+          <KeyValue
+            variant="small"
+            label={t('expenses.overview.overheads')}
+            value={format.money(totalMinor - onJobsMinor)}
+          />
+          <KeyValue
+            variant="small"
+            label={t('expenses.overview.tax')}
+            value={format.money(overview.taxMinor)}
+          />
         </Stack>
       </Card>
       <Card raised gap="sm" style={styles.chart}>

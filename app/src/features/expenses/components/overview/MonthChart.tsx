@@ -33,7 +33,13 @@ export function MonthChart({ overview, onPick }: MonthChartProps) {
   const most = Math.max(1, ...overview.charted.map(({ totalMinor }) => totalMinor));
 
   return (
-    <Row gap="none" align="stretch" role="radiogroup" aria-label={t('expenses.overview.byMonth')} style={styles.chart}>
+    <Row
+      gap="none"
+      align="stretch"
+      role="radiogroup"
+      aria-label={t('expenses.overview.byMonth')}
+      style={styles.chart}
+    >
       {overview.charted.map(({ month, totalMinor, categories }) => {
         const isChosen = month === overview.month;
         const words = isChosen ? ({ weight: 'bold' } as const) : ({ tone: 'muted' } as const);
