@@ -1,1 +1,2 @@
 export * from './components/CsvActions';
+export * from './components/ImportLink';

@@ -2,10 +2,11 @@ import type { Client } from '@vanclerk/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCollection } from '../../../services/workspace';
-import { HeaderAction, type Column } from '../../../shared/components';
+import { type Column } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { ListScreen, type ListFilter } from '../../../shared/lists';
 import type { ScreenProps } from '../../../shared/navigation';
+import { CsvActions, ImportLink } from '../../imports';
 import { ClientCell } from '../components/ClientCell';
 import { ClientRow } from '../components/ClientRow';
 import { useBalances } from '../hooks/useBalances';
@@ -77,19 +78,12 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
       add={
         mayWrite && { label: t('clients.new'), onPress: () => navigation.navigate('ClientForm') }
       }
-      actions={
-        mayWrite && (
-          <HeaderAction
-            icon="swap-vertical-outline"
-            label={t('clients.importAndExport')}
-            onPress={() => navigation.navigate('Import', { kind: 'clients' })}
-          />
-        )
-      }
+      actions={<CsvActions kind="clients" />}
       empty={{
         icon: 'people-outline',
         title: t('clients.empty.title'),
         message: t(mayWrite ? 'clients.empty.message' : 'clients.empty.ofOwnJobs'),
+        children: <ImportLink kind="clients" />,
       }}
     />
   );

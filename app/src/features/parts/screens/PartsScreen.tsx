@@ -1,12 +1,11 @@
 import { canonicalBarcode, needsPrice, stockStateOf, type Part } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCan } from '../../../services/workspace';
 import { Button, Footer, HeaderAction } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { ListScreen } from '../../../shared/lists';
 import type { ScreenProps } from '../../../shared/navigation';
-import { CsvActions } from '../../imports';
+import { CsvActions, ImportLink } from '../../imports';
 import { PartRow } from '../components/PartRow';
 import { usePartColumns } from '../hooks/usePartColumns';
 import { usePartsByName } from '../hooks/useParts';
@@ -22,7 +21,6 @@ const wordsOf = ({ name, sku, barcode }: Part) => [name, sku, canonicalBarcode(b
 export function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const mayImport = useCan('parts.write');
   const parts = usePartsByName();
   const columns = usePartColumns();
   const filters = useMemo(
@@ -63,13 +61,7 @@ export function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
         icon: 'cube-outline',
         title: t('parts.empty.title'),
         message: t('parts.empty.message'),
-        children: mayImport && (
-          <Button
-            variant="link"
-            label={t('imports.parts.title')}
-            onPress={() => navigation.navigate('Import', { kind: 'parts' })}
-          />
-        ),
+        children: <ImportLink kind="parts" />,
       }}
       footer={
         !isWide && (
