@@ -1,10 +1,12 @@
 import type { Site } from '../records/collections';
 import type { SitePatch } from '../records/site';
+import { can, type Role } from '../rules/permissions';
 import { invalid } from '../rules/refusal';
 
-export function checkClientDeletion({ hasInvoices }: { hasInvoices: boolean }): void {
+/** A member who sees no invoices isn't told of them. */
+export function checkClientDeletion(role: Role, { hasInvoices }: { hasInvoices: boolean }): void {
   if (hasInvoices) {
-    throw invalid('id', 'clients.rules.hasInvoices');
+    throw invalid('id', can(role, 'invoices.manage') ? 'clients.rules.hasInvoices' : 'clients.rules.onlyArchive');
   }
 }
 

@@ -10,9 +10,9 @@ import { clients, sites, type ClientRow, type SiteRow } from './model';
 
 /** Takes the client's sites and all their work with it. */
 export async function deleteClient(context: MemberContext, { id: clientId }: ClientRow) {
-  const { store } = context;
+  const { store, member } = context;
   const where = { clientId };
-  checkClientDeletion({ hasInvoices: (await store.count(invoices, where)) > 0 });
+  checkClientDeletion(member.role, { hasInvoices: (await store.count(invoices, where)) > 0 });
   for (const job of await store.findAll(jobs, { where })) {
     await deleteJob(context, job);
   }
