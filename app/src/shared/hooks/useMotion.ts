@@ -3,7 +3,7 @@ import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
 
 export const useNativeDriver = Platform.OS !== 'web';
 
-function useReducedMotion() {
+export function useReducedMotion() {
   const [isReduced, setIsReduced] = useState(false);
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(isOn => isOn && setIsReduced(true));

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { Animated, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { colors, radii, tones } from '../../../theme';
-import { useLoop } from '../../hooks/useMotion';
+import { keyframes, Looping } from './Looping';
 
 interface ProgressBarProps {
   /** Names it for screen readers. */
@@ -38,14 +38,14 @@ export function ProgressBar({ label, value, color, height = 6, style }: Progress
 
 function Sweep({ color }: { color: string }) {
   const [width, setWidth] = useState(0);
-  const translateX = useLoop(1300).interpolate({
-    inputRange: [0, 1],
-    outputRange: [-width / 2, width],
-  });
+  const across = { inputRange: [0, 1], outputRange: [-width / 2, width] };
   return (
     <View style={styles.sweep} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <Animated.View
-        style={[styles.fill, styles.half, { backgroundColor: color, transform: [{ translateX }] }]}
+      <Looping
+        duration={1300}
+        css={styles.across}
+        animate={progress => ({ transform: [{ translateX: progress.interpolate(across) }] })}
+        style={[styles.fill, styles.half, { backgroundColor: color }]}
       />
     </View>
   );
@@ -54,6 +54,10 @@ function Sweep({ color }: { color: string }) {
 const styles = StyleSheet.create({
   track: { overflow: 'hidden', backgroundColor: colors.bubble, borderRadius: radii.full },
   fill: { height: '100%', borderRadius: radii.full },
+  across: keyframes({
+    from: { transform: 'translateX(-100%)' },
+    to: { transform: 'translateX(200%)' },
+  }),
   half: { width: '50%' },
   sweep: { flex: 1, backgroundColor: tones.sky.fill },
 });

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Animated, View, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { colors, radii } from '../../../theme';
-import { useLoop } from '../../hooks/useMotion';
 import { Card } from './Card';
+import { keyframes, Looping } from './Looping';
 import { Row, Stack } from './Stack';
+
+const FAINTEST = 0.55;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -18,9 +20,17 @@ export function Skeleton({ width = '100%', height = 14, radius = radii.input }: 
 /** Stands in for rows that are loading. */
 export function SkeletonRows({ rows = 6 }: { rows?: number }) {
   const { t } = useTranslation();
-  const opacity = useLoop(1400).interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, 0.55, 1] });
   return (
-    <Animated.View accessible role="progressbar" aria-label={t('kit.loading')} style={{ opacity }}>
+    <Looping
+      accessible
+      role="progressbar"
+      aria-label={t('kit.loading')}
+      duration={1400}
+      css={styles.pulse}
+      animate={progress => ({
+        opacity: progress.interpolate({ inputRange: [0, 0.5, 1], outputRange: [1, FAINTEST, 1] }),
+      })}
+    >
       <Stack>
         {Array.from({ length: rows }, (_, index) => (
           <Card key={index} padding="md">
@@ -35,6 +45,10 @@ export function SkeletonRows({ rows = 6 }: { rows?: number }) {
           </Card>
         ))}
       </Stack>
-    </Animated.View>
+    </Looping>
   );
 }
+
+const styles = StyleSheet.create({
+  pulse: keyframes({ '50%': { opacity: FAINTEST } }),
+});
