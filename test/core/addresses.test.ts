@@ -15,7 +15,9 @@ test.each([
 test('maps get the coordinates where there are any, and else the address as text', () => {
   const address = '5 Canal St #2 & Rear\nMillbrook';
   expect(mapsLink({ address, lat: 0, lng: -0.5 }, 'android')).toBe('geo:0,0?q=0%2C-0.5');
-  expect(new URL(mapsLink({ address }, 'ios')).searchParams.get('q')).toBe('5 Canal St #2 & Rear, Millbrook');
+  expect(new URL(mapsLink({ address }, 'ios')).searchParams.get('q')).toBe(
+    '5 Canal St #2 & Rear, Millbrook',
+  );
 });
 
 test.each([

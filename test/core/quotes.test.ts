@@ -82,7 +82,9 @@ describe('lines', () => {
     fc.assert(
       fc.property(fc.array(anyLine), fc.nat(100), (lines, percent) => {
         const totals = totalsOf(lines, percent / 100);
-        expect(unlessRefused(() => checkedTotals(lines, percent / 100))).toEqual(totals.subtotalMinor < 0 ? null : totals);
+        expect(unlessRefused(() => checkedTotals(lines, percent / 100))).toEqual(
+          totals.subtotalMinor < 0 ? null : totals,
+        );
       }),
     );
   });
@@ -94,7 +96,10 @@ describe('lines', () => {
   });
 
   test('each get a kind and an id of their own', () => {
-    const given = [{ ...line(1, 1), id: 'a', partId: 'p' }, { ...line(1, 1), id: 'a' }];
+    const given = [
+      { ...line(1, 1), id: 'a', partId: 'p' },
+      { ...line(1, 1), id: 'a' },
+    ];
     expect(completeLines(given, () => 'b')).toMatchObject([
       { id: 'a', kind: 'part' },
       { id: 'b', kind: 'text', partId: null },

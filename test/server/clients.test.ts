@@ -4,13 +4,19 @@ import { refusal, serverForFile } from '../support/serverForFile';
 
 const server = await serverForFile();
 
-const GRACE = { name: 'Grace Lee', sites: [{ address: '218 Alder Street', lat: 45.5, lng: -122.6 }] };
+const GRACE = {
+  name: 'Grace Lee',
+  sites: [{ address: '218 Alder Street', lat: 45.5, lng: -122.6 }],
+};
 const LINES = [{ description: 'Valve', qty: 2, unitPriceMinor: 5000 }];
 const countOf = async (caller, path) => (await caller.get(path)).items.length;
 
 test('a client brings its sites, and reads with them', async () => {
   const { dispatcher } = await server.team();
-  const client: any = await dispatcher.post('/clients', { ...GRACE, email: ' Grace@Mail.example ' });
+  const client: any = await dispatcher.post('/clients', {
+    ...GRACE,
+    email: ' Grace@Mail.example ',
+  });
   await dispatcher.post('/sites', { clientId: client.id, address: '9 Orchard Row' });
 
   expect(await dispatcher.get(`/clients/${client.id}`)).toMatchObject({
@@ -77,7 +83,11 @@ test('a client with invoices can only be archived, and only an admin learns why'
 test('a technician reads the clients of their own jobs, and changes none', async () => {
   const { admin, technician } = await server.team();
   const other = await admin.post('/clients', { ...GRACE, name: 'Helen Novak' });
-  const { clientId, siteId }: any = await admin.post('/jobs', { client: GRACE, title: 'Leak', assigneeIds: [technician.member.id] });
+  const { clientId, siteId }: any = await admin.post('/jobs', {
+    client: GRACE,
+    title: 'Leak',
+    assigneeIds: [technician.member.id],
+  });
 
   expect((await technician.get<any>('/clients')).items).toMatchObject([GRACE]);
   expect(await countOf(technician, '/sites')).toBe(1);

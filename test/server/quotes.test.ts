@@ -7,7 +7,10 @@ const VALVES = { description: 'Valve', qty: 2, unitPriceMinor: 5000 };
 
 async function start() {
   const admin = await server.business();
-  const client: any = await admin.post('/clients', { name: 'Grace Lee', sites: [{ address: '218 Alder Street' }] });
+  const client: any = await admin.post('/clients', {
+    name: 'Grace Lee',
+    sites: [{ address: '218 Alder Street' }],
+  });
   const body = (more = {}) => ({ clientId: client.id, lines: [VALVES], taxRate: 0.1, ...more });
   return { admin, client, body, quote: (more = {}) => admin.post<any>('/quotes', body(more)) };
 }
@@ -34,10 +37,18 @@ test('quotes made at once are numbered without gaps, whatever is refused among t
 });
 
 test.each([
-  ['lines', { lines: [VALVES, { description: 'Discount', qty: 1, unitPriceMinor: -10001 }] }, '$0.01'],
+  [
+    'lines',
+    { lines: [VALVES, { description: 'Discount', qty: 1, unitPriceMinor: -10001 }] },
+    '$0.01',
+  ],
   ['lines', { lines: Array(501).fill(VALVES) }, '500'],
   ['lines.0.qty', { lines: [{ ...VALVES, qty: 0.0001 }] }, 'decimals'],
-  ['lines.0.unitPriceMinor', { lines: [{ ...VALVES, unitPriceMinor: null }], status: 'sent' }, 'Valve'],
+  [
+    'lines.0.unitPriceMinor',
+    { lines: [{ ...VALVES, unitPriceMinor: null }], status: 'sent' },
+    'Valve',
+  ],
   ['taxRate', { taxRate: 10 }, '100%'],
   ['validUntil', { validUntil: '2027-02-30' }, 'exist'],
 ])('a bad %s is refused with its reason', async (name, bad, reason) => {
@@ -50,7 +61,10 @@ test('an accepted quote is final, and stays as long as its job', async () => {
   const { admin, quote } = await start();
   const { id } = await quote();
   const path = `/quotes/${id}`;
-  expect(await admin.patch(path, { status: 'accepted' })).toMatchObject({ status: 'accepted', totalMinor: 11000 });
+  expect(await admin.patch(path, { status: 'accepted' })).toMatchObject({
+    status: 'accepted',
+    totalMinor: 11000,
+  });
 
   await refusal(422, admin.request('PATCH', path, { status: 'draft' }));
   await refusal(422, admin.request('PATCH', path, { lines: [{ ...VALVES, qty: 1 }] }));
@@ -61,7 +75,8 @@ test('an accepted quote is final, and stays as long as its job', async () => {
 test('lines that a colleague changed in between are not overwritten', async () => {
   const { admin, quote } = await start();
   const { id, lines } = await quote();
-  const edit = qty => admin.request('PATCH', `/quotes/${id}`, { lines: [{ ...lines[0], qty }], shown: { lines } });
+  const edit = qty =>
+    admin.request('PATCH', `/quotes/${id}`, { lines: [{ ...lines[0], qty }], shown: { lines } });
 
   await edit(3);
   await refusal(409, edit(4));
@@ -70,7 +85,10 @@ test('lines that a colleague changed in between are not overwritten', async () =
 
 test('a line may name a deleted part, but not another business’s', async () => {
   const [{ admin, body, quote }, other] = [await start(), await start()];
-  const [deleted, foreign] = [await admin.post('/parts', { name: 'Valve' }), await other.admin.post('/parts', { name: 'Valve' })];
+  const [deleted, foreign] = [
+    await admin.post('/parts', { name: 'Valve' }),
+    await other.admin.post('/parts', { name: 'Valve' }),
+  ];
   await admin.delete(`/parts/${deleted.id}`);
   const naming = ({ id }) => ({ lines: [{ ...VALVES, partId: id }] });
 

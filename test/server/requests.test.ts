@@ -62,7 +62,9 @@ describe('a technician', () => {
 
     expect(await technician.post('/requests', { ...CALL, draftId: draft.id })).toEqual(request);
     expect(request.attachmentId).toBe(draft.sourceAttachmentId);
-    expect(await dispatcher.get(`/attachments/${request.attachmentId}`)).toMatchObject({ kind: 'document' });
+    expect(await dispatcher.get(`/attachments/${request.attachmentId}`)).toMatchObject({
+      kind: 'document',
+    });
     expect((await dispatcher.get<any>('/clients')).items).toHaveLength(1);
   });
 
@@ -85,7 +87,10 @@ describe('a technician', () => {
       sites: { records: [], dropped: [siteId] },
     });
     await refusal(404, technician.request('GET', `/clients/${clientId}`));
-    expect(await technician.get(`/requests/${id}`)).toMatchObject({ enteredName: 'Grace Lee', enteredAddress: '218 Alder Street' });
+    expect(await technician.get(`/requests/${id}`)).toMatchObject({
+      enteredName: 'Grace Lee',
+      enteredAddress: '218 Alder Street',
+    });
   });
 
   test('loses that client when the office deletes the request', async () => {

@@ -6,7 +6,10 @@ import { invalid } from '../rules/refusal';
 /** A member who sees no invoices isn't told of them. */
 export function checkClientDeletion(role: Role, { hasInvoices }: { hasInvoices: boolean }): void {
   if (hasInvoices) {
-    throw invalid('id', can(role, 'invoices.manage') ? 'clients.rules.hasInvoices' : 'clients.rules.onlyArchive');
+    throw invalid(
+      'id',
+      can(role, 'invoices.manage') ? 'clients.rules.hasInvoices' : 'clients.rules.onlyArchive',
+    );
   }
 }
 
