@@ -25,7 +25,7 @@ export const isAddress = (text: string) =>
   hasPostcode(text) ||
   (countDigits(text) > 0 && findAddressWords(text).length > 0);
 
-const NAME = String.raw`\p{Lu}[\p{L}'’.-]{0,30}`;
+const NAME = String.raw`(?<!\p{Lu})\p{Lu}[\p{L}'’.-]{0,30}(?![\p{L}'’.-])`;
 const LINK = String.raw`(?:de|du|des|del|la|las|los|le|el|sur|en|der|den|dem|am|upon|[dl]['’])`;
 const NAMES = String.raw`(?:(?:${LINK} ?){0,2}${NAME} ?){1,4}`;
 const HOUSE = String.raw`\d{1,5}(?:[-/]\d{1,4})?(?: ?(?:bis|ter)\b|[a-zA-Z]\b)?`;
@@ -43,10 +43,12 @@ const AROUND_STREET_WORD = [
 ].map(([lead = '', trail = '']) => ({ lead: shape(lead), trail: shape(trail) }));
 
 const WITHOUT_STREET_WORD = [
-  String.raw`(?:(?:Alte|Neue|Große|Kleine|Obere|Untere) )?(?:${NAME})?${STREET_ENDINGS.source}\d{0,3}(?:-\d{1,3})?[a-z]?\b`,
+  String.raw`(?:(?:Alte|Neue|Große|Kleine|Obere|Untere|\p{Lu}\p{Ll}{2,15}er) )?(?<![\p{L}-])[\p{L}.-]{0,30}${STREET_ENDINGS.source}\d{0,3}(?:-\d{1,3})?[a-z]?\b`,
   String.raw`\bC/ ?${NAMES},? ?(?:n\.?[º°o]\.? ?)?${HOUSE}`,
   String.raw`\b(?:Am|Im|An|Auf|In|Zum|Zur|Unter) ${NAMES}\d{1,3}[a-z]?(?=,| in |$)`,
   String.raw`${NAME} \d{1,3}[a-z]?(?=,? (?:in )?\d{4,5} \p{Lu})`,
+  String.raw`${NAMES}\d{1,3}(?=,? \d\d?\.?[º°ª])`,
+  String.raw`(?<![\d.,])${HOUSE} ${NAMES}(?=, ${NAMES},? ?[A-Z]{2,3} \d{4})`,
 ].map(source => new RegExp(source, 'gu'));
 
 /** The flat, town and postcode after a street. */

@@ -1,6 +1,7 @@
 import { overlap, spanOfMatch, type Row, type Span } from '../layout/span';
 import { CURRENCY_MARKS } from '../words/countries';
 import { withDigitsMended } from '../words/spelling';
+import { explain, numeralsOf } from './quantities';
 import {
   captionAbove,
   captionAfter,
@@ -55,11 +56,19 @@ function figuresOf(row: Row, shape: RegExp): Figure[] {
   });
 }
 
-/** A row that names a sum and has no decimals ends in a damaged amount, or in a round one. */
+/** A row without decimals that names a sum, or multiplies out, ends in a damaged amount, or in a round one. */
 function guessAt(row: Row): Figure[] {
   const figure = figuresOf(row, UNMARKED).at(-1) ?? figuresOf(row, WHOLE).at(-1);
   if (!figure || /[\p{L}\d]/u.test(row.text.slice(figure.end).replace(CURRENCY_MARKS, ''))) {
     return [];
+  }
+  if (
+    row.cells.length > 3 &&
+    !figure.isGuess &&
+    explain(figure.value, numeralsOf(row, figure.start))?.qtyAt &&
+    isWorded(row.text)
+  ) {
+    return [figure];
   }
   const label = row.text.slice(0, figure.start);
   const { role, clarity } = captionBefore(label);
@@ -70,12 +79,26 @@ function guessAt(row: Row): Figure[] {
     : [];
 }
 
-function figuresByRow(rows: Row[]): Figure[][] {
-  const decimals = rows.map(row => figuresOf(row, DECIMAL));
+function figuresByRow(rows: Row[], dates: Span[]): Figure[][] {
+  const dateRows = new Set(dates.map(date => date.row));
+  const isNoDate = (figure: Figure) =>
+    !dateRows.has(figure.row) || !dates.some(date => overlap(date, figure));
+  const decimals = rows.map(row => figuresOf(row, DECIMAL).filter(isNoDate));
+  if (decimals.some(figures => figures.length > 0)) {
+    return rows.map(row =>
+      decimals[row.index]?.length ? (decimals[row.index] ?? []) : guessAt(row).filter(isNoDate),
+    );
+  }
   // Chilean and Colombian pesos, and many a handwritten slip, have no decimals at all.
-  return decimals.flat().length === 0
-    ? rows.map(row => figuresOf(row, WHOLE).filter(figure => !isWorded(row.text.slice(figure.end))))
-    : rows.map(row => (decimals[row.index]?.length ? (decimals[row.index] ?? []) : guessAt(row)));
+  const wholes = rows.map(row =>
+    figuresOf(row, WHOLE).filter(
+      figure => isNoDate(figure) && !isWorded(row.text.slice(figure.end)),
+    ),
+  );
+  const hasSum = wholes
+    .flat()
+    .some(({ row, start }) => SUM_ROLES.includes(captionBefore(row.text.slice(0, start)).role));
+  return hasSum ? wholes : [];
 }
 
 function withCaptions(figures: Figure[], all: Figure[][]): Amount[] {
@@ -105,8 +128,8 @@ function withCaptions(figures: Figure[], all: Figure[][]): Amount[] {
 }
 
 /** Every sum of money on the document, in reading order, with what its caption calls it. */
-export function findAmounts(rows: Row[]): Amount[] {
-  const all = figuresByRow(rows);
+export function findAmounts(rows: Row[], dates: Span[]): Amount[] {
+  const all = figuresByRow(rows, dates);
   return all.flatMap(figures => {
     const inRow = withCaptions(figures, all);
     const isSuggestedTip =

@@ -30,7 +30,9 @@ const SHAPES = [
   { isLoose: true, pattern: String.raw`(?<!\d)(\d\d)(\d\d)(20\d\d)(?= *\d\d?:\d\d)` },
 ].map(({ isLoose, pattern }) => ({ isLoose, pattern: new RegExp(pattern, 'g') }));
 
-const DAY_AND_MONTH = /(?<![\d./-])(\d\d?)(?:\/(\d\d)(?![\d/"])|\.(\d\d?)\.(?!\d))/g;
+/** Inside a line, halves, quarters and eighths are the sizes of pipes. */
+const DAY_AND_MONTH =
+  /(?<![\d./-])(\d\d?)(?:\/(\d\d|[135679]|\d(?= {2}|$))(?![\d/"])|\.(\d\d?)\.(?!\d))/g;
 const ORDINAL = '(?:st|nd|rd|th|er|[º°])?';
 const DAY_BEFORE = new RegExp(
   String.raw`(?<!#|\d[:.,]?)(\d\d?)${ORDINAL}[ ./-]{0,2}(?:(?:de|of) ?)?$`,

@@ -44,7 +44,10 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
   const usualHeight = heights.sort((a, b) => a - b)[heights.length >> 1] ?? 0;
   const outerRows = rows.filter(({ index }) => Math.min(index, rows.length - index) < OUTER_ROWS);
   const dates = findDates(rows, context.today);
-  const amounts = findAmounts(rows);
+  const amounts = findAmounts(
+    rows,
+    dates.filter(date => date.hasYear && !date.isLoose),
+  );
   const taxLines = findTaxLines(amounts);
   // A tax table under the total has headings much like those of the items.
   const lastSum = withRole(amounts, 'grandTotal', 'total', 'subtotal').find(
@@ -53,6 +56,8 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
   const [tableHeading] = rows
     .slice(0, lastSum?.row.index)
     .flatMap(row => tableHeadingIn(row) ?? []);
+  const items = findItems(amounts, taxLines, tableHeading);
+  const itemRows = new Set(items.map(item => item.total.row));
   return {
     context,
     rows,
@@ -60,12 +65,15 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
     usualHeight,
     origin: originOf(text, context.business),
     titles: findTitles(outerRows),
-    names: findNames(outerRows, usualHeight),
+    names: findNames(
+      outerRows.filter(row => !itemRows.has(row)),
+      usualHeight,
+    ),
     dates,
     references: findReferences(outerRows, dates),
     amounts,
     taxLines,
     tableHeading,
-    items: findItems(amounts, taxLines, tableHeading),
+    items,
   };
 }

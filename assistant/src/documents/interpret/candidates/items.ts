@@ -1,9 +1,9 @@
 import { LIMITS, sumOf } from '@vanclerk/core';
 import type { Row } from '../layout/span';
 import { countLetters } from '../words/spelling';
-import { byRow, signed, type Amount } from './amounts';
+import { byRow, signed, withRole, type Amount } from './amounts';
 import { explain, numeralsOf, type Pricing } from './quantities';
-import type { Role } from './roles';
+import { captionOf, isWorded, type Role } from './roles';
 import type { TableHeading } from './table';
 import type { TaxLine } from './taxes';
 
@@ -60,12 +60,26 @@ export function findItems(amounts: Amount[], taxLines: TaxLine[], heading?: Tabl
         index === 0 ? pricing : pricing?.qtyAt && pricing.price.decimals > 1,
       )
       .sort((a, b) => meritOf(b) - meritOf(a));
-    const role = total.isHeading || total.clarity < 0.6 ? null : total.role;
+    // "Card reader" and "round bar" are goods if they have a quantity and a price.
+    const isGoods =
+      priced?.pricing?.qtyAt && inRow.length > 1 && total.clarity < 1 && !taxRows.has(row);
+    const role = total.isHeading || total.clarity < 0.6 || isGoods ? null : total.role;
     const isProven = !!priced?.pricing?.qtyAt && CHARGES.includes(role);
     const isTaxRow = taxRows.has(row) && (!isProven || countLetters(row.text) < 6);
     const isRunningSum =
       Math.abs(sum) === total.value && (items.length > 1 || !!heading) && !isProven;
-    if (SUMS.includes(role) || PAYMENTS.includes(role) || isTaxRow || isRunningSum) {
+    const isStripOfSums =
+      !isWorded(row.text) &&
+      items.length > 0 &&
+      captionOf(row.previous?.text ?? '').clarity > 0.6 &&
+      withRole(inRow, 'grandTotal', 'due', 'tax', 'taxTotal').length > 0;
+    if (
+      isStripOfSums ||
+      SUMS.includes(role) ||
+      PAYMENTS.includes(role) ||
+      isTaxRow ||
+      isRunningSum
+    ) {
       isClosed = items.length > 0;
     } else if (
       isClosed ? isProven && heading : CHARGES.includes(role) && (priced || !isWorking(row))

@@ -35,5 +35,6 @@ export function labelOf<Kind>(value: Span, find: Lexicon<Kind>): Label<Kind> {
   const text = before(value)?.text.replace(/^.*\d{3}/, '') ?? '';
   const beside = { text, terms: find(text), isAbove: false };
   const over = beside.terms.length > 0 ? undefined : labelAbove(value, find);
-  return over?.terms.length ? over : beside;
+  const telling = over?.terms.filter(term => term.isExact || term.end - term.start > 7) ?? [];
+  return over && coverageOf(over.text, telling) > 0.3 ? over : beside;
 }

@@ -21,6 +21,7 @@ export interface Name {
 }
 
 const SEPARATOR = / ?[·•|] ?| [-–—] |[,;] ?| ?\(/g;
+const LETTER_SPACED = /(?<!\S)(?:\p{L} ){3,}\p{L}(?!\S)/gu;
 const DANGLING = /(?:&|\b(?:and|et|und|y|de|du|des|of|the))$/i;
 
 export const bareName = (text: string) =>
@@ -118,7 +119,8 @@ export function findNames(rows: Row[], usualHeight: number): Name[] {
     text: spans
       .map(span => span.text)
       .join(' ')
-      .replace(/ +/g, ' '),
+      .replace(/ +/g, ' ')
+      .replace(LETTER_SPACED, word => word.replaceAll(' ', '')),
     spans,
     isIntroduced,
   });
@@ -129,7 +131,7 @@ export function findNames(rows: Row[], usualHeight: number): Name[] {
       const first = nameIn(cell);
       const second = first.end === cell.end ? continuationOf(first, usualHeight) : undefined;
       return [
-        nameOf([first]),
+        ...(cell.text.endsWith(':') ? [] : [nameOf([first])]),
         ...(second ? [nameOf([first, second])] : []),
         ...introducedIn(cell).map(span => nameOf([nameIn(span)], true)),
       ];

@@ -23,7 +23,7 @@ export interface Pricing {
 }
 
 const NUMERAL =
-  /(?<![\d.,/])(?:[1-9]\d{0,2}(?:[.,' ]\d{3})+(?=[.,]\d)|\d{1,6})(?:[.,](\d{1,4}))?(?![\d"])/g;
+  /(?<![\d.,/])(?:[1-9]\d{0,2}(?:[.,' ]\d{3})+(?=[.,]\d)|\d{1,3}'\d{3}|\d{1,6})(?:[.,](\d{1,4}))?(?![\d"])/g;
 const MOST_NUMERALS = 8;
 /** Cable and fixings are priced by the hundred or the thousand. */
 const PRICE_UNITS = [1, 100, 1000, 10];

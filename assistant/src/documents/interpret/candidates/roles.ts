@@ -3,7 +3,7 @@ import { centreOf, partOf, sharedWidth, spanOf, widthOf, type Span } from '../la
 import { findAmountLabels, type AmountLabel } from '../words/amountLabels';
 import { CURRENCY_MARKS } from '../words/countries';
 import { hasKind, type Term } from '../words/lexicon';
-import { countLetters, coverageOf } from '../words/spelling';
+import { countLetters, countWords, coverageOf } from '../words/spelling';
 
 export type Role = Exclude<AmountLabel, 'including' | 'containing' | 'excluding'>;
 
@@ -77,7 +77,12 @@ export function captionOf(printed: string): Caption {
   const terms = findAmountLabels(text);
   const role = roleOf(terms);
   const isExact = terms.some(term => term.isExact);
-  const clarity = Math.min(1, coverageOf(text, terms) * 1.5) * (isExact ? 1 : 0.8);
+  // In "estimated tax" the unknown word only qualifies the known one.
+  const isQualified =
+    isExact && countWords(text) <= 4 && countLetters(text.slice(terms.at(-1)?.end)) === 0;
+  const clarity =
+    Math.min(1, Math.max(coverageOf(text, terms) * 1.5, isQualified ? 0.5 : 0)) *
+    (isExact ? 1 : 0.8);
   return role && (isExact || clarity > 0.5) ? { role, clarity, isHeading: false } : NO_CAPTION;
 }
 
@@ -86,14 +91,13 @@ export function captionBefore(text: string): Caption {
   const cells = text
     .replace(/^.* {2}[\d.,]+ {2}(?=.*\p{L}{3})/u, '')
     .split('  ')
-    .filter(cell => countLetters(wordsIn(cell)) > 0);
+    .filter(cell => countLetters(wordsIn(cell)) > 0)
+    .slice(-8);
   const [nearest, ...wider] = cells.map((_, count) => captionOf(cells.slice(-count - 1).join(' ')));
-  return wider
-    .slice(0, 8)
-    .reduce(
-      (best, caption) => (caption.clarity >= Math.min(best.clarity, 0.95) ? caption : best),
-      nearest ?? NO_CAPTION,
-    );
+  return wider.reduce(
+    (best, caption) => (caption.clarity >= Math.min(best.clarity, 0.95) ? caption : best),
+    nearest ?? NO_CAPTION,
+  );
 }
 
 /** Headings that stand close are read as one cell, so the one over the amount is picked out. */

@@ -1,10 +1,10 @@
 import { blockUnder } from '../layout/neighbours';
 import { paragraphsOf, type Paragraph } from '../layout/paragraphs';
 import { overlap, type Span } from '../layout/span';
-import { countWords } from '../words/spelling';
+import { countDigits, countWords } from '../words/spelling';
 import { findLetterWords, type FormLabel } from '../words/workOrders';
 import type { Findings } from '.';
-import { hasPostcode } from './addresses';
+import { EMAIL, isAddress, namesStreet } from './addresses';
 import { findEntries, type Entry } from './form';
 import { isSameParty } from './names';
 
@@ -34,7 +34,7 @@ export const linesOf = (sheet: Sheet, ...kinds: FormLabel[]) =>
 export const isProse = (text: string) =>
   (text.match(/(?<!\S)\p{Ll}{2,}(?![\w.]*@)/gu)?.length ?? 0) >= 3 && countWords(text) >= 6;
 
-export function sheetOf({ rows: allRows, context }: Findings): Sheet {
+export function sheetOf({ rows: allRows, dates, context }: Findings): Sheet {
   const rows = allRows.slice(0, ROWS_READ);
   const cells = rows.flatMap(row => row.cells);
   const entries = findEntries(rows);
@@ -44,15 +44,27 @@ export function sheetOf({ rows: allRows, context }: Findings): Sheet {
   const ownBlock = cells
     .filter(cell => isSameParty(cell.text, context.business.name) && !isProse(cell.text))
     .flatMap(cell => {
-      const block = [cell, ...blockUnder(cell, 4)];
-      const end = block.findIndex(
-        (line, index) =>
-          index > 0 &&
-          (isAmong([line], labels) ||
-            isProse(line.text) ||
-            (hasPostcode(block[index - 1]?.text.slice(1) ?? '') && countWords(line.text) > 1)),
-      );
-      return end < 0 ? block : block.slice(0, end);
+      const lines = [cell, ...blockUnder(cell, 4)];
+      const isOver = (line: Span, index: number) => {
+        const isReachable =
+          (countDigits(line.text) > 6 && !isAmong([line], dates)) || EMAIL.test(line.text);
+        const isTagline = index === 1 && cell.row.index < 2;
+        const isComplete =
+          lines.slice(0, index).some(({ text }) => namesStreet(text)) && namesStreet(line.text);
+        return (
+          isAmong([line], labels) ||
+          isProse(line.text) ||
+          isComplete ||
+          !(
+            isAddress(line.text) ||
+            isReachable ||
+            isTagline ||
+            (index === 1 && /^\d+ \p{Lu}|\p{Ll} \d+$/u.test(line.text))
+          )
+        );
+      };
+      const end = lines.findIndex((line, index) => index > 0 && isOver(line, index));
+      return end < 0 ? lines : lines.slice(0, end);
     });
   const closing = cells.findLast(({ text }) => {
     const [opening] = findLetterWords(text);

@@ -1,6 +1,7 @@
 import type { Rect } from '../../transcript';
-import { partOf, spanOf, type Row } from '../layout/span';
+import { partOf, type Row } from '../layout/span';
 import { findColumns, type Column } from '../words/columns';
+import { CURRENCY_MARKS } from '../words/countries';
 import { coverageOf } from '../words/spelling';
 
 /** The row that heads the line items, and where its known columns stand. */
@@ -20,10 +21,14 @@ export function tableHeadingIn(row: Row): TableHeading | undefined {
   );
   const columns = Object.fromEntries(terms.toReversed().map(term => [term.kind, term.rect]));
   const telling = TELLING.filter(column => column in columns);
-  const isPriced = 'price' in columns || 'total' in columns;
+  const isPriced =
+    'price' in columns ||
+    'total' in columns ||
+    row.text.search(CURRENCY_MARKS) >= 0 ||
+    ('qty' in columns && row.cells.length > 3);
   return telling.length >= 2 &&
     isPriced &&
-    coverageOf(spanOf(row).text, terms) > 1.2 / telling.length
+    coverageOf(row.text, terms) > 1.2 / Math.max(telling.length, row.cells.length)
     ? { row, columns }
     : undefined;
 }

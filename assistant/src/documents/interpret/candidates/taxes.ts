@@ -43,6 +43,10 @@ const isUnderTaxHeading = (row: Row) =>
 
 /** A row of a tax table proves itself: one amount is the rate's share of another. */
 function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
+  if (amounts.length < 2) {
+    return [];
+  }
+  const isHeaded = isUnderTaxHeading(row);
   const printed = percentsIn(row.text);
   const bare = numbersIn(row.text, /\d+(?:[.,]\d+)?/g).filter(n => USUAL_TAX_PERCENTS.includes(n));
   const isRate = (amount: Amount, index: number) =>
@@ -70,8 +74,7 @@ function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
           ...(isWhole || tax.role === 'tax' || isBesideTotal ? USUAL_TAX_PERCENTS : []),
         ].find(rate => isTaxOn(net, rate, tax.value));
         const isProven =
-          percent &&
-          ((isWhole && printed.includes(percent)) || isBesideTotal || isUnderTaxHeading(row));
+          percent && ((isWhole && printed.includes(percent)) || isBesideTotal || isHeaded);
         const usesRateAsAmount = [net, net + tax.value, tax.value].includes(rateValue ?? -1);
         const merit =
           3 * Number(isWhole) + Number(values.includes(net)) - 2 * Number(usesRateAsAmount);
@@ -91,7 +94,8 @@ function standingAlone(tax: Amount, near: Amount[]): TaxLine[] {
     [...values, ...values.map(value => value - tax.value)].find(
       value => percent && isTaxOn(value, percent, tax.value),
     ) ?? null;
-  const isCaptioned = (tax.role === 'tax' || tax.role === 'taxTotal') && tax.clarity > 0.2;
+  const isCaptioned =
+    (tax.role === 'tax' || tax.role === 'taxTotal') && tax.clarity > (percent ? 0.1 : 0.4);
   // Local sales taxes have odd rates, which no discount or surcharge has.
   const isUsual = USUAL_TAX_PERCENTS.includes(percent ?? 0) || !Number.isInteger(percent);
   const isAdded = net !== null && values.includes(net) && values.includes(net + tax.value);
@@ -129,9 +133,12 @@ export function findTaxLines(amounts: Amount[]): TaxLine[] {
 export function taxSumsOf(all: TaxLine[]): TaxSum[] {
   const detailOf = (line: TaxLine) => Number(line.net !== null) + Number(line.percent !== null);
   const charged = all.filter(line => line.tax.value > 0).slice(-3 * MOST_LINES);
+  // A state and its city may charge the same.
+  const hasTwinAbove = ({ tax }: TaxLine) =>
+    charged.some(other => other.tax.value === tax.value && other.tax.row === tax.row.previous);
   return distinct(
     charged.toReversed().sort((a, b) => detailOf(b) - detailOf(a)),
-    line => line.tax.value,
+    line => (hasTwinAbove(line) ? -line.tax.value : line.tax.value),
   )
     .slice(0, MOST_LINES)
     .sort((a, b) => a.tax.row.index - b.tax.row.index)
@@ -139,6 +146,10 @@ export function taxSumsOf(all: TaxLine[]): TaxSum[] {
     .map(lines => ({ lines, value: sumOf(lines, line => line.tax.value) }))
     .filter(
       ({ lines, value }) =>
-        value > 0 && !lines.some(line => line.tax.value * 2 === value && line.percent === null),
+        value > 0 &&
+        !(
+          lines.length > 2 &&
+          lines.some(line => line.tax.value * 2 === value && line.percent === null)
+        ),
     );
 }

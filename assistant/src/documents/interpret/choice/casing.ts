@@ -38,8 +38,7 @@ function capitalised(word: string, offset: number, text: string): string {
 }
 
 /** A name as a person would write it. One that isn't in capitals is left as it is. */
-export function asName(printed: string): string {
-  const text = /^(?:\S +){3,}\S$/.test(printed) ? printed.replaceAll(' ', '') : printed;
+export function asName(text: string): string {
   return isShouted(text) && !CHAIN_CATEGORIES.has(text)
     ? text.replace(/(?<![\p{L}\d])\p{L}+(?![\p{L}\d])/gu, capitalised)
     : text;

@@ -22,13 +22,7 @@ export function chooseDay(candidates: DayCandidate[], bar: Bar): Choice<Calendar
 }
 
 export function chooseIssueDate(days: Day[], findings: Findings): Choice<CalendarDate> | undefined {
-  const choice = chooseDay(
-    weighIssueDates(
-      days.filter(day => day.label !== 'due'),
-      findings,
-    ),
-    ISSUE_DATE,
-  );
+  const choice = chooseDay(weighIssueDates(days, findings), ISSUE_DATE);
   const tomorrow = addDays(findings.context.today, 1);
   return (
     choice && {

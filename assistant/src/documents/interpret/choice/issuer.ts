@@ -9,6 +9,7 @@ import { choose, type Bar, type Choice } from './choice';
 
 const NAME: Bar = { taken: 0.5, sure: 3.5 };
 
+const CHAINS = [...CHAIN_CATEGORIES.keys()].map(name => ({ name, plain: lettersAndDigits(name) }));
 const LETTER_FOR: Record<string, string> = { 0: 'O', 1: 'I', 5: 'S', 8: 'B' };
 
 /** Mends what OCR did to a name: a digit inside a word, or a few wrong letters in a chain's logo. */
@@ -16,9 +17,8 @@ function respelled({ value, spans }: Candidate<string>): string {
   if (confidenceOf(spans) > 0.9) {
     return value;
   }
-  const chain = [...CHAIN_CATEGORIES.keys()].find(
-    known => likeness(lettersAndDigits(known), bareName(value)) >= 0.8,
-  );
+  const bare = bareName(value);
+  const chain = CHAINS.find(({ plain }) => likeness(plain, bare) >= 0.8)?.name;
   return (
     chain ??
     value

@@ -4,7 +4,7 @@ import { signed } from '../candidates/amounts';
 import type { Item } from '../candidates/items';
 import { likenessToQuantity, numeralsOf, unitPriceOf } from '../candidates/quantities';
 import { tableHeadingIn, type TableHeading } from '../candidates/table';
-import { gapBetween, rowsNear } from '../layout/neighbours';
+import { cellOf, gapBetween, rowsNear } from '../layout/neighbours';
 import { overlap, sharedWidth, spanOf, type Row, type Span } from '../layout/span';
 import { findUnits } from '../words/columns';
 import { CURRENCY_MARKS } from '../words/countries';
@@ -27,13 +27,22 @@ const isCode = ({ text }: Span) =>
   countDigits(text) >= 3 &&
   !/^\d+(?:X\d+)*[A-Z]{1,3}$|^\d+X\d+$|^\d\d?[./]\d\d\b/.test(text);
 
-/** Without a price to check it by: what stands in the quantity's column, or a small number first. */
+/** Without a price to check it by: what stands in the quantity's column, or a small number by itself. */
 function quantityOf({ total, pricing }: Item, columns: Columns): { qty: number; qtyAt?: Span } {
-  const qtyAt = numeralsOf(total.row, total.start).find(numeral =>
-    columns.qty
-      ? likenessToQuantity(numeral, columns.qty) >= 5
-      : numeral.start === 0 && /^\d\d? ?x? /i.test(total.row.text),
-  );
+  const qtyAt = numeralsOf(total.row, total.start)
+    .sort((a, b) => b.start - a.start)
+    .find(numeral => {
+      if (columns.qty) {
+        return isUnder(numeral, columns.qty) && likenessToQuantity(numeral) > 1;
+      }
+      const standsAlone =
+        cellOf(numeral).text === numeral.text && /^[1-9]\d{0,2}$/.test(numeral.text);
+      const isMultiplier =
+        /\p{L} [x×] ?\d{1,3}$/u.test(cellOf(numeral).text) && numeral.end === cellOf(numeral).end;
+      return (
+        standsAlone || isMultiplier || (numeral.start === 0 && /^\d\d? ?x? /i.test(total.row.text))
+      );
+    });
   return pricing ?? { qty: qtyAt?.value || 1, qtyAt };
 }
 

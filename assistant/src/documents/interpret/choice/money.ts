@@ -2,27 +2,26 @@ import { currencyExponent, fromPercent, LIMITS, multiply, type Doubt } from '@va
 import type { Findings } from '../candidates';
 import { withRole } from '../candidates/amounts';
 import { workingsOf, type Workings } from '../evidence/arithmetic';
-import { isOneDigitOff, weighTotals, type TotalCandidate } from '../evidence/total';
+import {
+  isOneDigitOff,
+  proofsOf,
+  weighTotals,
+  witnessesOf,
+  type TotalCandidate,
+} from '../evidence/total';
 import { highest } from '../evidence/weigh';
 import { confidenceOf } from '../layout/span';
 import { findAmountLabels } from '../words/amountLabels';
 import { hasKind } from '../words/lexicon';
 import { firstDoubt, MOST_ALTERNATIVES, plainly, type Choices, type Option } from './choice';
 
-const TAKEN = 1;
+const TAKEN = 0;
 const CLEAR_LEAD = 2;
 const LEGIBLE = 0.85;
 
 /** Amounts are read in hundredths, whatever decimals their currency has. */
 export const minorUnits = (hundredths: number, currency: string) =>
   Math.min(LIMITS.amountMinor, multiply(hundredths, 10 ** currencyExponent(currency) / 100));
-
-const proofsOf = ({ signs }: TotalCandidate) =>
-  [
-    signs.netPlusTax || signs.sumOfColumn || signs.fitsTaxRate,
-    signs.cashLessChange,
-    signs.sumOfItems,
-  ].filter(Boolean).length;
 
 function doubtOf(
   total: TotalCandidate,
@@ -32,7 +31,9 @@ function doubtOf(
 ): Doubt | null {
   const { value, signs, printings } = total;
   const { amounts, items } = findings;
-  const witnesses = proofsOf(total) + new Set(printings.map(amount => amount.row)).size;
+  const witnesses = witnessesOf(total) + Number(signs.fitsTaxRate && !signs.netPlusTax);
+  const isCalledTotal = Number(signs.captioned) >= 0.4;
+  const isProven = proofsOf(total) > 0 || signs.fitsTaxRate;
   const isAlone = witnesses < 2;
   const differs = (values: number[]) =>
     values.length > 0 && !values.some(other => Math.abs(other - value) < 5);
@@ -40,9 +41,23 @@ function doubtOf(
     withRole(amounts, role)
       .filter(amount => amount.value > 0 && amount.clarity > 0.7)
       .map(amount => amount.value);
+  const isUnexplained =
+    !(signs.netPlusTax || signs.paid || signs.cashLessChange || signs.rounded) &&
+    rivals.some(
+      rival =>
+        rival.signs.netPlusTax &&
+        rival.signs.fitsTaxRate &&
+        Number(rival.signs.captioned) > 0.3 &&
+        !rival.signs.ofOneRate,
+    );
   return firstDoubt({
     amount_due_differs: differs(valuesOf('due')) && withRole(amounts, 'account', 'paid').length > 0,
-    sums_disagree: proofsOf(total) === 0 && witnesses < 3 && differs(workings.netPlusTax),
+    sums_disagree:
+      isUnexplained ||
+      ((isCalledTotal || signs.paid
+        ? !isProven && witnesses < 3
+        : !signs.fitsTaxRate && !signs.netPlusTax && !signs.cashLessChange) &&
+        differs(workings.netPlusTax)),
     payment_disagrees: witnesses < 3 && differs([...workings.cashLessChange, ...valuesOf('card')]),
     several_candidates: rivals.some(rival => total.score - rival.score < CLEAR_LEAD),
     hard_to_read:
@@ -51,7 +66,7 @@ function doubtOf(
     lines_disagree: isAlone && items.length > 0,
     unconfirmed:
       Number(signs.captioned) < 0.6 &&
-      (proofsOf(total) === 0 || witnesses < 3) &&
+      (!isProven || witnesses < 3 || !(isCalledTotal || signs.paid || signs.cashLessChange)) &&
       !signs.netPlusTax,
   });
 }

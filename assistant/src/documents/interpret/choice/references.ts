@@ -32,7 +32,7 @@ function orderReferenceIn(cell: Span): Span | undefined {
   const rest = cell.text.slice(end);
   const beside = after(partOf(cell, term.start, end));
   if (/[\p{L}\d]/u.test(rest)) {
-    return /^\.? ?:|^\W+\S*\d/.test(rest) && !beside?.text.includes(':') ? beside : undefined;
+    return /^[. ]*:|^\W+\S*\d/.test(rest) && !beside?.text.includes(':') ? beside : undefined;
   }
   const isInStrip =
     !rest.includes(':') && !/\d/.test(beside?.text ?? '') && cell.row.cells.length > 2;

@@ -34,7 +34,8 @@ export function chooseRefund(
   const notice = isExchange ? undefined : notices(findings, 'refund', 0.7).find(isOfTotal);
   const hasMinus =
     printed?.isNegative &&
-    withRole([printed], 'cash', 'card', 'paid').length === 0 &&
+    (withRole([printed], 'cash', 'card', 'paid').length === 0 ||
+      withRole(amounts, 'subtotal', 'net').some(net => net.isNegative)) &&
     (items.length === 0 ||
       amounts.filter(amount => amount.isNegative).length > 1 ||
       !printed.row.isScanned);

@@ -3,9 +3,9 @@ import type { Findings } from '../candidates';
 import { addressesIn, hasPostcode, isAddress } from '../candidates/addresses';
 import type { Entry } from '../candidates/form';
 import { entriesOf, isAmong, isProse, linesOf, type Sheet } from '../candidates/sheet';
-import { below, cellOf } from '../layout/neighbours';
+import { below, cellOf, gapBetween } from '../layout/neighbours';
 import { BULLET, runsOn, sentencesOf, type Paragraph } from '../layout/paragraphs';
-import { typeSizeOf, type Span } from '../layout/span';
+import { spanOf, typeSizeOf, type Row, type Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import { findReferenceLabels } from '../words/references';
 import { clipped, countWords, coverageOf } from '../words/spelling';
@@ -17,6 +17,9 @@ const TITLE_LENGTH = 80;
 const LETTERHEAD_ROWS = 3;
 
 const isSmallPrint = ({ text }: { text: string }) => hasKind(findLetterWords(text), 'smallPrint');
+
+const isFooter = (row: Row) =>
+  !row.next && !!row.previous && gapBetween(spanOf(row), spanOf(row.previous)) > 4;
 
 function isGreeting(text: string): boolean {
   const [opening] = findLetterWords(text);
@@ -35,7 +38,12 @@ function bodyOf(findings: Findings, sheet: Sheet, used: Span[]): Paragraph[] {
     ...sheet.entries.flatMap(entry => {
       const [first] = entry.lines;
       if (!isVague(entry)) {
-        return [entry.label, ...entry.lines.slice(0, 4)];
+        return [
+          entry.label,
+          ...entry.lines.filter(
+            (line, index) => index === 0 || (index < 3 && !/ \p{Ll}{4}/u.test(line.text)),
+          ),
+        ];
       }
       return first && countWords(first.text) > 2
         ? cellOf(first) === cellOf(entry.label)
@@ -48,7 +56,7 @@ function bodyOf(findings: Findings, sheet: Sheet, used: Span[]): Paragraph[] {
   // Where the work is labelled, only the rest of its table or list is looked for.
   const isNearWork = ({ row }: Span) =>
     labelled.length === 0
-      ? row.index >= LETTERHEAD_ROWS && !!row.next
+      ? row.index >= LETTERHEAD_ROWS && !isFooter(row)
       : labelled.some(line => line.row === row);
   return sheet.paragraphs.filter(paragraph => {
     const { text, lines } = paragraph;
@@ -56,11 +64,14 @@ function bodyOf(findings: Findings, sheet: Sheet, used: Span[]): Paragraph[] {
     const isHeadline = words > 2 && typeSizeOf(lines) > findings.usualHeight * 1.3;
     const isLater =
       words > 3 &&
-      lines.every(({ row }) => row.index > (labelled[0]?.row.index ?? Infinity) && row.next);
+      lines.every(({ row }) => row.index > (labelled[0]?.row.index ?? Infinity) && !isFooter(row));
     const isTask =
       !isAmong(lines, claimed) &&
       addressesIn(text).length === 0 &&
-      coverageOf(text, findReferenceLabels(text)) < 0.6 &&
+      coverageOf(
+        text,
+        findReferenceLabels(text).filter(term => term.isExact),
+      ) < 0.6 &&
       (words > 4 || !hasPostcode(text)) &&
       (words > 1 || (labelled.length > 0 && /^\p{L}{5,}$/u.test(text))) &&
       (BULLET.test(text) || isHeadline || isLater || lines.some(isNearWork));

@@ -2,6 +2,8 @@ import { sumOf } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { byRow, signed, withRole, type Amount } from '../candidates/amounts';
 import { taxSumsOf } from '../candidates/taxes';
+import { findAmountLabels } from '../words/amountLabels';
+import { hasKind } from '../words/lexicon';
 
 /** What the document's other figures say that its total must be. */
 export interface Workings {
@@ -20,6 +22,7 @@ export interface Workings {
 
 const LONGEST_SUM = 7;
 const SMALLEST_COIN = 5;
+const BANKNOTE = 500;
 
 function columnSumsOf(column: Amount[]): Workings['columnSums'] {
   return column.flatMap((sum, index) => {
@@ -40,9 +43,16 @@ function paymentsOf(column: Amount[]) {
     const previous = recent.at(-1);
     const isChange = withRole([change], 'change').length > 0;
     const isUncaptioned =
-      !change.role &&
-      previous?.role === 'cash' &&
-      recent.some(({ value }) => value === previous.value - change.value);
+      previous &&
+      (previous.role === 'cash'
+        ? !change.role
+        : previous.value % BANKNOTE === 0 &&
+          [change.row, change.row.next].some(row =>
+            hasKind(findAmountLabels(row?.text ?? ''), 'change'),
+          )) &&
+      recent
+        .slice(0, -1)
+        .some(({ value }) => value === previous.value - change.value && value !== change.value);
     const given =
       withRole(recent, 'cash', 'paid', 'card').findLast(({ value }) => value > change.value) ??
       previous;

@@ -22,6 +22,7 @@ export interface Day {
 export type DayCandidate = Candidate<CalendarDate> & Pick<Day, 'swapped'>;
 
 const OLDEST_DAYS = 25 * 365;
+const USUAL_TERMS = [10, 14, 15, 21, 28, 30, 45, 60, 90];
 const MOST_DATES = 100;
 /** "Lyon, le" or "Bonn, den", before the date of a letter. */
 const DATELINE = /^\p{Lu}[\p{L} .'-]{3,30}, ?(?:\p{Ll}{1,3} ?)?$/u;
@@ -48,7 +49,9 @@ function ordersOf({ dates, origin }: Findings): { orders: DateOrder[]; isSettled
   if (proves(unusual, usual) && !proves(usual, unusual)) {
     return { orders: [unusual, usual, 'yearFirst'], isSettled: true };
   }
-  const isSettled = proves(usual, unusual) || !MIXED_ORDER_COUNTRIES.includes(origin.country);
+  const isSettled =
+    (proves(usual, unusual) && proves(usual, 'yearFirst')) ||
+    !MIXED_ORDER_COUNTRIES.includes(origin.country);
   return { orders: [usual, unusual, 'yearFirst'], isSettled };
 }
 
@@ -114,6 +117,11 @@ const WEIGHTS = {
   withTime: 2,
   repeated: 1.5,
   early: 1.5,
+  /** Another date is the usual number of days to pay later. */
+  startsTerms: 1,
+  endsTerms: -1.5,
+  /** An invoice follows its order and its delivery by a few days. */
+  shortlyBeforeAnother: -1,
   ofCorrectedInvoice: -6,
   loose: -1.5,
   ahead: -4,
@@ -126,33 +134,44 @@ export function weighIssueDates(
   days: Day[],
   { context, rows, titles, items }: Findings,
 ): DayCandidate[] {
-  const dated = days.filter(day => day.printed.hasYear);
+  const isCredit = titles[0]?.kind === 'creditNote';
+  const dated = days
+    .filter(day => day.printed.hasYear)
+    .map(day => ({ ...day, ahead: daysBetween(context.today, day.value) }));
   return ranked(
-    dated.map(day => {
-      const { printed, value, label } = day;
-      const score = weigh(WEIGHTS, {
-        calledIssueDate: label === 'issued',
-        calledDate: label === 'date',
-        calledOrderDate: label === 'ordered',
-        calledOtherwise:
-          label === 'other' ||
-          label === 'delivery' ||
-          label === 'deadline' ||
-          (label === 'wanted' && 0.4),
-        byTitle: titles.some(({ row }) => row === printed.row || row === printed.row.previous),
-        calledUnknown: !label && /\p{L}{4} ?: *$/u.test(printed.row.text.slice(0, printed.start)),
-        withTime: TIME.test(printed.row.text),
-        repeated: dated.some(other => other !== day && other.value === value),
-        early: share(1 - printed.row.index / rows.length),
-        ofCorrectedInvoice:
-          titles[0]?.kind === 'creditNote' &&
-          hasKind(findReferenceLabels(before(printed)?.text ?? ''), 'invoice'),
-        loose: printed.isLoose,
-        ahead: value > addDays(context.today, 1),
-        ancient: daysBetween(value, context.today) > OLDEST_DAYS,
-        onItemRow: items.some(item => item.total.row === printed.row),
-      });
-      return { ...day, spans: [printed], score };
-    }),
+    dated
+      .filter(day => day.label !== 'due')
+      .map(day => {
+        const { printed, value, label } = day;
+        const gaps = dated.map(other => other.ahead - day.ahead);
+        const score = weigh(WEIGHTS, {
+          calledIssueDate: label === 'issued',
+          calledDate: label === 'date',
+          calledOrderDate: label === 'ordered',
+          calledOtherwise:
+            label === 'other' ||
+            label === 'delivery' ||
+            label === 'deadline' ||
+            (label === 'wanted' && 0.4),
+          byTitle: titles.some(({ row }) => row === printed.row || row === printed.row.previous),
+          calledUnknown: !label && /\p{L}{4} ?: *$/u.test(printed.row.text.slice(0, printed.start)),
+          withTime: TIME.test(printed.row.text),
+          repeated: dated.some(other => other !== day && other.value === value),
+          startsTerms: !isCredit && gaps.some(gap => USUAL_TERMS.includes(gap)),
+          endsTerms: !isCredit && !label && gaps.some(gap => USUAL_TERMS.includes(-gap)),
+          shortlyBeforeAnother: dated.some(
+            other =>
+              other.label !== 'delivery' && other.ahead > day.ahead && other.ahead < day.ahead + 7,
+          ),
+          early: share(1 - printed.row.index / rows.length),
+          ofCorrectedInvoice:
+            isCredit && hasKind(findReferenceLabels(before(printed)?.text ?? ''), 'invoice'),
+          loose: printed.isLoose,
+          ahead: day.ahead > 1,
+          ancient: day.ahead < -OLDEST_DAYS,
+          onItemRow: items.some(item => item.total.row === printed.row),
+        });
+        return { ...day, spans: [printed], score };
+      }),
   );
 }

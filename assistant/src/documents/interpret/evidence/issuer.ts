@@ -3,12 +3,12 @@ import type { Findings } from '../candidates';
 import { isAddress, namesStreet, WEB_ADDRESS } from '../candidates/addresses';
 import { bareName, isNameEnding, isSameParty, legalFormOf, type Name } from '../candidates/names';
 import { after, below, blockOver, blockUnder, cellOf } from '../layout/neighbours';
-import { overlap, partOf, typeSizeOf, wordsOf, type Span } from '../layout/span';
+import { overlap, partOf, spanOf, trimmed, typeSizeOf, wordsOf, type Span } from '../layout/span';
 import { findAmountLabels } from '../words/amountLabels';
 import { findDateLabels } from '../words/calendar';
 import { findChains } from '../words/chains';
 import { hasKind } from '../words/lexicon';
-import { findHeadingWords } from '../words/parties';
+import { BANKS, findHeadingWords } from '../words/parties';
 import { findReferenceLabels } from '../words/references';
 import {
   countDigits,
@@ -35,6 +35,7 @@ const WEIGHTS = {
   address: -6,
   afterAddress: -1.5,
   fragment: -3,
+  bank: -3,
   digits: -4,
   amongFigures: -5,
   sentence: -3,
@@ -91,6 +92,20 @@ function chainsIn({ names }: Findings): Name[] {
       spans: [partOf(cell, term.start, term.end)] as Name['spans'],
       isIntroduced: hasKind(findHeadingWords(cell.text), 'greeting'),
     })),
+  );
+}
+
+/** Words anywhere in a line that spell the shop's web address. */
+function namedLike(domains: string[], names: Name[]): Name[] {
+  const rows = domains.length > 0 ? [...new Set(names.map(name => name.spans[0].row))] : [];
+  return rows.flatMap(row =>
+    row.words.flatMap((first, index) =>
+      row.words
+        .slice(index, index + 4)
+        .filter(last => domains.includes(lettersAndDigits(row.text.slice(first.start, last.end))))
+        .map(last => trimmed(spanOf(row, first.start, last.end)))
+        .map((span): Name => ({ text: span.text, spans: [span], isIntroduced: false })),
+    ),
   );
 }
 
@@ -156,10 +171,15 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
         isMisplacedChain ||
         WEB_ADDRESS.test(text) ||
         isAddress(text) ||
-        (!isChain && !hasLegalForm && isAddress(cell.text) && (namesStreet(cell.text) ? 0.3 : 0.8)),
+        (!isChain &&
+          !hasLegalForm &&
+          isAddress(cell.text) &&
+          !/^ ?[·•|–-]/.test(first.row.text.slice(first.end)) &&
+          (namesStreet(cell.text) ? 0.3 : 0.8)),
       afterAddress:
         !isChain && !hasLegalForm && blockOver(first, 2).some(line => namesStreet(line.text)),
       fragment: !isChain && (isNameEnding(text) || text.startsWith('(')),
+      bank: BANKS.test(text),
       digits: share(countDigits(text) / 6),
       amongFigures:
         figureRows.has(first.row) ||
@@ -168,8 +188,11 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
       sentence:
         countWords(text) > 7 ||
         /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text.slice(0, legalForm && legalForm.start - 2)) ||
-        cell.text.endsWith(':') ||
-        (!isChain && !legalForm && !isTrade && /^\S+(?: \p{Ll}+)* \p{Ll}{4,}$/u.test(text) && 0.8),
+        (!isChain &&
+          !legalForm &&
+          (!isTrade || countWords(text) > 3) &&
+          /^\S+(?: \p{Ll}+)* \p{Ll}{4,}$/u.test(text) &&
+          0.8),
       lowerCase: !isChain && !/\p{Lu}/u.test(text),
       scrap: !isChain && share((5 - countLetters(text)) / 2),
       hardToRead:
@@ -179,7 +202,7 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
   }
 
   return ranked(
-    [...chains, ...names]
+    [...chains, ...names, ...namedLike(domains, names)]
       .filter(
         name => ![name, ...name.spans].some(({ text }) => isSameParty(text, context.business.name)),
       )

@@ -6,7 +6,8 @@ import { below, blockOver, cellOf } from '../layout/neighbours';
 import { excerptOf, type Paragraph } from '../layout/paragraphs';
 import type { Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
-import { countDigits, countLetters, lettersAndDigits } from '../words/spelling';
+import { findAddressWords } from '../words/parties';
+import { countDigits, countLetters, countWords, lettersAndDigits } from '../words/spelling';
 import { findFormLabels, findLetterWords } from '../words/workOrders';
 import { ranked, weigh, type Candidate } from './weigh';
 
@@ -15,6 +16,7 @@ const WEIGHTS = {
   hasNumber: 1,
   calledSite: 4,
   calledAddress: 2.5,
+  calledSomething: 0.5,
   inSentence: 2,
   afterSiteWord: 1.5,
   /** The client's own address is the site only where there is no other. */
@@ -80,6 +82,22 @@ export function weighSites(
       isInSentence: isProse(paragraph.text.slice(0, start) + paragraph.text.slice(end)),
     })),
   );
+  // A farm or a named house has no number, and many a street no word that marks it as one.
+  const unnumbered = sheet.paragraphs.filter(({ text, lines: [line] }) => {
+    const town = line && below(line, 1)?.text;
+    const isAboveTown =
+      !!town && /\d/.test(text) && hasPostcode(town) && !namesStreet(town) && countWords(town) < 4;
+    const isPlace =
+      text.includes(', ') &&
+      (hasKind(findAddressWords(text), 'street') || /, \d{4,5} \p{Lu}/u.test(text));
+    return (
+      line &&
+      (isAboveTown || isPlace) &&
+      !isProse(text) &&
+      !text.includes(':') &&
+      !found.some(address => isAmong([line], address.lines))
+    );
+  });
   const ownStreet = lettersAndDigits(
     context.business.address?.split(/[,\n]/).find(namesStreet) ?? '',
   );
@@ -87,17 +105,36 @@ export function weighSites(
     isAmong(lines, sheet.ownBlock) ||
     (ownStreet !== '' && text.split(',').some(part => lettersAndDigits(part) === ownStreet));
   return ranked(
-    [...labelled.map(address => ({ ...address, lead: '', isInSentence: false })), ...found]
+    [
+      ...[...labelled, ...unnumbered].map(address => ({
+        ...address,
+        lead: '',
+        isInSentence: false,
+      })),
+      ...found,
+    ]
       .filter(address => address.text && !isOwn(address))
       .map(address => {
         const { text, lines, lead, isInSentence } = address;
         const over = lines.slice(0, 1).flatMap(line => blockOver(line, 3));
-        const calledSite = isAmong(lines, linesOf(sheet, 'site'));
+        const whole = withTown(address, sheet);
+        // A label may stand halfway down the lines of its box.
+        const isBySiteLabel = sheet.entries.some(
+          ({ kind, label, lines: own }) =>
+            kind === 'site' &&
+            !own.some(line => namesStreet(line.text)) &&
+            lines.some(({ row, rect }) => row.next === label.row && rect.left > label.rect.right),
+        );
+        const calledSite = isBySiteLabel || isAmong(whole.lines, linesOf(sheet, 'site'));
         const score = weigh(WEIGHTS, {
-          hasStreet: namesStreet(text) || addressesIn(text).length > 0,
+          hasStreet:
+            namesStreet(text) ||
+            addressesIn(text).length > 0 ||
+            (unnumbered.some(other => other.text === text) && 0.6),
           hasNumber: /\d/.test(text),
           calledSite: calledSite && (/\d/.test(text) && countLetters(text) > 5 ? 1 : 0.4),
           calledAddress: !calledSite && isAmong(lines, linesOf(sheet, 'address')),
+          calledSomething: isAmong(lines, linesOf(sheet, 'unknown')),
           inSentence: isInSentence || isAmong(lines, linesOf(sheet, 'subject', 'work')),
           afterSiteWord:
             !calledSite &&
@@ -107,12 +144,12 @@ export function weighSites(
           clientsOwn:
             !calledSite &&
             !isInSentence &&
+            !over.some(line => namesStreet(line.text)) &&
             (isAmong(lines, [...sheet.signature, ...linesOf(sheet, 'payer', 'sender')]) ||
               [lead, ...over.map(line => line.text)].some(words => isSameParty(words, client))),
           inSmallPrint: hasKind(findLetterWords(lead), 'smallPrint'),
           atPageEdge: lines.some(({ row }) => row.index < 4 || row.index >= rows.length - 2),
         });
-        const whole = withTown(address, sheet);
         return { value: whole.text, spans: whole.lines, score };
       }),
   );

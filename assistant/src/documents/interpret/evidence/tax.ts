@@ -17,7 +17,9 @@ const WEIGHTS = {
   captions: 0.7,
   provenLines: 0.7,
   basesExceedTotal: -4,
+  lines: -0.2,
   repeatsRate: -1.5,
+  repeatsAmount: -2.5,
   /** So small a share is a zero that was misread. */
   negligible: -1,
 };
@@ -64,6 +66,8 @@ export function taxWeigher({ amounts, taxLines }: Findings): (total: number) => 
       basesExceedTotal:
         sumOf([...new Set(lines.map(line => line.net ?? 0))], net => net) > total + 5,
       repeatsRate: percents.length - new Set(percents).size,
+      lines: lines.length,
+      repeatsAmount: lines.length - new Set(lines.map(line => line.tax.value)).size,
       negligible: value < total / 500,
     };
     return {

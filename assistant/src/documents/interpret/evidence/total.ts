@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import type { Findings } from '../candidates';
 import { withRole, type Amount } from '../candidates/amounts';
 import type { Role } from '../candidates/roles';
-import { heightOf } from '../layout/span';
+import { confidenceOf, heightOf } from '../layout/span';
 import type { Workings } from './arithmetic';
 import { taxWeigher, type TaxCandidate } from './tax';
 import { distinct, highest, ranked, share, weigh, type Candidate, type Signs } from './weigh';
@@ -87,9 +87,30 @@ function isSuperseded(total: TotalCandidate, all: TotalCandidate[], workings: Wo
       (Number(signs.captioned) > 0.4 ||
         Number(signs.paid) > 0.4 ||
         signs.cashLessChange ||
+        (isPart && signs.repeated && signs.largest) ||
         (signs.sumOfColumn && !signs.otherwiseCaptioned && (isPart || signs.fitsTaxRate))),
   );
 }
+
+/** How many separate calculations arrive at a total. */
+export const proofsOf = ({ signs }: TotalCandidate) =>
+  [signs.netPlusTax || signs.sumOfColumn, signs.cashLessChange, signs.sumOfItems].filter(Boolean)
+    .length;
+
+/** Those, and the rows that print it. */
+export const witnessesOf = (total: TotalCandidate) =>
+  proofsOf(total) + new Set(total.printings.map(amount => amount.row)).size;
+
+const isMisread = (total: TotalCandidate, all: TotalCandidate[]) =>
+  confidenceOf(total.printings) < 0.99 &&
+  witnessesOf(total) === 1 &&
+  all.some(
+    other =>
+      isOneDigitOff(other.value, total.value) &&
+      witnessesOf(other) > 1 &&
+      (other.signs.netPlusTax || other.signs.cashLessChange || other.signs.paid === 1) &&
+      !total.signs.rounded,
+  );
 
 /** Ranks the printed amounts, and those that the arithmetic gives, as the document's total. */
 export function weighTotals(findings: Findings, workings: Workings): TotalCandidate[] {
@@ -97,7 +118,7 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
   const taxesOf = taxWeigher(findings);
   const itemRows = new Set(items.map(item => item.total.row));
   const strengthAs = (captions: typeof TOTAL_CAPTIONS) => (amount: Amount) =>
-    amount.role && !(amount.isHeading && itemRows.has(amount.row))
+    amount.role && !(amount.isHeading && itemRows.has(amount.row) && amount.row.cells.length > 1)
       ? (captions[amount.role] ?? 0) *
         amount.clarity *
         (amount.isHeading || amount.isGuess ? 0.8 : 1)
@@ -152,9 +173,10 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
       largest: value === largest,
       mendsCaptioned:
         !captioned.some(amount => amount.value === value) &&
-        captioned.some(amount => isOneDigitOff(amount.value, value)),
+        captioned.some(amount => amount.row.isScanned && isOneDigitOff(amount.value, value)),
       unprinted: printings.length === 0,
       otherwiseCaptioned:
+        !(tax?.net && tax.fitsRate) &&
         printings.every(amount => standingOf(amount) === 0) &&
         highest(printings, amount => amount.clarity),
       tendered: workings.tendered.includes(value),
@@ -180,7 +202,7 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
   const candidates = [...values].filter(value => value > 0).map(candidateOf);
   return ranked(
     candidates.map(total =>
-      isSuperseded(total, candidates, workings)
+      isSuperseded(total, candidates, workings) || isMisread(total, candidates)
         ? { ...total, score: total.score * SUPERSEDED }
         : total,
     ),

@@ -20,8 +20,9 @@ const WEIGHTS = {
   beforeIssue: -6,
   inSentence: 1,
   withWeekday: 1.5,
-  loose: -2,
+  loose: -1.4,
   aboutInvoicing: -4,
+  atHead: -2,
   /** The end of a span of days, whose start is the day to plan for. */
   secondOnRow: -0.6,
 };
@@ -44,7 +45,7 @@ function issueDateOf(days: Day[]): CalendarDate | undefined {
       .map(day => day.value)
       .sort()[0];
   return (
-    earliest('issued') ?? earliest('ordered', 'date') ?? earliest(undefined) ?? earliest('other')
+    earliest('issued') ?? earliest('ordered') ?? earliest('date', undefined) ?? earliest('other')
   );
 }
 
@@ -72,8 +73,13 @@ function relativeDays({ dates }: Findings, sheet: Sheet, issued: CalendarDate): 
           label === 'wanted' ||
           label === 'deadline' ||
           (kind === 'tomorrow' && countWords(cell.text) > 2);
-        const value = addDays(issued, ahead);
-        return isAsked && named.length === 1 && isCalendarDate(value)
+        // "Monday the 15th" may be any of the coming Mondays.
+        const dayOfMonth = /^,? (?:\p{L}{2,3} )?(\d\d?)(?![\d:h])/u.exec(cell.text.slice(end))?.[1];
+        const numbered = [0, 7, 14, 21, 28]
+          .map(weeks => addDays(issued, ahead + weeks))
+          .find(date => Number(date.slice(8)) === Number(dayOfMonth));
+        const value = numbered ?? addDays(issued, ahead);
+        return (isAsked || numbered) && named.length === 1 && isCalendarDate(value)
           ? [{ value, spans: [span], score: WEIGHTS.afterIssue, swapped: undefined }]
           : [];
       });
@@ -105,7 +111,8 @@ export function weighWantedDays(findings: Findings, sheet: Sheet): DayCandidate[
         withWeekday:
           findWeekdays(span.row.text.slice(Math.max(0, span.start - 18), span.start)).length > 0 &&
           value !== issued,
-        loose: span.isLoose && !span.hasYear && countWords(cellOf(span).text) > 1,
+        loose: span.isLoose && !span.hasYear,
+        atHead: span.row.index < 2,
         aboutInvoicing: hasKind(findLetterWords(sentence), 'smallPrint'),
         secondOnRow: days.some(
           ({ printed: other }) => cellOf(other) === cellOf(span) && other.start < span.start,

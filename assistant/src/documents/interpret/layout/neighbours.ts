@@ -33,10 +33,23 @@ export function after(span: Span): Span | undefined {
 export const gapBetween = ({ rect: a }: Span, { rect: b }: Span) =>
   (2 * Math.max(a.top - b.bottom, b.top - a.bottom)) / (heightOf(a) + heightOf(b));
 
+/** In a strip of boxes a heading may stand at the left of its box, and its value at the right. */
+function counterpartIn(row: Row, span: Span): Span | undefined {
+  const { cells } = span.row;
+  const isInStep = row.cells.every(
+    ({ rect }, index) =>
+      rect.left > (cells[index - 1]?.rect.right ?? -Infinity) &&
+      rect.right < (cells[index + 1]?.rect.left ?? Infinity),
+  );
+  return cells.length > 2 && cells.length === row.cells.length && isInStep
+    ? row.cells[cells.indexOf(cellOf(span))]
+    : undefined;
+}
+
 function inColumn(span: Span, direction: Direction, widestGap: number): Span | undefined {
   const sharedWith = (cell: Span) => sharedWidth(cell.rect, span.rect);
   for (const row of rowsNear(span.row, direction, 4)) {
-    const [cell] = row.cells
+    const [cell = row === span.row[direction] ? counterpartIn(row, span) : undefined] = row.cells
       .filter(other => sharedWith(other) > 0)
       .sort((a, b) => sharedWith(b) - sharedWith(a));
     if (cell) {

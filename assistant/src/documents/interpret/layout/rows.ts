@@ -20,18 +20,24 @@ interface Run {
   level: number;
 }
 
+type LineWord = Word & { startsPhrase: boolean };
+
 /** In heights of the text. */
 const MOST_DRIFT = 0.55;
 /** In widths of a letter. */
 const CELL_GAP = { inPhrase: 2.6, betweenPhrases: 1.3 };
 /** How many runs above and below are weighed, which keeps a dense page quick. */
 const REACH = 16;
+/** Far past any printed line. They bound the work that a malformed PDF can cause. */
+const MOST = { wordsInRow: 48, lettersInWord: 120 };
 
 const meanOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
   sumOf(items, valueOf) / items.length;
 
 const printable = (text: string) =>
   text
+    .replace(/([._*=-])\1{40,}/g, leader => leader.slice(0, 40))
+    .slice(0, MOST.lettersInWord)
     .replace(/[\uff01-\uff5e\ufb00-\ufb04]/g, wide => wide.normalize('NFKC'))
     .replace(/[\s\p{C}]+/gu, ' ')
     .normalize()
@@ -91,6 +97,15 @@ function linesOf(runs: Run[]): Run[][] {
     .map(line => line.sort((a, b) => a.rect.left - b.rect.left));
 }
 
+function wrap(line: Run[]): LineWord[][] {
+  const words = line.flatMap(run =>
+    run.words.map((word, index) => ({ ...word, startsPhrase: index === 0 })),
+  );
+  return Array.from({ length: Math.ceil(words.length / MOST.wordsInRow) }, (_, part) =>
+    words.slice(part * MOST.wordsInRow, (part + 1) * MOST.wordsInRow),
+  );
+}
+
 function startsCell(previous: Word, word: Word, startsPhrase: boolean): boolean {
   const letter =
     (widthOf(previous.rect) + widthOf(word.rect)) / (previous.text.length + word.text.length);
@@ -98,17 +113,15 @@ function startsCell(previous: Word, word: Word, startsPhrase: boolean): boolean 
   return word.rect.left - previous.rect.right > letter * widestGap;
 }
 
-function rowOf(line: Run[], position: Pick<Row, 'index' | 'page' | 'isScanned'>): Row {
+function rowOf(words: LineWord[], position: Pick<Row, 'index' | 'page' | 'isScanned'>): Row {
   const row: Row = { ...position, text: '', words: [], cells: [] };
-  for (const { words } of line) {
-    for (const word of words) {
-      const previous = row.words.at(-1);
-      if (previous) {
-        row.text += startsCell(previous, word, word === words[0]) ? '  ' : ' ';
-      }
-      row.words.push({ ...word, start: row.text.length, end: row.text.length + word.text.length });
-      row.text += word.text;
+  for (const { startsPhrase, ...word } of words) {
+    const previous = row.words.at(-1);
+    if (previous) {
+      row.text += startsCell(previous, word, startsPhrase) ? '  ' : ' ';
     }
+    row.words.push({ ...word, start: row.text.length, end: row.text.length + word.text.length });
+    row.text += word.text;
   }
   row.cells = [...row.text.matchAll(/\S+(?: \S+)*/g)].map(cell => spanOfMatch(row, cell));
   return row;
@@ -118,11 +131,13 @@ function rowOf(line: Run[], position: Pick<Row, 'index' | 'page' | 'isScanned'>)
 export function rowsOf(transcript: Transcript): Row[] {
   const rows = transcript.pages
     .flatMap((page, index) =>
-      linesOf(runsOf(page)).map(line => ({
-        line,
-        page: index + 1,
-        isScanned: page.source === 'ocr',
-      })),
+      linesOf(runsOf(page))
+        .flatMap(wrap)
+        .map(line => ({
+          line,
+          page: index + 1,
+          isScanned: page.source === 'ocr',
+        })),
     )
     .map(({ line, ...position }, index) => rowOf(line, { ...position, index }));
   for (const row of rows) {

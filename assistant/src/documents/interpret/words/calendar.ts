@@ -56,7 +56,7 @@ export const findDateLabels = lexicon<DateLabel>(
         date reported, created, date created, logged, opened, received, submitted, sent, request date,
         requested on, date of request, entered, approved, dispatched, taken, called in, assigned`,
       wanted: `wanted, required, date required, requested date, date requested, requested for, preferred,
-        scheduled, schedule, appointment, service date, date of service, start, start date, visit,
+        scheduled, schedule, sched, appointment, service date, date of service, start, start date, visit,
         attend, attendance, booked, planned, work date, job date, install date, needed, come, do it,
         carry out, carried out, access on, send someone, be there, arrive, arrival, when, appt, promised, slot, eta, commence, commencement, begin, on site`,
       deadline: `target, target date, complete by, completed by, completion, deadline, no later than,
@@ -64,7 +64,7 @@ export const findDateLabels = lexicon<DateLabel>(
       delivery: 'delivery, delivered, deliver, ship, shipped, shipping, despatch, despatched',
       other: ` expires, expiry, expire,
         exp, expiration, valid, until, thru, through, return, returns, returned by, policy, warranty,
-        period, since, ends, offer, printed, original invoice, original, against invoice, last,
+        period, since, ends, offer, printed, original invoice, original, against, orig, last,
         previous, installed, birth, if paid by, away, unavailable, not available, lease, move in, loss, incident`,
     },
     fr: {

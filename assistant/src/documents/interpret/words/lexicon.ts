@@ -18,11 +18,13 @@ export type WordLists<Kind extends string> = Record<Language, Partial<Record<Kin
 interface Branch<Kind> {
   next: Map<string, Branch<Kind>>;
   length: number;
-  kind?: Kind;
+  /** The terms that end here, before lookalikes were merged. */
+  spellings: Map<string, Kind>;
 }
 
 interface Letter {
   letter: string;
+  shape: string;
   offset: number;
   startsWord: boolean;
   word: { length: number };
@@ -47,7 +49,7 @@ function lettersOf(text: string): Letter[] {
     for (const letter of lower <= 'z' ? lower : fold(lower)) {
       const word = (!startsWord && letters.at(-1)?.word) || { length: 0 };
       word.length += 1;
-      letters.push({ letter: LOOKALIKES[letter] ?? letter, offset, startsWord, word });
+      letters.push({ letter, shape: LOOKALIKES[letter] ?? letter, offset, startsWord, word });
       startsWord = false;
     }
     previous = { offset, isSign, isLower: character !== character.toUpperCase() };
@@ -55,22 +57,32 @@ function lettersOf(text: string): Letter[] {
   return letters;
 }
 
+const spell = (letters: Letter[]) => letters.map(({ letter }) => letter).join('');
+
 function treeOf<Kind extends string>(lists: WordLists<Kind>): Branch<Kind> {
-  const root: Branch<Kind> = { next: new Map(), length: 0 };
+  const root: Branch<Kind> = { next: new Map(), length: 0, spellings: new Map() };
   const entries = Object.values(lists).flatMap(list => Object.entries(list) as [Kind, string][]);
   for (const [kind, terms] of entries) {
     for (const term of terms.split(',')) {
       let branch = root;
-      for (const { letter } of lettersOf(term)) {
-        const next = branch.next.get(letter) ?? { next: new Map(), length: branch.length + 1 };
-        branch.next.set(letter, next);
+      const letters = lettersOf(term);
+      for (const { shape } of letters) {
+        const next = branch.next.get(shape) ?? {
+          next: new Map(),
+          length: branch.length + 1,
+          spellings: new Map(),
+        };
+        branch.next.set(shape, next);
         branch = next;
       }
-      branch.kind ??= kind;
+      branch.spellings.set(spell(letters), branch.spellings.get(spell(letters)) ?? kind);
     }
   }
   return root;
 }
+
+const goesOn = (branch: Branch<unknown>, letter: Letter | undefined) =>
+  (branch.length > 4 && branch.spellings.size > 0) || branch.next.has(letter?.shape ?? '');
 
 function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, looseFrom: number) {
   let best: { kind: Kind; to: number; isExact: boolean; merit: number } | undefined;
@@ -80,15 +92,19 @@ function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, lo
     if (!branch) {
       return;
     }
-    const { kind, length, next } = branch;
+    const { spellings, length, next } = branch;
     const endsWord = letters[at]?.startsWord ?? at === letters.length;
     const isExact = endsWord && !hasSlipped;
     const isNear = length >= looseFrom && (endsWord || !hasSlipped);
     const merit = isExact ? length : Math.min(length, at - from) - 1.5;
-    if (kind && at > from && (isExact || isNear) && merit > (best?.merit ?? 0)) {
-      best = { kind, to: at, isExact, merit };
+    if (spellings.size > 0 && at > from && (isExact || isNear) && merit > (best?.merit ?? 0)) {
+      // Two letters must be the very ones: "in" is no "ln".
+      const kind =
+        spellings.get(spell(letters.slice(from, at))) ??
+        (length > 2 ? [...spellings.values()][0] : undefined);
+      best = kind ? { kind, to: at, isExact, merit } : best;
     }
-    walk(next.get(letters[at]?.letter ?? ''), at + 1, hasSlipped);
+    walk(next.get(letters[at]?.shape ?? ''), at + 1, hasSlipped);
     if (
       !hasSlipped &&
       looseFrom < Infinity &&
@@ -97,9 +113,14 @@ function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, lo
       if (!endsWord || letters[at + 1]?.startsWord === false) {
         walk(branch, at + 1, true);
       }
+      const mayReplace = isInLongWord(at);
       for (const other of next.values()) {
-        walk(isInLongWord(at) ? other : undefined, at + 1, true);
-        walk(other, at, true);
+        if (mayReplace && goesOn(other, letters[at + 1])) {
+          walk(other, at + 1, true);
+        }
+        if (goesOn(other, letters[at])) {
+          walk(other, at, true);
+        }
       }
     }
   };

@@ -20,7 +20,7 @@ export const findReferenceLabels = lexicon<ReferenceLabel>(
     en: {
       invoice: 'invoice, inv, tax invoice, sales invoice, vat invoice, commercial invoice',
       creditNote: `credit note, credit memo, credit memorandum, credit invoice, adjustment note,
-        refund receipt, return receipt, credit no, credit number, memo no, memo number`,
+        refund receipt, return receipt, credit no, credit number, credit ref, memo no, memo number`,
       receipt: 'receipt, rcpt, sales receipt, cash sale, cash bill, bill, slip, docket, ticket',
       workOrder: `work order, works order, wo, job order, service order, repair order, job sheet, job card,
         job ticket, work request, service request, maintenance request, repair request, service call,
@@ -29,15 +29,16 @@ export const findReferenceLabels = lexicon<ReferenceLabel>(
       buyersOrder: `po, purchase order, customer po, cust po, your order, your ref, your reference,
         customer order, customer ref, customer reference, cust ref, order ref, order reference, job,
         job name, job ref, project, client ref`,
-      order: 'order, sales order, request, case, call, task, claim, instruction, dispatch',
+      order:
+        'order, sales order, request, case, call, task, claim, tracking, instruction, dispatch',
       reference: 'ref, reference, our ref, our reference, document, doc',
       transaction: 'transaction, trans, trn, txn, tran, check, chk, sale',
       number: 'no, number, num, nbr, #, id',
       other: `aid, mid, tid, app, application, site, batch, seq, survey, user, employee, cashier, pump, account, acct, a/c, customer, cust, client, vat, gst, hst, tax id, tax no, ein, abn, acn, reg,
         registration, company, co no, tel, phone, fax, mobile, po box, delivery note, packing slip,
-        tracking, quote, page, terminal, auth, approval, merchant, card, store, register, till, table,
+        quote, page, terminal, auth, approval, merchant, card, store, register, till, table,
         member, serial, item, part, sort code, iban, routing, original invoice, orig invoice,
-        against invoice, original receipt, vendor, supplier, unit, policy, licence, license, bill to,
+        against invoice, against inv, orig inv, original receipt, vendor, supplier, unit, policy, licence, license, bill to,
         invoice to, invoice address, invoice total, invoice amount, invoice date, order date, asset`,
     },
     fr: {

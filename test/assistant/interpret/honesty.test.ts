@@ -1,0 +1,156 @@
+import { EMPTY_DRAFT_FIELDS } from '@vanclerk/core';
+import { describe, expect, test } from 'vitest';
+import { read, type Setting } from './compose';
+import { INVOICES } from './layouts/invoices';
+import { RECEIPTS } from './layouts/receipts';
+import { FORMS } from './layouts/workOrders';
+
+const slip = (rows: string, setting?: Setting) =>
+  read(`^Bramley Hardware\n${rows.replaceAll(' / ', '\n').replaceAll(': ', ':      ')}`, setting);
+
+function totalOf(rows: string, setting?: Setting) {
+  const { fields, evidence } = slip(rows, setting);
+  return [fields.amountMinor, evidence.amountMinor?.doubt];
+}
+
+describe('a total', () => {
+  test('is sure, and placed on the page, when net and tax make it', () => {
+    const { addsUp, evidence } = read('Bramley\fSubtotal  40.00\nTax        2.90\nTotal     42.90');
+    const [topLeft, , bottomRight] = evidence.amountMinor!.box!;
+    expect(addsUp).toBe(true);
+    expect(evidence.amountMinor).toMatchObject({ page: 2, doubt: null });
+    expect([topLeft, bottomRight]).toEqual([
+      { x: 100 / 170, y: 63 / 120 },
+      { x: 150 / 170, y: 81 / 120 },
+    ]);
+  });
+
+  test.each([
+    ['cash less change', 'Subtotal: 40.00 / Tax: 2.90 / Total: 42.30 / Cash: 50.00 / Change: 7.10'],
+    ['the card slip', 'Subtotal: 40.00 / Tax: 2.90 / Total: 48.90 / Visa: 42.90'],
+    ['the lines', 'Pipe: 15.00 / Tap: 25.00 / Subtotal: 40.00 / Tax: 2.90 / Total: 842.90'],
+    ['a lost decimal point', 'Subtotal: 40.00 / Tax: 2.90 / Total: 42 90'],
+    ['letters for digits', 'Subtotal: 4O.0O / Tax: 2.90 / T0TAL: 42.9O'],
+  ])('is mended where a misread is settled: %s', (_, rows) => {
+    expect(totalOf(rows)).toEqual([4290, null]);
+  });
+
+  test.each([
+    ['sums_disagree', 'Subtotal: 40.00 / Tax: 2.90 / Total: 57.35'],
+    ['payment_disagrees', 'Grand total: 57.35 / Visa: 21.10'],
+    ['lines_disagree', 'Pipe: 15.00 / Tap: 25.00 / Total: 57.35'],
+    ['amount_due_differs', 'Total: 57.35 / Deposit: 20.00 / Balance due: 37.35'],
+    ['several_candidates', 'Total: 57.35 / Total: 21.10'],
+    ['unconfirmed', 'Visa: 57.35'],
+  ])('is doubted as %s', (doubt, rows) => {
+    expect(totalOf(rows)).toEqual([5735, doubt]);
+  });
+
+  test('is doubted when it is faint, unless something confirms it', () => {
+    expect(totalOf('Total: 57.35', { confidence: 0.5 })).toEqual([5735, 'hard_to_read']);
+    expect(totalOf('Total: 57.35 / Visa: 57.35', { confidence: 0.5 })).toEqual([5735, null]);
+  });
+
+  test('offers what the sums give as another reading', () => {
+    const { evidence, addsUp } = slip('Subtotal: 40.00 / Tax: 2.90 / Total: 57.35');
+    expect(addsUp).toBe(false);
+    expect(evidence.amountMinor?.alternatives).toContainEqual({
+      value: 4290,
+      addsUp: true,
+      page: null,
+      box: null,
+    });
+  });
+});
+
+describe('a date', () => {
+  const dateOf = (printed: string, country: string) => {
+    const { fields, evidence } = slip(printed, { country });
+    return [fields.date, evidence.date?.doubt];
+  };
+
+  test.each([
+    ['7/10/14', 'US', '2014-07-10'],
+    ['7/10/14', 'FR', '2014-10-07'],
+    ['7/23/14', 'FR', '2014-07-23'],
+    ['Maumee, OH 43537 / 7/10/14', 'FR', '2014-07-10'],
+    ["OCT.7'14", 'US', '2014-10-07'],
+    ['07.10.201418:30', 'DE', '2014-10-07'],
+    ['7 de octubre de 2014', 'MX', '2014-10-07'],
+    ['07-0CT-14', 'GB', '2014-10-07'],
+  ])('%s in %s is %s', (printed, country, date) => {
+    expect(dateOf(printed, country)).toEqual([date, null]);
+  });
+
+  test('is offered both ways round in a country that has no one order', () => {
+    const { fields, evidence } = slip('02/03/2027', { country: 'CA' });
+    expect(fields.date).toBe('2027-03-02');
+    expect(evidence.date).toMatchObject({
+      doubt: 'date_order',
+      alternatives: [{ value: '2027-02-03' }],
+    });
+  });
+
+  test('is doubted when it lies ahead', () => {
+    expect(dateOf('Date: 01/20/2029', 'US')).toEqual(['2029-01-20', 'future_date']);
+  });
+
+  test.each(['Return by 05/31/27', '31/02/2027'])('stays empty for "%s"', printed => {
+    expect(slip(printed).fields.date).toBeNull();
+  });
+});
+
+test.each([
+  ['1\u202f250,00\u00a0€', 'FR', 125000, 'EUR'],
+  ['1.250,00 EUR', 'GB', 125000, 'EUR'],
+  ['$1,250.00', 'CA', 125000, 'CAD'],
+  ['$1,250.00', 'DE', 125000, 'USD'],
+  ['123,00', 'DE', 12300, null],
+])('%s in %s is %i of %s', (printed, country, amountMinor, currency) => {
+  expect(slip(`Total: ${printed}`, { country }).fields).toMatchObject({ amountMinor, currency });
+});
+
+test('a full return has the amounts of its purchase', () => {
+  const rows = 'Valve: 20.00 / Subtotal: 20.00 / Tax: 1.45 / Total: 21.45';
+  expect(slip(rows.replaceAll(': ', ': -')).fields).toEqual({
+    ...slip(rows).fields,
+    isRefund: true,
+  });
+});
+
+test('a page without words gives no values', () => {
+  expect(read('')).toMatchObject({ fields: EMPTY_DRAFT_FIELDS, evidence: {}, text: '' });
+});
+
+test('the business itself is never the vendor, the client or the site', () => {
+  const text = '^OKAFOR PLUMBlNG LLC\n\n\n\n\nAddress:  88 Canal Street, Toledo';
+  expect(read(text).fields.vendor).toBeNull();
+  expect(read(text, { docType: 'work_order' }).fields).toMatchObject({
+    clientName: null,
+    address: null,
+  });
+});
+
+test.each([
+  ['JB MCALLISTER & SONS LLC', 'JB McAllister & Sons LLC'],
+  ['BAUSTOFFE VOM RHEIN GMBH', 'Baustoffe vom Rhein GmbH'],
+  ['T O O L B A R N', 'Toolbarn'],
+  ['SCREWF1X', 'Screwfix'],
+  ['deWinter Timber', 'deWinter Timber'],
+])('the vendor %s is written %s', (printed, vendor) => {
+  expect(read(`${printed}\nTotal   5.00`).fields.vendor).toBe(vendor);
+});
+
+test.each([
+  { layout: RECEIPTS[0], chosen: 'work_order', suggested: 'receipt' },
+  { layout: RECEIPTS[0], chosen: 'supplier_invoice', suggested: 'receipt' },
+  { layout: INVOICES[0], chosen: 'receipt', suggested: 'supplier_invoice' },
+  { layout: INVOICES[3], chosen: 'work_order', suggested: 'supplier_invoice' },
+  { layout: FORMS[2], chosen: 'receipt', suggested: 'work_order' },
+  { layout: RECEIPTS[5], chosen: 'supplier_invoice', suggested: null },
+] as const)(
+  '$layout.name, taken for a $chosen, suggests $suggested',
+  ({ layout, chosen, suggested }) => {
+    expect(read(layout.text, { ...layout, docType: chosen }).suggestedDocType).toBe(suggested);
+  },
+);
