@@ -28,7 +28,7 @@ describe('a total', () => {
   test.each([
     ['cash less change', 'Subtotal: 40.00 / Tax: 2.90 / Total: 42.30 / Cash: 50.00 / Change: 7.10'],
     ['the card slip', 'Subtotal: 40.00 / Tax: 2.90 / Total: 48.90 / Visa: 42.90'],
-    ['the lines', 'Pipe: 15.00 / Tap: 25.00 / Subtotal: 40.00 / Tax: 2.90 / Total: 842.90'],
+
     ['a lost decimal point', 'Subtotal: 40.00 / Tax: 2.90 / Total: 42 90'],
     ['letters for digits', 'Subtotal: 4O.0O / Tax: 2.90 / T0TAL: 42.9O'],
   ])('is mended where a misread is settled: %s', (_, rows) => {
@@ -49,6 +49,15 @@ describe('a total', () => {
   test('is doubted when it is faint, unless something confirms it', () => {
     expect(totalOf('Total: 57.35', { confidence: 0.5 })).toEqual([5735, 'hard_to_read']);
     expect(totalOf('Total: 57.35 / Visa: 57.35', { confidence: 0.5 })).toEqual([5735, null]);
+  });
+
+  test('that only the lines and the tax give is offered beside the misread one', () => {
+    const { fields, evidence } = slip(
+      'Pipe: 15.00 / Tap: 25.00 / Subtotal: 40.00 / Tax: 2.90 / Total: 842.90',
+    );
+    expect(fields.amountMinor).toBe(4290);
+    expect(evidence.amountMinor).toMatchObject({ box: null, doubt: 'several_candidates' });
+    expect(evidence.amountMinor?.alternatives.map(other => other.value)).toContain(84290);
   });
 
   test('offers what the sums give as another reading', () => {

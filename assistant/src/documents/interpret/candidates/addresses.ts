@@ -13,6 +13,10 @@ export const EMAIL = /[\w.+-]{1,64} ?@ ?[\w-]{1,63}(?:\.[\w-]{1,63}){0,3}\.[a-z]
 export const WEB_ADDRESS =
   /(?:www\.|@|\/\/)([a-z\d-]{3,63})\.[a-z]|\b([a-z\d-]{3,63})\.(?:com|net|co\.uk|ca|fr|be|de|at|ch|es|mx)\b/i;
 
+/** A web address, or a number as long as those of phones and tax offices. */
+export const isContact = (text: string) =>
+  WEB_ADDRESS.test(text) || /(?:\d[ ().-]{0,2}){9}/.test(text);
+
 export const hasPostcode = (text: string) => POSTCODES.some(shape => shape.test(text));
 
 export const namesStreet = (text: string) =>

@@ -25,7 +25,7 @@ const FILLED_IN: FormLabel[] = ['customer', 'name', 'contact', 'site', 'address'
 
 /** The label that a cell starts with. An unknown one is told by its colon. */
 function promptIn(cell: Span): Prompt | undefined {
-  const [head] = /^(?:\d\d?[.)]? )?[^:\d]{1,40}?(?::|\.{3,})/.exec(cell.text) ?? [];
+  const [head] = /^(?:\d\d?[.)]? )?[^:\d]{1,40}?(?::|\.{3,}|\?$)/.exec(cell.text) ?? [];
   const text = head ?? cell.text;
   const promptOf = (kind: FormLabel, end = text.length) => ({ kind, label: partOf(cell, 0, end) });
   const terms = findFormLabels(text);
@@ -60,7 +60,9 @@ function promptIn(cell: Span): Prompt | undefined {
     return countWords(text) <= 4 ? promptOf('other') : undefined;
   }
   if (term.end - term.start < 4) {
-    return countWords(text) <= 1 ? promptOf(term.kind) : unknown;
+    return countWords(text) <= 1 || (terms[0]?.kind === 'heading' && coverage === 1)
+      ? promptOf(term.kind)
+      : unknown;
   }
   const isFilledIn =
     cell.row.isScanned &&
@@ -111,7 +113,7 @@ function firstLineOf(
   }
   const isInStrip = left && prompts.get(left)?.label.end === left.end;
   const lead = richnessOf(beside) - richnessOf(under) + (label.text.endsWith(':') ? 1 : 0);
-  return !isInStrip && (lead > 0 || gapBetween(cell, under) > 1) ? beside : under;
+  return !isInStrip && (lead >= 0 || gapBetween(cell, under) > 1) ? beside : under;
 }
 
 /** A value goes on downwards until a blank, a greeting, or the row of another label. */

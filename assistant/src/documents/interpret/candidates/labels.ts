@@ -1,7 +1,7 @@
 import { above, after, before, cellOf } from '../layout/neighbours';
 import { centreOf, partOf, sharedWidth, type Span } from '../layout/span';
 import type { Lexicon, Term } from '../words/lexicon';
-import { countDigits, countWords } from '../words/spelling';
+import { countDigits, countWords, coverageOf } from '../words/spelling';
 
 /** The words that say what a value is. */
 export interface Label<Kind> {

@@ -70,7 +70,8 @@ function roleOf(terms: Term<AmountLabel>[]): Role | null {
 const wordsIn = (text: string) => text.replace(CURRENCY_MARKS, ' ');
 
 /** Whether a text says more than a currency or a tax code. */
-export const isWorded = (text: string) => /\p{L}{2}/u.test(wordsIn(text)) || countLetters(text) > 4;
+export const isWorded = (text: string) =>
+  /\p{L}{2}/u.test(wordsIn(text)) || /\p{L}\.\p{L}/u.test(text) || countLetters(text) > 4;
 
 export function captionOf(printed: string): Caption {
   const text = wordsIn(printed);

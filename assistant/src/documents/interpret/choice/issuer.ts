@@ -3,7 +3,7 @@ import { bareName } from '../candidates/names';
 import { distinct, type Candidate } from '../evidence/weigh';
 import { confidenceOf } from '../layout/span';
 import { CHAIN_CATEGORIES } from '../words/chains';
-import { clipped, lettersAndDigits, likeness } from '../words/spelling';
+import { clipped, countWords, lettersAndDigits, likeness } from '../words/spelling';
 import { asName } from './casing';
 import { choose, type Bar, type Choice } from './choice';
 
@@ -17,7 +17,7 @@ function respelled({ value, spans }: Candidate<string>): string {
   if (confidenceOf(spans) > 0.9) {
     return value;
   }
-  const bare = bareName(value);
+  const bare = bareName(value).replaceAll('0', 'o');
   const chain = CHAINS.find(({ plain }) => likeness(plain, bare) >= 0.8)?.name;
   return (
     chain ??
@@ -30,10 +30,27 @@ function respelled({ value, spans }: Candidate<string>): string {
   );
 }
 
+/** A logo may spell out only the end of a name that is printed whole near it. */
+function fullestFirst(candidates: Candidate<string>[]): Candidate<string>[] {
+  const [best] = candidates;
+  const part = bareName(best?.value ?? '');
+  const whole = candidates
+    .slice(1, 4)
+    .find(
+      ({ value, score }) =>
+        score > (best?.score ?? 0) - 2 &&
+        bareName(value).indexOf(part) > 0 &&
+        bareName(value).length < part.length * 2.5,
+    );
+  return whole && !CHAIN_CATEGORIES.has(best?.value ?? '') && countWords(best?.value ?? '') === 1
+    ? [whole, ...candidates]
+    : candidates;
+}
+
 /** Takes the likeliest name. Another spelling of it is offered, but is no cause for doubt. */
 export function chooseName(candidates: Candidate<string>[]): Choice<string> | undefined {
   const names = distinct(
-    candidates
+    fullestFirst(candidates)
       .slice(0, 12)
       .map(name => ({ ...name, value: clipped(asName(respelled(name)), LIMITS.nameLength) })),
     name => bareName(name.value),

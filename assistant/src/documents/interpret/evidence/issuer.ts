@@ -1,6 +1,6 @@
 import { sumOf } from '@vanclerk/core';
 import type { Findings } from '../candidates';
-import { isAddress, namesStreet, WEB_ADDRESS } from '../candidates/addresses';
+import { isAddress, isContact, namesStreet, WEB_ADDRESS } from '../candidates/addresses';
 import { bareName, isNameEnding, isSameParty, legalFormOf, type Name } from '../candidates/names';
 import { after, below, blockOver, blockUnder, cellOf } from '../layout/neighbours';
 import { overlap, partOf, spanOf, trimmed, typeSizeOf, wordsOf, type Span } from '../layout/span';
@@ -28,12 +28,15 @@ const WEIGHTS = {
   knownChain: 4,
   introduced: 3,
   aboveAddress: 1.5,
+  /** Buyers get an address too, but no phone, web site or tax number. */
+  aboveContact: 1,
   repeated: 2,
-  inWebAddress: 2.5,
+  inWebAddress: 3,
   twoLines: 1,
   boilerplate: -7,
   address: -6,
   afterAddress: -1.5,
+  secondAddressee: -2,
   fragment: -3,
   bank: -3,
   digits: -4,
@@ -77,7 +80,9 @@ function boilerplateIn(text: string): number {
   const labels = [findReferenceLabels, findAmountLabels, findDateLabels].map(find =>
     coverageOf(
       text,
-      find(text).filter(term => term.isExact || term.end - term.start > 6),
+      find(text).filter(
+        term => term.isExact || term.end - term.start > 8 || term.kind === 'invoice',
+      ),
     ),
   );
   const covered = coverageOf(text, headings) * 1.5 + Math.max(...labels);
@@ -116,12 +121,13 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
   const figureRows = new Set(amounts.map(amount => amount.row));
   const lines = [...new Set(names.map(name => name.spans[0].row))].map(row => ({
     row,
-    plain: lettersAndDigits(row.text),
+    plain: lettersAndDigits(row.text.replace(WEB_ADDRESS, '')),
   }));
   const domains = rows.flatMap(
     row => WEB_ADDRESS.exec(row.text)?.slice(1).filter(Boolean).map(lettersAndDigits) ?? [],
   );
   const wordedRows = rows.filter(row => countLetters(row.text) > 2).slice(0, 30);
+  const firstAddress = rows.find(row => namesStreet(row.text))?.index ?? Infinity;
   const chains = chainsIn(findings);
   const isAmongItems = (index: number) =>
     index > (items[0]?.total.row.index ?? Infinity) &&
@@ -141,6 +147,10 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
     const elsewhere = lines.filter(({ row }) => row !== first.row && row !== last.row);
     const firstWord = lettersAndDigits(text.split(' ')[0] ?? '');
     const isMisplacedChain = isChain && first.start > cell.start + 4 && isAddress(cell.text);
+    const isAboveAddress = [after(last), ...blockUnder(last, 2)].some(
+      near => near && isAddress(near.text),
+    );
+    const isRepeated = bare.length > 3 && elsewhere.some(({ plain }) => plain.includes(bare));
     return weigh(WEIGHTS, {
       nearTop: 0.8 ** wordedRows.filter(row => row.index < first.row.index).length,
       largeType: share(typeSizeOf(spans) / usualHeight - 1),
@@ -148,11 +158,9 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
       tradeWord: isTrade && countWords(text) > 1,
       knownChain: isChain && (bare.length > 5 || first.start === cell.start),
       introduced: name.isIntroduced,
-      aboveAddress: [after(last), ...blockUnder(last, 2)].some(
-        near => near && isAddress(near.text),
-      ),
+      aboveAddress: isAboveAddress && (isAddress(below(last, 1)?.text ?? '') ? 1 : 0.8),
       repeated:
-        (bare.length > 3 && elsewhere.some(({ plain }) => plain.includes(bare))) ||
+        isRepeated ||
         (hasLegalForm &&
           firstWord.length > 3 &&
           elsewhere.some(({ plain }) => plain.startsWith(firstWord)) &&
@@ -163,10 +171,18 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
           domain =>
             bare.startsWith(domain) || domain.includes(bare) || likeness(domain, bare) > 0.75,
         ),
+      aboveContact:
+        isAboveAddress && [cell, ...blockUnder(last, 5)].some(near => isContact(near.text)),
+      secondAddressee:
+        isAboveAddress &&
+        !isRepeated &&
+        first.row.index > firstAddress &&
+        first.row.index < (items[0]?.total.row.index ?? 0),
       twoLines: spans.length > 1,
       boilerplate:
         !isChain &&
-        Math.max(...spans.map(span => boilerplateIn(span.text))) * (hasLegalForm ? 0.5 : 1),
+        Math.max(...(spans.length > 1 ? spans : [name]).map(part => boilerplateIn(part.text))) *
+          (hasLegalForm ? 0.5 : 1),
       address:
         isMisplacedChain ||
         WEB_ADDRESS.test(text) ||

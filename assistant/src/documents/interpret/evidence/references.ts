@@ -126,7 +126,10 @@ export function weighNumbers({
           repeated: references.some(other => other.text === text && other.row !== row),
           early: share(1 - row.index / 30),
           largeType: share(2 * (heightOf(reference.rect) / usualHeight - 1)),
-          short: share((3 - text.length) / 2),
+          short:
+            context.docType === 'receipt'
+              ? 2 * Number(countDigits(text) < 4)
+              : share((3 - text.length) / 2),
           inAddress:
             (label.isAbove || !strength || kind === 'number') &&
             countWords(cell) > 1 &&

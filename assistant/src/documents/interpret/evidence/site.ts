@@ -132,7 +132,7 @@ export function weighSites(
             addressesIn(text).length > 0 ||
             (unnumbered.some(other => other.text === text) && 0.6),
           hasNumber: /\d/.test(text),
-          calledSite: calledSite && (/\d/.test(text) && countLetters(text) > 5 ? 1 : 0.4),
+          calledSite: calledSite && (/[\d,]/.test(text) && countLetters(text) > 5 ? 1 : 0.4),
           calledAddress: !calledSite && isAmong(lines, linesOf(sheet, 'address')),
           calledSomething: isAmong(lines, linesOf(sheet, 'unknown')),
           inSentence: isInSentence || isAmong(lines, linesOf(sheet, 'subject', 'work')),

@@ -141,10 +141,15 @@ export function lexicon<Kind extends string>(
     const letters = lettersOf(text);
     const terms: Term<Kind>[] = [];
     let resumeAt = 0;
-    letters.forEach(({ offset, startsWord }, at) => {
+    letters.forEach(({ offset, startsWord, word }, at) => {
       const mayStart = at === resumeAt || (at > resumeAt && startsWord);
       const found = mayStart && longestAt(root, letters, at, looseFrom);
-      if (found) {
+      // A stray letter before a term is no misspelling of it.
+      const shadowed =
+        found && !found.isExact && word.length < 3
+          ? longestAt(root, letters, at + word.length, Infinity)
+          : undefined;
+      if (found && (shadowed?.to ?? 0) < found.to) {
         const end = (letters[found.to - 1]?.offset ?? offset) + 1;
         terms.push({ kind: found.kind, start: offset, end, isExact: found.isExact });
         resumeAt = found.to;
