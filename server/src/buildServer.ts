@@ -19,6 +19,7 @@ const GUARDS = [
 export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {
   const app = fastify({
     bodyLimit: BODY_MEGABYTES * 1024 * 1024,
+    trustProxy: parts.settings.trustProxy,
     logger: {
       level: parts.settings.logLevel,
       // Without the query, which can hold a signature or the words of a search.

@@ -12,7 +12,7 @@ export const realParts = (settings: Settings, given: Partial<ServerParts> = {}):
   files: createDiskFiles(settings.mediaDir),
   // These two start processes, so they are made only when needed.
   imaging: given.imaging ?? createImaging(),
-  reader: given.reader ?? createReader(),
+  reader: given.reader ?? createReader(settings.runsTasks ? {} : { processes: 0 }),
   clock: () => new Date().toISOString(),
   appDir: path.resolve(import.meta.dirname, '../../app/dist'),
   ...given,

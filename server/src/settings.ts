@@ -17,6 +17,9 @@ const environmentSchema = z
     CARD_GATEWAY_URL: address(/^https?$/, 'https://pay.example.com')
       .transform(withoutEndSlash)
       .optional(),
+    SIGN_UP: z.enum(['open', 'closed'], 'open or closed').default('open'),
+    TRUST_PROXY: z.string().optional(),
+    PROCESS_ROLE: z.enum(['all', 'api', 'worker'], 'all, api or worker').default('all'),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info'], 'silent, error, warn or info')
       .default('info'),
@@ -31,6 +34,10 @@ const environmentSchema = z
     port: environment.PORT,
     host: environment.HOST,
     cardGatewayUrl: environment.CARD_GATEWAY_URL,
+    isSignUpOpen: environment.SIGN_UP === 'open',
+    trustProxy: environment.TRUST_PROXY,
+    servesApi: environment.PROCESS_ROLE !== 'worker',
+    runsTasks: environment.PROCESS_ROLE !== 'api',
     logLevel: environment.LOG_LEVEL,
   }));
 

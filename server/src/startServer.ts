@@ -5,16 +5,16 @@ import { startWorker } from './worker';
 
 /** Migrates, then serves and works until `stop` is called. */
 export async function startServer(parts: ServerParts) {
-  const { databaseUrl, host, port } = parts.settings;
+  const { databaseUrl, host, port, servesApi, runsTasks } = parts.settings;
   await migrate(databaseUrl);
   const app = await buildServer(parts);
-  await app.listen({ host, port });
-  const stopWorker = await startWorker(app.services);
+  await (servesApi ? app.listen({ host, port }) : app.ready());
+  const stopWorker = runsTasks ? await startWorker(app.services) : undefined;
 
   return {
     app,
     async stop() {
-      await stopWorker();
+      await stopWorker?.();
       await app.close();
       await Promise.all([parts.reader.close(), parts.imaging.close()]);
     },

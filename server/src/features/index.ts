@@ -7,6 +7,7 @@ import { draftFeature } from './drafts/routes';
 import { expenseFeature } from './expenses/routes';
 import { exportFeature } from './exports/routes';
 import { importFeature } from './imports/routes';
+import { housekeepingFeature } from './housekeeping/tasks';
 import { inviteFeature } from './invites/routes';
 import { invoiceFeature } from './invoices/routes';
 import { jobFeature } from './jobs/routes';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   expenseFeature,
   exportFeature,
   importFeature,
+  housekeepingFeature,
   inviteFeature,
   invoiceFeature,
   jobFeature,

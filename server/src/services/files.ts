@@ -1,4 +1,4 @@
-import { mkdir, readFile, rm } from 'node:fs/promises';
+import { mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 
@@ -7,9 +7,14 @@ export interface FileStore {
   /** The file is whole and on disk when this resolves. */
   write(key: string, bytes: Uint8Array): Promise<void>;
   read(key: string): Promise<Buffer | null>;
+  /** The keys of what is directly in a folder and hasn't changed since then. */
+  list(key: string, unchangedSince: Date): Promise<string[]>;
   /** Removes a file, or a folder with all that is in it. */
   remove(key: string): Promise<void>;
 }
+
+const nullIfMissing = (error: NodeJS.ErrnoException) =>
+  error.code === 'ENOENT' ? null : Promise.reject(error);
 
 export function createDiskFiles(folder: string): FileStore {
   const pathOf = (key: string) => path.join(folder, key);
@@ -18,10 +23,17 @@ export function createDiskFiles(folder: string): FileStore {
       await mkdir(path.dirname(pathOf(key)), { recursive: true });
       await writeFileAtomic(pathOf(key), Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
     },
-    read: key =>
-      readFile(pathOf(key)).catch((error: NodeJS.ErrnoException) =>
-        error.code === 'ENOENT' ? null : Promise.reject(error),
-      ),
+    read: key => readFile(pathOf(key)).catch(nullIfMissing),
+    async list(key, unchangedSince) {
+      const found = [];
+      for (const name of (await readdir(pathOf(key)).catch(nullIfMissing)) ?? []) {
+        const stats = await stat(pathOf(`${key}/${name}`)).catch(nullIfMissing);
+        if (stats && stats.mtime < unchangedSince) {
+          found.push(`${key}/${name}`);
+        }
+      }
+      return found;
+    },
     remove: key => rm(pathOf(key), { recursive: true, force: true }),
   };
 }

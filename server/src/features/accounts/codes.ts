@@ -12,6 +12,7 @@ import { Op } from 'sequelize';
 import type { Store } from '../../database/store';
 import type { Services } from '../../services';
 import { isSameSignature, sign } from '../../services/signing';
+import { invites } from '../invites/model';
 import { signInCodes, users, type SignInCodeRow, type UserRow } from './model';
 
 const hashCode = (services: Services, { email, code }: Verification) =>
@@ -35,6 +36,11 @@ function withCodesOf<Result>(
   });
 }
 
+/** With sign-up closed, a stranger gets the same answer as anyone, and no mail. */
+const mayReceiveCode = async ({ settings, database }: Services, email: string) =>
+  settings.isSignUpOpen ||
+  (await database.count(users, { email })) + (await database.count(invites, { email })) > 0;
+
 /** Mailed at once and not queued: the person is waiting, and no code is stored in the clear. */
 export async function sendCode(services: Services, email: string, language: Language) {
   const code = String(randomInt(10 ** SIGN_IN.codeDigits)).padStart(SIGN_IN.codeDigits, '0');
@@ -54,6 +60,9 @@ export async function sendCode(services: Services, email: string, language: Lang
     ]);
   });
 
+  if (!(await mayReceiveCode(services, email))) {
+    return;
+  }
   const t = translator(language);
   try {
     await services.mailer.send({

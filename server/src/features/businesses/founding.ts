@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { NewBusiness } from '@vanclerk/core';
+import { Refusal, type NewBusiness } from '@vanclerk/core';
 import { logWrite } from '../../records/changeLog';
 import { openBusiness } from '../../records/context';
 import type { Services } from '../../services';
@@ -40,6 +40,9 @@ export function foundBusiness(
     });
     if (founder) {
       return founder;
+    }
+    if (!services.settings.isSignUpOpen) {
+      throw new Refusal('forbidden', 'accounts.signUpClosed');
     }
     await database.insert(businesses, [
       {
