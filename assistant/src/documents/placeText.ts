@@ -1,5 +1,6 @@
 import type { PageSize, Point } from '@vanclerk/core';
 import { boundsOf, cornersOf, QUARTER_TURN, turnBetween, wholePage, type Band } from './geometry';
+import type { GreyImage } from './ocr/greyImage';
 import type { Rect, TranscriptPage } from './transcript';
 
 /** A character or a word, between two fractions of its line's length. */
@@ -13,6 +14,9 @@ export interface Span {
 export interface TextLine {
   band: Band;
   words: Span[];
+  /** The pixels and the characters behind the words, unless they are a PDF's own text. */
+  strip?: GreyImage;
+  characters?: Span[];
 }
 
 /** A page's text where it lies on the stored page. */
@@ -22,12 +26,13 @@ export interface PageText {
   lines: TextLine[];
 }
 
+export interface Sheet extends PageText {
+  size: PageSize;
+  source: TranscriptPage['source'];
+}
+
 /** Gives each word its place on the stored page, and on the page turned upright. */
-export function placeText(
-  { angle, lines }: PageText,
-  size: PageSize,
-  source: TranscriptPage['source'],
-): TranscriptPage {
+export function placeText({ angle, lines, size, source }: Sheet): TranscriptPage {
   const page = boundsOf(cornersOf(wholePage(size)), angle);
 
   function uprightRect(band: Band, { start, end }: Span): Rect {

@@ -1,12 +1,25 @@
 // What a reader's child process runs. Importing it loads the models.
 import type { Reading } from '@vanclerk/core';
 import { interpret } from './interpret';
+import { placeText } from './placeText';
+import { startProofreader } from './proofread/proofread';
 import type { ReadingContext } from './reader';
-import { transcribe } from './transcribe';
+import { readFiles } from './readFiles';
 
-export async function read(input: {
-  files: Uint8Array[];
-  context: ReadingContext;
-}): Promise<Reading> {
-  return interpret(await transcribe(input.files), input.context);
+// Tesseract's thread would keep this process alive after the server has gone.
+process.on('disconnect', () => process.kill(process.pid));
+
+export function read(input: { files: Uint8Array[]; context: ReadingContext }): Promise<Reading> {
+  // Its pixels are freed once the answer is on its way.
+  return readDocument(input.files, input.context).finally(() =>
+    setImmediate(() => globalThis.gc?.()),
+  );
+}
+
+async function readDocument(files: Uint8Array[], context: ReadingContext): Promise<Reading> {
+  const proofread = startProofreader(context.business);
+  const { sheets, embeddedXml } = await readFiles(files);
+  const makeDraft = () => interpret({ pages: sheets.map(placeText), embeddedXml }, context);
+  const draft = makeDraft();
+  return (await proofread(sheets, draft.fields)) ? makeDraft() : draft;
 }

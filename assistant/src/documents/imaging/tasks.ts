@@ -6,8 +6,6 @@ import { pdfium } from '../pdf/pdfium';
 import { RejectedFile, UnreadableDocument, type PreparedFile } from '../reader';
 import { checkPixels, encodeForDisplay, encodeForStorage } from './photo';
 
-const END_MARK_WITHIN_BYTES = 1024;
-
 export async function prepareHeic(bytes: Uint8Array): Promise<PreparedFile> {
   const images = await decodeHeic.all({ buffer: bytes });
   try {
@@ -27,7 +25,8 @@ export async function preparePdf(bytes: Uint8Array): Promise<PreparedFile['pages
   try {
     return await withPdf(bytes, pdf => {
       // PDFium opens what there is of a file that stops halfway.
-      const hasEndMark = Buffer.from(bytes.subarray(-END_MARK_WITHIN_BYTES)).includes('%%EOF');
+      const file = Buffer.from(bytes);
+      const hasEndMark = file.lastIndexOf('%%EOF') > file.lastIndexOf(' obj');
       if (!hasEndMark && !pdfium.FPDF_DocumentHasValidCrossReferenceTable(pdf)) {
         throw new RejectedFile('cut_short');
       }

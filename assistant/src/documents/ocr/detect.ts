@@ -3,25 +3,30 @@ import { bandAround, cornersOf, pointOn, typical, wholePage, type Band } from '.
 import { findBlobs, type TextMap } from './blobs';
 import { cutOut, withFullContrast, type GreyImage } from './greyImage';
 import { layOut, type Layout } from './lineBands';
-import { loadModel } from './models';
+import { rewrittenModel } from './models/graph';
+import { fuseActivations, takeGrey } from './models/rewrites';
+import { startModel } from './models/session';
 import { THREADS } from './threads';
 
 /** The detector takes sides that are multiples of this. */
 const GRID = 32;
-const FIRST_LOOK_PIXELS = 700_000;
+const FIRST_LOOK_PIXELS = 600_000;
 const CLOSER_LOOK_PIXELS = 4_000_000;
 const WIDEST_VIEW = 2560;
 const MOST_ZOOM = 2.5;
 /** The detector's memory grows with its input, so a larger view is taken in slices. */
-const SLICE_PIXELS = 800_000;
-const SLICE_OVERLAP = 2 * GRID;
+const SLICE_PIXELS = 700_000;
+const SLICE_OVERLAP = GRID;
 /** In the detector's pixels. Thinner lines run together, and single digits go missing. */
 const THINNEST_LINE = 17;
 const BEST_LINE = 26;
 const LEVEL_ENOUGH = Math.PI / 18;
 const MARGIN_IN_LINES = 4;
 
-const detector = await loadModel(models.detectionPath, { intraOpNumThreads: THREADS });
+const detector = await startModel(
+  await rewrittenModel(models.detectionPath, [takeGrey, fuseActivations]),
+  THREADS,
+);
 
 /** Finds the lines of text. Where they are small or askew, it looks again, closer and straight. */
 export async function detectLines(image: GreyImage): Promise<Layout> {

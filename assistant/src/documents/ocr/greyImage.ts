@@ -1,8 +1,16 @@
 import type { PageSize } from '@vanclerk/core';
+import type { Sharp } from 'sharp';
 import { pointOn, type Band } from '../geometry';
 
 export interface GreyImage extends PageSize {
   pixels: Uint8Array;
+}
+
+export async function toGrey(picture: Sharp): Promise<GreyImage> {
+  const grey = picture.flatten({ background: 'white' }).greyscale().raw();
+  const { data, info } = await grey.toBuffer({ resolveWithObject: true });
+  const pixels = new Uint8Array(data.buffer, data.byteOffset, data.length);
+  return { pixels, width: info.width, height: info.height };
 }
 
 const MOST_SAMPLES_A_SIDE = 3;

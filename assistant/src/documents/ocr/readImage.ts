@@ -1,54 +1,71 @@
-import { turnedOver, type Band } from '../geometry';
+import { turnBetween, turnedOver, typical, type Band } from '../geometry';
 import type { PageText } from '../placeText';
 import { detectLines } from './detect';
 import type { GreyImage } from './greyImage';
 import type { Layout } from './lineBands';
-import { cutStrip, recognise } from './recognise';
-import type { Character } from './characters';
-import { toWords } from './words';
+import { median } from './median';
+import { BEST_PITCH, legibility, meanConfidence, pitchIn, readLine } from './readLine';
+import { readStrip, type ReadStrip } from './recognise';
+import { baselineAngle } from './slant';
+import { withWords } from './words';
 
-const TRIAL_LINES = 6;
-const TRIAL_ASPECT = 6;
+const TRIAL_LINES = 4;
+const TRIAL_ASPECT = 5;
+const LEAST_STRETCH = 0.7;
+const MOST_STRETCH = 1.6;
 /** Below this mean confidence a line is a barcode, a crease or the grain of a table. */
 const NOISE_BELOW = 0.5;
+const BASELINE_FROM_CHARACTERS = 4;
 /** How much of a band's thickness its letters fill. */
 const LETTER_SHARE = 0.75;
 
 export async function readImage(image: GreyImage): Promise<PageText> {
-  const { angle, bands } = await rightWayUp(image, await detectLines(image));
-  const lines = await Promise.all(
-    bands.map(async band => ({ band, characters: await recognise(cutStrip(image, band)) })),
+  const { angle, bands, stretch } = await rightWayUp(image, await detectLines(image));
+  const usual = { stretch, thickness: typical(bands, band => band.thickness) };
+  const read = await Promise.all(longestFirst(bands).map(band => readLine(image, band, usual)));
+  const lines = read.filter(line => meanConfidence(line) >= NOISE_BELOW).map(fittedToLetters);
+  const slant = typical(
+    lines.map(line => line.band),
+    band => turnBetween(angle, band.angle),
   );
-  return {
-    angle,
-    lines: lines
-      .filter(({ characters }) => meanConfidence(characters) >= NOISE_BELOW)
-      .map(({ band, characters }) => ({
-        band: { ...band, thickness: band.thickness * LETTER_SHARE },
-        words: toWords(characters),
-      })),
-  };
+  return { angle: angle + slant, lines: withWords(lines) };
+}
+
+/** In this order, the threads finish together. */
+function longestFirst(bands: Band[]): Band[] {
+  return bands.toSorted((a, b) => b.length / b.thickness - a.length / a.thickness);
+}
+
+function fittedToLetters(line: ReadStrip): ReadStrip {
+  const { band, strip, characters } = line;
+  const angle =
+    characters.length >= BASELINE_FROM_CHARACTERS ? baselineAngle(band, strip) : band.angle;
+  return { ...line, band: { ...band, angle, thickness: band.thickness * LETTER_SHARE } };
 }
 
 /** Reads the middle of a few long lines both ways up, and keeps the way that reads better. */
-async function rightWayUp(image: GreyImage, layout: Layout): Promise<Layout> {
-  const trial = layout.bands
-    .toSorted((a, b) => b.length - a.length)
-    .slice(0, TRIAL_LINES)
-    .map(band => ({ ...band, length: Math.min(band.length, band.thickness * TRIAL_ASPECT) }));
-  const legibility = async (bands: Band[]) => {
-    const lines = await Promise.all(bands.map(band => recognise(cutStrip(image, band))));
-    return lines.flat().reduce((sum, { confidence }) => sum + confidence ** 4, 0);
-  };
+async function rightWayUp(image: GreyImage, layout: Layout) {
   const [asFound, turned] = await Promise.all([
-    legibility(trial),
-    legibility(trial.map(turnedOver)),
+    tryOut(image, layout),
+    tryOut(image, { angle: layout.angle + Math.PI, bands: layout.bands.map(turnedOver) }),
   ]);
-  return turned > asFound
-    ? { angle: layout.angle + Math.PI, bands: layout.bands.map(turnedOver) }
-    : layout;
+  return turned.legibility > asFound.legibility ? turned : asFound;
 }
 
-function meanConfidence(characters: Character[]): number {
-  return characters.reduce((sum, { confidence }) => sum + confidence, 0) / (characters.length || 1);
+async function tryOut(image: GreyImage, layout: Layout) {
+  // They are spread over the longer half, since the very longest are often rules or small print.
+  const step = Math.ceil(layout.bands.length / 2 / TRIAL_LINES);
+  const samples = await Promise.all(
+    longestFirst(layout.bands)
+      .filter((_, rank) => rank % step === 0)
+      .slice(0, TRIAL_LINES)
+      .map(band => ({ ...band, length: Math.min(band.length, band.thickness * TRIAL_ASPECT) }))
+      .map(band => readStrip(image, band, 1)),
+  );
+  const pitch = median(samples.flatMap(sample => pitchIn(sample) ?? [])) ?? BEST_PITCH;
+  return {
+    ...layout,
+    legibility: samples.reduce((sum, sample) => sum + legibility(sample), 0),
+    stretch: Math.min(MOST_STRETCH, Math.max(LEAST_STRETCH, BEST_PITCH / pitch)),
+  };
 }

@@ -1,42 +1,59 @@
-import type { Span } from '../placeText';
-import type { Character } from './characters';
+import type { Span, TextLine } from '../placeText';
+import { middleOf, pitchOf, type Character } from './characters';
+import { gapsBefore } from './gaps';
+import { median } from './median';
+import type { ReadStrip } from './recognise';
 
-// The model learnt mostly from Chinese, and is shy of spaces.
-const SPACE_FROM = 0.03;
-const SPACE_IN_NUMBER_FROM = 0.3;
+const SURE_SPACE = 0.6;
+/** In characters' widths, for a page that shows none for sure. */
+const DEFAULT_SPACE = 0.8;
+/**
+ * The model learnt mostly from Chinese and is shy of spaces, while a till's narrow letters leave
+ * gaps that are none. So the wider a gap, as a share of the page's usual space, the less sure the
+ * model needs to be.
+ */
+const SPACES = [
+  { width: 0, likelihood: SURE_SPACE },
+  { width: 0.55, likelihood: 0.15 },
+  { width: 0.7, likelihood: 0.03 },
+  { width: 0.8, likelihood: 0.003 },
+];
 
-export function toWords(characters: Character[]): Span[] {
+/** Parts the characters of a page's lines into words. */
+export function withWords(lines: ReadStrip[]): TextLine[] {
+  const measured = lines.map(line => ({ line, gaps: gapsBefore(line.characters, line.strip) }));
+  const sureSpaces = measured.flatMap(({ line, gaps }) =>
+    gaps.filter(
+      (_, index) => index > 0 && (line.characters[index]?.spaceBefore ?? 0) >= SURE_SPACE,
+    ),
+  );
+  const usual = median(sureSpaces) || DEFAULT_SPACE;
+  return measured.map(({ line, gaps }) => ({
+    ...line,
+    words: toWords(
+      line.characters,
+      gaps.map(gap => gap / usual),
+    ),
+  }));
+}
+
+function toWords(characters: Character[], gaps: number[]): Span[] {
   // The model marks the middle of a character, not its edges.
   const reach = pitchOf(characters) / 2;
   const words: Span[] = [];
-  for (const character of characters) {
-    const { text, confidence } = character;
+  characters.forEach((character, index) => {
+    const { text, confidence, spaceBefore } = character;
     const start = Math.max(0, middleOf(character) - reach);
     const end = Math.min(1, middleOf(character) + reach);
+    const gap = gaps[index] ?? 0;
     const word = words.at(-1);
-    if (word && !startsWord(character, word)) {
+    if (!word || SPACES.some(space => gap >= space.width && spaceBefore >= space.likelihood)) {
+      words.push({ text, confidence, start: Math.max(start, word?.end ?? 0), end });
+    } else {
       word.text += text;
       word.confidence = Math.min(word.confidence, confidence);
       word.end = end;
-    } else {
-      words.push({ text, confidence, start: Math.max(start, word?.end ?? 0), end });
     }
-  }
+  });
   return words;
-}
-
-function startsWord({ text, spaceBefore }: Character, before: Span): boolean {
-  const isInNumber = /\d[.,]?$/.test(before.text) && /[\d.,]/.test(text);
-  return spaceBefore >= (isInNumber ? SPACE_IN_NUMBER_FROM : SPACE_FROM);
-}
-
-function middleOf({ start, end }: Span): number {
-  return (start + end) / 2;
-}
-
-/** The usual distance from one character to the next. */
-function pitchOf(characters: Span[]): number {
-  const middles = characters.map(middleOf);
-  const steps = middles.slice(1).map((middle, index) => middle - (middles[index] ?? 0));
-  return steps.sort((a, b) => a - b)[Math.floor(steps.length / 2)] ?? 0.6;
 }

@@ -1,10 +1,15 @@
 import { createRequire } from 'node:module';
+import { tmpdir } from 'node:os';
 import { pathToFileURL } from 'node:url';
 import pLimit from 'p-limit';
 import { Tinypool } from 'tinypool';
 
 // By its path, since the parent may have another loader and any working directory.
 const TSX = pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href;
+
+// Pixels lie outside the JavaScript heap, where neither V8 nor glibc is quick to give them back.
+const FRUGAL_HEAP = ['--expose-gc', '--max-semi-space-size=4'];
+const FRUGAL_MALLOC = { MALLOC_MMAP_THRESHOLD_: '131072' };
 
 type Tasks = Record<string, (input: never) => unknown>;
 
@@ -25,7 +30,6 @@ interface PoolOptions {
   keepWarm: boolean;
   /** Counted from a task's start, so that waiting in line costs it nothing. */
   timeoutMs: number;
-  env?: Record<string, string>;
 }
 
 const IDLE_MS = 10 * 60_000;
@@ -39,9 +43,9 @@ export function createProcessPool<T extends Tasks>(options: PoolOptions): Proces
     runtime: 'child_process',
     serialization: 'advanced',
     filename: options.tasks.href,
-    execArgv: ['--import', TSX],
+    execArgv: ['--import', TSX, ...FRUGAL_HEAP],
     // They open strangers' files, so they get none of the server's settings.
-    env: options.env ?? {},
+    env: { TMPDIR: tmpdir(), ...FRUGAL_MALLOC },
     minThreads: options.keepWarm ? options.processes : 0,
     maxThreads: options.processes,
     idleTimeout: IDLE_MS,

@@ -1,0 +1,54 @@
+import { createRequire } from 'node:module';
+import { dirname } from 'node:path';
+import type { Language } from '@vanclerk/core';
+import sharp from 'sharp';
+import Tesseract from 'tesseract.js';
+import type { GreyImage } from '../ocr/greyImage';
+
+export interface SecondWord {
+  text: string;
+  confidence: number;
+}
+
+const CODES: Record<Language, string> = { en: 'eng', fr: 'fra', de: 'deu', es: 'spa' };
+
+/** Tesseract overlooks an accent that touches the edge. */
+const MARGIN = { top: 10, bottom: 10, left: 10, right: 10, background: 'white' };
+
+// Each language takes about 50 MB, so only the last one used stays loaded.
+let loaded: { language: Language; worker: Promise<Tesseract.Worker> } | undefined;
+
+/** Starts loading a language, and gives the function that reads a line in it. */
+export function tesseractFor(language: Language): (strip: GreyImage) => Promise<SecondWord[]> {
+  if (loaded?.language !== language) {
+    void loaded?.worker.then(worker => worker.terminate());
+    loaded = { language, worker: startWorker(CODES[language]) };
+  }
+  const { worker } = loaded;
+  return async ({ pixels, width, height }) => {
+    const picture = sharp(pixels, { raw: { width, height, channels: 1 } })
+      .extend(MARGIN)
+      .toColourspace('b-w');
+    const png = await picture.png({ compressionLevel: 0 }).toBuffer();
+    const { data } = await (await worker).recognize(png, {}, { text: false, blocks: true });
+    return (data.blocks ?? [])
+      .flatMap(block => block.paragraphs)
+      .flatMap(paragraph => paragraph.lines)
+      .flatMap(line => line.words)
+      .map(({ text, confidence }) => ({ text, confidence: confidence / 100 }));
+  };
+}
+
+async function startWorker(code: string): Promise<Tesseract.Worker> {
+  const data = `@tesseract.js-data/${code}/4.0.0_best_int/${code}.traineddata.gz`;
+  const worker = await Tesseract.createWorker(code, Tesseract.OEM.LSTM_ONLY, {
+    // Without a path it would download the language, and save a copy in the working directory.
+    langPath: dirname(createRequire(import.meta.url).resolve(data)),
+    cacheMethod: 'none',
+  });
+  await worker.setParameters({
+    tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
+    debug_file: '/dev/null',
+  });
+  return worker;
+}

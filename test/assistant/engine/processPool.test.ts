@@ -1,0 +1,65 @@
+import { execFile } from 'node:child_process';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
+import { afterAll, afterEach, expect, it, vi } from 'vitest';
+import {
+  createProcessPool,
+  TaskTimedOut,
+} from '../../../assistant/src/documents/processes/processPool';
+import type * as tasks from './unrulyTasks';
+
+const TIMEOUT_MS = 30_000;
+
+vi.stubEnv('APP_SECRET', 'not for children');
+const pool = createProcessPool<typeof tasks>({
+  tasks: new URL('./unrulyTasks.ts', import.meta.url),
+  processes: 1,
+  keepWarm: true,
+  timeoutMs: TIMEOUT_MS,
+});
+afterEach(() => vi.useRealTimers());
+afterAll(() => pool.close());
+
+const expectGone = (pid: number) =>
+  vi.waitFor(() => expect(() => process.kill(pid, 0)).toThrow(), { timeout: 10_000 });
+
+it('fails only the task that crashed its process', async () => {
+  const [crashed, next] = [pool.run('crash', undefined), pool.run('block', 0)];
+
+  await expect(crashed).rejects.toThrow('exited unexpectedly');
+  expect(await next).toBe('done');
+});
+
+it('ends a process that hangs, and gives the task behind it its full time', async () => {
+  const pid = await pool.run('pid', undefined);
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const hung = pool.run('block', Infinity).catch(error => error);
+  const next = pool.run('block', 0);
+  await vi.advanceTimersByTimeAsync(TIMEOUT_MS);
+
+  expect(await hung).toBeInstanceOf(TaskTimedOut);
+  expect(await next).toBe('done');
+  vi.useRealTimers();
+  await expectGone(pid);
+});
+
+it('replaces a process that was killed while idle', async () => {
+  const warn = vi.spyOn(process, 'emitWarning').mockImplementation(() => {});
+  const pid = await pool.run('pid', undefined);
+  process.kill(pid, 'SIGKILL');
+  await vi.waitFor(() => expect(warn).toHaveBeenCalled(), { timeout: 10_000 });
+
+  expect(await pool.run('pid', undefined)).not.toBe(pid);
+});
+
+it("keeps the server's settings from its processes", async () => {
+  expect(await pool.run('settings', undefined)).not.toHaveProperty('APP_SECRET');
+});
+
+it('neither keeps its parent alive nor outlives it', async () => {
+  const parent = fileURLToPath(new URL('./forgetfulParent.ts', import.meta.url));
+  const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', parent]);
+
+  expect(stdout).toMatch(/^\d+$/);
+  await expectGone(Number(stdout));
+});
