@@ -29,7 +29,8 @@ export function Stack({ gap = 'sm', padding, align, justify, grow, style, ...res
     <View
       {...rest}
       style={[
-        { gap: spacing[gap] },
+        // Apart, so that a style can override one of the two in a browser as well.
+{ rowGap: spacing[gap], columnGap: spacing[gap] },
         padding && { padding: spacing[padding] },
         align && { alignItems: ALIGN[align] },
         justify && { justifyContent: JUSTIFY[justify] },
@@ -40,12 +41,12 @@ export function Stack({ gap = 'sm', padding, align, justify, grow, style, ...res
   );
 }
 
-export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }) {
-  return <Stack {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
+export function Row({ wrap, align = 'center', style, ...rest }: StackProps & { wrap?: boolean }) {
+  return <Stack {...rest} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row' },
   wrap: { flexWrap: 'wrap' },
 });
