@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import {
@@ -43,7 +43,8 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
   const place = usePlace();
   const options = useClientOptions(form.values.clientId);
   const namesakeHint = useNamesakeHint(form.values.client?.name);
-  const optional = (label: string) => t('common.optional', { label });
+  const [wasAskedFor, setWasAskedFor] = useState(false);
+const optional = (label: string) => t('common.optional', { label });
 
   function change(next: PlaceValues) {
     const typed = form.values.site?.address;
@@ -55,7 +56,12 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
     form.set('site', site);
   }
 
-  if (!form.values.client) {
+  function addNew(name: string) {
+setWasAskedFor(true);
+change(place.initialNew({ name }));
+}
+
+if (!form.values.client) {
     return (
       <SelectField
         {...form.field('clientId')}
@@ -67,7 +73,7 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
         onChange={clientId =>
           clientId !== form.values.clientId && change(place.initial({ clientId }))
         }
-        addNew={{ label: t('clients.new'), onPress: name => change(place.initialNew({ name })) }}
+        addNew={{ label: t('clients.new'), onPress: addNew }}
       />
     );
   }
@@ -78,7 +84,7 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
         label={t('clients.place.newClientName')}
         hint={namesakeHint}
         {...look}
-        kind="name"
+        kind="name" autoFocus={wasAskedFor}
         trailing={
           options.length > 0 && (
             <IconButton

@@ -23,10 +23,10 @@ export function QuotesScreen({ navigation }: ScreenProps<'Quotes'>) {
     (quote: Quote) => [
       quote.number,
       clientOf(quote),
-      addressOf(quote),
+      addressOf(quote), subjectOf(quote),
       ...quote.lines.map(line => line.description),
     ],
-    [clientOf, addressOf],
+    [clientOf, addressOf, subjectOf],
   );
   const filters = useMemo(
     () =>
@@ -72,7 +72,7 @@ export function QuotesScreen({ navigation }: ScreenProps<'Quotes'>) {
         <QuoteRow
           quote={quote}
           title={clientOf(quote)}
-          subtitle={[numberOf(quote), subjectOf(quote)].filter(Boolean).join(' · ')}
+          subtitle={<Text variant="small" tone="muted" numberOfLines={1}>{[numberOf(quote), subjectOf(quote)].filter(Boolean).join(' · ')}</Text>}
           trailing={
             <>
               <Text variant="amount">{format.money(quote.totalMinor)}</Text>
