@@ -44,7 +44,7 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
   const options = useClientOptions(form.values.clientId);
   const namesakeHint = useNamesakeHint(form.values.client?.name);
   const [wasAskedFor, setWasAskedFor] = useState(false);
-const optional = (label: string) => t('common.optional', { label });
+  const optional = (label: string) => t('common.optional', { label });
 
   function change(next: PlaceValues) {
     const typed = form.values.site?.address;
@@ -57,11 +57,11 @@ const optional = (label: string) => t('common.optional', { label });
   }
 
   function addNew(name: string) {
-setWasAskedFor(true);
-change(place.initialNew({ name }));
-}
+    setWasAskedFor(true);
+    change(place.initialNew({ name }));
+  }
 
-if (!form.values.client) {
+  if (!form.values.client) {
     return (
       <SelectField
         {...form.field('clientId')}
@@ -84,7 +84,8 @@ if (!form.values.client) {
         label={t('clients.place.newClientName')}
         hint={namesakeHint}
         {...look}
-        kind="name" autoFocus={wasAskedFor}
+        kind="name"
+        autoFocus={wasAskedFor}
         trailing={
           options.length > 0 && (
             <IconButton

@@ -29,7 +29,8 @@ export function SiteField({ form, optional, ...look }: SiteFieldProps) {
       {...form.field('site.address')}
       label={t('clients.site.address')}
       {...look}
-      kind="address" autoFocus={sites.length > 0 && site.address === ''}
+      kind="address"
+      autoFocus={sites.length > 0 && site.address === ''}
       placeholder={t('clients.site.addressExample')}
       trailing={
         (sites.length > 0 || optional) && (

@@ -7,7 +7,6 @@ import { useShortDay } from '../../../shared/hooks/useShortDay';
 import { JobStatusBadge } from '../../jobs';
 import { QuoteBadge } from '../../quotes';
 import { RequestBadge } from '../../requests';
-import { useTeam } from '../../team';
 import { useWorkOf } from './useWorkOf';
 
 export const WORK_KINDS = ['requests', 'quotes', 'jobs', 'invoices'] as const;
@@ -29,7 +28,6 @@ export function useWorkEntries(clientId: string) {
   const navigation = useNavigation();
   const { money } = useFormat();
   const dayOf = useShortDay();
-  const { firstNameOf } = useTeam();
   const { requests, quotes, jobs } = useWorkOf(clientId);
 
   const entries = <Item extends Work>(
@@ -61,7 +59,7 @@ export function useWorkEntries(clientId: string) {
     ...entries(
       'jobs',
       jobs,
-      job => job.assigneeIds.map(firstNameOf).join(', '),
+      job => job.title,
       ({ status }) => <JobStatusBadge status={status} />,
     ),
   ];

@@ -16,6 +16,7 @@ import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
 import { ClientContact } from '../components/ClientContact';
 import { ClientDetails } from '../components/ClientDetails';
+import { ClientFigures } from '../components/ClientFigures';
 import { ClientSites } from '../components/ClientSites';
 import { ClientSummary } from '../components/ClientSummary';
 import { ClientWork } from '../components/ClientWork';
@@ -95,6 +96,7 @@ function ClientDetail({ client }: { client: Client }) {
         </Footer>
       }
     >
+      {isWide && isOffice && <ClientFigures clientId={clientId} />}
       <Columns
         weights={[2, 3]}
         left={

@@ -49,10 +49,14 @@ export function useQuoteForm(
       }
       return input;
     },
-    save: async input =>
-      shown
-        ? quoteWrites.update(shown, input)
-        : quoteWrites.create({ ...input, requestId: source.requestId ?? null }),
+    async save(input) {
+      if (shown) {
+        return quoteWrites.update(shown, input);
+      }
+      // A copy for another client doesn't answer the original's request.
+      const requestId = input.clientId === source.clientId ? (source.requestId ?? null) : null;
+      return quoteWrites.create({ ...input, requestId });
+    },
     onSaved: id => onSaved(id, isSending.current),
   });
 

@@ -8,7 +8,7 @@ export function useQuoteWords() {
   const { t } = useTranslation();
   const clients = useCollection('clients');
   const sites = useCollection('sites');
-const requests = useCollection('requests');
+  const requests = useCollection('requests');
 
   return useMemo(() => {
     const clientOf = ({ clientId }: Pick<Quote, 'clientId'>) => clients.get(clientId)?.name ?? '';
@@ -24,7 +24,8 @@ const requests = useCollection('requests');
       placeOf: (place: Pick<Quote, 'clientId' | 'siteId'>) =>
         [clientOf(place), splitAddress(addressOf(place)).street].filter(Boolean).join(' · '),
       /** What it is for, going by its request or its first line. */
-subjectOf: ({ requestId, lines }: Quote) => summaryOf(requests.get(requestId) ?? lines[0] ?? { description: '' }),
+      subjectOf: ({ requestId, lines }: Quote) =>
+        summaryOf(requests.get(requestId) ?? lines[0] ?? { description: '' }),
     };
   }, [t, clients, sites, requests]);
 }

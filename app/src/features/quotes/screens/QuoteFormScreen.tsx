@@ -32,15 +32,23 @@ export function QuoteFormScreen({ navigation, route: { params } }: ScreenProps<'
   const source = quote ??
     quotes.get(params?.copyOf) ??
     fromRequest ?? { clientId: params?.clientId };
-  return <QuoteEditor navigation={navigation} quote={quote} source={source} />;
+  return (
+    <QuoteEditor
+      navigation={navigation}
+      quote={quote}
+      source={source}
+      keepsClient={Boolean(quote?.requestId ?? request)}
+    />
+  );
 }
 
 interface QuoteEditorProps extends Pick<ScreenProps<'QuoteForm'>, 'navigation'> {
   quote: Quote | undefined;
   source: QuoteSource;
+  keepsClient: boolean;
 }
 
-function QuoteEditor({ navigation, quote, source }: QuoteEditorProps) {
+function QuoteEditor({ navigation, quote, source, keepsClient }: QuoteEditorProps) {
   const { t } = useTranslation();
   const toast = useToast();
   const isWide = useIsWide();
@@ -59,7 +67,7 @@ function QuoteEditor({ navigation, quote, source }: QuoteEditorProps) {
   const asksClientFirst = !isWide && !source.clientId;
   const client = (
     <Section icon="person-outline" title={t('clients.client')}>
-      <PlaceFields form={form} siteOptional lockClient={Boolean(source.requestId)} />
+      <PlaceFields form={form} siteOptional lockClient={keepsClient} />
     </Section>
   );
 

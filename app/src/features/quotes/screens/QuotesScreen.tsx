@@ -23,7 +23,8 @@ export function QuotesScreen({ navigation }: ScreenProps<'Quotes'>) {
     (quote: Quote) => [
       quote.number,
       clientOf(quote),
-      addressOf(quote), subjectOf(quote),
+      addressOf(quote),
+      subjectOf(quote),
       ...quote.lines.map(line => line.description),
     ],
     [clientOf, addressOf, subjectOf],
@@ -71,8 +72,13 @@ export function QuotesScreen({ navigation }: ScreenProps<'Quotes'>) {
       renderRow={quote => (
         <QuoteRow
           quote={quote}
+          leading={null}
           title={clientOf(quote)}
-          subtitle={<Text variant="small" tone="muted" numberOfLines={1}>{[numberOf(quote), subjectOf(quote)].filter(Boolean).join(' · ')}</Text>}
+          subtitle={
+            <Text variant="small" tone="muted" numberOfLines={1}>
+              {[numberOf(quote), subjectOf(quote)].filter(Boolean).join(' · ')}
+            </Text>
+          }
           trailing={
             <>
               <Text variant="amount">{format.money(quote.totalMinor)}</Text>

@@ -30,7 +30,7 @@ export function Stack({ gap = 'sm', padding, align, justify, grow, style, ...res
       {...rest}
       style={[
         // Apart, so that a style can override one of the two in a browser as well.
-{ rowGap: spacing[gap], columnGap: spacing[gap] },
+        { rowGap: spacing[gap], columnGap: spacing[gap] },
         padding && { padding: spacing[padding] },
         align && { alignItems: ALIGN[align] },
         justify && { justifyContent: JUSTIFY[justify] },
