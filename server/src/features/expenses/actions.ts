@@ -101,6 +101,7 @@ export function createExpense(
   return bookDraft(context, { ...input, draftId, updatePartIds }, draft =>
     insertExpense(context, {
       docType: draft.docType === 'supplier_invoice' ? 'supplier_invoice' : 'receipt',
+      taxes: fitTaxes({ taxMinor: null, ...input, taxes: draft.fields.taxes }),
       ...input,
       draftId,
       attachmentId: draft.sourceAttachmentId,
@@ -118,8 +119,7 @@ export async function updateExpense(
 ) {
   const { store, business, member, now } = context;
   const changes = { taxes: fitTaxes({ ...expense, ...patch }), ...patch };
-  // A category that the business has removed stays on the expenses that have it.
-  if (patch.category && patch.category !== expense.category) {
+  if (patch.category) {
     changes.category = knownCategory(business, patch.category);
   }
   checkExpenseChange(expense, changes);

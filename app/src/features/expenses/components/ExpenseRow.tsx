@@ -4,9 +4,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, Row, Text, type RowPosition } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { Thumbnail } from '../../attachments';
 import { useExpenseWords } from '../hooks/useExpenseWords';
 import { ExpenseBadge, isUnsettled } from './ExpenseBadge';
+import { ReceiptThumbnail } from './ReceiptThumbnail';
 import { ShareBadge } from './ShareBadge';
 
 interface ExpenseRowProps {
@@ -23,11 +23,11 @@ export const ExpenseRow = memo(({ expense, position, jobId }: ExpenseRowProps) =
   const { dateOf, categoryOf, jobsOf } = useExpenseWords();
   const share = jobId ? shareOfJob(expense, jobId) : undefined;
   const totalMinor = signedAmountOf(expense);
+  const jobs = share ? [] : jobsOf(expense);
   const facts = [
     dateOf(expense),
-    categoryOf(expense),
-    expense.isRefund && t('expenses.refund'),
-    ...(share ? [] : jobsOf(expense).map(job => job.number)),
+    expense.isRefund ? t('expenses.refund') : categoryOf(expense),
+    jobs.length > 1 ? t('expenses.job.several', { jobs: jobs.length }) : jobs[0]?.number,
   ];
   const badge = share
     ? share.billing !== 'cost' && <ShareBadge share={share} />
@@ -36,7 +36,7 @@ export const ExpenseRow = memo(({ expense, position, jobId }: ExpenseRowProps) =
   return (
     <ListRow
       position={position}
-      leading={<Thumbnail attachmentId={expense.attachmentId} height={46} icon="receipt-outline" />}
+      leading={<ReceiptThumbnail attachmentId={expense.attachmentId} />}
       title={expense.vendor}
       subtitle={facts.filter(Boolean).join(' · ')}
       trailing={

@@ -14,14 +14,12 @@ import { ForeignCurrencyNotice } from './ExpenseCurrencyFields';
 
 export function CategoryField({ form, propsOf }: ExpenseFieldsProps) {
   const { t } = useTranslation();
-  const { options, labelOf } = useCategories();
+  const { options } = useCategories();
   return (
     <SelectField
       {...form.field('category')}
       label={t('expenses.fields.category')}
       options={options}
-      // A category that the business has since removed stays on its expenses.
-      placeholder={labelOf(form.values.category)}
       {...propsOf?.('category')}
     />
   );

@@ -3,14 +3,12 @@ import { useMemo } from 'react';
 import { Pill, Row } from '../../../../shared/components';
 import type { ExpenseFieldsProps } from '../../expenseValues';
 import { useAllExpenses } from '../../hooks/useAllExpenses';
-import { useCategories } from '../../hooks/useCategories';
 
 const MOST_OFFERED = 3;
 
 /** Earlier vendors that fit what is being typed. One tap takes the name and its last category. */
 export function VendorSuggestions({ form }: ExpenseFieldsProps) {
   const { newestFirst } = useAllExpenses();
-  const { options } = useCategories();
   const vendors = useMemo(() => {
     const latest = new Map<string, Expense>();
     newestFirst.forEach(
@@ -32,9 +30,7 @@ export function VendorSuggestions({ form }: ExpenseFieldsProps) {
 
   function take(vendor: string, category: string) {
     form.set('vendor', vendor);
-    if (options.some(({ value }) => value === category)) {
-      form.set('category', category);
-    }
+    form.set('category', category);
   }
   return (
     <Row wrap gap="xs">

@@ -4,11 +4,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, Dot, Table, Text, type Column } from '../../../../shared/components';
 import { useFormat } from '../../../../shared/hooks/useFormat';
-import { Thumbnail } from '../../../attachments';
 import { useTeam } from '../../../team';
 import { useAllExpenses } from '../../hooks/useAllExpenses';
 import { useExpenseWords } from '../../hooks/useExpenseWords';
 import { ExpenseBadge } from '../ExpenseBadge';
+import { ReceiptThumbnail } from '../ReceiptThumbnail';
 
 interface ExpenseTableProps {
   items: readonly Expense[];
@@ -51,12 +51,7 @@ export function ExpenseTable(props: ExpenseTableProps) {
       flex: 7,
       render: expense => (
         <>
-          <Thumbnail
-            attachmentId={expense.attachmentId}
-            width={36}
-            height={42}
-            icon="receipt-outline"
-          />
+          <ReceiptThumbnail attachmentId={expense.attachmentId} />
           <Text variant="label" numberOfLines={2}>
             {expense.vendor}
           </Text>
