@@ -8,12 +8,19 @@ import { invalid } from '../rules/refusal';
 import { sortBy } from '../sortBy';
 import { traceLines } from './sources';
 import { checkNotVoid, dueByTerms } from './status';
-import { standingInvoices, unbilledLines, type JobBooks } from './unbilled';
+import { amountToBill, standingInvoices, unbilledLines, type JobBooks } from './unbilled';
 
 const TERMS = ['lines', 'taxRate', 'serviceDate', 'dueDate'] as const;
 
 export const draftInvoiceOf = ({ invoices }: Pick<JobBooks, 'invoices'>) =>
   invoices.find(({ status }) => status === 'draft');
+
+export const latestInvoiceOf = (books: Pick<JobBooks, 'invoices'>) =>
+  sortBy(standingInvoices(books), ({ createdAt }) => createdAt, 'descending')[0];
+
+/** It has no invoice yet, or more to bill and no draft to put that on. */
+export const wantsNewInvoice = (books: JobBooks) =>
+  !draftInvoiceOf(books) && (!latestInvoiceOf(books) || amountToBill(books) !== null);
 
 function checkInvoiceable(books: JobBooks): void {
   if (books.job.status === 'cancelled') {
@@ -27,7 +34,7 @@ function checkInvoiceable(books: JobBooks): void {
 /** A job's first invoice may start empty, to be filled by hand. What doesn't fit waits for a follow-up. */
 function startFromJob(books: JobBooks, given: InvoiceTerms['lines']) {
   checkInvoiceable(books);
-  const [latest] = sortBy(standingInvoices(books), ({ createdAt }) => createdAt, 'descending');
+  const latest = latestInvoiceOf(books);
   const lines = given ?? unbilledLines(books).slice(0, LIMITS.lines);
   const isCredit = !given && sumOf(lines, lineTotal) < 0;
   if (latest && (isCredit || lines.length === 0)) {

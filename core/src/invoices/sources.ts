@@ -12,6 +12,9 @@ import {
 
 const keyOf = (source: LineSource | null | undefined) => source && `${source.kind} ${source.id}`;
 
+const isFrom = ({ source }: InvoiceLine, { kind, id }: LineSource) =>
+  source?.id === id && source.kind === kind;
+
 /**
  * Gives each line its source, and refuses one that would bill something twice. `earlier` is the
  * invoice that these lines are for, or that they replace: what it holds stays theirs to bill.
@@ -44,12 +47,16 @@ export function traceLines(
       return { ...line, source: null };
     }
     const key = keyOf(source);
-    const isSame = (other: InvoiceLine) => keyOf(other.source) === key;
-    const origin = allowed.find(other => isSame(other) && source.qty <= (other.source?.qty ?? 0));
+    const origins = allowed.filter(other => isFrom(other, source));
+    const origin = origins.find(other => source.qty <= (other.source?.qty ?? 0));
+    const isBilled = taken.has(key) || elsewhere.some(other => isFrom(other, source));
+    const values = { description: line.description };
     if (!origin || taken.has(key)) {
-      const reason = taken.has(key) || elsewhere.some(isSame) ? 'billedTwice' : 'sourceChanged';
-      const values = { description: line.description };
+      const reason = isBilled ? 'billedTwice' : 'sourceChanged';
       throw invalid(`lines.${index}.description`, { key: `invoices.rules.${reason}`, values });
+    }
+    if (isBilled && origins.every(other => line.qty > other.qty)) {
+      throw invalid(`lines.${index}.description`, { key: 'invoices.rules.partlyBilled', values });
     }
     taken.add(key);
     // Only an extra can be billed a bit at a time.

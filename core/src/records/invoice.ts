@@ -49,17 +49,17 @@ export const invoiceSchema = z.strictObject({
   replacedById: field.id.nullable(),
 });
 
-const termsSchema = invoiceSchema
+export const invoiceTermsSchema = invoiceSchema
   .pick({ taxRate: true, serviceDate: true, dueDate: true })
   .extend({ lines: z.array(newInvoiceLineSchema).max(LIMITS.lines) })
   .partial();
 
-export const invoicePatchSchema = termsSchema.extend({
+export const invoicePatchSchema = invoiceTermsSchema.extend({
   status: z.enum(INVOICE_STATUSES).optional(),
 });
 
 /** Without `lines` it takes what the job hasn't billed yet, or those of the invoice that it replaces. */
-export const newInvoiceSchema = termsSchema.extend({
+export const newInvoiceSchema = invoiceTermsSchema.extend({
   id: field.id.optional(),
   jobId: field.id,
   status: z.enum(['draft', 'sent']).optional(),
@@ -97,7 +97,7 @@ export type InvoiceStatus = (typeof INVOICE_STATUSES)[number];
 export type LineSource = z.output<typeof lineSourceSchema>;
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
 export type NewInvoiceLine = z.output<typeof newInvoiceLineSchema>;
-export type InvoiceTerms = z.output<typeof termsSchema>;
+export type InvoiceTerms = z.output<typeof invoiceTermsSchema>;
 export type InvoicePatch = z.output<typeof invoicePatchSchema>;
 export type NewInvoice = z.output<typeof newInvoiceSchema>;
 export type Particulars = z.output<typeof particularsSchema>;

@@ -24,9 +24,13 @@ export const paymentSchema = entered.extend({
   reversedBy: field.id.nullable(),
 });
 
-export const refundSchema = entered.partial({ id: true, externalRef: true, receivedAt: true });
+export const enteredPaymentSchema = entered.partial({
+  id: true,
+  externalRef: true,
+  receivedAt: true,
+});
 
-export const newPaymentSchema = refundSchema.extend({
+export const newPaymentSchema = enteredPaymentSchema.extend({
   invoiceId: field.id,
   method: z.enum(RECORDED_METHODS, field.says('payments.rules.method')),
 });
@@ -43,5 +47,5 @@ export const PAYMENT_DEFAULTS = {
 
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export type NewPayment = z.output<typeof newPaymentSchema>;
-export type NewRefund = z.output<typeof refundSchema>;
+export type EnteredPayment = z.output<typeof enteredPaymentSchema>;
 export type PaymentPatch = z.output<typeof paymentPatchSchema>;

@@ -5,6 +5,7 @@ import type { Services } from '@vanclerk/server/services/index';
 import { seedClients } from './clients';
 import type { Demo } from './demo';
 import { seedExpenses } from './expenses';
+import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
 import { seedParts } from './parts';
 import { seedQuotes } from './quotes';
@@ -22,6 +23,7 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedQuotes,
   seedJobs,
   seedExpenses,
+  seedInvoices,
 ];
 
 /** Fills an empty database with the demo business, through a server whose clock can be set back. */

@@ -6,6 +6,7 @@ import { clientScreens } from '../../features/clients/screens';
 import { draftScreens } from '../../features/drafts/screens';
 import { expenseScreens } from '../../features/expenses/screens';
 import { importScreens } from '../../features/imports/screens';
+import { invoiceScreens } from '../../features/invoices/screens';
 import { jobScreens } from '../../features/jobs/screens';
 import { partScreens } from '../../features/parts/screens';
 import { quoteScreens } from '../../features/quotes/screens';
@@ -23,6 +24,7 @@ const SCREENS: ScreenSpec[] = [
   ...draftScreens,
   ...expenseScreens,
   ...importScreens,
+  ...invoiceScreens,
   ...jobScreens,
   ...partScreens,
   ...quoteScreens,

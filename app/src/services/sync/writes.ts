@@ -54,12 +54,19 @@ export function createWrites(save: (write: Write) => Promise<string>, memberId: 
       return queue(request, { collection, id, kind: 'create', values }, values, also);
     },
 
-    /** Sends only what differs. With `ifUnchanged`, someone else's change to those fields is a conflict. */
+    /**
+     * Sends only what differs. With `ifUnchanged`, someone else's change to those fields, or to the
+     * ones that it names, is a conflict.
+     */
     async update<Name extends CollectionName>(
       collection: Name,
       record: Records[Name],
       wanted: Partial<Records[Name]>,
-      { preview, also, ifUnchanged }: ChangeExtras<Name> & { ifUnchanged?: boolean } = {},
+      {
+        preview,
+        also,
+        ifUnchanged,
+      }: ChangeExtras<Name> & { ifUnchanged?: boolean | readonly string[] } = {},
     ) {
       const { id } = record;
       const names = Object.entries(wanted).flatMap(([name, value]) =>
@@ -69,7 +76,8 @@ export function createWrites(save: (write: Write) => Promise<string>, memberId: 
         return id;
       }
       const changes = pick(wanted as Body, names);
-      const body = ifUnchanged ? { ...changes, shown: pick(record as Body, names) } : changes;
+      const guarded = ifUnchanged === true ? names : ifUnchanged;
+      const body = guarded ? { ...changes, shown: pick(record as Body, guarded) } : changes;
       const effect = { collection, id, kind: 'update', values: { ...changes, ...preview } };
       return queue(
         { method: 'PATCH', path: `${pathOf(collection)}/${id}`, body },

@@ -45,8 +45,9 @@ export type StackRoutes = {
   Job: ById & { tab?: string };
   JobForm: Optional<'id' | 'clientId' | 'requestId' | 'quoteId' | 'start' | 'assigneeId'>;
 
-  Invoices: Optional<'filter'>;
-  Invoice: ById;
+  Invoices: Optional<'filter' | 'sheet'>;
+  Invoice: ById & { sheet?: 'send' | 'payment' | 'refund' };
+  InvoiceForm: Optional<'id'>;
 
   Parts: undefined;
   Part: ById;

@@ -14,10 +14,12 @@ import type { Feature } from '../../records/feature';
 import { requireSignedLink, signedLink } from '../../services/signing';
 import { members } from '../members/model';
 import { expensesPart } from './expenses';
+import { invoicesPart } from './invoices';
 import type { ExportContext, ExportPart } from './part';
+import { paymentsPart } from './payments';
 import { zipStream } from './zip';
 
-const PARTS: ExportPart[] = [expensesPart];
+const PARTS: ExportPart[] = [expensesPart, invoicesPart, paymentsPart];
 
 const ZIP_PATH = '/exports/accountant.zip';
 const tags = ['exports'];

@@ -4,7 +4,7 @@ import {
   invoiceSchema,
   newInvoiceSchema,
   particularsSchema,
-  refundSchema,
+  enteredPaymentSchema,
 } from '@vanclerk/core';
 import * as z from 'zod';
 import type { Feature } from '../../records/feature';
@@ -27,7 +27,7 @@ export const invoiceFeature: Feature = {
     routes.read({ query: filterSchema, where: query => filterSchema.parse(query) });
     routes.create('invoices.manage', newInvoiceSchema, createInvoice);
     routes.update('invoices.manage', invoicePatchSchema, updateInvoice);
-    routes.action('refund', 'invoices.manage', refundSchema, recordRefund);
+    routes.action('refund', 'invoices.manage', enteredPaymentSchema, recordRefund);
     routes.remove('invoices.manage', () =>
       Promise.reject(invalid('id', 'invoices.rules.neverDeleted')),
     );

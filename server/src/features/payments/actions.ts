@@ -6,7 +6,7 @@ import {
   invalid,
   PAYMENT_DEFAULTS,
   type NewPayment,
-  type NewRefund,
+  type EnteredPayment,
   type PaymentPatch,
 } from '@vanclerk/core';
 import type { BusinessContext, MemberContext } from '../../records/context';
@@ -16,7 +16,7 @@ import { invoices, type InvoiceRow } from '../invoices/model';
 import { settleInvoice } from '../invoices/settle';
 import { payments, type PaymentRow } from './model';
 
-type Entered = NewRefund & Pick<PaymentRow, 'createdBy'> & { isRefund?: boolean };
+type Entered = EnteredPayment & Pick<PaymentRow, 'createdBy'> & { isRefund?: boolean };
 
 async function addPayment(context: BusinessContext, invoice: InvoiceRow, entered: Entered) {
   const { store, business, now } = context;
@@ -39,7 +39,11 @@ export async function recordPayment(context: MemberContext, input: NewPayment) {
   return addPayment(context, invoice, { ...input, createdBy: context.member.id });
 }
 
-export async function recordRefund(context: MemberContext, invoice: InvoiceRow, input: NewRefund) {
+export async function recordRefund(
+  context: MemberContext,
+  invoice: InvoiceRow,
+  input: EnteredPayment,
+) {
   checkRefund(invoice, input.amountMinor);
   await addPayment(context, invoice, { ...input, isRefund: true, createdBy: context.member.id });
   return invoice;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useShortDay } from '../../../shared/hooks/useShortDay';
+import { InvoiceBadge, useInvoices } from '../../invoices';
 import { JobStatusBadge } from '../../jobs';
 import { QuoteBadge } from '../../quotes';
 import { RequestBadge } from '../../requests';
@@ -29,6 +30,7 @@ export function useWorkEntries(clientId: string) {
   const { money } = useFormat();
   const dayOf = useShortDay();
   const { requests, quotes, jobs } = useWorkOf(clientId);
+  const invoices = useInvoices().filter(invoice => invoice.clientId === clientId);
 
   const entries = <Item extends Work>(
     kind: WorkKind,
@@ -61,6 +63,12 @@ export function useWorkEntries(clientId: string) {
       jobs,
       job => job.title,
       ({ status }) => <JobStatusBadge status={status} />,
+    ),
+    ...entries(
+      'invoices',
+      invoices,
+      invoice => money(invoice.totalMinor),
+      invoice => <InvoiceBadge invoice={invoice} />,
     ),
   ];
 }

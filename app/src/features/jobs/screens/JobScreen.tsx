@@ -1,7 +1,7 @@
 import type { Job } from '@vanclerk/core';
 import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCollection } from '../../../services/workspace';
+import { useCan, useCollection } from '../../../services/workspace';
 import {
   ActionMenu,
   Button,
@@ -14,6 +14,7 @@ import {
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
 import { useReachOut } from '../../clients';
+import { JobBilling, JobInvoiceButton } from '../../invoices';
 import { JobDetails } from '../components/JobDetails';
 import { JobStatusBadge } from '../components/JobStatusBadge';
 import { JobSummary } from '../components/JobSummary';
@@ -24,6 +25,7 @@ import { useJobWords } from '../hooks/useJobWords';
 function JobView({ job, navigation, route }: ScreenProps<'Job'> & { job: Job }) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const mayBill = useCan('invoices.manage');
   const { call } = useReachOut();
   const { numberOf, clientOf } = useJobWords();
   const { next, menu, busy } = useJobActions(job);
@@ -33,7 +35,12 @@ function JobView({ job, navigation, route }: ScreenProps<'Job'> & { job: Job }) 
 
   const badge = <JobStatusBadge status={job.status} />;
   const details = <JobDetails job={job} />;
-  const mainButton = next && <Button {...next} busy={busy} />;
+  const invoiceButton = mayBill && job.status === 'completed' && (
+    <Suspense>
+      <JobInvoiceButton job={job} />
+    </Suspense>
+  );
+  const mainButton = next ? <Button {...next} busy={busy} /> : invoiceButton;
   const buttons = (phone || mainButton) && (
     <>
       {phone ? (
@@ -83,6 +90,7 @@ function JobView({ job, navigation, route }: ScreenProps<'Job'> & { job: Job }) 
               wanted={route.params.tab}
               onChange={tab => navigation.setParams({ tab })}
             />
+            <Suspense>{mayBill && <JobBilling job={job} />}</Suspense>
             {!isWide && details}
           </Suspense>
         }

@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsBooking, dateIn, dayWindow, findOverlaps } from '@vanclerk/core';
+import { awaitsBooking, dateIn, dayWindow, findOverlaps, isInvoiceOverdue } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useCollection, useToday } from '../../../services/workspace';
 import type { IconName } from '../../../shared/components';
+import { firstFew } from '../../../shared/lists';
 import type { Tone } from '../../../theme';
+import { useInvoices, useJobsToBill } from '../../invoices';
 import { useJobWords } from '../../jobs';
 import { useTeam } from '../../team';
 
@@ -15,9 +17,6 @@ interface OfficeTask {
   subtitle: string;
   open(): void;
 }
-
-const firstFew = <Item>(items: readonly Item[], nameOf: (item: Item) => string | undefined) =>
-  items.slice(0, 2).map(nameOf).join(', ') + (items.length > 2 ? ', …' : '');
 
 /** What waits for the office, most pressing first. */
 export function useOfficeTasks(): OfficeTask[] {
@@ -30,6 +29,8 @@ export function useOfficeTasks(): OfficeTask[] {
   const clients = useCollection('clients');
   const requests = useCollection('requests').where('status', 'new');
   const { all: jobs } = useCollection('jobs');
+  const overdue = useInvoices().filter(invoice => isInvoiceOverdue(invoice, today));
+  const toBill = useJobsToBill();
 
   const { overlaps, unbooked } = useMemo(() => {
     const { start } = dayWindow(today, timeZone);
@@ -65,6 +66,20 @@ export function useOfficeTasks(): OfficeTask[] {
       title: t('today.office.unbooked', { count: unbooked.length }),
       subtitle: firstFew(unbooked, job => job.title),
       open: () => navigation.navigate('Jobs', { filter: 'unscheduled' }),
+    },
+    toBill.length > 0 && {
+      icon: 'checkmark-done-outline',
+      tone: 'green',
+      title: t('invoices.toBill.count', { count: toBill.length }),
+      subtitle: firstFew(toBill, ({ job }) => job.title),
+      open: () => navigation.navigate('Invoices', { sheet: 'toBill' }),
+    },
+    overdue.length > 0 && {
+      icon: 'alarm-outline',
+      tone: 'red',
+      title: t('invoices.overdueCount', { count: overdue.length }),
+      subtitle: firstFew(overdue, invoice => clients.get(invoice.clientId)?.name),
+      open: () => navigation.navigate('Invoices', { filter: 'overdue' }),
     },
   ];
   return tasks.filter(task => !!task);

@@ -1,0 +1,49 @@
+import {
+  expensesByJob,
+  settlementOf,
+  type Business,
+  type Expense,
+  type Invoice,
+  type Job,
+  type JobBooks,
+  type Payment,
+  type Records,
+} from '@vanclerk/core';
+import type { Collection } from '../../services/workspace';
+
+type Name = 'clients' | 'quotes' | 'jobLines' | 'expenses' | 'invoices' | 'payments';
+
+export type Ledger = { business: Business } & { [Each in Name]: Collection<Records[Each]> };
+
+export interface Books extends JobBooks {
+  paymentsOf(invoice: Pick<Invoice, 'id'>): readonly Payment[];
+}
+
+/** The invoice as the payments on this device leave it: a colleague's, and those not yet sent. */
+export function settled(invoice: Invoice, payments: Collection<Payment>): Invoice {
+  const now = settlementOf(invoice, payments.where('invoiceId', invoice.id));
+  const agrees =
+    now.status === invoice.status &&
+    now.paidMinor === invoice.paidMinor &&
+    now.refundDueMinor === invoice.refundDueMinor;
+  return agrees ? invoice : { ...invoice, ...now };
+}
+
+const expenseIndexes = new WeakMap<Collection<Expense>, Map<string, Expense[]>>();
+
+function expensesOf(jobId: string, expenses: Collection<Expense>) {
+  const byJob = expenseIndexes.get(expenses) ?? expensesByJob(expenses.all);
+  expenseIndexes.set(expenses, byJob);
+  return byJob.get(jobId) ?? [];
+}
+
+export const booksOf = (job: Job, ledger: Ledger): Books => ({
+  business: ledger.business,
+  job,
+  client: ledger.clients.get(job.clientId),
+  quote: ledger.quotes.get(job.quoteId),
+  used: ledger.jobLines.where('jobId', job.id),
+  expenses: expensesOf(job.id, ledger.expenses),
+  invoices: ledger.invoices.where('jobId', job.id).map(one => settled(one, ledger.payments)),
+  paymentsOf: ({ id }) => ledger.payments.where('invoiceId', id),
+});

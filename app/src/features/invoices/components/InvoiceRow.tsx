@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { awaitsPayment, balanceOf, type Invoice } from '@vanclerk/core';
+import { useTranslation } from 'react-i18next';
+import { IconTile, ListRow, Text, type ListRowProps } from '../../../shared/components';
+import { useFormat } from '../../../shared/hooks/useFormat';
+import { useInvoiceWords } from '../hooks/useInvoiceWords';
+import { InvoiceBadge } from './InvoiceBadge';
+
+export function InvoiceRow({ invoice, ...row }: { invoice: Invoice } & Partial<ListRowProps>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { money } = useFormat();
+  const { clientOf, numberOf, shortDate } = useInvoiceWords();
+  const when = awaitsPayment(invoice)
+    ? t('invoices.dueOn', { date: shortDate(invoice.dueDate) })
+    : invoice.issueDate && shortDate(invoice.issueDate);
+
+  return (
+    <ListRow
+      leading={<IconTile icon="document-text-outline" />}
+      title={clientOf(invoice)}
+      subtitle={[numberOf(invoice), when].filter(Boolean).join(' · ')}
+      trailing={
+        <>
+          <Text variant="amount">{money(invoice.totalMinor)}</Text>
+          <InvoiceBadge invoice={invoice} />
+        </>
+      }
+      onPress={() => navigation.navigate('Invoice', { id: invoice.id })}
+      {...row}
+    >
+      {invoice.status === 'partly_paid' && (
+        <Text variant="smallLabel" tone="warning">
+          {t('invoices.leftToPay', { amount: money(balanceOf(invoice)) })}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
