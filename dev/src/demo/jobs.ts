@@ -4,13 +4,12 @@ import {
   shift,
   weekdayOf,
   type CalendarDate,
-  type Client,
   type Job,
   type Part,
   type Quote,
-  type Site,
   type TimeWindow,
 } from '@vanclerk/core';
+import { clientsByName } from './clients';
 import type { Demo } from './demo';
 import { waterHeaterPhotos } from './jobPhotos';
 import { JOB_PLANS, type JobPlan } from './jobPlans';
@@ -77,13 +76,11 @@ async function detailQuotedJob({ team, at, setClock }: Demo, jobId: string) {
 export async function seedJobs(demo: Demo): Promise<void> {
   const { team, at, setClock } = demo;
   const parts = await partsBySku(demo);
-  const { items: clients } = await team.dana.get<{ items: (Client & { sites: Site[] })[] }>(
-    '/clients',
-  );
+  const clients = await clientsByName(demo);
   const { items: quotes } = await team.dana.get<{ items: Quote[] }>('/quotes');
 
   for (const plan of JOB_PLANS) {
-    const client = clients.find(({ name }) => name === plan.client);
+    const client = clients.get(plan.client);
     const visit = plan.when && visitOf(demo, plan.when);
     const isQuoted = plan.title === QUOTED_JOB;
     const quote = quotes.find(

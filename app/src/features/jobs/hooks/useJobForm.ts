@@ -16,9 +16,8 @@ import {
   type Job,
 } from '@vanclerk/core';
 import isEqual from 'fast-deep-equal';
-import { useState } from 'react';
 import { useBusiness, useCollection } from '../../../services/workspace';
-import { useForm } from '../../../shared/forms';
+import { useAsOpened, useForm } from '../../../shared/forms';
 import type { Routes } from '../../../shared/navigation';
 import { usePlace, type PlaceValues } from '../../clients';
 import { useJobWrites } from './useJobWrites';
@@ -48,7 +47,6 @@ function timesOf(values: JobValues, job: Job | undefined, timeZone: string) {
   const { timing, preferredDate, plannedMinutes } = values;
   const unbooked = { start: null, end: null, preferredDate, plannedMinutes };
   if (timing !== 'booked') {
-    validate(jobPatchSchema, unbooked);
     return timing === 'later'
       ? unbooked
       : { ...visitFrom(new Date().toISOString(), unbooked), status: 'in_progress' };
@@ -70,8 +68,7 @@ export function useJobForm(
   params: Routes['JobForm'],
   onSaved: (id: string) => void,
 ) {
-  // As it was opened: a field that someone else changes meanwhile is then not sent back.
-  const [job] = useState(current);
+  const job = useAsOpened(current);
   const writes = useJobWrites();
   const place = usePlace();
   const { timeZone } = useBusiness();

@@ -14,9 +14,6 @@ import { stockEffects } from '../../parts';
 
 type UsedPart = Pick<Part, 'id' | 'name' | 'unitPriceMinor' | 'unitCostMinor' | 'stockQty'>;
 
-const takingFromStock = (part: UsedPart | undefined, qty: number) =>
-  part ? stockEffects(part, -qty) : [];
-
 export function useJobLineWrites() {
   const { t } = useTranslation();
   const writes = useWrites();
@@ -36,7 +33,7 @@ export function useJobLineWrites() {
     });
     // With its name, the line outlives a part that is deleted before this is sent.
     const body = { ...input, description: preview.description };
-    return writes.create('jobLines', body, { preview, also: takingFromStock(part, preview.qty) });
+    return writes.create('jobLines', body, { preview, also: stockEffects(part, -preview.qty) });
   }
 
   return {
@@ -47,12 +44,12 @@ export function useJobLineWrites() {
     changeLine: (line: JobLine, patch: JobLinePatch) =>
       writes.update('jobLines', line, patch, {
         ifUnchanged: true,
-        also: takingFromStock(
+        also: stockEffects(
           parts.get(line.partId),
-          addQuantities(patch.qty ?? line.qty, -line.qty),
+          addQuantities(line.qty, -(patch.qty ?? line.qty)),
         ),
       }),
     removeLine: (line: JobLine) =>
-      writes.remove('jobLines', line, { also: takingFromStock(parts.get(line.partId), -line.qty) }),
+      writes.remove('jobLines', line, { also: stockEffects(parts.get(line.partId), line.qty) }),
   };
 }
