@@ -177,7 +177,7 @@ test('the office books a job over another, is warned, saves, and later deletes i
     .toMatchObject({ status: 'in_progress', start: null, assigneeIds: first.assigneeIds });
 
   await fromMenu(page, 'Delete job');
-  await page.getByRole('alertdialog').getByRole('button', { name: 'Delete job' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete job' }).click();
   await expect(todaysJobs(page)).toHaveCount(1);
   await expect.poll(async () => (await dispatcher.get('/jobs')).items.length).toBe(1);
 });

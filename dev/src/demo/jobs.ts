@@ -1,5 +1,6 @@
 import {
   addDays,
+  dateIn,
   minutesBetween,
   shift,
   weekdayOf,
@@ -9,11 +10,13 @@ import {
   type Quote,
   type TimeWindow,
 } from '@vanclerk/core';
+import { FENWICK_ORDER, workOrderPdf } from '../samples';
 import { clientsByName } from './clients';
 import type { Demo } from './demo';
 import { waterHeaterPhotos } from './jobPhotos';
 import { JOB_PLANS, type JobPlan } from './jobPlans';
 import { partsBySku, type DemoSku } from './parts';
+import { BUSINESS } from './team';
 
 const QUOTED_JOB = 'Water heater swap';
 
@@ -81,6 +84,7 @@ export async function seedJobs(demo: Demo): Promise<void> {
 
   for (const plan of JOB_PLANS) {
     const client = clients.get(plan.client);
+    const site = client?.sites[plan.site ?? 0];
     const visit = plan.when && visitOf(demo, plan.when);
     const isQuoted = plan.title === QUOTED_JOB;
     const quote = quotes.find(
@@ -92,7 +96,7 @@ export async function seedJobs(demo: Demo): Promise<void> {
     const { id } = await team.priya.post('/jobs', {
       ...visit,
       clientId: client?.id,
-      siteId: client?.sites[plan.site ?? 0]?.id,
+      siteId: site?.id,
       quoteId: quote?.id,
       title: plan.title,
       assigneeIds: plan.crew.map(name => team[name].member.id),
@@ -102,6 +106,22 @@ export async function seedJobs(demo: Demo): Promise<void> {
     });
     if (visit) {
       await workOn(demo, plan, id, visit, parts);
+    }
+    if (visit && site && plan.reference && plan.client === FENWICK_ORDER.client) {
+      const wanted = dateIn(visit.start, BUSINESS.timeZone);
+      const bytes = await workOrderPdf({
+        ...FENWICK_ORDER,
+        number: plan.reference,
+        issued: addDays(wanted, -5),
+        wanted,
+        site: site.address,
+        title: plan.title,
+        description: 'Please call the tenant ahead for access.',
+      });
+      await team.priya.upload(
+        { kind: 'document', jobId: id },
+        { name: `Work order ${plan.reference}.pdf`, bytes },
+      );
     }
     if (isQuoted) {
       await detailQuotedJob(demo, id);

@@ -39,7 +39,7 @@ export function TopBar({ current }: { current: string | undefined }) {
     count: name === 'Drafts' ? draftCount : 0,
     onPress: () => openSection(navigation, name),
   });
-  const items = SECTIONS.filter(areaOf).map(itemFor);
+  const items = SECTIONS.filter(name => areaOf(name) !== undefined).map(itemFor);
   const overflow = items.splice(width >= 1180 ? 7 : 4);
   const assistant = {
     icon: 'sparkles',

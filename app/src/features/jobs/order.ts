@@ -6,7 +6,7 @@ export function openJobsFirst(jobs: readonly Job[]): Job[] {
   return [
     ...sortBy(
       open.filter(job => job.start),
-      job => job.start + job.id,
+      job => `${job.start}${job.end}${job.id}`,
     ),
     ...sortBy(
       open.filter(job => !job.start),

@@ -104,6 +104,7 @@ export function BookingFields({ form, job }: { form: Form<JobValues>; job: Job |
               <DateField
                 {...form.field('preferredDate')}
                 clearable
+                placeholder={t('jobs.form.anyDay')}
                 label={t('jobs.fields.preferredDate')}
               />
             )}

@@ -9,16 +9,16 @@ import { openJobsFirst } from '../order';
 export function JobField(props: Omit<SelectFieldProps<string>, 'options'>) {
   const { t } = useTranslation();
   const { all } = useCollection('jobs');
-  const { labelOf, clientOf, streetOf, addressOf } = useJobWords();
+  const { labelOf, clientOf, addressOf } = useJobWords();
   const options = useMemo(
     () =>
       openJobsFirst(all).map(job => ({
         value: job.id,
         label: labelOf(job),
-        subtitle: `${clientOf(job)} · ${streetOf(job)}`,
-        keywords: `${addressOf(job)} ${job.orderReference ?? ''}`,
+        subtitle: `${clientOf(job)} · ${addressOf(job)}`,
+        keywords: job.orderReference ?? undefined,
       })),
-    [all, labelOf, clientOf, streetOf, addressOf],
+    [all, labelOf, clientOf, addressOf],
   );
   return <SelectField emptyMessage={t('jobs.noJobsToPick')} {...props} options={options} />;
 }

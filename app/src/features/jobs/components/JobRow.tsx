@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Job } from '@vanclerk/core';
+import { dateIn, isOpenJob, type Job } from '@vanclerk/core';
 import { StyleSheet } from 'react-native';
+import { useToday } from '../../../services/workspace';
 import { ListRow, Row, type RowPosition } from '../../../shared/components';
+import { useFormat } from '../../../shared/hooks/useFormat';
 import { useJobWords } from '../hooks/useJobWords';
 import { JobStatusBadge } from './JobStatusBadge';
 import { JobTeam } from './JobTeam';
@@ -19,6 +21,14 @@ interface JobRowProps {
 export function JobRow({ job, position, subtitle, withTeam }: JobRowProps) {
   const navigation = useNavigation();
   const { clientOf, streetOf } = useJobWords();
+  const format = useFormat();
+  const today = useToday();
+  // On other days the tile shows the date, and an open job's time still matters.
+  const time =
+    job.start &&
+    isOpenJob(job) &&
+    dateIn(job.start, format.timeZone) !== today &&
+    format.time(job.start);
   const badge = <JobStatusBadge status={job.status} />;
   return (
     <ListRow
@@ -34,7 +44,7 @@ export function JobRow({ job, position, subtitle, withTeam }: JobRowProps) {
           </Row>
         )
       }
-      subtitle={subtitle ?? [clientOf(job), streetOf(job)].filter(Boolean).join(' · ')}
+      subtitle={subtitle ?? [time, clientOf(job), streetOf(job)].filter(Boolean).join(' · ')}
       onPress={() => navigation.navigate('Job', { id: job.id })}
     />
   );

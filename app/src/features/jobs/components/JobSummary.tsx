@@ -37,30 +37,32 @@ export function JobSummary({ job }: { job: Job }) {
         <Steps steps={JOB_STEPS.map(status => t(`jobs.status.${status}`))} current={step} />
       )}
       {job.status === 'cancelled' && <Notice tone="slate" message={t('jobs.wasCancelled')} />}
-      <Card style={styles.card}>
-        {site && <SiteRow site={site} position="plain" />}
-        <Divider />
-        <ListRow
-          position="plain"
-          leading={<IconTile icon="time-outline" />}
-          title={needsAnotherVisit ? t('jobs.actions.anotherVisit') : windowOf(job)}
-          subtitle={job.assigneeIds.map(nameOf).join(', ') || t('jobs.unassigned')}
-          trailing={<TeamAvatars ids={job.assigneeIds} size={32} />}
-        />
-        {job.notes ? (
-          <>
-            <Divider />
-            <Row gap="md" align="start" style={styles.instructions}>
-              <IconTile icon="reader-outline" />
-              <Stack gap="none" grow>
-                <Text variant="label">{t('jobs.fields.instructions')}</Text>
-                <Text variant="small" tone="secondary" selectable>
-                  {job.notes}
-                </Text>
-              </Stack>
-            </Row>
-          </>
-        ) : null}
+      <Card padding="none">
+        <Stack gap="none" style={styles.rows}>
+          {site && <SiteRow site={site} position="plain" />}
+          <Divider />
+          <ListRow
+            position="plain"
+            leading={<IconTile icon="time-outline" />}
+            title={needsAnotherVisit ? t('jobs.actions.anotherVisit') : windowOf(job)}
+            subtitle={job.assigneeIds.map(nameOf).join(', ') || t('jobs.unassigned')}
+            trailing={<TeamAvatars ids={job.assigneeIds} size={32} />}
+          />
+          {job.notes ? (
+            <>
+              <Divider />
+              <Row gap="md" align="start" style={styles.instructions}>
+                <IconTile icon="reader-outline" />
+                <Stack gap="none" grow>
+                  <Text variant="label">{t('jobs.fields.instructions')}</Text>
+                  <Text variant="small" tone="secondary" selectable>
+                    {job.notes}
+                  </Text>
+                </Stack>
+              </Row>
+            </>
+          ) : null}
+        </Stack>
       </Card>
       <OverlapWarning job={job} />
     </Stack>
@@ -70,6 +72,6 @@ export function JobSummary({ job }: { job: Job }) {
 const styles = StyleSheet.create({
   phone: { paddingHorizontal: sizes.gutter, paddingTop: spacing.md, paddingBottom: spacing.xs },
   desktop: { padding: sizes.gutter },
-  card: { gap: spacing.xs, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
+  rows: { paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
   instructions: { paddingVertical: 6 },
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useCollection } from '../../../services/workspace';
 import { Stack, Tabs } from '../../../shared/components';
 import { useForm, useLeaveGuard, type Form } from '../../../shared/forms';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { JobExpenses, useJobExpenses } from '../../expenses';
 import { useJobWrites } from '../hooks/useJobWrites';
 import { JobFiles } from './JobFiles';
@@ -20,6 +21,7 @@ interface JobTabsProps {
 
 export function JobTabs({ job, wanted, onChange }: JobTabsProps) {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const { addNote } = useJobWrites();
   const tab = TABS.find(name => name === wanted) ?? 'photos';
   const files = useCollection('attachments').where('jobId', job.id);
@@ -46,7 +48,8 @@ export function JobTabs({ job, wanted, onChange }: JobTabsProps) {
         options={TABS.map(value => ({
           value,
           label: t(`jobs.tabs.${value}`),
-          count: contents[value].length,
+          // A phone has room for one count, and notes are what must not be missed.
+          count: isWide || value === 'notes' ? contents[value].length : undefined,
         }))}
         value={tab}
         onChange={onChange}

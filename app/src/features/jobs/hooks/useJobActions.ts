@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import {
   awaitsBooking,
   canMoveJob,
+  changeOfJob,
   isBooked,
   isOpenJob,
   nextJobStatus,
@@ -65,10 +66,9 @@ export function useJobActions(job: Job) {
 
   async function unbook() {
     await writes.unbook(job);
-    const undo = () =>
-      run(() =>
-        writes.reschedule({ ...job, start: null, end: null }, { start: job.start, end: job.end }),
-      );
+    const actor = { role, now: new Date().toISOString() };
+    const unbooked = { ...job, ...changeOfJob(job, { start: null, end: null }, actor) };
+    const undo = () => run(() => writes.reschedule(unbooked, { start: job.start, end: job.end }));
     toast(t('jobs.done.unbooked'), { action: { label: t('common.undo'), onPress: undo } });
   }
 
