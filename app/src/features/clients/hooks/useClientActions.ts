@@ -30,7 +30,8 @@ export function useClientActions(client: Client) {
 
   return {
     hasInvoices: work.invoices.length > 0,
-    setArchived: useAction((archived: boolean) => writes.update('clients', client, { archived })),
+    archive: useAction(() => writes.update('clients', client, { archived: true })),
+    restore: useAction(() => writes.update('clients', client, { archived: false })),
     remove: useAction(async () => {
       const question = {
         title: t('clients.delete.title', { name: client.name }),

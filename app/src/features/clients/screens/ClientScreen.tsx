@@ -33,7 +33,7 @@ function ClientDetail({ client }: { client: Client }) {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const isOffice = useCan('clients.write');
-  const { hasInvoices, setArchived, remove } = useClientActions(client);
+  const { hasInvoices, ...changes } = useClientActions(client);
   const { id: clientId, archived } = client;
 
   const newQuote = {
@@ -46,11 +46,11 @@ function ClientDetail({ client }: { client: Client }) {
     label: t('jobs.new'),
     onPress: () => navigation.navigate('JobForm', { clientId }),
   } as const;
-  const restore = { label: t('clients.restore'), onPress: () => setArchived.run(false) };
+  const restore = { label: t('clients.restore'), onPress: changes.restore.run };
   const archive = {
     label: t('clients.archive'),
     subtitle: t('clients.archiveHint'),
-    onPress: () => setArchived.run(true),
+    onPress: changes.archive.run,
   };
 
   const actions = isOffice && (
@@ -72,7 +72,7 @@ function ClientDetail({ client }: { client: Client }) {
             subtitle: hasInvoices ? t('clients.rules.hasInvoices') : undefined,
             destructive: true,
             disabled: hasInvoices,
-            onPress: remove.run,
+            onPress: changes.remove.run,
           },
         ]}
       />
