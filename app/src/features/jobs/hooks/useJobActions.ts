@@ -80,9 +80,9 @@ export function useJobActions(job: Job) {
 
   async function remove() {
     if (await ask('delete')) {
+      navigation.goBack();
       await writes.remove(job);
       toast(t('jobs.done.deleted'));
-      navigation.goBack();
     }
   }
 

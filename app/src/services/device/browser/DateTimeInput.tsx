@@ -62,7 +62,7 @@ const unseen: CSSProperties = {
   padding: 0,
   border: 0,
   outline: 0,
-  font: 'inherit',
+  fontFamily: 'inherit',
   opacity: 0,
   cursor: 'pointer',
 };
