@@ -1,6 +1,7 @@
 import type { Job, JobStatus } from '@vanclerk/core';
 import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useCan } from '../../../services/workspace';
 import { Card, Columns, EmptyState, Screen, Stack } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
@@ -95,7 +96,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
   ) : (
     <Screen flush header={<HeroStatusBar />}>
       {hero}
-      <Stack gap="md" padding="lg">
+      <Stack gap="md" padding="lg" style={styles.underHero}>
         {paperwork}
         {work}
         {office}
@@ -104,3 +105,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  underHero: { flexGrow: 1 },
+});
