@@ -9,7 +9,10 @@ const totals = page => page.getByRole('group', { name: 'Totals' });
 
 const GRACE = { name: 'Grace Lee', sites: [{ address: '218 Alder Street, Millbrook' }] };
 
-test('acceptance check 1: a new business adds a client with a site, and Today is empty', async ({ page, server }) => {
+test('acceptance check 1: a new business adds a client with a site, and Today is empty', async ({
+  page,
+  server,
+}) => {
   await page.goto('');
   await enterCode(page, server, newEmail());
   await page.getByLabel('Business name').fill('Okafor Plumbing');
@@ -38,7 +41,11 @@ test('acceptance check 1: a new business adds a client with a site, and Today is
   await expect(shown(page, 'No jobs today')).toBeVisible();
 });
 
-test('acceptance check 2: a request becomes a quote of 110.00, and that a scheduled job', async ({ page, server, signIn }) => {
+test('acceptance check 2: a request becomes a quote of 110.00, and that a scheduled job', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const admin = await server.business();
   await admin.post('/clients', GRACE);
   await signIn(admin, 'requests');
@@ -62,12 +69,21 @@ test('acceptance check 2: a request becomes a quote of 110.00, and that a schedu
 
   await tap(page, 'Schedule job');
   await tap(page, 'Save');
-  await expect.poll(async () => (await admin.get<any>('/jobs')).items).toMatchObject([{ title: 'Heater leaking', status: 'scheduled' }]);
-  expect((await admin.get<any>('/quotes')).items).toMatchObject([{ status: 'accepted', totalMinor: 11000 }]);
+  await expect
+    .poll(async () => (await admin.get<any>('/jobs')).items)
+    .toMatchObject([{ title: 'Heater leaking', status: 'scheduled' }]);
+  expect((await admin.get<any>('/quotes')).items).toMatchObject([
+    { status: 'accepted', totalMinor: 11000 },
+  ]);
   expect((await admin.get<any>('/requests')).items).toMatchObject([{ status: 'converted' }]);
 });
 
-test('offline, a call from a new client becomes a quote with a part, labour and a discount', async ({ page, context, server, signIn }) => {
+test('offline, a call from a new client becomes a quote with a part, labour and a discount', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
   const admin = await server.business();
   await admin.patch(`/businesses/${admin.member.businessId}`, { labourRateMinor: 12000 });
   const part = await admin.post('/parts', { name: 'Water heater', unitPriceMinor: 115000 });
@@ -104,15 +120,23 @@ test('offline, a call from a new client becomes a quote with a part, labour and 
   await context.setOffline(false);
 
   await expect(shown(page, 'Quote Q-0001')).toBeVisible();
-  await expect.poll(async () => (await admin.get<any>('/quotes')).items[0].lines).toMatchObject([
-    { kind: 'text', unitPriceMinor: -7000 },
-    { kind: 'part', partId: part.id },
-    { kind: 'labour', qty: 4, unitPriceMinor: 12000 },
+  await expect
+    .poll(async () => (await admin.get<any>('/quotes')).items[0].lines)
+    .toMatchObject([
+      { kind: 'text', unitPriceMinor: -7000 },
+      { kind: 'part', partId: part.id },
+      { kind: 'labour', qty: 4, unitPriceMinor: 12000 },
+    ]);
+  expect((await admin.get<any>('/clients')).items).toMatchObject([
+    { name: 'Grace Lee', sites: [{ address: '218 Alder Street' }] },
   ]);
-  expect((await admin.get<any>('/clients')).items).toMatchObject([{ name: 'Grace Lee', sites: [{ address: '218 Alder Street' }] }]);
 });
 
-test('a client is archived and restored, and deleting them says what goes too', async ({ page, server, signIn }) => {
+test('a client is archived and restored, and deleting them says what goes too', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const admin = await server.business();
   const { clientId }: any = await admin.post('/requests', { client: GRACE, description: 'Leak' });
   await admin.post('/jobs', { clientId, title: 'Boiler service' });
@@ -134,4 +158,28 @@ test('a client is archived and restored, and deleting them says what goes too', 
   await expect(page.getByText('Their work is deleted too: 1 request, 1 job.')).toBeVisible();
   await tap(page, 'Delete client');
   await expect.poll(async () => (await admin.get<any>('/clients')).items).toEqual([]);
+});
+
+test('a long quote opens folded, and saving it doesn’t overwrite a colleague’s lines', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const admin = await server.business();
+  const lines = Array.from({ length: 30 }, (_, index) => ({
+    description: `Valve ${index + 1}`,
+    qty: 1,
+    unitPriceMinor: 100,
+  }));
+  const { id } = await admin.post('/quotes', { client: GRACE, lines });
+  await signIn(admin, `quotes/form?id=${id}`);
+
+  await tap(page, /Valve 12/);
+  await field(page, 'Qty').pressSequentially('5');
+  await admin.patch(`/quotes/${id}`, { lines: lines.slice(1) });
+  await tap(page, 'Save draft');
+
+  // A refusal that is slow to come goes to Needs attention instead.
+  await expect(page.getByText(/Someone changed this|change wasn’t accepted/).first()).toBeVisible();
+  expect(await admin.get(`/quotes/${id}`)).toMatchObject({ totalMinor: 2900 });
 });
