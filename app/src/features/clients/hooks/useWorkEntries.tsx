@@ -45,7 +45,7 @@ export function useWorkEntries(clientId: string) {
       describe: () => ({
         title: `${t(`sync.records.${kind}`)} ${item.number ?? ''}`.trim(),
         subtitle: [dayOf(item.start ?? item.createdAt), detailOf(item)].filter(Boolean).join(' · '),
-        trailing: badgeOf(item),
+        titleTrailing: badgeOf(item),
         onPress: () => navigation.navigate(SCREENS[kind], { id: item.id }),
       }),
     }));

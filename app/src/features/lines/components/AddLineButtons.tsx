@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useBusiness } from '../../../services/workspace';
-import { Pill, Row } from '../../../shared/components';
+import { Button, Row } from '../../../shared/components';
 import { PartPicker } from '../../parts';
 import type { LineList } from '../hooks/useLineList';
+
+const LOOK = { icon: 'add', variant: 'link', size: 'pill' } as const;
 
 export function AddLineButtons({ onAdd }: { onAdd: LineList['add'] }) {
   const { t } = useTranslation();
@@ -16,12 +17,12 @@ export function AddLineButtons({ onAdd }: { onAdd: LineList['add'] }) {
 
   return (
     <>
-      <Row wrap style={styles.pills}>
-        <Pill icon="add" label={t('lines.sorts.part')} onPress={() => setIsPicking(true)} />
-        <Pill icon="add" label={t('lines.sorts.labour')} onPress={() => onAdd('labour', labour)} />
-        <Pill icon="add" label={t('lines.sorts.text')} onPress={() => onAdd('text')} />
-        <Pill
-          icon="add"
+      <Row wrap gap="xs">
+        <Button {...LOOK} label={t('lines.sorts.part')} onPress={() => setIsPicking(true)} />
+        <Button {...LOOK} label={t('lines.sorts.labour')} onPress={() => onAdd('labour', labour)} />
+        <Button {...LOOK} label={t('lines.sorts.text')} onPress={() => onAdd('text')} />
+        <Button
+          {...LOOK}
           label={t('lines.sorts.discount')}
           onPress={() => onAdd('discount', discount)}
         />
@@ -40,7 +41,3 @@ export function AddLineButtons({ onAdd }: { onAdd: LineList['add'] }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  pills: { columnGap: 4, rowGap: 0 },
-});
