@@ -111,6 +111,9 @@ function withCaptions(figures: Figure[], all: Figure[][]): Amount[] {
   return figures.map((figure, index) => {
     const { row } = figure;
     const lead = row.text.slice(figures[index - 1]?.end ?? 0, figure.start);
+    if (/@ ?\D?$/.test(lead)) {
+      return { ...figure, ...NO_CAPTION };
+    }
     if (isWorded(lead)) {
       ofRow = captionBefore(lead);
     }
@@ -127,15 +130,31 @@ function withCaptions(figures: Figure[], all: Figure[][]): Amount[] {
   });
 }
 
+/** Some tills call the final sum "net": it follows the tax, and exceeds the sums before it. */
+function isFinalNet(amount: Amount, earlier: Amount[]): boolean {
+  const sums =
+    amount.role === 'net' && !amount.isHeading ? withRole(earlier, 'total', 'subtotal') : [];
+  return (
+    sums.length > 0 &&
+    earlier.every(other => other.value < amount.value && other.row !== amount.row) &&
+    withRole(earlier.slice(-2), 'tax').length > 0
+  );
+}
+
 /** Every sum of money on the document, in reading order, with what its caption calls it. */
 export function findAmounts(rows: Row[], dates: Span[]): Amount[] {
   const all = figuresByRow(rows, dates);
-  return all.flatMap(figures => {
+  const amounts = all.flatMap(figures => {
     const inRow = withCaptions(figures, all);
     const isSuggestedTip =
       inRow.length > 1 && inRow.some(({ role, row }) => role === 'tip' && row.text.includes('%'));
     return isSuggestedTip ? inRow.map(amount => ({ ...amount, role: 'aside' as const })) : inRow;
   });
+  return amounts.map((amount, index) =>
+    isFinalNet(amount, amounts.slice(Math.max(0, index - 5), index))
+      ? { ...amount, role: 'grandTotal' }
+      : amount,
+  );
 }
 
 /** The amounts that are plainly captioned with one of the roles. */

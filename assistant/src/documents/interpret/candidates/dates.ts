@@ -49,7 +49,7 @@ const DAY_AND_YEAR_AFTER = new RegExp(
 const DAY_AFTER = new RegExp(String.raw`^\.? (\d\d?)${ORDINAL}(?![.,:]?\d)`, 'i');
 
 function dateOf(year = '', month = '', day = ''): CalendarDate | undefined {
-  const century = year.length === 2 ? '20' : '';
+  const century = year.length === 2 ? (year < '80' ? '20' : '19') : '';
   const date = `${century}${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
   return isCalendarDate(date) ? date : undefined;
 }

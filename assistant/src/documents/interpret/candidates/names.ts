@@ -1,6 +1,6 @@
 import { after, below, gapBetween } from '../layout/neighbours';
 import { partOf, spanOf, trimmed, typeSizeOf, type Row, type Span } from '../layout/span';
-import { findHeadingWords, findLegalForms } from '../words/parties';
+import { findHeadingWords, findLegalForms, LEGAL_FORMS } from '../words/parties';
 import {
   countDigits,
   countLetters,
@@ -20,6 +20,7 @@ export interface Name {
   isIntroduced: boolean;
 }
 
+const FORM_SPELLINGS = new Set(Object.values(LEGAL_FORMS).join().split(',').map(lettersAndDigits));
 const SEPARATOR = / ?[·•|] ?| [-–—] |[,;] ?| ?\(/g;
 const LETTER_SPACED = /(?<!\S)(?:\p{L} ){3,}\p{L}(?!\S)/gu;
 const DANGLING = /(?:&|\b(?:and|et|und|y|de|du|des|of|the))$/i;
@@ -31,9 +32,11 @@ export const bareName = (text: string) =>
 export function legalFormOf(text: string) {
   return findLegalForms(text).findLast(({ start, end }) => {
     const form = text.slice(start, end);
-    const isLast = countLetters(text.slice(end)) === 0;
+    const isLast = !/^\D*\p{L}/u.test(text.slice(end));
     const isPlain = countLetters(form) > 2 || (start > 0 && isLast);
-    return isPlain && (/\p{Lu}/u.test(form) || isLast);
+    // Among three letters a lookalike makes another word: "Sri" is no "SRL".
+    const isLookalike = countLetters(form) === 3 && !FORM_SPELLINGS.has(lettersAndDigits(form));
+    return isPlain && !isLookalike && (/\p{Lu}/u.test(form) || isLast);
   });
 }
 

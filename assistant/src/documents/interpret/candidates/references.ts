@@ -49,7 +49,7 @@ export function findReferences(rows: Row[], dates: PrintedDate[]): Reference[] {
       : [rest];
   };
   const isFigure = ({ row, start, end, text }: Span) =>
-    /^\d+\.\d\d$/.test(text) ||
+    /^\d+\.\d\d?$/.test(text) ||
     /^[,:]\d|^ ?%/.test(row.text.slice(end, end + 2)) ||
     /\d[,:]$/.test(row.text.slice(Math.max(0, start - 2), start));
   return rows

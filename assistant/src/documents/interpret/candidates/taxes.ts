@@ -1,11 +1,11 @@
 import { sumOf } from '@vanclerk/core';
 import { distinct } from '../evidence/weigh';
 import { above, rowsNear } from '../layout/neighbours';
-import type { Row } from '../layout/span';
+import { spanOf, type Row } from '../layout/span';
 import { findAmountLabels } from '../words/amountLabels';
 import { USUAL_TAX_PERCENTS } from '../words/countries';
 import { hasKind } from '../words/lexicon';
-import { byRow, withRole, type Amount } from './amounts';
+import { byRow, signed, withRole, type Amount } from './amounts';
 
 /** A tax as one row prints it. */
 export interface TaxLine {
@@ -40,6 +40,17 @@ const isUnderTaxHeading = (row: Row) =>
   [row, ...rowsNear(row, 'previous', 4)].some(({ text }) =>
     hasKind(findAmountLabels(text), 'tax', 'taxTotal'),
   );
+
+/** A tax that can't be read is still the gap between its row's net and gross. */
+function lostBetween([first, second]: Amount[], [percent]: number[]): TaxLine[] {
+  if (!first || !second || !percent) {
+    return [];
+  }
+  const [net, value] = [Math.min(first.value, second.value), Math.abs(second.value - first.value)];
+  return isTaxOn(net, percent, value)
+    ? [{ tax: { ...second, ...spanOf(first.row), value }, percent, net }]
+    : [];
+}
 
 /** A row of a tax table proves itself: one amount is the rate's share of another. */
 function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
@@ -81,7 +92,9 @@ function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
         return isProven ? [{ tax, percent, net, merit }] : [];
       }),
   );
-  return lines.sort((a, b) => b.merit - a.merit).slice(0, 1);
+  return lines.length > 0
+    ? lines.sort((a, b) => b.merit - a.merit).slice(0, 1)
+    : lostBetween(amounts, isHeaded ? printed : []);
 }
 
 /** A tax on a row of its own: so captioned, or the printed rate's share of a sum near it. */
@@ -143,7 +156,10 @@ export function taxSumsOf(all: TaxLine[]): TaxSum[] {
     .slice(0, MOST_LINES)
     .sort((a, b) => a.tax.row.index - b.tax.row.index)
     .reduce<TaxLine[][]>((sets, line) => [...sets, ...sets.map(set => [...set, line])], [[]])
-    .map(lines => ({ lines, value: sumOf(lines, line => line.tax.value) }))
+    .map(lines => ({
+      lines,
+      value: Math.abs(sumOf(lines, ({ tax, net }) => (net === null ? tax.value : signed(tax)))),
+    }))
     .filter(
       ({ lines, value }) =>
         value > 0 &&

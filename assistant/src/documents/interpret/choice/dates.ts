@@ -62,7 +62,14 @@ export function chooseDueDate(
   findings: Findings,
   issued?: CalendarDate,
 ): Choice<CalendarDate> | undefined {
-  const cells = days.filter(day => day.label === 'due').map(day => cellOf(day.printed));
+  const isAboutPaying = ({ value, label, printed }: Day) =>
+    !!issued &&
+    value > issued &&
+    label !== 'other' &&
+    hasKind(findTermsWords(cellOf(printed).text), 'terms');
+  const cells = days
+    .filter(day => day.label === 'due' || isAboutPaying(day))
+    .map(day => cellOf(day.printed));
   const [last] = days
     .filter(
       ({ value, printed }) =>

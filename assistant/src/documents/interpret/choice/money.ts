@@ -1,4 +1,4 @@
-import { currencyExponent, fromPercent, LIMITS, multiply, type Doubt } from '@vanclerk/core';
+import { currencyExponent, fromPercent, LIMITS, multiply, sumOf, type Doubt } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { withRole } from '../candidates/amounts';
 import { workingsOf, type Workings } from '../evidence/arithmetic';
@@ -130,14 +130,18 @@ function chooseTax(total: TotalCandidate, findings: Findings, currency: string):
       alternatives: tax.addsUp ? [] : others.slice(0, MOST_ALTERNATIVES).map(optionOf),
     },
     netMinor: plainly(minor(tax.net?.value ?? total.value - tax.value), tax.net ? [tax.net] : []),
-    taxes: plainly(
-      tax.lines.map(({ percent, net, tax: { value } }) => ({
-        rate: percent === null ? null : fromPercent(percent),
-        netMinor: net === null ? null : minor(net),
-        taxMinor: minor(value),
-      })),
-      tax.spans,
-    ),
+    // A returned deposit can make one rate's tax negative, which an expense's list can't hold.
+    taxes:
+      sumOf(tax.lines, line => line.tax.value) !== tax.value
+        ? undefined
+        : plainly(
+            tax.lines.map(({ percent, net, tax: { value } }) => ({
+              rate: percent === null ? null : fromPercent(percent),
+              netMinor: net === null ? null : minor(net),
+              taxMinor: minor(value),
+            })),
+            tax.spans,
+          ),
   };
 }
 

@@ -18,6 +18,7 @@ import {
   lettersAndDigits,
   likeness,
 } from '../words/spelling';
+import { findFormLabels } from '../words/workOrders';
 import { ranked, share, weigh, type Candidate } from './weigh';
 
 const WEIGHTS = {
@@ -66,7 +67,10 @@ function buyersCells({ rows, context }: Findings): Span[] {
         return [];
       }
       const beside = after(partOf(cell, 0, term.end));
-      const first = beside && overlap(beside, cell) ? cell : (below(cell) ?? beside);
+      const under = [below(cell)].find(
+        near => near && coverageOf(near.text, findFormLabels(near.text)) < 1,
+      );
+      const first = beside && overlap(beside, cell) ? cell : (under ?? beside);
       return first ? [cell, first, ...blockUnder(first, 2)] : [cell];
     });
 }
@@ -206,7 +210,7 @@ export function weighIssuers(findings: Findings): Candidate<string>[] {
         /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text.slice(0, legalForm && legalForm.start - 2)) ||
         (!isChain &&
           !legalForm &&
-          (!isTrade || countWords(text) > 3) &&
+          (!isTrade || countWords(text) > 2) &&
           /^\S+(?: \p{Ll}+)* \p{Ll}{4,}$/u.test(text) &&
           0.8),
       lowerCase: !isChain && !/\p{Lu}/u.test(text),

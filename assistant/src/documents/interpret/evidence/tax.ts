@@ -49,7 +49,7 @@ export function taxWeigher({ amounts, taxLines }: Findings): (total: number) => 
 
   function candidateOf({ lines, value }: TaxSum, total: number): TaxCandidate {
     const rest = total - value;
-    const bases = sumOf(lines, line => line.net ?? 0);
+    const bases = Math.abs(sumOf(lines, ({ net, tax }) => (net ?? 0) * (tax.isNegative ? -1 : 1)));
     const percents = lines.flatMap(line => line.percent ?? []);
     const rates = percents.length > 0 ? [sumOf(percents, percent => percent)] : USUAL_TAX_PERCENTS;
     const signs = {
@@ -64,6 +64,7 @@ export function taxWeigher({ amounts, taxLines }: Findings): (total: number) => 
       ),
       provenLines: lines.filter(line => line.net !== null).length,
       basesExceedTotal:
+        bases > total &&
         sumOf([...new Set(lines.map(line => line.net ?? 0))], net => net) > total + 5,
       repeatsRate: percents.length - new Set(percents).size,
       lines: lines.length,

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { Findings } from '../candidates';
-import { withRole, type Amount } from '../candidates/amounts';
+import { byRow, withRole, type Amount } from '../candidates/amounts';
 import type { Role } from '../candidates/roles';
 import { confidenceOf, heightOf } from '../layout/span';
 import type { Workings } from './arithmetic';
@@ -123,7 +123,14 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
         amount.clarity *
         (amount.isHeading || amount.isGuess ? 0.8 : 1)
       : 0;
-  const [asTotal, asPayment] = [strengthAs(TOTAL_CAPTIONS), strengthAs(PAYMENT_CAPTIONS)];
+  const rows = byRow(amounts);
+  // A row of totals has one for the tax or the savings too.
+  const asTotal = (amount: Amount) =>
+    strengthAs(TOTAL_CAPTIONS)(amount) *
+    (rows.get(amount.row)?.some(other => other.role === amount.role && other.value > amount.value)
+      ? 0.5
+      : 1);
+  const asPayment = strengthAs(PAYMENT_CAPTIONS);
   const standingOf = (amount: Amount) => asTotal(amount) + asPayment(amount) / 2;
   const captioned = amounts.filter(amount => asTotal(amount) > 0.6);
   const plausible = amounts.filter(

@@ -89,7 +89,7 @@ function relativeDays({ dates }: Findings, sheet: Sheet, issued: CalendarDate): 
 /** Ranks the dates as the day on which the work is wanted. */
 export function weighWantedDays(findings: Findings, sheet: Sheet): DayCandidate[] {
   const days = settleDays(findings);
-  const issued = issueDateOf(days);
+  const issued = issueDateOf(days.filter(day => day.value <= addDays(findings.context.today, 366)));
   const sentences = sheet.paragraphs.filter(({ text }) => isProse(text)).flatMap(sentencesOf);
   const printed = days
     .map(day => inYearOf(day, issued ?? findings.context.today))

@@ -106,7 +106,7 @@ export const findDateLabels = lexicon<DateLabel>(
     },
     es: {
       issued: `fecha de factura, fecha factura, fecha de la factura, fecha de emisión, fecha emisión,
-        fecha de expedición, fecha expedición, emitido, emitida, fecha de venta, fecha de compra`,
+        fecha de expedición, fecha expedición, emisión, emitido, emitida, fecha de venta, fecha de compra`,
       date: 'fecha, data',
       due: `vencimiento, vence, vto, fecha de pago, fecha límite de pago, pagar antes, pagadero`,
       ordered: `fecha de pedido, fecha pedido, pedido del, fecha de solicitud, fecha solicitud,

@@ -48,7 +48,7 @@ export const findHeadingWords = lexicon<HeadingWord>(
         building, merchants, wholesale, distributors, distribution, trading, enterprise, enterprises,
         industries, services, tools, paint, roofing, steel, auto, motor, motors, parts, machinery, rental,
         rentals, hire, market, mart, supermarket, foods, grocery, pharmacy, shop, stores, restaurant,
-        cafe, coffee, grill, bar, diner, kitchen, pizza, pizzeria, bakery, deli, bistro, pub, tavern, inn,
+        cafe, coffee, grill, bar, diner, kitchen, pizza, pizzeria, ristorante, trattoria, bakery, deli, bistro, pub, tavern, inn,
         hotel, stationery, books, sons, brothers, bros, group, restoran, kedai, perniagaan, syarikat`,
       boilerplate: `memo, memorandum, gmail, outlook, inbox, urgent, statement, quotation, estimate,
         trade counter, welcome, thank you, thanks, copy, duplicate, reprint, original, customer copy,

@@ -83,7 +83,7 @@ export const findReferenceLabels = lexicon<ReferenceLabel>(
         auftraggeber, auftragnehmer, rechnungsempfänger, rechnungssumme`,
     },
     es: {
-      invoice: 'factura, fra, fac, factura simplificada, factura electrónica, folio, ncf',
+      invoice: 'factura, fra, fac, factura simplificada, factura electrónica, folio, serie, ncf',
       creditNote: 'abono, factura rectificativa, factura de abono, nota de crédito, nota de abono',
       receipt: 'recibo, tique, tiquet, boleta, comprobante, nota de venta',
       workOrder: `orden de trabajo, orden de servicio, orden de reparación, parte de trabajo,
