@@ -2,6 +2,7 @@ import type { ReadingContext } from '../../reader';
 import { heightOf, type Row } from '../layout/span';
 import { ORIGINS } from '../words/countries';
 import { findAmounts, withRole, type Amount } from './amounts';
+import { findBrands } from './brands';
 import { findDates, type PrintedDate } from './dates';
 import { findItems, type Item } from './items';
 import { findNames, type Name } from './names';
@@ -58,6 +59,7 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
     .flatMap(row => tableHeadingIn(row) ?? []);
   const items = findItems(amounts, taxLines, tableHeading);
   const itemRows = new Set(items.map(item => item.total.row));
+  const nameRows = outerRows.filter(row => !itemRows.has(row));
   return {
     context,
     rows,
@@ -65,10 +67,7 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
     usualHeight,
     origin: originOf(text, context.business),
     titles: findTitles(outerRows),
-    names: findNames(
-      outerRows.filter(row => !itemRows.has(row)),
-      usualHeight,
-    ),
+    names: [...findBrands(nameRows), ...findNames(nameRows, usualHeight)],
     dates,
     references: findReferences(outerRows, dates),
     amounts,

@@ -17,7 +17,9 @@ export interface Name {
   text: string;
   spans: [Span, ...Span[]];
   /** Whether "sold by", "welcome to" or the like comes before it. */
-  isIntroduced: boolean;
+  isIntroduced?: boolean;
+  /** Its text is then the chain's own spelling. */
+  isChain?: boolean;
 }
 
 const FORM_SPELLINGS = new Set(Object.values(LEGAL_FORMS).join().split(',').map(lettersAndDigits));

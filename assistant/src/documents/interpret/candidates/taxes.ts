@@ -131,7 +131,7 @@ export function findTaxLines(amounts: Amount[]): TaxLine[] {
   const lines = amounts.flatMap((amount, index) => {
     const inRow = proven.get(amount.row) ?? [];
     if (inRow.length > 0) {
-      return inRow.filter(line => line.tax === amount);
+      return amounts[index - 1]?.row === amount.row ? [] : inRow;
     }
     return standingAlone(amount, amounts.slice(Math.max(0, index - 8), index + 6));
   });

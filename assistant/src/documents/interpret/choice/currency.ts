@@ -1,4 +1,4 @@
-import { sumOf } from '@vanclerk/core';
+import { currencyExponent, LIMITS, multiply, sumOf } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { withRole } from '../candidates/amounts';
 import { ranked } from '../evidence/weigh';
@@ -56,3 +56,7 @@ export function chooseCurrency({
     alternatives: others.slice(0, 1),
   };
 }
+
+/** Amounts are read in hundredths, whatever decimals their currency has. */
+export const minorUnits = (hundredths: number, currency: string) =>
+  Math.min(LIMITS.amountMinor, multiply(hundredths, 10 ** currencyExponent(currency) / 100));

@@ -5,7 +5,7 @@ import type { Span } from '../layout/span';
 import { lettersAndDigits } from '../words/spelling';
 import { asName } from './casing';
 import { plainly, type Choice, type Choices } from './choice';
-import { minorUnits } from './money';
+import { minorUnits } from './currency';
 
 /** The XML's value stands if the page prints it too. Otherwise the page's does, since people check that. */
 function reconcile<Value>(

@@ -10,7 +10,7 @@ import { findUnits } from '../words/columns';
 import { CURRENCY_MARKS } from '../words/countries';
 import { clipped, countDigits, countLetters, coverageOf } from '../words/spelling';
 import { plainly, type Choice } from './choice';
-import { minorUnits } from './money';
+import { minorUnits } from './currency';
 
 type Columns = TableHeading['columns'];
 

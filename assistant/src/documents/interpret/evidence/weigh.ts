@@ -8,9 +8,7 @@ export interface Candidate<Value> {
   score: number;
 }
 
-/** How far each sign holds: a share from 0 to 1, or plainly yes or no. */
-export type Signs<Weights> = Record<keyof Weights, number | boolean>;
-
+/** Adds up the signs' weights. A sign holds by a share from 0 to 1, or plainly or not at all. */
 export const weigh = <Sign extends string>(
   weights: Record<Sign, number>,
   signs: Record<Sign, number | boolean>,
