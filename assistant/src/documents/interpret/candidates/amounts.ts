@@ -6,7 +6,6 @@ import {
   captionAbove,
   captionAfter,
   captionBefore,
-  captionOf,
   isWorded,
   NO_CAPTION,
   type Caption,
@@ -104,7 +103,7 @@ function figuresByRow(rows: Row[], dates: Span[]): Figure[][] {
 function withCaptions(figures: Figure[], all: Figure[][]): Amount[] {
   const isFigure = (cell: Span) => !!all[cell.row.index]?.some(figure => overlap(figure, cell));
   const loneCaption = (row: Row | undefined): Caption => {
-    const caption = row && !all[row.index]?.length ? captionOf(row.text) : NO_CAPTION;
+    const caption = row && !all[row.index]?.length ? captionBefore(row.text) : NO_CAPTION;
     return { ...caption, clarity: caption.clarity * 0.7 };
   };
   let ofRow = NO_CAPTION;

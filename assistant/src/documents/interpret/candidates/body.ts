@@ -4,7 +4,7 @@ import { spanOf, typeSizeOf, type Row, type Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import { findReferenceLabels } from '../words/references';
 import { countWords, coverageOf } from '../words/spelling';
-import { findLetterWords } from '../words/workOrders';
+import { findLetterWords, greetingIn } from '../words/workOrders';
 import type { Findings } from '.';
 import { addressesIn, hasPostcode, isAddress } from './addresses';
 import type { Entry } from './form';
@@ -17,12 +17,7 @@ export const isSmallPrint = (text: string) => hasKind(findLetterWords(text), 'sm
 const isFooter = (row: Row) =>
   !row.next && !!row.previous && gapBetween(spanOf(row), spanOf(row.previous)) > 4;
 
-function isGreeting(text: string): boolean {
-  const [opening] = findLetterWords(text);
-  return (
-    opening?.start === 0 && ['closing', 'salutation'].includes(opening.kind) && countWords(text) < 7
-  );
-}
+const isGreeting = (text: string) => !!greetingIn(text) && countWords(text) < 7;
 
 /** What of an entry is surely no task. Under a label that says little, a long value may be one. */
 function claimedBy({ kind, label, lines: [first, ...more] }: Entry): Span[] {

@@ -8,7 +8,8 @@ import { findItems, type Item } from './items';
 import { findNames, type Name } from './names';
 import { findReferences, type Reference } from './references';
 import { tableHeadingIn, type TableHeading } from './table';
-import { findTaxLines, type TaxLine } from './taxes';
+import { findTaxLines } from './taxes';
+import type { TaxLine } from './taxRates';
 import { findTitles, type Title } from './titles';
 
 /** Everything on a document that could be a field's value, before any of it is weighed. */
@@ -59,6 +60,7 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
     .flatMap(row => tableHeadingIn(row) ?? []);
   const items = findItems(amounts, taxLines, tableHeading);
   const itemRows = new Set(items.map(item => item.total.row));
+  const summaryTaxes = taxLines.filter(line => !itemRows.has(line.tax.row));
   const nameRows = outerRows.filter(row => !itemRows.has(row));
   return {
     context,
@@ -71,7 +73,8 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
     dates,
     references: findReferences(outerRows, dates),
     amounts,
-    taxLines,
+    // Each item's own tax counts only where nothing sums it up.
+    taxLines: summaryTaxes.length > 0 ? summaryTaxes : taxLines,
     tableHeading,
     items,
   };

@@ -1,11 +1,12 @@
 import { LIMITS, sumOf } from '@vanclerk/core';
 import type { Row } from '../layout/span';
+import { USUAL_TAX_PERCENTS } from '../words/countries';
 import { countLetters } from '../words/spelling';
 import { byRow, signed, withRole, type Amount } from './amounts';
 import { explain, numeralsOf, type Pricing } from './quantities';
 import { captionOf, isWorded, type Role } from './roles';
 import type { TableHeading } from './table';
-import type { TaxLine } from './taxes';
+import { isTaxOn, type TaxLine } from './taxRates';
 
 /** A row that charges for something. */
 export interface Item {
@@ -14,8 +15,8 @@ export interface Item {
 }
 
 const LAST_COLUMN = 1.5;
-const SUMS: (Role | null)[] = ['grandTotal', 'total', 'due', 'subtotal', 'net', 'carried'];
-const PAYMENTS: (Role | null)[] = ['cash', 'card', 'paid', 'change'];
+const SUMS: Role[] = ['grandTotal', 'total', 'due', 'subtotal', 'net', 'carried'];
+const ENDINGS: (Role | null)[] = [...SUMS, 'cash', 'card', 'paid', 'change'];
 const CHARGES: (Role | null)[] = [null, 'discount', 'surcharge', 'account'];
 
 /** "2 x 1,29" or "0.456 kg @ 2.99", on a row of its own above or below the item's. */
@@ -33,61 +34,72 @@ function withoutNotes(items: Item[], amounts: Amount[]): Item[] {
   return !addsUp(items) && addsUp(priced) ? priced : items;
 }
 
+/** The total is a row's last amount, unless columns of tax rates or amounts follow it. */
+function pricedItemIn(inRow: Amount[], heading?: TableHeading): Item | undefined {
+  const [last, ...earlier] = inRow
+    .slice(-3)
+    .reverse()
+    .map(total => ({
+      total,
+      pricing: explain(total.value, numeralsOf(total.row, total.start), heading?.columns.qty),
+    }));
+  const proven = earlier.filter(({ pricing }) => pricing?.qtyAt && pricing.price.decimals > 1);
+  const taxed = proven.find(({ total }) =>
+    USUAL_TAX_PERCENTS.some(
+      rate => heading?.columns.tax && isTaxOn(total.value, rate, last?.total.value ?? 0),
+    ),
+  );
+  const meritOf = (item: Item) => (item.pricing?.score ?? 0) + (item === last ? LAST_COLUMN : 0);
+  return (
+    taxed ??
+    [...(last?.pricing ? [last] : []), ...proven].sort((a, b) => meritOf(b) - meritOf(a))[0]
+  );
+}
+
+const workingFor = ({ row, value }: Amount) =>
+  [row.next, row.previous]
+    .map(near => (near && isWorking(near) ? explain(value, numeralsOf(near)) : undefined))
+    .find(pricing => pricing?.qtyAt);
+
+/** Sums side by side, each under its heading. */
+const isStripOfSums = (row: Row, inRow: Amount[]) =>
+  !isWorded(row.text) &&
+  captionOf(row.previous?.text ?? '').clarity > 0.6 &&
+  withRole(inRow, 'grandTotal', 'due', 'tax', 'taxTotal').length > 0;
+
 /** The rows from the table's heading, or from the first amount, down to the first sum. */
 export function findItems(amounts: Amount[], taxLines: TaxLine[], heading?: TableHeading): Item[] {
   const taxRows = new Set(taxLines.map(line => line.tax.row));
-  const qtyColumn = heading?.columns.qty;
   const items: Item[] = [];
   let sum = 0;
   let isClosed = false;
   for (const [row, inRow] of byRow(amounts)) {
-    const total = inRow.at(-1);
-    if (!total || row.index < (heading?.row.index ?? 0) || items.length === LIMITS.lines) {
+    const last = inRow.at(-1);
+    if (!last || row.index < (heading?.row.index ?? 0) || items.length === LIMITS.lines) {
       continue;
     }
-    const meritOf = (item: Item) =>
-      (item.pricing?.score ?? 0) + (item.total === total ? LAST_COLUMN : 0);
-    // A column of tax rates or amounts may follow that of the totals.
-    const readings = inRow
-      .slice(-3)
-      .reverse()
-      .map(amount => ({
-        total: amount,
-        pricing: explain(amount.value, numeralsOf(row, amount.start), qtyColumn),
-      }));
-    const [priced] = readings
-      .filter(({ pricing }, index) =>
-        index === 0 ? pricing : pricing?.qtyAt && pricing.price.decimals > 1,
-      )
-      .sort((a, b) => meritOf(b) - meritOf(a));
+    const priced = pricedItemIn(inRow, heading);
+    const multiplies = !!priced?.pricing?.qtyAt;
     // "Card reader" and "round bar" are goods if they have a quantity and a price.
-    const isGoods =
-      priced?.pricing?.qtyAt && inRow.length > 1 && total.clarity < 1 && !taxRows.has(row);
-    const role = total.isHeading || total.clarity < 0.6 || isGoods ? null : total.role;
-    const isProven = !!priced?.pricing?.qtyAt && CHARGES.includes(role);
+    const isGoods = multiplies && inRow.length > 1 && last.clarity < 1 && !taxRows.has(row);
+    const role = last.isHeading || last.clarity < 0.6 || isGoods ? null : last.role;
+    const isProven = multiplies && CHARGES.includes(role);
     const isTaxRow = taxRows.has(row) && (!isProven || countLetters(row.text) < 6);
     const isRunningSum =
-      Math.abs(sum) === total.value && (items.length > 1 || !!heading) && !isProven;
-    const isStripOfSums =
-      !isWorded(row.text) &&
-      items.length > 0 &&
-      captionOf(row.previous?.text ?? '').clarity > 0.6 &&
-      withRole(inRow, 'grandTotal', 'due', 'tax', 'taxTotal').length > 0;
+      !isProven && Math.abs(sum) === last.value && (items.length > 1 || !!heading);
+    // After the sum of one page or delivery, the table may go on.
+    const isItem = isClosed
+      ? isProven && heading
+      : CHARGES.includes(role) && (priced || !isWorking(row));
     if (
-      isStripOfSums ||
-      SUMS.includes(role) ||
-      PAYMENTS.includes(role) ||
+      ENDINGS.includes(role) ||
       isTaxRow ||
-      isRunningSum
+      isRunningSum ||
+      (items.length > 0 && isStripOfSums(row, inRow))
     ) {
       isClosed = items.length > 0;
-    } else if (
-      isClosed ? isProven && heading : CHARGES.includes(role) && (priced || !isWorking(row))
-    ) {
-      const [pricing] = [row.next, row.previous]
-        .flatMap(near => (near && isWorking(near) ? [explain(total.value, numeralsOf(near))] : []))
-        .filter(working => working?.qtyAt);
-      const item = priced ?? { total, pricing };
+    } else if (isItem) {
+      const item = priced ?? { total: last, pricing: workingFor(last) };
       items.push(item);
       sum += signed(item.total);
       isClosed = false;

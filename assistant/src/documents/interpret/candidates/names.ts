@@ -25,6 +25,7 @@ export interface Name {
 const FORM_SPELLINGS = new Set(Object.values(LEGAL_FORMS).join().split(',').map(lettersAndDigits));
 const SEPARATOR = / ?[·•|] ?| [-–—] |[,;] ?| ?\(/g;
 const LETTER_SPACED = /(?<!\S)(?:\p{L} ){3,}\p{L}(?!\S)/gu;
+const BRANCH_NUMBER = / ?(?:#|\bn[o°]\.?) ?\d+.*$| \d{3,}(?:-\w)?\)?$/i;
 const DANGLING = /(?:&|\b(?:and|et|und|y|de|du|des|of|the))$/i;
 
 export const bareName = (text: string) =>
@@ -55,10 +56,10 @@ export function nameIn(span: Span): Span {
     ({ kind, start, end }) =>
       kind === 'other' && start > 3 && /^\W{0,3}\w{0,3}\W?\d{3}/.test(span.text.slice(end)),
   );
-  const text = span.text
-    .slice(0, cut?.index)
-    .slice(0, registration?.start)
-    .replace(/ ?(?:#|n[o°]\.?) ?\d+.*$| \d{3,}(?:-\w)?\)?$/i, '');
+  const numbered = span.text.slice(0, cut?.index).slice(0, registration?.start);
+  const unnumbered = numbered.replace(BRANCH_NUMBER, '');
+  // In "Cafe 101" the number is the name.
+  const text = isNameEnding(unnumbered) ? numbered : unnumbered;
   const form = legalFormOf(text);
   const end = form && form.start > 2 ? form.end + Number(text[form.end] === '.') : text.length;
   return trimmed(partOf(span, 0, end));

@@ -2,7 +2,7 @@ import { divide, LIMITS } from '@vanclerk/core';
 import type { Rect } from '../../transcript';
 import { after, before, cellOf } from '../layout/neighbours';
 import { sharedWidth, spanOfMatch, type Row, type Span } from '../layout/span';
-import { weigh } from '../evidence/weigh';
+import { weigh } from '../weigh';
 import { findUnits } from '../words/columns';
 import { withDigitsMended } from '../words/spelling';
 
@@ -95,7 +95,10 @@ const PRICING = {
 /** Finds the quantity and price, less any discount, that multiply to a total in hundredths. */
 export function explain(total: number, numerals: Numeral[], qtyColumn?: Rect): Pricing | undefined {
   const found: Pricing[] = [];
-  for (const price of numerals.filter(({ value }) => value > 0 && total > 0)) {
+  const factors = numerals.filter(
+    ({ value, row, end }) => value > 0 && total > 0 && !/^ ?%/.test(row.text.slice(end)),
+  );
+  for (const price of factors) {
     for (const discounts of discountsAfter(price, numerals)) {
       const each = discounts.reduce((rest, off) => rest * (1 - off.value / 100), price.value * 100);
       const fits = (qty: number) =>
@@ -116,7 +119,7 @@ export function explain(total: number, numerals: Numeral[], qtyColumn?: Rect): P
           score: score + (qtyAt ? likenessToQuantity(qtyAt, qtyColumn) : 1.5),
         });
       };
-      for (const qty of numerals) {
+      for (const qty of factors) {
         const per = PRICE_UNITS.find(unit => fits(qty.value / unit));
         const isOther = qty.row !== price.row || qty.start !== price.start;
         if (per && isOther && !discounts.includes(qty)) {

@@ -1,10 +1,10 @@
-import { blockUnder } from '../layout/neighbours';
+import { blockUnder, rowsNear } from '../layout/neighbours';
 import { paragraphsOf, type Paragraph } from '../layout/paragraphs';
 import { overlap, type Span } from '../layout/span';
-import { countDigits, countWords } from '../words/spelling';
-import { findLetterWords, type FormLabel } from '../words/workOrders';
+import { countWords } from '../words/spelling';
+import { greetingIn, type FormLabel } from '../words/workOrders';
 import type { Findings } from '.';
-import { EMAIL, isAddress, namesStreet } from './addresses';
+import { isAddress, isContact, namesStreet } from './addresses';
 import { findEntries, type Entry } from './form';
 import { isSameParty } from './names';
 
@@ -34,6 +34,23 @@ export const linesOf = (sheet: Sheet, ...kinds: FormLabel[]) =>
 export const isProse = (text: string) =>
   (text.match(/(?<!\S)\p{Ll}{2,}(?![\w.]*@)/gu)?.length ?? 0) >= 3 && countWords(text) >= 6;
 
+/** A name with the lines under it that are its address and contact details. */
+function blockOf(name: Span, others: Span[]): Span[] {
+  const block = [name];
+  for (const line of blockUnder(name, 4)) {
+    const { text } = line;
+    const isTagline = block.length === 1 && name.row.index < 2;
+    const isPlainStreet = block.length === 1 && /^\d+ \p{Lu}|\p{Ll} \d+$/u.test(text);
+    const belongs = isTagline || isPlainStreet || isAddress(text) || isContact(text);
+    const isSecondStreet = namesStreet(text) && block.some(earlier => namesStreet(earlier.text));
+    if (!belongs || isSecondStreet || isProse(text) || isAmong([line], others)) {
+      break;
+    }
+    block.push(line);
+  }
+  return block;
+}
+
 export function sheetOf({ rows: allRows, dates, context }: Findings): Sheet {
   const rows = allRows.slice(0, ROWS_READ);
   const cells = rows.flatMap(row => row.cells);
@@ -43,35 +60,10 @@ export function sheetOf({ rows: allRows, dates, context }: Findings): Sheet {
     .map(entry => entry.label);
   const ownBlock = cells
     .filter(cell => isSameParty(cell.text, context.business.name) && !isProse(cell.text))
-    .flatMap(cell => {
-      const lines = [cell, ...blockUnder(cell, 4)];
-      const isOver = (line: Span, index: number) => {
-        const isReachable =
-          (countDigits(line.text) > 6 && !isAmong([line], dates)) || EMAIL.test(line.text);
-        const isTagline = index === 1 && cell.row.index < 2;
-        const isComplete =
-          lines.slice(0, index).some(({ text }) => namesStreet(text)) && namesStreet(line.text);
-        return (
-          isAmong([line], labels) ||
-          isProse(line.text) ||
-          isComplete ||
-          !(
-            isAddress(line.text) ||
-            isReachable ||
-            isTagline ||
-            (index === 1 && /^\d+ \p{Lu}|\p{Ll} \d+$/u.test(line.text))
-          )
-        );
-      };
-      const end = lines.findIndex((line, index) => index > 0 && isOver(line, index));
-      return end < 0 ? lines : lines.slice(0, end);
-    });
-  const closing = cells.findLast(({ text }) => {
-    const [opening] = findLetterWords(text);
-    return opening?.kind === 'closing' && opening.start === 0;
-  });
-  const signature = closing
-    ? rows.slice(closing.row.index + 1, closing.row.index + 8).flatMap(row => row.cells)
-    : [];
+    .flatMap(cell =>
+      blockOf(cell, [...labels, ...dates.filter(date => !date.isLoose && date.hasYear)]),
+    );
+  const closing = cells.findLast(({ text }) => greetingIn(text) === 'closing');
+  const signature = closing ? rowsNear(closing.row, 'next', 7).flatMap(row => row.cells) : [];
   return { entries, paragraphs: paragraphsOf(rows), ownBlock, signature };
 }

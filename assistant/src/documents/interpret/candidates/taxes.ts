@@ -1,19 +1,9 @@
 import { sumOf } from '@vanclerk/core';
-import { distinct } from '../evidence/weigh';
-import { above, rowsNear } from '../layout/neighbours';
-import { spanOf, type Row } from '../layout/span';
-import { findAmountLabels } from '../words/amountLabels';
+import { distinct } from '../weigh';
+import { above } from '../layout/neighbours';
 import { USUAL_TAX_PERCENTS } from '../words/countries';
-import { hasKind } from '../words/lexicon';
-import { byRow, signed, withRole, type Amount } from './amounts';
-
-/** A tax as one row prints it. */
-export interface TaxLine {
-  tax: Amount;
-  percent: number | null;
-  /** What it was charged on, where a printed amount bears the rate out. */
-  net: number | null;
-}
+import { byRow, signed, type Amount } from './amounts';
+import { isTaxOn, percentsIn, taxProvenIn, type TaxLine } from './taxRates';
 
 /** Some of the tax lines, which together may be all of the document's tax. */
 export interface TaxSum {
@@ -21,81 +11,7 @@ export interface TaxSum {
   value: number;
 }
 
-const HIGHEST_PERCENT = 28;
 const MOST_LINES = 7;
-
-const numbersIn = (text: string, shape: RegExp) =>
-  [...text.matchAll(shape)].map(([number]) => Number(number.replace(',', '.').replace(' ', '')));
-
-const percentsIn = (text: string) =>
-  numbersIn(text, /(?<![\d.,])\d\d?(?:[.,] ?\d{1,4})?(?= ?%)/g).filter(
-    percent => percent > 0 && percent <= HIGHEST_PERCENT,
-  );
-
-/** Tills round each line's tax, so a cent or so is allowed. */
-export const isTaxOn = (net: number, percent: number, tax: number) =>
-  tax > 0 && Math.abs((net * percent) / 100 - tax) <= 1.2 + tax / 5000;
-
-const isUnderTaxHeading = (row: Row) =>
-  [row, ...rowsNear(row, 'previous', 4)].some(({ text }) =>
-    hasKind(findAmountLabels(text), 'tax', 'taxTotal'),
-  );
-
-/** A tax that can't be read is still the gap between its row's net and gross. */
-function lostBetween([first, second]: Amount[], [percent]: number[]): TaxLine[] {
-  if (!first || !second || !percent) {
-    return [];
-  }
-  const [net, value] = [Math.min(first.value, second.value), Math.abs(second.value - first.value)];
-  return isTaxOn(net, percent, value)
-    ? [{ tax: { ...second, ...spanOf(first.row), value }, percent, net }]
-    : [];
-}
-
-/** A row of a tax table proves itself: one amount is the rate's share of another. */
-function provenInRow(row: Row, amounts: Amount[]): TaxLine[] {
-  if (amounts.length < 2) {
-    return [];
-  }
-  const isHeaded = isUnderTaxHeading(row);
-  const printed = percentsIn(row.text);
-  const bare = numbersIn(row.text, /\d+(?:[.,]\d+)?/g).filter(n => USUAL_TAX_PERCENTS.includes(n));
-  const isRate = (amount: Amount, index: number) =>
-    amounts.length > 2 &&
-    index < amounts.length - 1 &&
-    bare.length === 1 &&
-    bare[0] === amount.value / 100 &&
-    printed.length === 0;
-  const values = amounts.map(amount => amount.value);
-  const rateValue = amounts.find(isRate)?.value;
-  const lines = amounts.flatMap(tax =>
-    values
-      .filter(value => value > tax.value * 3)
-      .flatMap(value => [value, value - tax.value])
-      .flatMap(net => {
-        const isBesideTotal =
-          amounts.length === 2 &&
-          !values.includes(net) &&
-          tax.value > 200 &&
-          withRole([tax], 'total', 'grandTotal').length > 0;
-        const isWhole = values.includes(net) && values.includes(net + tax.value);
-        const percent = [
-          ...printed,
-          ...bare,
-          ...(isWhole || tax.role === 'tax' || isBesideTotal ? USUAL_TAX_PERCENTS : []),
-        ].find(rate => isTaxOn(net, rate, tax.value));
-        const isProven =
-          percent && ((isWhole && printed.includes(percent)) || isBesideTotal || isHeaded);
-        const usesRateAsAmount = [net, net + tax.value, tax.value].includes(rateValue ?? -1);
-        const merit =
-          3 * Number(isWhole) + Number(values.includes(net)) - 2 * Number(usesRateAsAmount);
-        return isProven ? [{ tax, percent, net, merit }] : [];
-      }),
-  );
-  return lines.length > 0
-    ? lines.sort((a, b) => b.merit - a.merit).slice(0, 1)
-    : lostBetween(amounts, isHeaded ? printed : []);
-}
 
 /** A tax on a row of its own: so captioned, or the printed rate's share of a sum near it. */
 function standingAlone(tax: Amount, near: Amount[]): TaxLine[] {
@@ -115,7 +31,7 @@ function standingAlone(tax: Amount, near: Amount[]): TaxLine[] {
   return isCaptioned || (isAdded && !tax.role && isUsual) ? [{ tax, percent, net }] : [];
 }
 
-/** With no word and no rate to go by: three amounts in a row that are net, a usual tax, and their sum. */
+/** With no word or rate to go by: a net, a usual tax on it and their sum, one after another. */
 function betweenNetAndTotal(tax: Amount, net?: Amount, total?: Amount): TaxLine[] {
   if (!net || tax.role || net.value + tax.value !== total?.value || tax.value < 100) {
     return [];
@@ -126,11 +42,11 @@ function betweenNetAndTotal(tax: Amount, net?: Amount, total?: Amount): TaxLine[
 
 export function findTaxLines(amounts: Amount[]): TaxLine[] {
   const proven = new Map(
-    [...byRow(amounts)].map(([row, inRow]) => [row, provenInRow(row, inRow.slice(-8))]),
+    [...byRow(amounts)].map(([row, inRow]) => [row, taxProvenIn(row, inRow.slice(-8))]),
   );
   const lines = amounts.flatMap((amount, index) => {
-    const inRow = proven.get(amount.row) ?? [];
-    if (inRow.length > 0) {
+    const inRow = proven.get(amount.row);
+    if (inRow) {
       return amounts[index - 1]?.row === amount.row ? [] : inRow;
     }
     return standingAlone(amount, amounts.slice(Math.max(0, index - 8), index + 6));

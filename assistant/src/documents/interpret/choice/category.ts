@@ -1,6 +1,6 @@
 import { EXPENSE_CATEGORIES, type ExpenseCategory } from '@vanclerk/core';
 import type { Findings } from '../candidates';
-import { ranked } from '../evidence/weigh';
+import { ranked } from '../weigh';
 import { findCategoryWords } from '../words/categories';
 import { CHAIN_CATEGORIES } from '../words/chains';
 import { MOST_ALTERNATIVES, plainly, type Choice } from './choice';

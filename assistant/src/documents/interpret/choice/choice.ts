@@ -1,5 +1,5 @@
 import type { Doubt, DraftFields, Evidence, FieldEvidence } from '@vanclerk/core';
-import type { Candidate } from '../evidence/weigh';
+import type { Candidate } from '../weigh';
 import { confidenceOf, placeOf, type Span } from '../layout/span';
 
 export interface Option<Value> {

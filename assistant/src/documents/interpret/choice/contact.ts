@@ -5,7 +5,7 @@ import { EMAIL, isAddress } from '../candidates/addresses';
 import { isSameParty } from '../candidates/names';
 import { entriesOf, isAmong, isProse, linesOf, type Sheet } from '../candidates/sheet';
 import { isFirm, partyIn } from '../evidence/client';
-import { ranked, weigh } from '../evidence/weigh';
+import { ranked, weigh } from '../weigh';
 import { excerptOf } from '../layout/paragraphs';
 import { clipped, countLetters } from '../words/spelling';
 import { asName } from './casing';

@@ -1,7 +1,7 @@
 import { currencyExponent, LIMITS, multiply, sumOf } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { withRole } from '../candidates/amounts';
-import { ranked } from '../evidence/weigh';
+import { ranked } from '../weigh';
 import { spanOfMatch } from '../layout/span';
 import { CURRENCY_MARKS, CURRENCY_SIGNS, DOLLARS } from '../words/countries';
 import { plainly, type Choice } from './choice';

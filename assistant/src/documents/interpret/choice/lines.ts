@@ -9,6 +9,7 @@ import { overlap, sharedWidth, spanOf, type Row, type Span } from '../layout/spa
 import { findUnits } from '../words/columns';
 import { CURRENCY_MARKS } from '../words/countries';
 import { clipped, countDigits, countLetters, coverageOf } from '../words/spelling';
+import { mended } from './casing';
 import { plainly, type Choice } from './choice';
 import { minorUnits } from './currency';
 
@@ -140,7 +141,7 @@ export function chooseLines(
       words.filter(word => !skuWords.includes(word)),
       LIMITS.descriptionLength,
     );
-    const description = countLetters(named) > 1 ? named : sku;
+    const description = countLetters(named) > 1 ? mended(named, words) : sku;
     const qty = Math.min(LIMITS.quantity, Number(printedQty.toFixed(3))) || 1;
     const totalMinor =
       minorUnits(item.total.value, currency) * (signed(item.total) < 0 === sum < 0 ? 1 : -1);

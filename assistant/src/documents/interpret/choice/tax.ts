@@ -12,11 +12,13 @@ import { minorUnits } from './currency';
 const LEGIBLE = 0.85;
 
 /** Where the tax's caption or figure is lost or misread, the subtotal and the total give it. */
-function impliedTax({ value, taxes: [read] }: TotalCandidate, { amounts }: Findings) {
+function impliedTax({ value, taxes }: TotalCandidate, { amounts }: Findings) {
   const net = withRole(amounts, 'net', 'subtotal').findLast(
     amount => amount.value < value && amount.value > value * 0.78 && !amount.isHeading,
   );
-  if (!net?.row.isScanned || read?.addsUp || read?.fitsRate || read?.lines[0]?.net) {
+  const [best] = taxes;
+  const read = best?.spans.some(({ row }) => row.index >= (net?.row.index ?? 0)) ? best : undefined;
+  if (!net?.row.isScanned || best?.addsUp || best?.fitsRate || read?.lines[0]?.net) {
     return undefined;
   }
   const isNamed = hasKind(findAmountLabels(net.row.next?.text ?? ''), 'tax', 'taxTotal');

@@ -7,7 +7,7 @@ import { BULLET, runsOn, sentencesOf } from '../layout/paragraphs';
 import type { Span } from '../layout/span';
 import { findReferenceLabels } from '../words/references';
 import { clipped, countWords, coverageOf } from '../words/spelling';
-import { asSentence } from './casing';
+import { asSentence, mended } from './casing';
 import { plainly, type Choices } from './choice';
 
 const TITLE_LENGTH = 80;
@@ -23,7 +23,9 @@ function breakAfter(line: Span, next: Span | undefined): string {
 }
 
 const textOf = (lines: Span[]) =>
-  lines.map((line, index) => line.text + breakAfter(line, lines[index + 1])).join('');
+  lines
+    .map((line, index) => mended(line.text, [line]) + breakAfter(line, lines[index + 1]))
+    .join('');
 
 /** The first sentence that says something, not one that only leads in to a list. */
 function titleOf(text: string): string {

@@ -5,7 +5,7 @@ import { weighClients } from '../evidence/client';
 import { weighSites } from '../evidence/site';
 import { weighWantedDays } from '../evidence/wanted';
 import { clipped } from '../words/spelling';
-import { asName } from './casing';
+import { asName, mended } from './casing';
 import { choose, type Bar, type Choices } from './choice';
 import { chooseContact } from './contact';
 import { chooseDay } from './dates';
@@ -23,7 +23,10 @@ export function chooseWorkOrder(findings: Findings): Choices {
     .filter(
       (site, index, all) => !all.slice(0, index).some(better => isAmong(site.spans, better.spans)),
     )
-    .map(site => ({ ...site, value: clipped(asName(site.value), LIMITS.nameLength) }));
+    .map(site => ({
+      ...site,
+      value: clipped(asName(mended(site.value, site.spans)), LIMITS.nameLength),
+    }));
   const address = choose(sites, SITE);
   const number = chooseNumber(findings);
   return {

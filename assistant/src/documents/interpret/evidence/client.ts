@@ -9,7 +9,7 @@ import { findHeadingWords } from '../words/parties';
 import { countLetters, countWords } from '../words/spelling';
 import { findLetterWords } from '../words/workOrders';
 import { weighIssuers } from './issuer';
-import { ranked, weigh, type Candidate } from './weigh';
+import { ranked, weigh, type Candidate } from '../weigh';
 
 /** On the scale of the issuers' scores, where a plain letterhead has about 7. */
 const LABELS = {

@@ -8,7 +8,7 @@ import { MIXED_ORDER_COUNTRIES, MONTH_FIRST_COUNTRIES } from '../words/countries
 import { hasKind } from '../words/lexicon';
 import { findReferenceLabels } from '../words/references';
 import { countWords } from '../words/spelling';
-import { ranked, share, weigh, type Candidate } from './weigh';
+import { ranked, share, weigh, type Candidate } from '../weigh';
 
 /** A printed date with its order of day and month settled. */
 export interface Day {

@@ -5,7 +5,7 @@ import { bareName, isSameParty, legalFormOf, type Name } from '../candidates/nam
 import { lettersAndDigits, likeness } from '../words/spelling';
 import { isAboveAddress, positionWeigher } from './namePosition';
 import { weighWording } from './nameWording';
-import { ranked, weigh, type Candidate } from './weigh';
+import { ranked, weigh, type Candidate } from '../weigh';
 
 const WEIGHTS = {
   repeated: 2,

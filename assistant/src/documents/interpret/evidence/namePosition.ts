@@ -6,7 +6,7 @@ import { overlap, partOf, typeSizeOf, type Span } from '../layout/span';
 import { findHeadingWords } from '../words/parties';
 import { countLetters, coverageOf } from '../words/spelling';
 import { findFormLabels } from '../words/workOrders';
-import { share, weigh } from './weigh';
+import { share, weigh } from '../weigh';
 
 const WEIGHTS = {
   nearTop: 4,

@@ -9,7 +9,7 @@ import { hasKind, type Term } from '../words/lexicon';
 import { BANKS, findHeadingWords } from '../words/parties';
 import { findReferenceLabels } from '../words/references';
 import { countDigits, countLetters, countWords, coverageOf } from '../words/spelling';
-import { share, weigh } from './weigh';
+import { share, weigh } from '../weigh';
 
 const WEIGHTS = {
   legalForm: 3.5,
@@ -30,7 +30,7 @@ const WEIGHTS = {
   hardToRead: -4,
 };
 
-const CHAIN_WEIGHTS = { unmistakable: 4, insideAddress: -6 };
+const CHAIN_WEIGHTS = { unmistakable: 4, legalForm: 1.5, insideAddress: -6 };
 
 const isTelling = (term: Term<string>) =>
   term.isExact || term.end - term.start > 8 || term.kind === 'invoice';
@@ -56,6 +56,7 @@ export function weighWording({ text, spans, isChain }: Name): number {
   if (isChain) {
     return weigh(CHAIN_WEIGHTS, {
       unmistakable: countLetters(text) > 5 || first.start === cell.start,
+      legalForm: !!legalFormOf(cell.text),
       insideAddress: first.start > cell.start + 4 && isAddress(cell.text),
     });
   }

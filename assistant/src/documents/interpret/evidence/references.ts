@@ -7,7 +7,7 @@ import { heightOf, overlap } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import type { ReferenceLabel } from '../words/references';
 import { countDigits, countLetters, countWords } from '../words/spelling';
-import { ranked, share, weigh, type Candidate } from './weigh';
+import { ranked, share, weigh, type Candidate } from '../weigh';
 
 type Strengths = Partial<Record<ReferenceLabel, number>>;
 

@@ -1,9 +1,10 @@
 import { sumOf } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { signed, withRole, type Amount } from '../candidates/amounts';
-import { isTaxOn, taxSumsOf, type TaxSum } from '../candidates/taxes';
+import { isTaxOn } from '../candidates/taxRates';
+import { taxSumsOf, type TaxSum } from '../candidates/taxes';
 import { USUAL_TAX_PERCENTS } from '../words/countries';
-import { ranked, weigh, type Candidate } from './weigh';
+import { ranked, weigh, type Candidate } from '../weigh';
 
 const WEIGHTS = {
   /** The total less this tax is printed as the net. */

@@ -13,7 +13,7 @@ import {
   type Printing,
   type TotalSigns,
 } from './totalSigns';
-import { ranked, weigh, type Candidate } from './weigh';
+import { ranked, weigh, type Candidate } from '../weigh';
 
 /** What is left of the score of a total that another one overrules. */
 const OVERRULED = 0.45;
@@ -109,6 +109,7 @@ export function weighTotals(findings: Findings, workings: Workings): TotalCandid
   const printed = [...new Set(all.map(printing => printing.value))].slice(0, MOST_VALUES);
   const values = new Set([
     ...printed,
+    workings.itemSum,
     ...workings.netPlusTax,
     ...workings.cashLessChange.slice(0, 3),
   ]);

@@ -5,7 +5,7 @@ import type { Role } from '../candidates/roles';
 import { typeSizeOf } from '../layout/span';
 import type { Workings } from './arithmetic';
 import type { TaxCandidate } from './tax';
-import { distinct, highest, share } from './weigh';
+import { distinct, highest, share } from '../weigh';
 
 export const PRINT_WEIGHTS = {
   captioned: 5,
@@ -15,7 +15,7 @@ export const PRINT_WEIGHTS = {
   largest: 1,
   /** It is one misread digit away from the captioned total. */
   mendsCaptioned: 2,
-  unprinted: -2,
+  unprinted: -1.8,
   /** Its caption calls it something else, such as change or a discount. */
   otherwiseCaptioned: -3,
   belowAnItem: -1.5,
@@ -99,7 +99,7 @@ export function printSignsFor(all: Printing[], { items, taxLines, usualHeight }:
     paid: highest(own, printing => printing.asPayment),
     repeated: share((new Set(own.map(printing => printing.row)).size - 1) / 2),
     largeType: share(2 * (highest(own, printing => typeSizeOf([printing])) / usualHeight - 1.1)),
-    largest: value === largest,
+    largest: value === largest && !(value === dearestItem && items.length > 1 && own.length === 1),
     mendsCaptioned:
       !own.some(printing => captioned.includes(printing)) &&
       captioned.some(other => other.row.isScanned && isOneDigitOff(other.value, value)),
@@ -108,7 +108,9 @@ export function printSignsFor(all: Printing[], { items, taxLines, usualHeight }:
       (tax?.net && tax.fitsRate) || own.some(standingOf)
         ? 0
         : highest(own, printing => printing.clarity),
-    belowAnItem: value < dearestItem,
+    belowAnItem: items.some(
+      ({ total }) => total.value > value && total.row.index < (own[0]?.row.index ?? Infinity),
+    ),
     ofOneRate: rateGrosses.size > 1 && rateGrosses.has(value) && value < largest,
   });
 }

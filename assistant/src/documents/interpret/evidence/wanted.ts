@@ -10,7 +10,7 @@ import { hasKind } from '../words/lexicon';
 import { countWords } from '../words/spelling';
 import { findLetterWords } from '../words/workOrders';
 import { settleDays, type Day, type DayCandidate } from './dates';
-import { ranked, weigh } from './weigh';
+import { ranked, weigh } from '../weigh';
 
 const WEIGHTS = {
   calledWanted: 5,

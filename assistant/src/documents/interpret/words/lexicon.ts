@@ -30,6 +30,7 @@ interface Letter {
   word: { length: number };
 }
 
+const MOST_REMEMBERED = 2000;
 /** Shapes that print and OCR confuse count as one letter. */
 const LOOKALIKES: Record<string, string> = { 0: 'o', 1: 'l', i: 'l', v: 'u', 5: 's', 8: 'b' };
 /** A letter, a sign that labels use, or a lone digit inside a word. */
@@ -128,6 +129,27 @@ function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, lo
   return best;
 }
 
+function termsIn<Kind>(text: string, root: Branch<Kind>, looseFrom: number): Term<Kind>[] {
+  const letters = lettersOf(text);
+  const terms: Term<Kind>[] = [];
+  let resumeAt = 0;
+  letters.forEach(({ offset, startsWord, word }, at) => {
+    const mayStart = at === resumeAt || (at > resumeAt && startsWord);
+    const found = mayStart && longestAt(root, letters, at, looseFrom);
+    // A stray letter before a term is no misspelling of it.
+    const shadowed =
+      found && !found.isExact && word.length < 3
+        ? longestAt(root, letters, at + word.length, Infinity)
+        : undefined;
+    if (found && (shadowed?.to ?? 0) < found.to) {
+      const end = (letters[found.to - 1]?.offset ?? offset) + 1;
+      terms.push({ kind: found.kind, start: offset, end, isExact: found.isExact });
+      resumeAt = found.to;
+    }
+  });
+  return terms;
+}
+
 /**
  * Makes a finder that ignores case, accents, spaces and punctuation.
  * A term of `looseFrom` letters or more is also found with one wrong letter, or glued to the next.
@@ -137,25 +159,15 @@ export function lexicon<Kind extends string>(
   looseFrom = Infinity,
 ): Lexicon<Kind> {
   const root = treeOf(lists);
+  // Many stages ask about the same few hundred lines.
+  const recent = new Map<string, Term<Kind>[]>();
   return text => {
-    const letters = lettersOf(text);
-    const terms: Term<Kind>[] = [];
-    let resumeAt = 0;
-    letters.forEach(({ offset, startsWord, word }, at) => {
-      const mayStart = at === resumeAt || (at > resumeAt && startsWord);
-      const found = mayStart && longestAt(root, letters, at, looseFrom);
-      // A stray letter before a term is no misspelling of it.
-      const shadowed =
-        found && !found.isExact && word.length < 3
-          ? longestAt(root, letters, at + word.length, Infinity)
-          : undefined;
-      if (found && (shadowed?.to ?? 0) < found.to) {
-        const end = (letters[found.to - 1]?.offset ?? offset) + 1;
-        terms.push({ kind: found.kind, start: offset, end, isExact: found.isExact });
-        resumeAt = found.to;
-      }
-    });
-    return terms;
+    const terms = recent.get(text) ?? termsIn(text, root, looseFrom);
+    if (recent.size === MOST_REMEMBERED) {
+      recent.clear();
+    }
+    recent.set(text, terms);
+    return [...terms];
   };
 }
 

@@ -51,3 +51,15 @@ export function clipped(text: string, length: number): string {
 /** Mostly capitals, since OCR takes the odd capital for a small letter. */
 export const isShouted = (text: string) =>
   (text.match(/\p{Lu}/gu)?.length ?? 0) > countLetters(text) * 0.7;
+
+const DIGIT_IN_WORD = /(?<![\p{L}\d])(\p{L}+)([01])(\p{L}*)(?![\p{L}\d])/gu;
+
+/** Puts a letter back where OCR saw a lone 0 or 1 inside a word. Codes such as "PL1" stay. */
+export const withLettersMended = (text: string) =>
+  text.replace(DIGIT_IN_WORD, (word, head: string, digit: '0' | '1', tail: string) => {
+    const isLower = /\p{Ll}/u.test(word);
+    const isWord = isLower
+      ? word.length > 2 && !head.endsWith('x')
+      : word.length > 3 && tail !== '';
+    return isWord ? head + (isLower ? 'ol' : 'OI').charAt(Number(digit)) + tail : word;
+  });

@@ -209,3 +209,9 @@ export const findLetterWords = lexicon<LetterWord>(
   },
   9,
 );
+
+/** Whether a text starts like "Dear …" or like "Kind regards". */
+export function greetingIn(text: string): 'salutation' | 'closing' | undefined {
+  const { kind, start } = findLetterWords(text)[0] ?? {};
+  return start === 0 && (kind === 'salutation' || kind === 'closing') ? kind : undefined;
+}

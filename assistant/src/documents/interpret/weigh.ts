@@ -1,5 +1,5 @@
 import { sumOf } from '@vanclerk/core';
-import type { Span } from '../layout/span';
+import type { Span } from './layout/span';
 
 /** A possible value of a field. It has no spans if it was worked out and isn't printed. */
 export interface Candidate<Value> {
