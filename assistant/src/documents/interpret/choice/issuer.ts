@@ -22,7 +22,7 @@ function fullestFirst(candidates: Candidate<string>[]): Candidate<string>[] {
       ({ value, score }) =>
         score > (best?.score ?? 0) - (bareName(value).startsWith(part) ? 1 : 2) &&
         bareName(value).includes(part) &&
-        bareName(value).length < part.length * 2.5,
+        bareName(value).length < part.length + 12,
     );
   return whole && !CHAIN_CATEGORIES.has(best?.value ?? '') && countWords(best?.value ?? '') === 1
     ? [whole, ...candidates]

@@ -109,7 +109,8 @@ export function printSignsFor(all: Printing[], { items, taxLines, usualHeight }:
         ? 0
         : highest(own, printing => printing.clarity),
     belowAnItem: items.some(
-      ({ total }) => total.value > value && total.row.index < (own[0]?.row.index ?? Infinity),
+      ({ total }) =>
+        total.value > value && total.row.index < (own.find(standingOf)?.row.index ?? Infinity),
     ),
     ofOneRate: rateGrosses.size > 1 && rateGrosses.has(value) && value < largest,
   });
