@@ -3,6 +3,7 @@ import {
   fitTaxes,
   type Business,
   type Draft,
+  type Expense,
   type ExpenseBilling,
   type ExpensePatch,
 } from '@vanclerk/core';
@@ -58,6 +59,12 @@ export const valuesOf = (record: { [Name in keyof ExpenseValues]?: ExpenseValues
       record[name as keyof ExpenseValues] ?? empty,
     ]),
   ) as unknown as ExpenseValues;
+
+/** One that is unpaid or has a due date opens as an invoice, or the form would hide and drop those. */
+export const valuesOfExpense = (expense: Expense) =>
+  valuesOf(
+    expense.isPaid && !expense.dueDate ? expense : { ...expense, docType: 'supplier_invoice' },
+  );
 
 /** What was read. Amounts in another currency never pass for the business's own. */
 export function valuesOfDraft({ fields, docType }: Draft, business: Business): ExpenseValues {

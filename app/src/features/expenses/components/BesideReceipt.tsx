@@ -39,6 +39,6 @@ export function BesideReceipt({ receipt, children, ...frame }: BesideReceiptProp
 const styles = StyleSheet.create({
   columns: { flex: 1, flexDirection: 'row' },
   receipt: { flex: 6 },
-  rest: { flex: 5 },
+  rest: { flexGrow: 5, flexBasis: 0 },
   end: { paddingBottom: spacing.lg },
 });

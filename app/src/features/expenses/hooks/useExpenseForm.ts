@@ -10,7 +10,13 @@ import {
 } from '@vanclerk/core';
 import { useBusiness, useCan, useMember, useToday, type Effect } from '../../../services/workspace';
 import { useAsOpened, useForm } from '../../../shared/forms';
-import { taxesOf, valuesOf, valuesOfDraft, type ExpenseValues } from '../expenseValues';
+import {
+  taxesOf,
+  valuesOf,
+  valuesOfDraft,
+  valuesOfExpense,
+  type ExpenseValues,
+} from '../expenseValues';
 import { useExpenseWrites } from './useExpenseWrites';
 import { useLastPaidBy } from './useLastPaidBy';
 
@@ -43,7 +49,7 @@ export function useExpenseForm(options: ExpenseFormOptions) {
   const fresh = { ...(draft ? valuesOfDraft(draft, business) : valuesOf({ date: today })), paidBy };
 
   const form = useForm({
-    initial: { ...(expense ? valuesOf(expense) : fresh), ...initial },
+    initial: { ...(expense ? valuesOfExpense(expense) : fresh), ...initial },
     check(values) {
       options.check?.(values);
       const { markup, ...entered } = values;

@@ -99,7 +99,7 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
           <Button
             variant="secondary"
             icon="create-outline"
-            label={t('expenses.edit')}
+            label={t('expenses.editButton')}
             onPress={() => navigation.navigate('ExpenseForm', { id })}
           />
         </Footer>
