@@ -1,7 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { dateIn, EXPENSE_DEFAULTS } from '@vanclerk/core';
 import { expenses } from '@vanclerk/server/features/expenses/model';
 import { zipStream } from '@vanclerk/server/features/exports/zip';
@@ -185,4 +188,24 @@ test('a ZIP opens no more files than its reader takes, and stops when the reader
 
   await eventually(() => isStopped);
   expect(opened).toBeLessThan(4);
+});
+
+test('a ZIP lets go of the files that it has sent', async () => {
+  setFlagsFromString('--expose-gc');
+  const sent: WeakRef<Buffer>[] = [];
+  let held;
+  async function* entries() {
+    while (sent.length < 50) {
+      const bytes = Buffer.alloc(20_000);
+      sent.push(new WeakRef(bytes));
+      yield { name: `${sent.length}.jpg`, content: Readable.from(bytes), compress: false };
+    }
+    await sleep(0);
+    runInNewContext('gc')();
+    held = sent.filter(file => file.deref()).length;
+  }
+
+  await finished(zipStream(entries()).resume());
+
+  expect(held).toBeLessThan(4);
 });

@@ -18,9 +18,14 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
   const { signal } = closing;
   output.once('close', () => closing.abort());
 
+  // yazl holds on to what it is given until the end, so it gets a way to each file, not the file.
+  const waiting: Readable[] = [];
+  const handOver = (take: (error: null, content: Readable) => void) => take(null, waiting.shift() as Readable);
+
   async function fill() {
     for await (const { name, content, compress = true } of entries) {
-      zip.addReadStream(content, name, { compress });
+      waiting.push(content);
+      zip.addReadStreamLazy(name, { compress }, handOver);
       await finished(addAbortSignal(signal, content));
       if (output.writableNeedDrain) {
         await once(output, 'drain', { signal });
