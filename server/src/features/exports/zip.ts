@@ -20,7 +20,8 @@ export function zipStream(entries: AsyncIterable<ZipEntry>): Readable {
 
   // yazl holds on to what it is given until the end, so it gets a way to each file, not the file.
   const waiting: Readable[] = [];
-  const handOver = (take: (error: null, content: Readable) => void) => take(null, waiting.shift() as Readable);
+  const handOver = (take: (error: null, content: Readable) => void) =>
+    take(null, waiting.shift() as Readable);
 
   async function fill() {
     for await (const { name, content, compress = true } of entries) {

@@ -3,14 +3,7 @@ import { reachOf } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useMember } from '../../../services/workspace';
-import {
-  Button,
-  ButtonRow,
-  EmptyState,
-  KeyValue,
-  positionIn,
-  Stack,
-} from '../../../shared/components';
+import { Button, EmptyState, KeyValue, positionIn, Row, Stack } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useJobExpenses } from '../hooks/useJobExpenses';
 import { ExpenseRow } from './ExpenseRow';
@@ -27,6 +20,7 @@ export function JobExpenses({ jobId }: { jobId: string }) {
       {expenses.length === 0 ? (
         <EmptyState
           compact
+          tone="slate"
           icon="receipt-outline"
           title={t('expenses.empty.title')}
           message={t('expenses.job.empty')}
@@ -49,20 +43,22 @@ export function JobExpenses({ jobId }: { jobId: string }) {
           />
         </>
       )}
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          icon="add"
-          label={t('expenses.new')}
-          onPress={() => navigation.navigate('ExpenseForm', { jobId })}
-        />
+      <Row wrap>
         <Button
           variant="tinted"
+          size="pill"
           icon="camera-outline"
           label={t('expenses.capture')}
           onPress={() => navigation.navigate('Capture', { jobId })}
         />
-      </ButtonRow>
+        <Button
+          variant="secondary"
+          size="pill"
+          icon="add"
+          label={t('expenses.new')}
+          onPress={() => navigation.navigate('ExpenseForm', { jobId })}
+        />
+      </Row>
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Expense, ExpensePatch } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
+import type { PickedFile } from '../../../services/device';
 import { useConfirm, useToast } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useFilePicker, useUpload } from '../../attachments';
@@ -14,7 +15,7 @@ export function useExpenseActions(expense: Expense) {
   const toast = useToast();
   const upload = useUpload();
   const writes = useExpenseWrites();
-  const agrees = (what: 'delete' | 'removeReceipt') =>
+  const agrees = (what: 'delete' | 'removeReceipt' | 'replaceReceipt') =>
     confirm({
       title: t(`expenses.ask.${what}.title`),
       message: t(`expenses.ask.${what}.message`),
@@ -22,9 +23,15 @@ export function useExpenseActions(expense: Expense) {
       destructive: true,
     });
 
+  const setReceipt = (files: PickedFile[]) =>
+    upload(files, { kind: 'receipt', expenseId: expense.id });
+
   return {
-    picker: useFilePicker({
-      onPicked: files => upload(files, { kind: 'receipt', expenseId: expense.id }),
+    picker: useFilePicker({ onPicked: setReceipt }),
+    takeDropped: useAction(async (files: PickedFile[]) => {
+      if (!expense.attachmentId || (await agrees('replaceReceipt'))) {
+        await setReceipt(files);
+      }
     }),
     change: useAction((patch: ExpensePatch) => writes.update(expense, patch)),
     removeReceipt: useAction(async () => {

@@ -6,7 +6,8 @@ import { useFilePicker, useUpload } from '../../attachments';
 export function usePickedReceipt() {
   const upload = useUpload();
   const [file, setFile] = useState<PickedFile>();
-  const picker = useFilePicker({ onPicked: ([picked]) => setFile(picked) });
+  const take = ([picked]: PickedFile[]) => setFile(picked);
+  const picker = useFilePicker({ onPicked: take });
   const kept = useRef<{ file: PickedFile; id: string }>(undefined);
 
   /** Once, also if the expense is refused and saved again. */
@@ -17,5 +18,5 @@ export function usePickedReceipt() {
     return file && kept.current?.id;
   }
 
-  return { ...picker, file, keep, remove: () => setFile(undefined) };
+  return { ...picker, file, take, keep, remove: () => setFile(undefined) };
 }

@@ -4,6 +4,7 @@ import { useCollection } from '../../../services/workspace';
 import { Header, Notice, Section, Segmented, useToast } from '../../../shared/components';
 import { FormFooter, useAsOpened, useLeaveGuard } from '../../../shared/forms';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { useDroppedFiles } from '../../drafts';
 import { BesideReceipt } from '../components/BesideReceipt';
 import { ExpenseDetailFields } from '../components/form/ExpenseDetailFields';
 import { ExpenseFields } from '../components/form/ExpenseFields';
@@ -24,7 +25,9 @@ export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps
   const expense = useCollection('expenses').get(params?.id);
   // Kept, since a confirmed draft leaves the device.
   const draft = useAsOpened(useCollection('drafts').get(params?.draftId));
+  const attachmentId = draft?.sourceAttachmentId ?? expense?.attachmentId;
   const picked = usePickedReceipt();
+  useDroppedFiles(files => attachmentId || picked.take(files));
   const form = useExpenseForm({
     expense,
     draft,
@@ -47,7 +50,6 @@ export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps
   }
 
   function receipt() {
-    const attachmentId = draft?.sourceAttachmentId ?? expense?.attachmentId;
     if (picked.file) {
       return <PickedReceipt file={picked.file} onRemove={picked.remove} />;
     }

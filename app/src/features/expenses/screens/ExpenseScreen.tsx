@@ -16,6 +16,7 @@ import {
 } from '../../../shared/components';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
 import { UploadBadge, useOrigin, useShareAttachment } from '../../attachments';
+import { useDroppedFiles } from '../../drafts';
 import { BesideReceipt } from '../components/BesideReceipt';
 import { ExpenseFacts } from '../components/detail/ExpenseFacts';
 import { HistorySection } from '../components/detail/HistorySection';
@@ -49,7 +50,8 @@ function ExpenseDetail({ expense }: { expense: Expense }) {
   const receipt = useCollection('attachments').get(attachmentId);
   const share = useShareAttachment(receipt);
   const origin = useOrigin(receipt);
-  const { picker, change, remove, removeReceipt } = useExpenseActions(expense);
+  const { picker, change, remove, removeReceipt, takeDropped } = useExpenseActions(expense);
+  useDroppedFiles(takeDropped.run);
   const lock = expenseLockOf(expense);
 
   const receiptActions = attachmentId && (
