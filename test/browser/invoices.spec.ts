@@ -10,7 +10,11 @@ async function enterPayment(page, amount) {
   await page.getByLabel('Amount', { exact: true }).fill(amount);
 }
 
-test('acceptance check 3 and acceptance check 4: a part payment leaves 50.00, and 70.00 more is refused', async ({ page, server, signIn }) => {
+test('acceptance check 3 and acceptance check 4: a part payment leaves 50.00, and 70.00 more is refused', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const admin = await server.business();
   await signIn(admin, `jobs/${(await quotedJob(admin)).id}`);
 
@@ -24,11 +28,18 @@ test('acceptance check 3 and acceptance check 4: a part payment leaves 50.00, an
   await page.keyboard.press('Enter');
   await expect(page.getByText('That is $20.00 over the balance.')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Save payment' })).toBeDisabled();
-  await expect.poll(() => admin.get('/invoices')).toMatchObject({ items: [{ status: 'partly_paid', paidMinor: 6000 }] });
+  await expect
+    .poll(() => admin.get('/invoices'))
+    .toMatchObject({ items: [{ status: 'partly_paid', paidMinor: 6000 }] });
   expect((await admin.get('/payments')).items).toHaveLength(1);
 });
 
-test('a draft points out a receipt that repeats its parts and what the job has gained, and is edited offline', async ({ page, context, server, signIn }) => {
+test('a draft points out a receipt that repeats its parts and what the job has gained, and is edited offline', async ({
+  page,
+  context,
+  server,
+  signIn,
+}) => {
   const admin = await server.business();
   const { id: jobId } = await quotedJob(admin);
   const lines = [{ description: 'COPPER PIPE 3/4', qty: 2, totalMinor: 10000 }];
@@ -51,17 +62,28 @@ test('a draft points out a receipt that repeats its parts and what the job has g
   await expect(balanceOn(page)).toContainText('$162.80');
   await context.setOffline(false);
 
-  await expect.poll(() => admin.get(`/invoices/${id}`)).toMatchObject({ totalMinor: 16280, isDueDateChosen: false });
-  expect(await admin.get(`/expenses/${receipt.id}`)).toMatchObject({ billing: 'in_parts', billedJobIds: [] });
+  await expect
+    .poll(() => admin.get(`/invoices/${id}`))
+    .toMatchObject({ totalMinor: 16280, isDueDateChosen: false });
+  expect(await admin.get(`/expenses/${receipt.id}`)).toMatchObject({
+    billing: 'in_parts',
+    billedJobIds: [],
+  });
 });
 
-test('an overdue invoice is corrected downwards, refunded, and the refund reversed', async ({ page, server, signIn }) => {
+test('an overdue invoice is corrected downwards, refunded, and the refund reversed', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const admin = await server.business();
   await admin.post('/payments', cash(await sentInvoice(admin, { dueDate: '2026-01-01' }), 6000));
   await sentInvoice(admin);
   await quotedJob(admin);
   await signIn(admin, 'invoices');
-  await expect(page.getByRole('group', { name: 'Owed to you' })).toContainText(/\$160\.00.*overdue\$50\.00/);
+  await expect(page.getByRole('group', { name: 'Owed to you' })).toContainText(
+    /\$160\.00.*overdue\$50\.00/,
+  );
   await expect(page.getByRole('button', { name: '1 job to invoice' })).toContainText('$100.00');
 
   await page.getByRole('radio', { name: 'Overdue' }).click();
@@ -84,5 +106,7 @@ test('an overdue invoice is corrected downwards, refunded, and the refund revers
   await tap(page, 'Reverse refund');
 
   await expect(page.getByText('Reversed by Dana')).toBeVisible();
-  await expect.poll(() => admin.get('/invoices?status=paid')).toMatchObject({ items: [{ paidMinor: 5500, refundDueMinor: 500 }] });
+  await expect
+    .poll(() => admin.get('/invoices?status=paid'))
+    .toMatchObject({ items: [{ paidMinor: 5500, refundDueMinor: 500 }] });
 });

@@ -74,7 +74,11 @@ const booksWith = (given = {}): any => ({
 });
 
 function bill(books, input = {}, status = 'sent') {
-  const invoice = { ...draftInvoice({ jobId: 'job', ...input }, books, { today, newId }), id: newId(), status };
+  const invoice = {
+    ...draftInvoice({ jobId: 'job', ...input }, books, { today, newId }),
+    id: newId(),
+    status,
+  };
   books.invoices.push(invoice);
   return invoice;
 }
@@ -99,18 +103,34 @@ describe('what a job bills', () => {
         item('tape', 1, 300, { billing: 'included' }),
         item('labour', 5.5, 12000),
       ],
-      expenses: [receipt(), receipt({ billing: 'cost', amountMinor: 2000 }), receipt({ billing: 'in_parts' })],
+      expenses: [
+        receipt(),
+        receipt({ billing: 'cost', amountMinor: 2000 }),
+        receipt({ billing: 'in_parts' }),
+      ],
     });
 
   test('the quote, then extras, then billable expenses', () => {
     const { lines, subtotalMinor } = bill(heaterJob());
-    expect(wording(lines)).toEqual(['1 heater', '3.5 labour', '2 pipe', '2 labour', '1 Materials, Oct 15']);
+    expect(wording(lines)).toEqual([
+      '1 heater',
+      '3.5 labour',
+      '2 pipe',
+      '2 labour',
+      '1 Materials, Oct 15',
+    ]);
     expect(subtotalMinor).toBe(115000 + 42000 + 4800 + 24000 + 12636);
   });
 
   test('its margin is the same before and after invoicing, and counts no part twice', () => {
     const books = heaterJob();
-    const margin = { partsMinor: 81100, expensesMinor: 12530, marginMinor: 104806, marginRate: 0.53, partsWithoutCost: 1 };
+    const margin = {
+      partsMinor: 81100,
+      expensesMinor: 12530,
+      marginMinor: 104806,
+      marginRate: 0.53,
+      partsWithoutCost: 1,
+    };
     expect(marginOf(books)).toMatchObject({ ...margin, unbilledMinor: 198436 });
     bill(books);
     expect(marginOf(books)).toMatchObject({ ...margin, unbilledMinor: 0 });
@@ -131,12 +151,17 @@ describe('what a job bills', () => {
 
   test('hours that were turned into a flat price don’t come back', () => {
     const books = booksWith({ used: [item('labour', 3.5)] });
-    bill(books, { lines: unbilledLines(books).map(line => ({ ...line, qty: 1, unitPriceMinor: 3500 })) });
+    bill(books, {
+      lines: unbilledLines(books).map(line => ({ ...line, qty: 1, unitPriceMinor: 3500 })),
+    });
     expect(unbilledLines(books)).toEqual([]);
   });
 
   test('extra hours that were folded into the quote’s line don’t come back', () => {
-    const books = booksWith({ quote: { lines: [item('labour', 3.5)] }, used: [item('labour', 5.5)] });
+    const books = booksWith({
+      quote: { lines: [item('labour', 3.5)] },
+      used: [item('labour', 5.5)],
+    });
     bill(books, { lines: [{ ...unbilledLines(books)[0], qty: 5.5 }] });
     expect(unbilledLines(books)).toEqual([]);
   });
@@ -151,7 +176,10 @@ describe('what a job bills', () => {
   });
 
   test('what doesn’t fit in 500 lines waits for a follow-up', () => {
-    const books = booksWith({ used: Array.from({ length: 500 }, () => item('pipe', 1)), expenses: [receipt()] });
+    const books = booksWith({
+      used: Array.from({ length: 500 }, () => item('pipe', 1)),
+      expenses: [receipt()],
+    });
     expect([bill(books).lines.length, bill(books).lines.length]).toEqual([500, 1]);
   });
 
@@ -164,9 +192,11 @@ describe('what a job bills', () => {
         used.push(...used.splice(n % used.length, 1).map(line => item(line.description, line.qty))),
       buy: books => books.expenses.push(receipt()),
       draft: books => bill(books, {}, 'draft'),
-      replay: (books, n) => bill(books, { lines: books.invoices[n % books.invoices.length]?.lines }),
+      replay: (books, n) =>
+        bill(books, { lines: books.invoices[n % books.invoices.length]?.lines }),
       send: books => Object.assign(draftInvoiceOf(books) ?? {}, { status: 'sent' }),
-      void: ({ invoices }, n) => Object.assign(invoices[n % invoices.length] ?? {}, { status: 'void' }),
+      void: ({ invoices }, n) =>
+        Object.assign(invoices[n % invoices.length] ?? {}, { status: 'void' }),
       correct(books, n) {
         const replaced = books.invoices[n % books.invoices.length] ?? { id: 'none' };
         bill(books, { replacesId: replaced.id });
@@ -175,13 +205,18 @@ describe('what a job bills', () => {
       edit(books, n) {
         const draft = draftInvoiceOf(books);
         if (draft) {
-          const edits = [draft.lines.slice(1), [...draft.lines, ...draft.lines], withLinesAdded(draft.lines, unbilledLines(books))];
+          const edits = [
+            draft.lines.slice(1),
+            [...draft.lines, ...draft.lines],
+            withLinesAdded(draft.lines, unbilledLines(books)),
+          ];
           Object.assign(draft, reviseInvoice(draft, { lines: edits[n % 3] }, books, newId));
         }
       },
     };
     const step = fc.tuple(fc.constantFrom(...Object.keys(steps)), fc.integer({ min: 1, max: 24 }));
-    const qtyOf = (lines, name) => addQuantities(...lines.filter(line => line.description === name).map(line => line.qty));
+    const qtyOf = (lines, name) =>
+      addQuantities(...lines.filter(line => line.description === name).map(line => line.qty));
 
     fc.assert(
       fc.property(fc.array(step, { maxLength: 30, size: 'max' }), story => {
@@ -192,7 +227,9 @@ describe('what a job bills', () => {
 
         const billed = billedLines(books);
         for (const name of names) {
-          expect(qtyOf(billed, name)).toBe(Math.max(qtyOf(books.used, name), qtyOf(books.quote.lines, name)));
+          expect(qtyOf(billed, name)).toBe(
+            Math.max(qtyOf(books.used, name), qtyOf(books.quote.lines, name)),
+          );
         }
         expect(qtyOf(billed, 'Materials, Oct 15')).toBe(books.expenses.length);
       }),
@@ -203,30 +240,46 @@ describe('what a job bills', () => {
 
 test('totals agree with whole-number arithmetic, and a negative one is refused', () => {
   const halfUp = (value: bigint, unit: bigint) => (value + (value < 0 ? -unit : unit) / 2n) / unit;
-  const line = fc.tuple(fc.integer({ min: 1, max: 99_999 }), fc.integer({ min: -500_000, max: 2_000_000 }));
+  const line = fc.tuple(
+    fc.integer({ min: 1, max: 99_999 }),
+    fc.integer({ min: -500_000, max: 2_000_000 }),
+  );
 
   fc.assert(
     fc.property(fc.array(line), fc.integer({ min: 0, max: 1e6 }), (given, millionths) => {
-      const lines = given.map(([qty, unitPriceMinor]) => ({ description: 'Work', qty: qty / 1000, unitPriceMinor }));
+      const lines = given.map(([qty, unitPriceMinor]) => ({
+        description: 'Work',
+        qty: qty / 1000,
+        unitPriceMinor,
+      }));
       const make = () => bill(booksWith(), { lines, taxRate: millionths / 1e6 });
-      const subtotal = given.reduce((sum, [qty, price]) => sum + halfUp(BigInt(qty * price), 1000n), 0n);
+      const subtotal = given.reduce(
+        (sum, [qty, price]) => sum + halfUp(BigInt(qty * price), 1000n),
+        0n,
+      );
       if (subtotal < 0) {
         expect(make).toThrow('negativeTotal');
       } else {
-        expect(make().totalMinor).toBe(Number(subtotal + halfUp(subtotal * BigInt(millionths), 1_000_000n)));
+        expect(make().totalMinor).toBe(
+          Number(subtotal + halfUp(subtotal * BigInt(millionths), 1_000_000n)),
+        );
       }
     }),
   );
 });
 
 test('through any payments, charges, refunds, reversals and corrections, every cent is accounted for', () => {
-  const step = fc.tuple(fc.constantFrom('pay', 'charge', 'refund', 'reverse', 'correct'), fc.integer({ min: 1, max: 12 }));
+  const step = fc.tuple(
+    fc.constantFrom('pay', 'charge', 'refund', 'reverse', 'correct'),
+    fc.integer({ min: 1, max: 12 }),
+  );
 
   fc.assert(
     fc.property(fc.array(step, { maxLength: 25, size: 'max' }), story => {
       const invoice: any = { status: 'sent', totalMinor: 10, paidMinor: 0, refundDueMinor: 0 };
       const payments = [];
-      const add = (amountMinor, isRefund = false) => payments.push({ id: newId(), amountMinor, isRefund });
+      const add = (amountMinor, isRefund = false) =>
+        payments.push({ id: newId(), amountMinor, isRefund });
       const steps = {
         charge: add,
         correct: amount => (invoice.totalMinor = amount - 1),
@@ -248,7 +301,10 @@ test('through any payments, charges, refunds, reversals and corrections, every c
       for (const [name, amount] of story) {
         const { refundDueMinor: dueBefore } = invoice;
         unlessRefused(() => steps[name](amount));
-        const { status, paidMinor, refundDueMinor } = Object.assign(invoice, settlementOf(invoice, payments));
+        const { status, paidMinor, refundDueMinor } = Object.assign(
+          invoice,
+          settlementOf(invoice, payments),
+        );
         expect(paidMinor + refundDueMinor).toBe(receivedOf(payments));
         expect(paidMinor).toBeGreaterThanOrEqual(0);
         expect(Math.min(balanceOf(invoice), refundDueMinor)).toBe(0);
@@ -268,16 +324,20 @@ test('payment terms count from the issue, and the service date is the business�
     serviceDate: '2026-10-01',
     dueDate: '2026-10-29',
   });
-  expect(datesOnIssue({ ...draft, isDueDateChosen: true }, booksWith(), today).dueDate).toBe('2026-10-16');
+  expect(datesOnIssue({ ...draft, isDueDateChosen: true }, booksWith(), today).dueDate).toBe(
+    '2026-10-16',
+  );
 });
 
 test('what is owed is grouped by how late it is', () => {
-  const invoices: any = [today, '2026-10-14', '2026-09-15', '2026-09-14', '2026-08-15'].map(dueDate => ({
-    dueDate,
-    status: 'partly_paid',
-    totalMinor: 300,
-    paidMinor: 200,
-  }));
+  const invoices: any = [today, '2026-10-14', '2026-09-15', '2026-09-14', '2026-08-15'].map(
+    dueDate => ({
+      dueDate,
+      status: 'partly_paid',
+      totalMinor: 300,
+      paidMinor: 200,
+    }),
+  );
   const groups = owedByAge([...invoices, { ...invoices[0], status: 'draft' }], today);
   expect(groups.map(({ owedMinor }) => owedMinor)).toEqual([100, 200, 100, 100]);
 });
@@ -289,6 +349,9 @@ test.each([
   ['3/4', null, false],
 ])('a receipt’s line %s looks like copper pipe: %s, %s', (description, sku, isAlike) => {
   const used: any = [item('Copper pipe ¾ in, 5 ft', 1)];
-  const found = partsOnReceipt([{ description, sku }], used, () => ({ sku: 'CP-075', barcode: null }));
+  const found = partsOnReceipt([{ description, sku }], used, () => ({
+    sku: 'CP-075',
+    barcode: null,
+  }));
   expect(found).toEqual(isAlike ? used : []);
 });

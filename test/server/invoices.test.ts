@@ -1,12 +1,20 @@
 import { addDays } from '@vanclerk/core';
 import { signInDirectly } from '@vanclerk/dev/caller';
 import { expect, test } from 'vitest';
-import { billableReceipt, cash, correctionOf, QUOTED, quotedJob, sentInvoice } from '../support/billing';
+import {
+  billableReceipt,
+  cash,
+  correctionOf,
+  QUOTED,
+  quotedJob,
+  sentInvoice,
+} from '../support/billing';
 import { refusal, serverForFile } from '../support/serverForFile';
 
 const server = await serverForFile();
 
-const refused = async (caller, method, url, body?) => (await refusal(422, caller.request(method, url, body))).fields;
+const refused = async (caller, method, url, body?) =>
+  (await refusal(422, caller.request(method, url, body))).fields;
 
 test.each([
   [3, 0.333, 2500, 0, { subtotalMinor: 2499 }],
@@ -20,18 +28,28 @@ test.each([
 test.each([
   ['Ohio', {}, 10725, 725, 12870],
   ['Cologne', { country: 'DE', currency: 'EUR' }, 11900, 1900, 12000],
-])('markup in %s, with no vendor showing', async (_place, business, amountMinor, taxMinor, price) => {
-  const admin = await server.business(business);
-  const job = await quotedJob(admin);
-  await admin.patch(`/businesses/${admin.member.businessId}`, { defaultMarkup: 0.2 });
-  const { id } = await billableReceipt(admin, job.id, { amountMinor, taxMinor, markup: null });
+])(
+  'markup in %s, with no vendor showing',
+  async (_place, business, amountMinor, taxMinor, price) => {
+    const admin = await server.business(business);
+    const job = await quotedJob(admin);
+    await admin.patch(`/businesses/${admin.member.businessId}`, { defaultMarkup: 0.2 });
+    const { id } = await billableReceipt(admin, job.id, { amountMinor, taxMinor, markup: null });
 
-  const invoice = await admin.post('/invoices', { jobId: job.id });
+    const invoice = await admin.post('/invoices', { jobId: job.id });
 
-  expect(invoice.lines[1]).toMatchObject({ qty: 1, unitPriceMinor: price, source: { kind: 'expense', id } });
-  expect(JSON.stringify(invoice)).not.toContain('Harlow');
-  expect(await admin.get(`/expenses/${id}`)).toMatchObject({ billedJobIds: [job.id], markup: 0.2 });
-});
+    expect(invoice.lines[1]).toMatchObject({
+      qty: 1,
+      unitPriceMinor: price,
+      source: { kind: 'expense', id },
+    });
+    expect(JSON.stringify(invoice)).not.toContain('Harlow');
+    expect(await admin.get(`/expenses/${id}`)).toMatchObject({
+      billedJobIds: [job.id],
+      markup: 0.2,
+    });
+  },
+);
 
 test('a job has one draft, and a follow-up bills only what turned up since', async () => {
   const admin = await server.business();
@@ -39,14 +57,24 @@ test('a job has one draft, and a follow-up bills only what turned up since', asy
   const pipe = { description: 'Pipe', qty: 2, unitPriceMinor: 2400 };
   const { id } = await admin.post('/job-lines', { jobId, ...pipe });
   const first = await admin.post('/invoices', { jobId });
-  expect((await refused(admin, 'POST', '/invoices', { jobId })).jobId).toMatch('already has a draft');
+  expect((await refused(admin, 'POST', '/invoices', { jobId })).jobId).toMatch(
+    'already has a draft',
+  );
   await admin.patch(`/invoices/${first.id}`, { status: 'sent' });
   expect((await refused(admin, 'POST', '/invoices', { jobId })).jobId).toMatch('already billed');
   await admin.patch(`/job-lines/${id}`, { qty: 3 });
 
   const [quoted, extra] = first.lines;
-  for (const line of [quoted, extra, { ...quoted, source: undefined }, { ...pipe, id, qty: 3 }, pipe]) {
-    expect(await refused(admin, 'POST', '/invoices', { jobId, lines: [line] })).toHaveProperty(['lines.0.description']);
+  for (const line of [
+    quoted,
+    extra,
+    { ...quoted, source: undefined },
+    { ...pipe, id, qty: 3 },
+    pipe,
+  ]) {
+    expect(await refused(admin, 'POST', '/invoices', { jobId, lines: [line] })).toHaveProperty([
+      'lines.0.description',
+    ]);
   }
 
   expect(await admin.post('/invoices', { jobId })).toMatchObject({
@@ -97,7 +125,10 @@ test('a part without a price holds up sending and paying, until it is marked fre
 
   const lines = invoice.lines.map(line => ({ ...line, unitPriceMinor: line.unitPriceMinor ?? 0 }));
   await admin.patch(url, { lines, shown: { lines: invoice.lines } });
-  await refusal(409, admin.request('PATCH', url, { status: 'sent', shown: { lines: invoice.lines } }));
+  await refusal(
+    409,
+    admin.request('PATCH', url, { status: 'sent', shown: { lines: invoice.lines } }),
+  );
   expect((await admin.patch(url, { status: 'sent' })).status).toBe('sent');
 });
 
@@ -109,12 +140,20 @@ test.each(['sending', 'a first payment'])('%s freezes the invoice as it was', as
   await admin.patch(`/clients/${job.clientId}`, { language: 'fr' });
   const draft = await admin.post('/invoices', { jobId: job.id });
   const url = `/invoices/${draft.id}`;
-  await (how === 'sending' ? admin.patch(url, { status: 'sent' }) : admin.post('/payments', cash(draft, 100)));
+  await (how === 'sending'
+    ? admin.patch(url, { status: 'sent' })
+    : admin.post('/payments', cash(draft, 100)));
   const issued = await admin.get(url);
 
   await admin.patch(`/clients/${job.clientId}`, { billingAddress: '9 New Road', language: 'es' });
   await admin.patch(business, { name: 'Renamed', paymentInstructions: 'Account 456' });
-  for (const patch of [{ lines: [] }, { taxRate: 0 }, { dueDate: '2030-01-01' }, { status: 'draft' }, { status: 'paid' }]) {
+  for (const patch of [
+    { lines: [] },
+    { taxRate: 0 },
+    { dueDate: '2030-01-01' },
+    { status: 'draft' },
+    { status: 'paid' },
+  ]) {
     expect(Object.keys(await refused(admin, 'PATCH', url, patch))).toEqual(Object.keys(patch));
   }
   await refused(admin, 'DELETE', url);
@@ -132,7 +171,9 @@ test('a correction voids the old invoice, names it, and takes over its payments 
   const admin = await server.business();
   const old = await sentInvoice(admin);
   const payment = await admin.post('/payments', cash(old, 11000));
-  expect((await refused(admin, 'PATCH', `/invoices/${old.id}`, { status: 'void' })).status).toMatch('payments');
+  expect((await refused(admin, 'PATCH', `/invoices/${old.id}`, { status: 'void' })).status).toMatch(
+    'payments',
+  );
   await refused(admin, 'POST', '/invoices', correctionOf(old, { lines: [] }));
 
   const next = await admin.post('/invoices', correctionOf(old, { taxRate: 0.2 }));

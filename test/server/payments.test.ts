@@ -21,7 +21,12 @@ async function start() {
     },
     charge: () =>
       writeAsServer(server.services, businessId, context =>
-        recordCardCharge(context, { invoiceId: invoice.id, amountMinor: 11000, externalRef: 'pay_1', createdBy }),
+        recordCardCharge(context, {
+          invoiceId: invoice.id,
+          amountMinor: 11000,
+          externalRef: 'pay_1',
+          createdBy,
+        }),
       ),
   };
 }
@@ -29,7 +34,9 @@ async function start() {
 test('payments add up to the total, and not a cent more', async () => {
   const { admin, invoice, standing } = await start();
   await admin.post('/payments', cash(invoice, 6000));
-  expect((await refusal(422, admin.request('POST', '/payments', cash(invoice, 5001)))).fields).toEqual({
+  expect(
+    (await refusal(422, admin.request('POST', '/payments', cash(invoice, 5001)))).fields,
+  ).toEqual({
     amountMinor: 'That is $0.01 over the balance.',
   });
   expect(await standing()).toEqual(['partly_paid', 6000, 0]);
@@ -41,9 +48,18 @@ test('payments add up to the total, and not a cent more', async () => {
 test('a bad payment is refused by its field, and so is any on a void invoice', async () => {
   const { admin, invoice } = await start();
   const problemWith = async values =>
-    Object.keys((await refusal(422, admin.request('POST', '/payments', { ...cash(invoice, 100), ...values }))).fields);
+    Object.keys(
+      (await refusal(422, admin.request('POST', '/payments', { ...cash(invoice, 100), ...values })))
+        .fields,
+    );
 
-  for (const values of [{ amountMinor: 0 }, { amountMinor: 1.5 }, { method: 'card' }, { isRefund: true }, { receivedAt: '2099-01-01T00:00:00Z' }]) {
+  for (const values of [
+    { amountMinor: 0 },
+    { amountMinor: 1.5 },
+    { method: 'card' },
+    { isRefund: true },
+    { receivedAt: '2099-01-01T00:00:00Z' },
+  ]) {
     expect(await problemWith(values)).toEqual(Object.keys(values));
   }
   await admin.patch(`/invoices/${invoice.id}`, { status: 'void' });
@@ -67,7 +83,8 @@ test('a correction downwards leaves a refund due, until it is marked refunded', 
   const { admin, invoice, standing } = await start();
   const payment = await admin.post('/payments', cash(invoice, 11000));
   const next = await admin.post('/invoices', correctionOf(invoice, { taxRate: 0 }));
-  const refund = amountMinor => admin.request('POST', `/invoices/${next.id}/refund`, { amountMinor, method: 'cash' });
+  const refund = amountMinor =>
+    admin.request('POST', `/invoices/${next.id}/refund`, { amountMinor, method: 'cash' });
   expect(await standing(next)).toEqual(['paid', 10000, 1000]);
 
   await refusal(422, refund(1001));
@@ -101,7 +118,10 @@ test('a card charge follows its invoice through corrections', async () => {
   const second = await admin.post('/invoices', correctionOf(invoice));
   const third = await admin.post('/invoices', correctionOf(second, { taxRate: 0.2 }));
   await charge();
-  expect([await standing(), await standing(third)]).toEqual([['void', 0, 0], ['partly_paid', 11000, 0]]);
+  expect([await standing(), await standing(third)]).toEqual([
+    ['void', 0, 0],
+    ['partly_paid', 11000, 0],
+  ]);
 });
 
 test('fault 14: on two servers, numbers have no gaps or repeats, and one of two racing payments is refused', async () => {
@@ -110,7 +130,9 @@ test('fault 14: on two servers, numbers have no gaps or repeats, and one of two 
   onTestFinished(() => second.close());
   const callers = [admin, createCaller(second, admin.tokens.token)];
   const race = async (url, body) =>
-    (await Promise.all(callers.map(caller => caller.request('POST', url, body)))).map(reply => reply.statusCode).sort();
+    (await Promise.all(callers.map(caller => caller.request('POST', url, body))))
+      .map(reply => reply.statusCode)
+      .sort();
   const jobs = await Promise.all(Array.from({ length: 6 }, () => quotedJob(admin)));
 
   const results = await Promise.all([

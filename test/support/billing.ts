@@ -22,9 +22,17 @@ export async function sentInvoice(admin, terms = {}) {
   return admin.post('/invoices', { jobId, status: 'sent', ...terms });
 }
 
-export const cash = (invoice, amountMinor) => ({ invoiceId: invoice.id, amountMinor, method: 'cash' });
+export const cash = (invoice, amountMinor) => ({
+  invoiceId: invoice.id,
+  amountMinor,
+  method: 'cash',
+});
 
-export const correctionOf = (invoice, terms = {}) => ({ jobId: invoice.jobId, replacesId: invoice.id, ...terms });
+export const correctionOf = (invoice, terms = {}) => ({
+  jobId: invoice.jobId,
+  replacesId: invoice.id,
+  ...terms,
+});
 
 export const billableReceipt = (admin, jobId, values = {}) =>
   admin.post('/expenses', {

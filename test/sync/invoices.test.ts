@@ -15,12 +15,30 @@ const CASH = { amountMinor: 6000, method: 'cash' } as const;
 /** What the screens have of the business's only job, and of its invoice with this id. */
 async function billingOn({ sync, queryClient, writes, memberId }, invoiceId?) {
   const ledger: any = {};
-  for (const name of ['businesses', 'jobs', 'clients', 'quotes', 'jobLines', 'expenses', 'invoices', 'payments']) {
-    ledger[name] = sync.view(name, await queryClient.fetchQuery(sync.stored(name)), effectsOn(name, sync.queue.entries));
+  for (const name of [
+    'businesses',
+    'jobs',
+    'clients',
+    'quotes',
+    'jobLines',
+    'expenses',
+    'invoices',
+    'payments',
+  ]) {
+    ledger[name] = sync.view(
+      name,
+      await queryClient.fetchQuery(sync.stored(name)),
+      effectsOn(name, sync.queue.entries),
+    );
   }
   const books = booksOf(ledger.jobs.all[0], { ...ledger, business: ledger.businesses.all[0] });
   const invoice = books.invoices.find(({ id }) => id === invoiceId);
-  return { books, invoice, ...invoiceWrites(writes, books, memberId), ...paymentWrites(writes, books, memberId) };
+  return {
+    books,
+    invoice,
+    ...invoiceWrites(writes, books, memberId),
+    ...paymentWrites(writes, books, memberId),
+  };
 }
 
 test('offline, a job is invoiced, paid, corrected and refunded, and the server ends where the phone did', async () => {
@@ -42,7 +60,12 @@ test('offline, a job is invoiced, paid, corrected and refunded, and the server e
   const second = await on(first, ({ correct, invoice }) => correct(invoice, { taxRate: 0 }));
   await on(second, ({ refund, invoice }) => refund(invoice, { ...CASH, amountMinor: 2000 }));
   const { books, invoice } = await billingOn(app, second);
-  expect(invoice).toMatchObject({ number: null, status: 'paid', paidMinor: 22000, refundDueMinor: 200 });
+  expect(invoice).toMatchObject({
+    number: null,
+    status: 'paid',
+    paidMinor: 22000,
+    refundDueMinor: 200,
+  });
 
   phone.isOffline = false;
   await app.settle();
@@ -61,7 +84,8 @@ test('fault 2: a payment whose reply was lost is retried 30 days later, and coun
   const { phone, app } = await phoneOf(server, admin);
   const { pay } = await billingOn(app);
   await new Promise(killed => {
-    phone.network = (request, pass) => pass().finally(() => request === 'POST /payments' && killed(phone.kill()));
+    phone.network = (request, pass) =>
+      pass().finally(() => request === 'POST /payments' && killed(phone.kill()));
     pay(invoice, { ...CASH, amountMinor: 4000 });
   });
   expect(phone.storage.area(`queue-${admin.member.id}`).size).toBe(1);
@@ -87,6 +111,8 @@ test('a payment made offline that no longer fits is kept for its member, and doe
   phone.isOffline = false;
   await app.settle(1);
 
-  await expect.poll(() => app.sync.queue.entries[0].refusal?.message).toBe('That is $20.00 over the balance.');
+  await expect
+    .poll(() => app.sync.queue.entries[0].refusal?.message)
+    .toBe('That is $20.00 over the balance.');
   expect((await billingOn(app, invoice.id)).invoice.paidMinor).toBe(7000);
 });

@@ -24,9 +24,9 @@ export const multiply = (minor: number, factor: number) => roundHalfUp(Big(minor
 /** An amount over a quantity, rounded half-up. */
 export const divide = (minor: number, divisor: number) => roundHalfUp(Big(minor).div(divisor));
 
-/** Adds decimal quantities exactly: 0.1 + 0.2 is 0.3. */
+/** Adds quantities exactly, as whole thousandths: 0.1 + 0.2 is 0.3. */
 export const addQuantities = (...quantities: number[]) =>
-  quantities.reduce((sum, quantity) => sum.plus(quantity), Big(0)).toNumber();
+  sumOf(quantities, quantity => Math.round(quantity * 1000)) / 1000;
 
 export const lineTotal = (line: PricedLine) => multiply(line.unitPriceMinor ?? 0, line.qty);
 

@@ -1,4 +1,4 @@
-import { amountToBill, draftInvoiceOf, sortBy, type Job } from '@vanclerk/core';
+import { amountToBill, draftInvoiceOf, sortBy, type Job, type JobBooks } from '@vanclerk/core';
 import { booksOf, type Ledger } from './books';
 
 export interface JobToBill {
@@ -6,11 +6,35 @@ export interface JobToBill {
   amountMinor: number;
 }
 
+const workedOut = new WeakMap<Job, { inputs: unknown[]; amountMinor: number | null }>();
+
+/** A change to one job doesn't have thousands of others worked out again. */
+function amountOf(books: JobBooks): number | null {
+  const { job, business, quote, used, expenses, invoices } = books;
+  const inputs = [
+    business.reclaimsTax,
+    business.defaultMarkup,
+    quote,
+    ...used,
+    ...expenses,
+    ...invoices,
+  ];
+  const last = workedOut.get(job);
+  if (
+    last?.inputs.length === inputs.length &&
+    inputs.every((one, index) => one === last.inputs[index])
+  ) {
+    return last.amountMinor;
+  }
+  const amountMinor = draftInvoiceOf(books) ? null : amountToBill(books);
+  workedOut.set(job, { inputs, amountMinor });
+  return amountMinor;
+}
+
 /** Those with something to bill and no draft for it yet, the one that has waited longest first. */
 export function jobsToBill(completed: readonly Job[], ledger: Ledger): JobToBill[] {
   const found = completed.flatMap(job => {
-    const books = booksOf(job, ledger);
-    const amountMinor = draftInvoiceOf(books) ? null : amountToBill(books);
+    const amountMinor = amountOf(booksOf(job, ledger));
     return amountMinor === null ? [] : { job, amountMinor };
   });
   return sortBy(found, ({ job }) => job.completedAt ?? job.createdAt);

@@ -21,7 +21,11 @@ export function UnbilledNotice({
 }: UnbilledNoticeProps) {
   const { t } = useTranslation();
   const own = lines.map(line => ({ ...line, qty: line.qty || 0 }));
-  const missing = unbilledLines(books, [...billedLines(books, invoice.id), ...own]);
+  // A line that was just removed in the form isn't offered back at once.
+  const gained = new Set(unbilledLines(books).map(({ id }) => id));
+  const missing = unbilledLines(books, [...billedLines(books, invoice.id), ...own]).filter(
+    ({ id }) => gained.has(id),
+  );
   if (missing.length === 0) {
     return null;
   }

@@ -9,11 +9,11 @@ import {
 } from '../../../shared/components';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
 import { PlaceSection } from '../../clients';
-import { LineItems } from '../../lines';
 import { DraftNotices } from '../components/DraftNotices';
 import { InvoiceBalance } from '../components/InvoiceBalance';
 import { InvoiceDetails } from '../components/InvoiceDetails';
 import { InvoiceFooter } from '../components/InvoiceFooter';
+import { InvoiceLines } from '../components/InvoiceLines';
 import { InvoiceNotices } from '../components/InvoiceNotices';
 import { InvoicePayments } from '../components/InvoicePayments';
 import { RecordPaymentSheet } from '../components/RecordPaymentSheet';
@@ -76,11 +76,7 @@ function InvoiceView({ open, navigation, route }: ScreenProps<'Invoice'> & { ope
                 <InvoiceNotices {...open} />
               )}
             </Stack>
-            <LineItems
-              lines={invoice.lines}
-              taxRate={invoice.taxRate}
-              sourceOf={line => sourceOf(line, billing.books)}
-            />
+            <InvoiceLines {...open} />
           </>
         }
         right={
