@@ -6,11 +6,17 @@ import { useFormat } from '../../../shared/hooks/useFormat';
 import { useInvoiceWords } from '../hooks/useInvoiceWords';
 import { InvoiceBadge } from './InvoiceBadge';
 
-export function InvoiceRow({ invoice, ...row }: { invoice: Invoice } & Partial<ListRowProps>) {
+interface InvoiceRowProps extends Partial<ListRowProps> {
+  invoice: Invoice;
+  /** Where the screen already names the client. */
+  byNumber?: boolean;
+}
+
+export function InvoiceRow({ invoice, byNumber, ...row }: InvoiceRowProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useFormat();
-  const { clientOf, numberOf, shortDate } = useInvoiceWords();
+  const { clientOf, numberOf, titleOf, shortDate } = useInvoiceWords();
   const when = awaitsPayment(invoice)
     ? t('invoices.dueOn', { date: shortDate(invoice.dueDate) })
     : invoice.issueDate && shortDate(invoice.issueDate);
@@ -18,8 +24,8 @@ export function InvoiceRow({ invoice, ...row }: { invoice: Invoice } & Partial<L
   return (
     <ListRow
       leading={<IconTile icon="document-text-outline" />}
-      title={clientOf(invoice)}
-      subtitle={[numberOf(invoice), when].filter(Boolean).join(' · ')}
+      title={byNumber ? titleOf(invoice) : clientOf(invoice)}
+      subtitle={[!byNumber && numberOf(invoice), when].filter(Boolean).join(' · ')}
       trailing={
         <>
           <Text variant="amount">{money(invoice.totalMinor)}</Text>

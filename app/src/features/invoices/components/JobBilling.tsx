@@ -25,6 +25,7 @@ export function JobBilling({ job }: { job: Job }) {
             {invoices.map((invoice, index) => (
               <InvoiceRow
                 key={invoice.id}
+                byNumber
                 invoice={invoice}
                 position={positionIn(index, invoices.length)}
               />

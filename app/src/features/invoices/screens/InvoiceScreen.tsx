@@ -34,7 +34,7 @@ export function InvoiceScreen(props: ScreenProps<'Invoice'>) {
 
 function InvoiceView({ open, navigation, route }: ScreenProps<'Invoice'> & { open: OpenInvoice }) {
   const { t } = useTranslation();
-  const { titleOf, subjectOf, sourceOf } = useInvoiceWords();
+  const { titleOf, subjectOf } = useInvoiceWords();
   const actions = useInvoiceActions(open);
   const { invoice, billing } = open;
   const { sheet } = route.params;
