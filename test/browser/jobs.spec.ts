@@ -181,3 +181,40 @@ test('the office books a job over another, is warned, saves, and later deletes i
   await expect(todaysJobs(page)).toHaveCount(1);
   await expect.poll(async () => (await dispatcher.get('/jobs')).items.length).toBe(1);
 });
+
+test('someone who works alone starts a job for a new client, offline', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const admin: any = await server.business();
+  await signIn(admin, 'jobs/form');
+  await page.getByLabel('Title').fill('Burst pipe');
+  await goOffline(page);
+
+  await button(page, 'Client, Choose').click();
+  await button(page, 'New client').click();
+  await page.getByLabel('New client’s name').fill('Grace Lee');
+  await page.getByLabel('Site address').fill('218 Alder Street');
+  await page.getByRole('radio', { name: 'Start now' }).click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Number pending · Grace Lee')).toBeVisible();
+  await button(page, 'Complete job').click();
+  await fromMenu(page, 'Reopen job');
+  await fromMenu(page, 'Edit job');
+  await page.getByLabel('Instructions').fill('Stopcock under the stairs.');
+  await button(page, 'Save').click();
+
+  await page.context().setOffline(false);
+
+  await expect(page.getByText('J-0001 · Grace Lee')).toBeVisible();
+  await expect
+    .poll(async () => (await admin.get('/jobs')).items)
+    .toMatchObject([
+      {
+        status: 'in_progress',
+        assigneeIds: [admin.member.id],
+        notes: 'Stopcock under the stairs.',
+      },
+    ]);
+});
