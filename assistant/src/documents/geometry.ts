@@ -41,6 +41,16 @@ export function cornersOf(band: Band, start = 0, end = 1): Point[] {
   ];
 }
 
+export function zoomed({ centre, angle, length, thickness, bend }: Band, zoom: number): Band {
+  return {
+    centre: { x: centre.x * zoom, y: centre.y * zoom },
+    angle,
+    length: length * zoom,
+    thickness: thickness * zoom,
+    bend: bend / zoom,
+  };
+}
+
 export function turnedOver(band: Band): Band {
   return { ...band, angle: band.angle + Math.PI, bend: -band.bend };
 }

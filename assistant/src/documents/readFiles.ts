@@ -85,11 +85,9 @@ async function readPhoto(file: Uint8Array): Promise<Part> {
       : new UnreadableDocument('damaged', { cause });
   });
   const size = { width: image.width, height: image.height };
-  return {
-    sheets: [{ ...(await readImage(image)), size, source: 'ocr' }],
-    embeddedXml: null,
-    isDark: shadeRange(image, GLINT_SHARE).lightest < DARK_BELOW,
-  };
+  const sheets: Sheet[] = [{ ...(await readImage(image)), size, source: 'ocr' }];
+  const isDark = !hasText(sheets) && shadeRange(image, GLINT_SHARE).lightest < DARK_BELOW;
+  return { sheets, embeddedXml: null, isDark };
 }
 
 async function decodePhoto(file: Uint8Array): Promise<GreyImage> {

@@ -1,5 +1,6 @@
-import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
+import { drawPdf } from '@vanclerk/dev/samples/paper';
+
+export { drawPdf };
 
 export type Draw = (pdf: PDFKit.PDFDocument) => void;
 
@@ -21,13 +22,6 @@ export const RECEIPT: Row[] = [
   ['TOTAL', '42.90'],
   'Thank you for your visit',
 ];
-
-export function drawPdf(draw: Draw, options: PDFKit.PDFDocumentOptions = {}): Promise<Buffer> {
-  const pdf = new PDFDocument({ size: 'A4', margin: 0, ...options });
-  draw(pdf);
-  pdf.end();
-  return buffer(pdf);
-}
 
 export const sizeOfRows = (rows: Row[]) => [TILL_ROLL, rows.length * ROW_HEIGHT + 2 * MARGIN];
 

@@ -3,7 +3,7 @@ import { formatOf } from '../fileFormat';
 import { createProcessPool } from '../processes/processPool';
 import { reasonOf } from '../processes/reasonOf';
 import { FILE_REJECTIONS, RejectedFile, type Imaging, type PreparedFile } from '../reader';
-import { checkPixels, encodeForDisplay, encodeForStorage } from './photo';
+import { checkPixels, encodeForDisplay, encodeForStorage, rejectUndecodable } from './photo';
 import type * as tasks from './tasks';
 
 const PROCESSES = 2;
@@ -26,15 +26,16 @@ export function createImaging(): Imaging {
       case 'heic':
         return decoders.run('prepareHeic', bytes);
       default:
-        return preparePhoto(bytes);
+        return preparePhoto(bytes).catch(rejectUndecodable);
     }
   }
 
   return {
     prepare: bytes =>
       prepare(bytes).catch((cause: unknown) => {
-        // A file that starts like a known format and can't be decoded has lost some of itself.
-        throw new RejectedFile(reasonOf(cause, FILE_REJECTIONS) ?? 'cut_short', { cause });
+        // A crash or a timeout is no verdict on the file, which is worth sending again.
+        const reason = reasonOf(cause, FILE_REJECTIONS);
+        throw reason ? new RejectedFile(reason, { cause }) : cause;
       }),
     render: async (bytes, page, longSide) =>
       (await formatOf(bytes)) === 'pdf'

@@ -17,6 +17,11 @@ export function checkPixels(size: PageSize): void {
   }
 }
 
+/** A file that starts like a known format and can't be decoded has lost some of itself. */
+export function rejectUndecodable(cause: unknown): never {
+  throw cause instanceof RejectedFile ? cause : new RejectedFile('cut_short', { cause });
+}
+
 /** Encoding anew leaves all metadata behind, and with it where the photo was taken. */
 export async function encodeForStorage(
   photo: Sharp,

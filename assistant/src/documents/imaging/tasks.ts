@@ -4,17 +4,17 @@ import sharp from 'sharp';
 import { drawPage, pageSizes, withPage, withPdf } from '../pdf/document';
 import { pdfium } from '../pdf/pdfium';
 import { RejectedFile, UnreadableDocument, type PreparedFile } from '../reader';
-import { checkPixels, encodeForDisplay, encodeForStorage } from './photo';
+import { checkPixels, encodeForDisplay, encodeForStorage, rejectUndecodable } from './photo';
 
 export async function prepareHeic(bytes: Uint8Array): Promise<PreparedFile> {
-  const images = await decodeHeic.all({ buffer: bytes });
+  const images = await decodeHeic.all({ buffer: bytes }).catch(rejectUndecodable);
   try {
     const [image] = images;
     if (!image) {
       throw new RejectedFile('cut_short');
     }
     checkPixels(image);
-    const { data, width, height } = await image.decode();
+    const { data, width, height } = await image.decode().catch(rejectUndecodable);
     return await encodeForStorage(sharp(data, { raw: { width, height, channels: 4 } }), 'jpeg');
   } finally {
     images.dispose();
@@ -36,7 +36,7 @@ export async function preparePdf(bytes: Uint8Array): Promise<PreparedFile['pages
     if (error instanceof UnreadableDocument && error.reason === 'locked_pdf') {
       return [];
     }
-    throw error;
+    return rejectUndecodable(error);
   }
 }
 

@@ -1,5 +1,5 @@
 import type { PageSize } from '@vanclerk/core';
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { pointOn, type Band } from '../geometry';
 
 export interface GreyImage extends PageSize {
@@ -11,6 +11,18 @@ export async function toGrey(picture: Sharp): Promise<GreyImage> {
   const { data, info } = await grey.toBuffer({ resolveWithObject: true });
   const pixels = new Uint8Array(data.buffer, data.byteOffset, data.length);
   return { pixels, width: info.width, height: info.height };
+}
+
+/** Much quicker than `cutOut` at shrinking a whole page. */
+export async function shrink(image: GreyImage, zoom: number): Promise<GreyImage> {
+  const { pixels, width, height } = image;
+  const scaled = (side: number) => Math.max(1, Math.round(side * zoom));
+  const picture = sharp(pixels, { raw: { width, height, channels: 1 } });
+  return toGrey(
+    picture
+      .pipelineColourspace('b-w')
+      .resize(scaled(width), scaled(height), { fit: 'fill', kernel: 'cubic' }),
+  );
 }
 
 const MOST_SAMPLES_A_SIDE = 3;
@@ -79,9 +91,11 @@ const MOST_GAIN = 6;
 export function withFullContrast(image: GreyImage): GreyImage {
   const { darkest, lightest } = shadeRange(image, CONTRAST_OUTLIERS);
   const gain = Math.min(MOST_GAIN, 255 / (lightest - darkest));
-  const shades = Uint8ClampedArray.from(
-    { length: 256 },
-    (_, shade) => 255 - (lightest - shade) * gain,
-  );
-  return { ...image, pixels: image.pixels.map(shade => shades[shade] ?? 0) };
+  const { pixels, width, height } = image;
+  const shades = new Uint8ClampedArray(256).map((_, shade) => 255 - (lightest - shade) * gain);
+  const spread = new Uint8Array(pixels.length);
+  for (let index = 0; index < pixels.length; index++) {
+    spread[index] = shades[pixels[index] ?? 0] ?? 0;
+  }
+  return { pixels: spread, width, height };
 }

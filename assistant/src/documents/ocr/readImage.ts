@@ -4,6 +4,7 @@ import { detectLines } from './detect';
 import type { GreyImage } from './greyImage';
 import type { Layout } from './lineBands';
 import { median } from './median';
+import { withoutOverlaps } from './overlaps';
 import { BEST_PITCH, legibility, meanConfidence, pitchIn, readLine } from './readLine';
 import { readStrip, type ReadStrip } from './recognise';
 import { baselineAngle } from './slant';
@@ -22,8 +23,10 @@ const LETTER_SHARE = 0.75;
 export async function readImage(image: GreyImage): Promise<PageText> {
   const { angle, bands, stretch } = await rightWayUp(image, await detectLines(image));
   const usual = { stretch, thickness: typical(bands, band => band.thickness) };
-  const read = await Promise.all(longestFirst(bands).map(band => readLine(image, band, usual)));
-  const lines = read.filter(line => meanConfidence(line) >= NOISE_BELOW).map(fittedToLetters);
+  const read = await Promise.all(
+    longestFirst(bands).map(band => readLine(image, band, usual).then(fittedToLetters)),
+  );
+  const lines = withoutOverlaps(read.filter(line => meanConfidence(line) >= NOISE_BELOW));
   const slant = typical(
     lines.map(line => line.band),
     band => turnBetween(angle, band.angle),

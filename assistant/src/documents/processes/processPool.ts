@@ -32,7 +32,8 @@ interface PoolOptions {
   timeoutMs: number;
 }
 
-const IDLE_MS = 10 * 60_000;
+/** Starting one takes a second, so it stays through the working day. */
+const IDLE_MS = 12 * 60 * 60_000;
 
 export class TaskTimedOut extends Error {}
 

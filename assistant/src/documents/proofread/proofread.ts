@@ -5,6 +5,7 @@ import { correct, SURE_FROM } from './correct';
 import { tesseractFor } from './tesseract';
 
 type Business = ReadingContext['business'];
+type PixelLine = Required<TextLine>;
 
 /** Keeps a long invoice from waiting on the spelling of its last items. */
 const MOST_LINES = 60;
@@ -22,18 +23,19 @@ export function startProofreader(business: Business) {
 
   /** Corrects the sheets' words in place, and tells whether any changed. */
   return async (sheets: Sheet[], draft: DraftFields): Promise<boolean> => {
-    const lines = sheets.flatMap(sheet => sheet.lines).filter(line => line.strip);
+    const lines = sheets.flatMap(sheet => sheet.lines).filter(isFromPixels);
     let hasChanged = false;
     for (const line of worthReadingAgain(lines, draft, language, business).slice(0, MOST_LINES)) {
-      if (line.strip && line.characters) {
-        const before = textOf(line);
-        line.words = correct(line.words, line.characters, await readAgain(line.strip));
-        if (process.env.P_LOG) console.log('   ', before, '=>', textOf(line), JSON.stringify(await readAgain(line.strip)));
-        hasChanged ||= textOf(line) !== before;
-      }
+      const before = textOf(line);
+      line.words = correct(line.words, line.characters, await readAgain(line.strip));
+      hasChanged ||= textOf(line) !== before;
     }
     return hasChanged;
   };
+}
+
+function isFromPixels(line: TextLine): line is PixelLine {
+  return line.strip !== undefined;
 }
 
 /** Someone who works in English in Cologne still gets German receipts. */
@@ -44,11 +46,11 @@ function paperLanguage({ language, country }: Business): Language {
 }
 
 function worthReadingAgain(
-  lines: TextLine[],
+  lines: PixelLine[],
   draft: DraftFields,
   language: Language,
   business: Business,
-): TextLine[] {
+): PixelLine[] {
   const { vendor, clientName, contactName, address, title, description } = draft;
   const names = lines.filter(
     quotedIn([vendor, clientName, contactName, address, title, description]),
