@@ -45,5 +45,6 @@ export * as field from './rules/fields';
 export * from './rules/permissions';
 export * from './rules/refusal';
 export * from './rules/validate';
+export * from './schedule';
 export * from './sortBy';
 export * from './text/fold';

@@ -7,7 +7,7 @@ import { isOpenJob } from './status';
 /** How long a visit is booked for when nobody has said. */
 export const USUAL_VISIT_MINUTES = 120;
 
-const WORKING_DAY = { from: '08:00', until: '18:00' };
+export const WORKING_DAY = { from: '08:00', until: '18:00' };
 
 export interface TimeWindow {
   start: Instant;

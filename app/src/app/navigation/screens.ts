@@ -12,6 +12,7 @@ import { partScreens } from '../../features/parts/screens';
 import { quoteScreens } from '../../features/quotes/screens';
 import { requestScreens } from '../../features/requests/screens';
 import { todayScreens } from '../../features/today/screens';
+import { scheduleScreens } from '../../features/schedule/screens';
 import { settingsScreens } from '../../features/settings/screens';
 import type { ScreenSpec } from '../../shared/navigation';
 
@@ -30,6 +31,7 @@ const SCREENS: ScreenSpec[] = [
   ...quoteScreens,
   ...requestScreens,
   ...todayScreens,
+  ...scheduleScreens,
   ...settingsScreens,
 ];
 

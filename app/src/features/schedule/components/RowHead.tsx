@@ -1,0 +1,78 @@
+import { minutesBetween, sumOf, type TimeWindow } from '@vanclerk/core';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, IconTile, Text } from '../../../shared/components';
+import { useFormat } from '../../../shared/hooks/useFormat';
+import { useIsWide } from '../../../shared/hooks/useIsWide';
+import { colors, sizes, spacing } from '../../../theme';
+import type { BoardRow } from '../layout/board';
+
+export const NAME_COLUMN_WIDTH = 128;
+
+/** Whose row it is and how full: beside the row on a desktop, above its jobs on a phone. */
+export function RowHead({
+  row,
+  name,
+  period,
+}: {
+  row: BoardRow;
+  name: string;
+  period: TimeWindow;
+}) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isWide = useIsWide();
+  const size = isWide ? 36 : 24;
+  const minutes = sumOf(row.jobs, ({ start, end }) =>
+    minutesBetween(
+      start < period.start ? period.start : start,
+      end > period.end ? period.end : end,
+    ),
+  );
+  const hours = format.quantity(Math.round(minutes / 15) / 4);
+
+  return (
+    <View style={[styles.row, { top: row.top, height: row.height }]}>
+      <View style={isWide ? styles.beside : styles.above}>
+        {row.memberId ? (
+          <Avatar name={name} size={size} />
+        ) : (
+          <IconTile icon="help" tone="amber" round size={size} />
+        )}
+        <Text variant="smallLabel" numberOfLines={1} grow={!isWide}>
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {row.jobs.length > 0
+            ? t('schedule.load', { count: row.jobs.length, hours })
+            : t('schedule.free')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    pointerEvents: 'none',
+  },
+  beside: {
+    width: NAME_COLUMN_WIDTH,
+    gap: 3,
+    paddingTop: spacing.md,
+    paddingLeft: sizes.gutter,
+    paddingRight: spacing.xs,
+  },
+  above: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: 6,
+    paddingHorizontal: sizes.gutter,
+  },
+});

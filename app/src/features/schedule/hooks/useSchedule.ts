@@ -1,0 +1,54 @@
+import {
+  addDays,
+  dayWindow,
+  findOverlaps,
+  jobsBetween,
+  startOfWeek,
+  type CalendarDate,
+} from '@vanclerk/core';
+import { useMemo } from 'react';
+import { useBusiness, useCan, useCollection, useMember } from '../../../services/workspace';
+import { useTeam } from '../../team';
+import type { BoardLayout, Workload } from '../layout/board';
+
+/** Who does what on a day or in its week, and who is booked twice. */
+export function useSchedule(date: CalendarDate, view: BoardLayout['view']) {
+  const { timeZone } = useBusiness();
+  const { id: ownId } = useMember();
+  const mayPlan = useCan('jobs.write');
+  const { active } = useTeam();
+  const { all } = useCollection('jobs');
+
+  return useMemo(() => {
+    const first = view === 'day' ? date : startOfWeek(date);
+    const period = {
+      start: dayWindow(first, timeZone).start,
+      end: dayWindow(addDays(first, view === 'day' ? 0 : 6), timeZone).end,
+    };
+    const jobs = jobsBetween(all, period.start, period.end);
+
+    const technicians = active.filter(member => member.role === 'technician');
+    // Where nobody has that role, the owners do the work themselves.
+    const regulars = (technicians.length > 0 ? technicians : active).map(({ id }) => id);
+    const memberIds = mayPlan
+      ? new Set([...regulars, ...jobs.flatMap(job => job.assigneeIds)])
+      : [ownId];
+    const workloads: Workload[] = [...memberIds].map(memberId => ({
+      memberId,
+      jobs: jobs.filter(job => job.assigneeIds.includes(memberId)),
+    }));
+    const unassigned = jobs.filter(job => job.assigneeIds.length === 0);
+
+    return {
+      date,
+      view,
+      period,
+      mayPlan,
+      workloads:
+        unassigned.length > 0 ? [{ memberId: null, jobs: unassigned }, ...workloads] : workloads,
+      overlaps: findOverlaps(jobs).filter(({ memberId }) => mayPlan || memberId === ownId),
+    };
+  }, [all, active, date, view, timeZone, mayPlan, ownId]);
+}
+
+export type Schedule = ReturnType<typeof useSchedule>;
