@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { jobIdsOf, signedAmountOf, signedTaxOf, type Expense } from '@vanclerk/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Avatar, Dot, Table, Text, type Column } from '../../../../shared/components';
 import { useFormat } from '../../../../shared/hooks/useFormat';
 import { useTeam } from '../../../team';
@@ -9,6 +10,8 @@ import { useAllExpenses } from '../../hooks/useAllExpenses';
 import { useExpenseWords } from '../../hooks/useExpenseWords';
 import { ExpenseBadge } from '../ExpenseBadge';
 import { ReceiptThumbnail } from '../ReceiptThumbnail';
+
+const ALL_COLUMNS_FROM = 1240;
 
 interface ExpenseTableProps {
   items: readonly Expense[];
@@ -22,6 +25,7 @@ export function ExpenseTable(props: ExpenseTableProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const format = useFormat();
+  const hasRoom = useWindowDimensions().width >= ALL_COLUMNS_FROM;
   const { nameOf } = useTeam();
   const { colorOf } = useAllExpenses();
   const { dateOf, categoryOf, jobsOf } = useExpenseWords();
@@ -45,10 +49,10 @@ export function ExpenseTable(props: ExpenseTableProps) {
     );
   }
 
-  const columns: Column<Expense>[] = [
+  const columns: (Column<Expense> & { needsRoom?: boolean })[] = [
     {
       title: t('expenses.fields.vendor'),
-      flex: 7,
+      flex: 9,
       render: expense => (
         <>
           <ReceiptThumbnail attachmentId={expense.attachmentId} />
@@ -73,6 +77,7 @@ export function ExpenseTable(props: ExpenseTableProps) {
     { title: t('expenses.fields.job'), flex: 5, render: jobCell },
     {
       title: t('expenses.addedBy'),
+      needsRoom: true,
       flex: 3.5,
       render: ({ createdBy }) => (
         <>
@@ -85,6 +90,7 @@ export function ExpenseTable(props: ExpenseTableProps) {
     },
     {
       title: t('expenses.fields.tax'),
+      needsRoom: true,
       width: 84,
       align: 'right',
       render: expense => (expense.taxMinor === null ? '' : format.money(signedTaxOf(expense))),
@@ -104,7 +110,7 @@ export function ExpenseTable(props: ExpenseTableProps) {
   return (
     <Table
       {...props}
-      columns={columns}
+      columns={columns.filter(({ needsRoom }) => hasRoom || !needsRoom)}
       keyOf={({ id }) => id}
       onPressRow={({ id }) => navigation.navigate('Expense', { id })}
     />
