@@ -9,6 +9,9 @@ import { useCategories } from './useCategories';
 const TYPING_PAUSE_MS = 250;
 const SHORTEST_ONLINE_SEARCH = 3;
 
+const finishesWord = (query: string, earlier: string) =>
+  query.startsWith(earlier) && !/\s/.test(query.slice(earlier.length));
+
 /** The expenses whose receipt has the words. Only the server has those. */
 function useReceiptMatches(query: string) {
   const send = useSend();
@@ -25,7 +28,7 @@ function useReceiptMatches(query: string) {
     enabled: query === paused && query.length >= SHORTEST_ONLINE_SEARCH,
     // While a word is being finished, what its beginning found stays in view.
     placeholderData: (shown, earlier) =>
-      onlineManager.isOnline() && query.startsWith(String(earlier?.queryKey[1]))
+      onlineManager.isOnline() && finishesWord(query, String(earlier?.queryKey[1]))
         ? shown
         : undefined,
   }).data?.ids;
