@@ -23,6 +23,7 @@ export * from './quotes';
 export * from './pick';
 export * from './records/attachment';
 export * from './records/business';
+export * from './records/chat';
 export * from './records/client';
 export * from './records/collections';
 export * from './records/draft';

@@ -21,6 +21,7 @@ import parts from './parts.json' with { type: 'json' };
 import payments from './payments.json' with { type: 'json' };
 import pdf from './pdf.json' with { type: 'json' };
 import quotes from './quotes.json' with { type: 'json' };
+import replies from './replies.json' with { type: 'json' };
 import requests from './requests.json' with { type: 'json' };
 import schedule from './schedule.json' with { type: 'json' };
 import settings from './settings.json' with { type: 'json' };
@@ -53,6 +54,7 @@ export const de = {
   payments,
   pdf,
   quotes,
+  replies,
   requests,
   schedule,
   settings,

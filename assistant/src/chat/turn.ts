@@ -1,0 +1,53 @@
+import type {
+  Business,
+  ChatMessage,
+  DateRange,
+  ExpenseSum,
+  Instant,
+  JobBooks,
+  Line,
+  Member,
+  NewChatMessage,
+} from '@vanclerk/core';
+import type { World } from './world/world';
+
+export interface SpendingQuery extends DateRange {
+  category?: string;
+  /** Words that the vendor's name contains, whatever their case and accents. */
+  vendor?: string;
+  /** Counts only that job's share. */
+  jobId?: string;
+  /** Who entered it. */
+  memberId?: string;
+}
+
+/** What is too bulky to keep in the world. The ids asked for are always of records in it. */
+export interface LookUp {
+  /** A quote's or an invoice's lines, or a job's parts used. */
+  lines(of: 'quotes' | 'invoices' | 'jobs', id: string): Promise<Line[]>;
+  /** Only asked for a member who may invoice. */
+  books(jobId: string): Promise<JobBooks>;
+  /** Of the expenses that the member may see, less refunds. */
+  spending(query: SpendingQuery): Promise<ExpenseSum>;
+}
+
+/** Small, plain JSON that one reply hands to the next message. */
+export type ChatMemory = Record<string, unknown>;
+
+export interface ChatTurn extends NewChatMessage {
+  member: Pick<Member, 'id' | 'role' | 'language'>;
+  /** As this member sees it. */
+  business: Business;
+  now: Instant;
+  memory?: ChatMemory | null;
+  world: World;
+  lookUp: LookUp;
+  newId(): string;
+}
+
+export interface ChatReply extends Pick<
+  ChatMessage,
+  'text' | 'proposedActions' | 'choices' | 'links'
+> {
+  memory: ChatMemory;
+}

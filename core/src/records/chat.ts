@@ -1,0 +1,86 @@
+import * as z from 'zod';
+import { LIMITS } from '../limits';
+import * as field from '../rules/fields';
+
+/** The collections whose records have a screen to link to. */
+export const LINKED_ENTITIES = [
+  'jobs',
+  'clients',
+  'requests',
+  'quotes',
+  'invoices',
+  'parts',
+  'expenses',
+] as const;
+
+export const ACTION_ENTITIES = [...LINKED_ENTITIES, 'jobLines', 'jobNotes', 'payments'] as const;
+
+const recordRefSchema = z.strictObject({ entity: z.enum(LINKED_ENTITIES), recordId: field.id });
+
+const caption = { label: z.string(), detail: z.string().nullable() };
+
+export const chatLinkSchema = recordRefSchema.extend(caption);
+
+/** One answer to the assistant's question. `entity` is set where it is a record. */
+export const chatChoiceSchema = z.strictObject({
+  value: z.string(),
+  entity: z.enum(LINKED_ENTITIES).nullable(),
+  ...caption,
+});
+
+/** What an action would do, already in the member's language. */
+export const actionCardSchema = z.strictObject({
+  /** "Update job" */
+  heading: z.string(),
+  /** "J-0042 · Water heater swap" */
+  title: z.string(),
+  detail: z.string().nullable(),
+  /** `before` is null where there was nothing. */
+  rows: z.array(
+    z.strictObject({ label: z.string(), before: z.string().nullable(), after: z.string() }),
+  ),
+  /** Worth knowing, but no refusal: a double booking, say. */
+  warnings: z.array(z.string()),
+  /** Where the change can be seen once it is applied. */
+  opens: recordRefSchema,
+});
+
+export const actionSchema = z.strictObject({
+  type: z.enum(['create', 'update']),
+  entity: z.enum(ACTION_ENTITIES),
+  /** The record to update. A new record's id is in its `patch`. */
+  recordId: field.id.nullable(),
+  /** The whole body of the entity's normal POST or PATCH. A PATCH's includes `shown`. */
+  patch: z.record(z.string(), z.unknown()),
+  applied: z.boolean(),
+  card: actionCardSchema,
+});
+
+export const chatMessageSchema = z.strictObject({
+  id: field.id,
+  memberId: field.id,
+  role: z.enum(['user', 'assistant']),
+  text: z.string(),
+  /** In the order in which they have to be applied. */
+  proposedActions: z.array(actionSchema),
+  choices: z.array(chatChoiceSchema),
+  links: z.array(chatLinkSchema),
+  createdAt: field.instant,
+});
+
+export const newChatMessageSchema = z.strictObject({
+  text: field.text(LIMITS.chatLength).min(1),
+  /** The `value` of a tapped choice. `text` is then its label. */
+  choice: field.text(LIMITS.chatLength).optional(),
+  /** The job on screen. */
+  jobId: field.id.nullish(),
+});
+
+export type LinkedEntity = (typeof LINKED_ENTITIES)[number];
+export type ActionEntity = (typeof ACTION_ENTITIES)[number];
+export type ChatLink = z.output<typeof chatLinkSchema>;
+export type ChatChoice = z.output<typeof chatChoiceSchema>;
+export type ActionCard = z.output<typeof actionCardSchema>;
+export type ChatAction = z.output<typeof actionSchema>;
+export type ChatMessage = z.output<typeof chatMessageSchema>;
+export type NewChatMessage = z.output<typeof newChatMessageSchema>;
