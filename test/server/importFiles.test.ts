@@ -33,6 +33,8 @@ test.each(
     'a title above the headings': `Price list, spring;;\n\nPrice;;\n${EXCEL}`,
     'a line that names the separator': `sep=;\n${EXCEL}`,
     'empty rows and columns': EXCEL.replace(/^(?=.)/gm, ';').replaceAll('\r\n', ';;\r\n;;;\r\n'),
+    'a rule under the table': `${CLEAN}==========\n`,
+    'no-break spaces': CLEAN.replaceAll(' ', '\u00a0'),
     'old Mac line ends': CLEAN.replaceAll('\n', '\r'),
     'headings repeated further down': CLEAN.replace('Valve', 'Name,Barcode,Price\nValve'),
     'a barcode kept as text': CLEAN.replace('0050000463916', '="0050000463916"'),
@@ -54,6 +56,11 @@ test('the row "Rohr;12,50" is 1250 minor units, even without headings', async ()
   for (const caller of [german, american]) {
     expect(await rowsOf('Rohr;12,50', caller)).toEqual([{ name: 'Rohr', unitPriceMinor: 1250 }]);
   }
+});
+
+test.each(['latin1', 'utf8'])('one accented word, far down a %s file, is read', async encoding => {
+  const file = `Name,Other\n${`,${'x'.repeat(300)}\n`.repeat(1000)}Größe`;
+  expect(await rowsOf(Buffer.from(file, encoding))).toEqual([{ name: 'Größe' }]);
 });
 
 test('an inch mark is no quotation mark', async () => {
@@ -137,5 +144,5 @@ test('no bytes make an import throw or hang', async () => {
     csvLike.map(text => `Name;Price;EAN\n${text}`),
   );
   const isAnswered = async content => [201, 422].includes((await send(content)).statusCode);
-  await fc.assert(fc.asyncProperty(files, isAnswered), { numRuns: 40, timeout: 10_000 });
+  await fc.assert(fc.asyncProperty(files, isAnswered), { numRuns: 80, timeout: 10_000 });
 }, 60_000);

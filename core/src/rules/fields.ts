@@ -25,7 +25,10 @@ export const orEmpty = <Schema extends z.ZodType<string, string>>(schema: Schema
   );
 
 export const id = z.guid().toLowerCase();
-export const name = text(LIMITS.nameLength).min(1);
+/** A no-break space, as pasted from a web page, would make two names of one. */
+export const name = text(LIMITS.nameLength)
+  .overwrite(typed => typed.replace(/[\u00a0\u202f]/g, ' '))
+  .min(1);
 export const description = text(LIMITS.descriptionLength).min(1);
 export const note = text(LIMITS.noteLength);
 export const language = z.enum(LANGUAGES);

@@ -1,14 +1,22 @@
-import { once } from 'node:events';
 import { pipeline } from 'node:stream/promises';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { Worker } from 'node:worker_threads';
-import { invalid, LIMITS, MAX_IMPORT_COLUMNS, type ImportKind } from '@vanclerk/core';
+import {
+  invalid,
+  LIMITS,
+  MAX_IMPORT_COLUMNS,
+  MAX_UPLOAD_BYTES,
+  type ImportKind,
+} from '@vanclerk/core';
 import { CsvError, parse } from 'csv-parse';
 import { fileTypeFromBuffer } from 'file-type';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import { bestLayout, layoutOf, type Layout, type SheetRow } from './layout';
 
 /** Of two that fit equally well the earlier is taken, so that "Rohr;12,50" has two columns. */
 const DELIMITERS = ['\t', ';', '|', ','];
+/** What spreadsheets write in our languages. Given a free choice, a detector takes "Größe" for Greek. */
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'cp1252'];
 const WORKBOOKS = /^(?:xl[st][xm]|ods|cfb|numbers|zip)$/;
 const CHUNK_BYTES = 16_384;
 const LONGEST_ROW = 100_000;
@@ -18,21 +26,20 @@ type Cause = 'workbook' | 'not_text' | 'empty' | 'open_quote' | 'too_many_rows';
 const unreadable = (cause: Cause, values = {}) =>
   invalid('file', { key: `imports.unreadable.${cause}`, values: { ...LIMITS, ...values } });
 
-async function textOf(bytes: Uint8Array): Promise<string> {
+async function textOf(bytes: Buffer): Promise<string> {
   // A damaged archive makes the library throw, and is still no CSV file.
   const type = await fileTypeFromBuffer(bytes).catch(() => ({ ext: 'zip' }));
   if (WORKBOOKS.test(type?.ext ?? '')) {
     throw unreadable('workbook');
   }
-  const decoder = new Worker(new URL('./decoder.mjs', import.meta.url), {
-    workerData: bytes,
-    execArgv: [],
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: MAX_UPLOAD_BYTES,
   });
-  const [text] = (await once(decoder, 'message')) as [string];
-  if (type?.ext === 'pdf' || text.includes('\0')) {
+  if (!encoding || type?.ext === 'pdf') {
     throw unreadable('not_text');
   }
-  return text;
+  return iconv.decode(bytes, encoding);
 }
 
 async function* chunksOf(bytes: Buffer) {
@@ -49,7 +56,7 @@ const unwrap = (cell: string) =>
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[=+\-@＝＋－＠]|\d+$)/, '');
 
-/** Hands over each row that isn't empty. */
+/** Hands over each row that is neither empty nor a mere rule, such as "-----". */
 function eachRow(utf8: Buffer, delimiter: string, take: (row: SheetRow) => void) {
   const parser = parse({
     delimiter,
@@ -63,7 +70,7 @@ function eachRow(utf8: Buffer, delimiter: string, take: (row: SheetRow) => void)
     on_record(record: string[], { records, empty_lines }) {
       const cells = record.slice(0, MAX_IMPORT_COLUMNS).map(unwrap);
       cells.length = cells.findLastIndex(Boolean) + 1;
-      if (cells.length > 0) {
+      if (cells.some(cell => /[\p{L}\p{N}]/u.test(cell))) {
         take({ number: records + empty_lines, cells });
       }
       return [];
@@ -82,7 +89,7 @@ async function layoutWith(kind: ImportKind, utf8: Buffer, delimiter: string) {
 /** The file's table, from its headings on, and what its columns seem to hold. */
 export async function readSheet(
   kind: ImportKind,
-  bytes: Uint8Array,
+  bytes: Buffer,
 ): Promise<Pick<Layout, 'hasHeadings' | 'columns'> & { rows: SheetRow[] }> {
   const utf8 = Buffer.from(await textOf(bytes));
   const { delimiter, firstRow, hasHeadings, columns } = bestLayout(

@@ -54,7 +54,7 @@ export function PreviewStep({ header, preview, importing: { next, back } }: Prev
         <Footer>
           <Button
             variant="secondary"
-            icon="chevron-back"
+
             label={t('imports.steps.columns')}
             onPress={back}
           />

@@ -64,7 +64,11 @@ export function ProgressStep({ header, started, importing: { next, back } }: Pro
       <EmptyState {...look} title={t(`imports.progress.${status}`)} message={advice && t(advice)}>
         <Card gap="md" style={styles.tally}>
           {status !== 'done' && (
-            <ProgressBar label={t('imports.progress.running')} value={progress} height={8} />
+            <ProgressBar
+              label={t('imports.progress.running')}
+              value={progress || undefined}
+              height={8}
+            />
           )}
           {IMPORT_TALLIES.map(tally => (
             <KeyValue

@@ -21,7 +21,7 @@ export function Camera({ ref, active, torch, onState, onCode }: CameraProps) {
   const isScanning = onCode !== undefined;
   const { status, track } = useCameraTrack(video, active, isScanning ? 'scan' : 'photo');
   const hasTorch = Boolean(track?.getCapabilities().torch);
-  const onCodes = useCodesInView(onCode);
+  const onCodes = useCodesInView(onCode, status === 'ready');
   const report = useEffectEvent(onState);
 
   useEffect(() => {

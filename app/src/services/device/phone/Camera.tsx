@@ -52,7 +52,7 @@ export function Camera({ ref, active, torch, onState, onCode }: CameraProps) {
     report(status === 'ready' ? { status, hasTorch } : { status });
   }, [status, hasTorch]);
 
-  const onCodes = useCodesInView(onCode);
+  const onCodes = useCodesInView(onCode, status === 'ready');
   const codeScanner = useCodeScanner({
     codeTypes: CODE_TYPES,
     onCodeScanned: codes => onCodes(codes.flatMap(code => code.value || [])),
