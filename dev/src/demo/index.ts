@@ -4,6 +4,7 @@ import { businesses } from '@vanclerk/server/features/businesses/model';
 import type { Services } from '@vanclerk/server/services/index';
 import { seedClients } from './clients';
 import type { Demo } from './demo';
+import { seedDrafts } from './drafts';
 import { seedExpenses } from './expenses';
 import { seedInvoices } from './invoices';
 import { seedJobs } from './jobs';
@@ -23,6 +24,7 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedQuotes,
   seedJobs,
   seedExpenses,
+  seedDrafts,
   seedInvoices,
 ];
 
