@@ -17,7 +17,11 @@ async function countTaps(page) {
   return () => count.evaluate(({ taps }) => taps);
 }
 
-test('acceptance check 6: three taps lead from Today to a saved expense with its receipt', async ({ server, signIn, pageWithCamera }) => {
+test('acceptance check 6: three taps lead from Today to a saved expense with its receipt', async ({
+  server,
+  signIn,
+  pageWithCamera,
+}) => {
   const { technician } = await server.team();
   const page = await signIn(technician, '', await pageWithCamera(receipt.bytes));
   const taps = await countTaps(page);
@@ -35,11 +39,18 @@ test('acceptance check 6: three taps lead from Today to a saved expense with its
   await expect(page.getByText('No jobs today')).toBeVisible();
   expect(await taps()).toBe(3);
   await button(page, 'View').click();
-  await expect.poll(() => itemsOf(technician, '/expenses')).toMatchObject([{ ...HARLOW, attachmentId: draft.sourceAttachmentId }]);
+  await expect
+    .poll(() => itemsOf(technician, '/expenses'))
+    .toMatchObject([{ ...HARLOW, attachmentId: draft.sourceAttachmentId }]);
   await expect(page).toHaveURL(/\/expenses\/[0-9a-f-]{36}$/);
 });
 
-test('a pile of five takes thirteen taps, and two pages make one document', async ({ server, signIn, pageWithCamera, stubReader: _ }) => {
+test('a pile of five takes thirteen taps, and two pages make one document', async ({
+  server,
+  signIn,
+  pageWithCamera,
+  stubReader: _,
+}) => {
   const admin = await server.business();
   const page = await signIn(admin, '', await pageWithCamera(receipt.bytes));
   const taps = await countTaps(page);
@@ -69,7 +80,12 @@ test('a pile of five takes thirteen taps, and two pages make one document', asyn
   await expect(field(page, 'Page 2 of 2')).toBeVisible();
 });
 
-test('acceptance check 7: a failed reading is entered manually, and keeps its image', async ({ page, server, signIn, stubReader }) => {
+test('acceptance check 7: a failed reading is entered manually, and keeps its image', async ({
+  page,
+  server,
+  signIn,
+  stubReader,
+}) => {
   const admin = await server.business();
   stubReader.fails();
   await signIn(admin, 'capture');
@@ -87,10 +103,19 @@ test('acceptance check 7: a failed reading is entered manually, and keeps its im
   await field(page, 'Date').fill('2026-10-15');
   await field(page, 'Total').fill('105.30');
   await button(page, 'Confirm $105.30').click();
-  await expect.poll(() => itemsOf(admin, '/expenses')).toMatchObject([{ amountMinor: 10530, attachmentId: draft.sourceAttachmentId }]);
+  await expect
+    .poll(() => itemsOf(admin, '/expenses'))
+    .toMatchObject([{ amountMinor: 10530, attachmentId: draft.sourceAttachmentId }]);
 });
 
-test('receipts taken offline outlive the app: one becomes a draft, and one entered by hand an expense', async ({ page, context, server, signIn, watch, stubReader: _ }) => {
+test('receipts taken offline outlive the app: one becomes a draft, and one entered by hand an expense', async ({
+  page,
+  context,
+  server,
+  signIn,
+  watch,
+  stubReader: _,
+}) => {
   const admin = await server.business();
   await signIn(admin, 'capture');
   await expect(button(page, 'Gallery')).toBeVisible();
@@ -114,10 +139,16 @@ test('receipts taken offline outlive the app: one becomes a draft, and one enter
   await reopened.clock.install({ time: Date.now() + 72 * 3600_000 });
   await reopened.goto('drafts');
   await expect(button(reopened, /Harlow Hardware.*Ready/)).toBeVisible();
-  await expect.poll(() => itemsOf(admin, '/expenses')).toMatchObject([{ vendor: 'Redfern Fuel', attachmentId: expect.any(String) }]);
+  await expect
+    .poll(() => itemsOf(admin, '/expenses'))
+    .toMatchObject([{ vendor: 'Redfern Fuel', attachmentId: expect.any(String) }]);
 });
 
-test('a turned photo and a HEIC named .jpg are read and shown upright, and an SVG named so is refused', async ({ page, server, signIn }) => {
+test('a turned photo and a HEIC named .jpg are read and shown upright, and an SVG named so is refused', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const admin = await server.business();
   const turned = await sharp(receipt.bytes).rotate(270).withMetadata({ orientation: 6 }).toBuffer();
   const heic = await readFile(new URL('../support/documents/receipt.heic', import.meta.url));
@@ -127,7 +158,11 @@ test('a turned photo and a HEIC named .jpg are read and shown upright, and an SV
 
   const showsUpright = () =>
     expect
-      .poll(() => field(page, 'Page 1 of 1').locator('img').evaluate((image: HTMLImageElement) => image.naturalHeight / image.naturalWidth))
+      .poll(() =>
+        field(page, 'Page 1 of 1')
+          .locator('img')
+          .evaluate((image: HTMLImageElement) => image.naturalHeight / image.naturalWidth),
+      )
       .toBeGreaterThan(1);
 
   await expect(field(page, 'Total')).toHaveValue('$105.30', { timeout: 60_000 });

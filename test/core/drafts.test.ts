@@ -31,7 +31,14 @@ test.each([
   [{ party: 'Redfern Fuel' }, null],
   [{ isRefund: true }, null],
 ])('a document that differs by %j is like the first by %s', (difference, expected) => {
-  const first = { party: 'Harlow Hardware', number: 'INV-204', date: '2026-10-15', amountMinor: 10530, currency: null, isRefund: false };
+  const first = {
+    party: 'Harlow Hardware',
+    number: 'INV-204',
+    date: '2026-10-15',
+    amountMinor: 10530,
+    currency: null,
+    isRefund: false,
+  };
   expect(likenessOf(first, { ...first, ...difference })).toBe(expected);
 });
 
@@ -70,7 +77,11 @@ describe('a work order’s client and site', () => {
   test.each([
     [{ clientName: 'FENWICK LETTINGS LTD', address: '27 Alder Ct' }, 'fenwick', 'court'],
     [{ clientName: 'Fenwick Lettings', address: '9 Orchard Row, flat 2' }, 'fenwick', 'flat 2'],
-    [{ clientName: 'FL', email: 'Repairs@fenwick.example', address: '1 New Road' }, 'fenwick', undefined],
+    [
+      { clientName: 'FL', email: 'Repairs@fenwick.example', address: '1 New Road' },
+      'fenwick',
+      undefined,
+    ],
     [{ clientName: 'Grace Lee', address: '218 Alder St' }, 'grace', 'home'],
     [{ clientName: 'Grace Lee', address: '1 New Road' }, undefined, undefined],
     [{ clientName: 'New Landlord', address: '27 Alder Court' }, undefined, undefined],
@@ -87,7 +98,9 @@ describe('updating parts from a document’s lines', () => {
   const valve = { sku: 'BV-075', barcode: '050000463916', unitCostMinor: 1000, stockQty: 4 };
   const line = { sku: 'bv 075', qty: 10, unitPriceMinor: 1500, totalMinor: 13500 };
   const changes = (purchase, part = {}) =>
-    partUpdatesOf({ lines: [line], isRefund: false, originalCurrency: null, ...purchase }, [{ ...valve, ...part } as any]).map(update => update.changes);
+    partUpdatesOf({ lines: [line], isRefund: false, originalCurrency: null, ...purchase }, [
+      { ...valve, ...part } as any,
+    ]).map(update => update.changes);
 
   test('the cost is what was paid after the discount, over all of the part’s lines', () => {
     expect(changes({})).toEqual([{ unitCostMinor: 1350, stockQty: 14 }]);
@@ -111,7 +124,14 @@ test.each([
   [{}, { doubts: { number: 'hard_to_read' } }, 'ready'],
   [{ date: null }, { duplicate: { reason: 'same_file' } }, 'duplicate'],
 ])('a receipt with %j and %j is %s', (changed, rest, expected) => {
-  const fields = { ...EMPTY_DRAFT_FIELDS, vendor: 'Harlow', date: '2026-10-15', amountMinor: 1, currency: 'USD', ...changed };
+  const fields = {
+    ...EMPTY_DRAFT_FIELDS,
+    vendor: 'Harlow',
+    date: '2026-10-15',
+    amountMinor: 1,
+    currency: 'USD',
+    ...changed,
+  };
   const draft: any = { ...DRAFT_DEFAULTS, status: 'ready', docType: 'receipt', fields, ...rest };
   expect(verdictOn(draft, 'USD')).toBe(expected);
 });

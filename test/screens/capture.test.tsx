@@ -57,6 +57,15 @@ test('a doubted total says why, and must be picked before Confirm', async () => 
   await saved(api, { amountMinor: 10530 });
 });
 
+test('a corrected total that an expense already has is flagged before Confirm', async () => {
+  const { api, fill } = await shoot(ready({ amountMinor: 18530 }));
+  api.put('expenses', READ);
+
+  await fill('Total', '105.30');
+
+  expect(await screen.findByText('Possible duplicate')).toBeOnTheScreen();
+});
+
 test('a document in another currency asks what it cost, and keeps its own amount', async () => {
   const { api, press, fill } = await shoot(ready({ currency: 'EUR' }));
 
@@ -124,17 +133,31 @@ test('a file past the limit is named, and the others are kept', async () => {
 
   await press('PDF');
 
-  expect(await screen.findByText('catalogue.pdf: This file is larger than 15 MB.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('catalogue.pdf: This file is larger than 15 MB.'),
+  ).toBeOnTheScreen();
   await saved(api, { status: 'ready' }, 'drafts');
 });
 
 test('a technician’s work order becomes a request for the office', async () => {
-  const order = { clientName: 'Fenwick Lettings', address: '27 Alder Court', title: 'No hot water' };
+  const order = {
+    clientName: 'Fenwick Lettings',
+    address: '27 Alder Court',
+    title: 'No hot water',
+  };
   const { api, press } = await openCamera(ready(order), { role: 'technician' });
 
   await press('Work order', 'radio');
   await press('Take photo');
   await press('Confirm');
 
-  await saved(api, { client: { name: order.clientName }, site: { address: order.address }, description: order.title }, 'requests');
+  await saved(
+    api,
+    {
+      client: { name: order.clientName },
+      site: { address: order.address },
+      description: order.title,
+    },
+    'requests',
+  );
 });

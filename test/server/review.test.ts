@@ -20,16 +20,28 @@ describe('duplicates', () => {
   test('are found by file, by vendor and number, and by vendor, date and amount', async () => {
     const admin = await server.business();
     const file = await anyPhoto();
-    const { id: expenseId } = await confirm(admin, await draftOf(admin, {}, { file }), { number: 'A-77' });
+    const { id: expenseId } = await confirm(admin, await draftOf(admin, {}, { file }), {
+      number: 'A-77',
+    });
     const flagOn = async (fields, options = {}) => {
       const draft = await draftOf(admin, fields, options);
       await admin.delete(`/drafts/${draft.id}`);
       return draft.duplicate;
     };
 
-    expect(await flagOn({ vendor: 'Misread' }, { file })).toEqual({ reason: 'same_file', expenseId, draftId: null });
-    expect(await flagOn({ number: '#a77', amountMinor: 5 })).toMatchObject({ reason: 'same_number', expenseId });
-    expect(await flagOn({ vendor: 'HARLOW HARDWARE INC' })).toMatchObject({ reason: 'same_amount', expenseId });
+    expect(await flagOn({ vendor: 'Misread' }, { file })).toEqual({
+      reason: 'same_file',
+      expenseId,
+      draftId: null,
+    });
+    expect(await flagOn({ number: '#a77', amountMinor: 5 })).toMatchObject({
+      reason: 'same_number',
+      expenseId,
+    });
+    expect(await flagOn({ vendor: 'HARLOW HARDWARE INC' })).toMatchObject({
+      reason: 'same_amount',
+      expenseId,
+    });
     expect(await flagOn({ number: 'A-77', isRefund: true })).toBeNull();
     expect(await flagOn({ number: 'A-77', vendor: 'Redfern Fuel' })).toBeNull();
     expect((await draftOf(await server.business(), {}, { file })).duplicate).toBeNull();
@@ -75,9 +87,19 @@ describe('duplicates', () => {
 
   test('include a work order that has already become a job', async () => {
     const admin = await server.business();
-    const order = () => draftOf(admin, { clientName: 'Fenwick Lettings', number: 'WO-3318', amountMinor: null }, { docType: 'work_order' });
+    const order = () =>
+      draftOf(
+        admin,
+        { clientName: 'Fenwick Lettings', number: 'WO-3318', amountMinor: null },
+        { docType: 'work_order' },
+      );
     const { id: draftId } = await order();
-    await admin.post('/jobs', { draftId, title: 'No hot water', client: { name: 'Fenwick' }, site: { address: '27 Alder Court' } });
+    await admin.post('/jobs', {
+      draftId,
+      title: 'No hot water',
+      client: { name: 'Fenwick' },
+      site: { address: '27 Alder Court' },
+    });
 
     expect((await order()).duplicate).toEqual({ reason: 'same_number', expenseId: null, draftId });
   });
@@ -113,17 +135,29 @@ describe('vendor memory', () => {
     const admin = await server.business();
     await confirm(admin, await draftOf(admin, { vendor: 'Welcome' }, { text }), corrected);
 
-    const otherShop = await draftOf(admin, { vendor: 'Welcome' }, { text: 'Welcome\n9 Quarry Lane' });
+    const otherShop = await draftOf(
+      admin,
+      { vendor: 'Welcome' },
+      { text: 'Welcome\n9 Quarry Lane' },
+    );
     const unreadLogo = await draftOf(admin, { vendor: null }, { text });
 
-    expect(otherShop.evidence.vendor).toMatchObject({ doubt: 'unconfirmed', alternatives: [{ value: 'Welcome' }] });
+    expect(otherShop.evidence.vendor).toMatchObject({
+      doubt: 'unconfirmed',
+      alternatives: [{ value: 'Welcome' }],
+    });
     expect(unreadLogo).toMatchObject({ fields: corrected, doubts: { vendor: 'unconfirmed' } });
   });
 });
 
 describe('the suggested job', () => {
   const addJob = (admin, address, assigneeIds = []) =>
-    admin.post('/jobs', { title: 'Repair', client: { name: 'Grace Lee' }, site: { address }, assigneeIds });
+    admin.post('/jobs', {
+      title: 'Repair',
+      client: { name: 'Grace Lee' },
+      site: { address },
+      assigneeIds,
+    });
   const suggestion = ({ fields, jobReason }) => [fields.jobId, jobReason];
 
   test('comes from its number or its site, among the jobs that the capturer may see', async () => {
@@ -138,8 +172,9 @@ describe('the suggested job', () => {
     expect(await suggestedBy(admin, other.number)).toEqual([other.id, 'job_number']);
     expect(await suggestedBy(admin, `${own.number} and ${other.number}`)).toEqual([null, null]);
 
-    const [{ id }] = (await admin.get('/sync')).changes.businesses.records;
-    await admin.patch(`/businesses/${id}`, { address: '40 Mill Road, Millbrook' });
+    await admin.patch(`/businesses/${admin.member.businessId}`, {
+      address: '40 Mill Road, Millbrook',
+    });
     expect(await suggestedBy(admin, 'Bill to 40 Mill Road')).toEqual([null, null]);
   });
 
@@ -165,7 +200,10 @@ test('a document in another currency is booked only with its own amount, or as m
   const draft = await draftOf(admin, { currency: 'EUR' });
   const original = { originalCurrency: 'EUR', originalAmountMinor: 10530, amountMinor: 11400 };
 
-  const error = await refusal(422, admin.request('POST', '/expenses', { ...EXPENSE, draftId: draft.id }));
+  const error = await refusal(
+    422,
+    admin.request('POST', '/expenses', { ...EXPENSE, draftId: draft.id }),
+  );
   expect(error.fields.originalAmountMinor).toContain('This document is in EUR');
   expect(await confirm(admin, draft, original)).toMatchObject(original);
 
@@ -179,7 +217,12 @@ test('Confirm updates the chosen parts once, for those who may, or changes nothi
   const stocked = { unitCostMinor: 1000, stockQty: 4 };
   const valve = await admin.post('/parts', { name: 'Ball valve', sku: 'BV-075', ...stocked });
   const hose = await admin.post('/parts', { name: 'Flex hose', sku: 'FH-018', ...stocked });
-  const lines = ['BV075', 'FH018'].map(sku => ({ sku, description: sku, qty: 3, totalMinor: 4170 }));
+  const lines = ['BV075', 'FH018'].map(sku => ({
+    sku,
+    description: sku,
+    qty: 3,
+    totalMinor: 4170,
+  }));
   const { id: draftId } = await draftOf(technician, {}, { docType: 'supplier_invoice' });
   const body = { ...EXPENSE, draftId, lines, updatePartIds: [valve.id] };
 

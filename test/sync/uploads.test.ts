@@ -15,7 +15,10 @@ test('a receipt shot offline becomes a draft 72 hours later, though its temporar
   const sourceAttachmentId = await app.writes.create(
     'attachments',
     { kind: 'capture' },
-    { preview: {} as any, files: [{ uri: 'file:///tmp/shot', name, mime: 'image/jpeg', size: bytes.length }] },
+    {
+      preview: {} as any,
+      files: [{ uri: 'file:///tmp/shot', name, mime: 'image/jpeg', size: bytes.length }],
+    },
   );
   const input = { sourceAttachmentId, docType: 'receipt' } as const;
   const id = await app.writes.create('drafts', input, { preview: { ...DRAFT_DEFAULTS, ...input } });
@@ -30,5 +33,7 @@ test('a receipt shot offline becomes a draft 72 hours later, though its temporar
 
   const asPhone = { get: path => reopened.send<any>({ path }) };
   expect(await whenRead(asPhone, id)).toMatchObject({ status: 'ready', sourceAttachmentId });
-  expect((await asPhone.get(`/attachments/${sourceAttachmentId}`)).pages).toEqual([{ width: 48, height: 64 }]);
+  expect((await asPhone.get(`/attachments/${sourceAttachmentId}`)).pages).toEqual([
+    { width: 48, height: 64 },
+  ]);
 });

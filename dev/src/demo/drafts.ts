@@ -31,19 +31,18 @@ export async function seedDrafts(demo: Demo): Promise<void> {
     taxRate: 0.08,
     items: [samples.item(4, 'Breaker 20A', 1450), samples.item(2, 'Wire nuts 100', 1100)],
   };
-  const tooDark = await photo({ ...voltara, number: '66102' }, { darkness: 0.995, tilt: 11 });
+  const tooDark = await photo(
+    { ...voltara, number: '66102' },
+    { darkness: 0.8, size: 60, tilt: 11 },
+  );
   await capture(team.sam, 'receipt', tooDark);
 
   // Tess has already saved her copy of this one.
   const tallis = { ...samples.TALLIS_RECEIPT, date: addDays(today, -3) };
-  await capture(team.jonah, 'receipt', await photo(tallis, { creased: true, tilt: 2 }));
+  await capture(team.jonah, 'receipt', await photo(tallis, { tilt: 2 }));
 
-  const misprinted = { ...voltara, printedTotalMinor: 8840 };
-  await capture(
-    team.sam,
-    'receipt',
-    await photo(misprinted, { surface: '#2c3a31', creased: true }),
-  );
+  const misprinted = { ...voltara, printedTotalMinor: 9175 };
+  await capture(team.sam, 'receipt', await photo(misprinted, { surface: '#2c3a31' }));
 
   const dates = { date: addDays(today, -2), dueDate: addDays(today, 28) };
   await capture(team.dana, 'supplier_invoice', {

@@ -15,7 +15,9 @@ export const sample = async (name: string) => ({
 export async function pick(page: Page, name: string | RegExp, ...files) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, name).click();
-  await (await chooser).setFiles(
+  await (
+    await chooser
+  ).setFiles(
     files.map(file => ({
       name: file.name,
       mimeType: file.name.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg',

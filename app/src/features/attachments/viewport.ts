@@ -10,7 +10,9 @@ export const MAX_SCALE = 12;
 
 const MARGIN = 12;
 /** A printed line of this height can be read at a glance. */
-const READABLE_LINE = 15;
+const READABLE_LINE = 12;
+/** The share of the frame's width that no button lies over. */
+const CLEAR = 0.68;
 
 const clamp = (value: number, least: number, most: number) =>
   Math.min(Math.max(value, least), most);
@@ -64,9 +66,12 @@ export function viewportOf(page: PageSize, turns: number, frame: PageSize) {
       );
       const across = spanOf(corners.map(({ x }) => x));
       const down = spanOf(corners.map(({ y }) => y));
-      const wanted = Math.min(READABLE_LINE / down.length, (0.8 * frame.width) / across.length);
+      const wanted = Math.min(READABLE_LINE / down.length, (CLEAR * frame.width) / across.length);
       const scale = clamp(wanted, 1, MAX_SCALE);
-      return held({ scale, x: -across.middle * scale, y: -down.middle * scale });
+      // Sideways only as far as needed, so that an amount's label stays in view.
+      const room = Math.max(0, (CLEAR * frame.width - across.length * scale) / 2);
+      const middle = across.middle * scale;
+      return held({ scale, x: clamp(middle, -room, room) - middle, y: -down.middle * scale });
     },
   };
 }

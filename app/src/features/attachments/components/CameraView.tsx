@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { type CameraHandle, type CameraState, type PickedFile } from '../../../services/device';
-import { Icon, Notice, Row, Text, Touchable, type Action } from '../../../shared/components';
+import { Icon, Notice, Row, Stack, Text, Touchable, type Action } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
 import { colors, radii, sizes, spacing } from '../../../theme';
 import { CameraFrame } from './CameraFrame';
@@ -40,7 +40,10 @@ export function CameraView({ onGallery, onFiles, onPhoto, children, ...frame }: 
   return (
     <CameraFrame {...frame} ref={camera} isShooting={shoot.busy} onState={setState}>
       {hasMisfired && <Notice tone="red" message={t('attachments.camera.misfired')} />}
-      {children}
+      {/* "Done" in mid-shot would leave that photo out. */}
+      <Stack gap="lg" style={shoot.busy && styles.held}>
+        {children}
+      </Stack>
       <Row>
         <SideButton
           icon="images-outline"
@@ -86,6 +89,7 @@ const styles = StyleSheet.create({
     outlineOffset: 2,
   },
   shutterFace: { flex: 1, borderRadius: radii.full, backgroundColor: colors.textInverse },
+  held: { pointerEvents: 'none' },
   idle: { opacity: 0.35 },
   side: {
     flex: 1,

@@ -33,6 +33,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.line,
     borderRadius: radii.input,
     backgroundColor: colors.quiet,
   },

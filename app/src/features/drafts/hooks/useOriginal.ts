@@ -2,6 +2,7 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import {
   factsOfDraft,
   factsOfExpense,
+  likenessOf,
   type DocumentFacts,
   type Draft,
   type Instant,
@@ -24,9 +25,21 @@ export const comparedDraft = (draft: Draft, kind: ComparedDocument['kind']): Com
   facts: factsOfDraft(draft),
 });
 
-/** What a draft seems to repeat, if this member may see it. */
-export function useOriginal({ duplicate }: Draft): ComparedDocument | undefined {
+/** The server goes by what was read. What the member types over it is compared here. */
+function useDuplicateAsTyped(draft: Draft): Draft['duplicate'] {
+  const expenses = useCollection('expenses');
+  const facts = factsOfDraft(draft);
+  const [first] = expenses.where('date', facts.date ?? undefined).flatMap(expense => {
+    const reason = expense.draftId !== draft.id && likenessOf(facts, factsOfExpense(expense));
+    return reason ? { reason, expenseId: expense.id, draftId: null } : [];
+  });
+  return draft.duplicate ?? first ?? null;
+}
+
+/** Why a draft seems to repeat something and, if this member may see it, what. */
+export function useOriginal(draft: Draft) {
   const send = useSend();
+  const duplicate = useDuplicateAsTyped(draft);
   const expense = useCollection('expenses').get(duplicate?.expenseId);
   const open = useCollection('drafts').get(duplicate?.draftId);
   // Devices don't keep a work order's draft once it is confirmed.
@@ -36,8 +49,9 @@ export function useOriginal({ duplicate }: Draft): ComparedDocument | undefined 
     queryFn: id ? () => send<Draft>({ path: `/drafts/${id}` }) : skipToken,
   });
 
-  if (expense) {
-    return { ...expense, kind: 'expense', facts: factsOfExpense(expense) };
-  }
-  return open ? comparedDraft(open, 'draft') : confirmed && comparedDraft(confirmed, 'confirmed');
+  const other = open ?? confirmed;
+  const original: ComparedDocument | undefined = expense
+    ? { ...expense, kind: 'expense', facts: factsOfExpense(expense) }
+    : other && comparedDraft(other, other.status === 'confirmed' ? 'confirmed' : 'draft');
+  return { reason: duplicate?.reason, original };
 }

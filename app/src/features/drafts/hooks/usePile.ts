@@ -39,6 +39,7 @@ export function usePile({ id, ids, onOpen, onEnd }: PileOptions) {
 
   return {
     draft: current ?? (seen.draft?.id === id ? seen.draft : undefined),
+    next: open.find(draft => draft.id === next),
     stateOf,
     isOpen: Boolean(current),
     position: index + 1,

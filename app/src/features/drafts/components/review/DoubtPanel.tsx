@@ -44,15 +44,16 @@ export function DoubtPanel({
   const write = (one: Value) =>
     typeof one === 'number' ? money(one) : isDate ? format.date(one) : one;
 
-  const read = fields[field];
+  const { netMinor: net, taxMinor: tax, [field]: read } = fields;
+  // A net that was worked out from this very total says nothing for it.
+  const addsUp = Boolean(review.evidence.netMinor?.box) && read === (net ?? 0) + (tax ?? 0);
   const { alternatives = [], page = null, box = null } = review.evidence[field] ?? {};
   const readings = [
-    ...(read === null ? [] : [{ value: read, page, box, addsUp: false }]),
+    ...(read === null ? [] : [{ value: read, page, box, addsUp }]),
     ...alternatives.filter(other => other.value !== read),
   ];
-  const choices = sortBy(readings, ({ addsUp }) => Number(!addsUp)).slice(0, MOST_CHOICES);
+  const choices = sortBy(readings, one => Number(!one.addsUp)).slice(0, MOST_CHOICES);
 
-  const { netMinor: net, taxMinor: tax } = fields;
   const showsSum =
     doubt === 'sums_disagree' && field === 'amountMinor' && net !== null && tax !== null;
   const label = t(`drafts.fields.${field}`);

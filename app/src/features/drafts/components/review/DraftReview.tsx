@@ -3,7 +3,7 @@ import type { Draft } from '@vanclerk/core';
 import { Suspense } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCollection } from '../../../../services/workspace';
-import { ScreenSkeleton } from '../../../../shared/components';
+import { Divider, ScreenSkeleton } from '../../../../shared/components';
 import { useIsWide } from '../../../../shared/hooks/useIsWide';
 import { colors } from '../../../../theme';
 import { DocumentViewer, useOrigin } from '../../../attachments';
@@ -28,7 +28,10 @@ export function DraftReview({ draft, pile, manually }: DraftReviewProps) {
   const review = useReview(draft, pile, manually);
   const { sourceAttachmentId: id, docType, fields, status } = draft;
   const origin = useOrigin(useCollection('attachments').get(id));
-  const { isManual } = review.edits;
+  const { isManual, values } = review.edits;
+  // Comparing loads all expenses, which most reviews can do without.
+  const mayRepeat =
+    draft.duplicate || ['vendor', 'date', 'amountMinor'].some(name => name in values);
   const hasForm = (status === 'ready' || isManual) && review.state !== 'upload_failed';
   const Form = docType === 'work_order' ? WorkOrderReview : ExpenseReview;
   // A form starts anew, under the edits, when the reading changes; never while it is typed from scratch.
@@ -37,7 +40,7 @@ export function DraftReview({ draft, pile, manually }: DraftReviewProps) {
   const heading = (
     <>
       <ReviewHeader review={review} />
-      <Suspense>{draft.duplicate && <DuplicateNotice review={review} />}</Suspense>
+      <Suspense>{mayRepeat && <DuplicateNotice review={review} />}</Suspense>
     </>
   );
   return (
@@ -54,6 +57,7 @@ export function DraftReview({ draft, pile, manually }: DraftReviewProps) {
       />
       <View style={isWide ? styles.pane : hasForm ? styles.form : styles.notice}>
         {isWide && heading}
+        {isWide && <Divider />}
         <Suspense fallback={<ScreenSkeleton rows={3} />}>
           {hasForm ? <Form key={formKey} review={review} /> : <UnreadReview review={review} />}
         </Suspense>

@@ -8,11 +8,13 @@ import type { Review } from '../../hooks/useReview';
 import { Comparison } from './Comparison';
 
 /** Warns of a likely duplicate, and shows both side by side to a member who may see the other. */
-export function DuplicateNotice({ review: { draft, discard } }: { review: Review }) {
+export function DuplicateNotice({ review }: { review: Review }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { firstNameOf } = useTeam();
-  const original = useOriginal(draft);
+  const { discard, edits } = review;
+  const draft = { ...review.draft, fields: { ...review.draft.fields, ...edits.values } };
+  const { reason, original } = useOriginal(draft);
   const [isComparing, setIsComparing] = useState(false);
   const [isDifferent, setIsDifferent] = useState(false);
   const close = () => setIsComparing(false);
@@ -27,7 +29,7 @@ export function DuplicateNotice({ review: { draft, discard } }: { review: Review
 
   return (
     <>
-      {!isDifferent && (
+      {reason && !isDifferent && (
         <Notice
           banner
           tone="orange"
@@ -42,11 +44,11 @@ export function DuplicateNotice({ review: { draft, discard } }: { review: Review
           }
         />
       )}
-      {original && draft.duplicate && (
+      {reason && original && (
         <Sheet
           visible={isComparing}
           title={t('drafts.duplicate.question')}
-          subtitle={t(`drafts.duplicate.reasons.${draft.duplicate.reason}`)}
+          subtitle={t(`drafts.duplicate.reasons.${reason}`)}
           width={760}
           onClose={close}
           onDismiss={onDismiss}

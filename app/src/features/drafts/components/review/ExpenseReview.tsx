@@ -104,6 +104,9 @@ export function ExpenseReview({ review }: { review: Review }) {
       <JobSection review={review} form={form} />
       {partUpdates.offered.length > 0 && <PartsSection {...partUpdates} />}
       <Section icon="list-outline" title={t('expenses.lines.title')}>
+        {draft.doubts.lines && !review.isSettled('lines') && (
+          <Notice tone="amber" message={t('drafts.review.checkLines')} />
+        )}
         <ExpenseLineFields form={form} />
       </Section>
       <Section icon="options-outline" title={t('expenses.sections.details')}>

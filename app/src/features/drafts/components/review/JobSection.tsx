@@ -1,8 +1,8 @@
-import { jobsOnDay } from '@vanclerk/core';
+import { jobsOnDay, partsOnReceipt } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useCollection } from '../../../../services/workspace';
-import { Icon, Pill, Row, Section, Text } from '../../../../shared/components';
+import { Icon, Notice, Pill, Row, Section, Text } from '../../../../shared/components';
 import { ExpenseJobFields, type ExpenseFormState } from '../../../expenses';
 import { useJobWords } from '../../../jobs';
 import type { Review } from '../../hooks/useReview';
@@ -16,7 +16,10 @@ export function JobSection({ review, form }: { review: Review; form: ExpenseForm
   const jobs = useCollection('jobs');
   const { labelOf, numberOf, streetOf } = useJobWords();
   const { fields, jobReason, createdBy } = review.draft;
-  const { jobId, date } = form.values;
+  const { jobId, date, lines, billing } = form.values;
+  const parts = useCollection('parts');
+  const used = useCollection('jobLines').where('jobId', jobId ?? undefined);
+  const doubled = partsOnReceipt(lines, used, id => parts.get(id)).map(line => line.description);
 
   const suggested = jobId === fields.jobId ? jobs.get(jobId) : undefined;
   const reason = suggested && jobReason && jobReason !== 'captured_for' && (
@@ -57,6 +60,12 @@ export function JobSection({ review, form }: { review: Review; form: ExpenseForm
               />
             ))}
           </Row>
+        )}
+        {doubled.length > 0 && billing !== 'in_parts' && (
+          <Notice
+            tone={billing === 'billable' ? 'amber' : 'slate'}
+            message={t('drafts.job.doubled', { parts: doubled.join(' · ') })}
+          />
         )}
       </ExpenseJobFields>
     </Section>
