@@ -4,7 +4,7 @@ import { hasKind } from '../words/lexicon';
 import { findHeadingWords } from '../words/parties';
 import { lettersAndDigits, likeness } from '../words/spelling';
 import { WEB_ADDRESS } from './addresses';
-import { bareName, type Name } from './names';
+import { bareName, nameIn, type Name } from './names';
 
 /** The names in the document's web and mail addresses. */
 export const domainsIn = (rows: Row[]) =>
@@ -28,7 +28,7 @@ function chainsIn(cell: Span): Name[] {
     isIntroduced: hasKind(findHeadingWords(cell.text), 'greeting'),
     isChain: true,
   }));
-  return named.length > 0 ? named : misreadChainIn(cell);
+  return named.length > 0 ? named : misreadChainIn(nameIn(cell));
 }
 
 const spellingDomain = (row: Row, domains: string[]) =>

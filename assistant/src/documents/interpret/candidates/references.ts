@@ -36,22 +36,27 @@ function withSeries(code: Span): Span {
     : code;
 }
 
+/** Cuts off a date that a code runs into. "FA-26-10-31" only looks as if it ended in one. */
+function withoutDate(code: Span, dates: PrintedDate[]): Span[] {
+  const date = dates.find(other => overlap(other, code) && other.end >= code.end);
+  if (!date) {
+    return [code];
+  }
+  const rest = spanOf(code.row, code.start, Math.max(code.start, date.start - 1));
+  if (countDigits(rest.text) > 2) {
+    return [rest];
+  }
+  return /\p{Lu}$/u.test(rest.text) && findDateLabels(rest.text).length === 0 ? [code] : [];
+}
+
+/** Part of an amount, a rate or a time of day. */
+const isFigure = ({ row, start, end, text }: Span) =>
+  /^\d+\.\d\d?$/.test(text) ||
+  /^[,:]\d|^ ?%/.test(row.text.slice(end, end + 2)) ||
+  /\d[,:]$/.test(row.text.slice(Math.max(0, start - 2), start));
+
 export function findReferences(rows: Row[], dates: PrintedDate[]): Reference[] {
   const fullDates = dates.filter(date => date.hasYear && !date.isLoose);
-  const withoutDate = (code: Span) => {
-    const date = fullDates.find(other => overlap(other, code) && other.end >= code.end);
-    const rest = date ? spanOf(code.row, code.start, Math.max(code.start, date.start - 1)) : code;
-    // A number such as "FA-26-10-31" only looks as if it ended in a date.
-    return date && countDigits(rest.text) < 3
-      ? /\p{Lu}$/u.test(rest.text) && findDateLabels(rest.text).length === 0
-        ? [code]
-        : []
-      : [rest];
-  };
-  const isFigure = ({ row, start, end, text }: Span) =>
-    /^\d+\.\d\d?$/.test(text) ||
-    /^[,:]\d|^ ?%/.test(row.text.slice(end, end + 2)) ||
-    /\d[,:]$/.test(row.text.slice(Math.max(0, start - 2), start));
   return rows
     .flatMap(row =>
       [...row.text.matchAll(CODE)]
@@ -60,7 +65,7 @@ export function findReferences(rows: Row[], dates: PrintedDate[]): Reference[] {
     )
     .filter(code => !isFigure(code))
     .slice(0, MOST_REFERENCES)
-    .flatMap(withoutDate)
+    .flatMap(code => withoutDate(code, fullDates))
     .map(withSeries)
     .map(code => ({ ...code, label: labelOf(code, findReferenceLabels) }));
 }

@@ -22,6 +22,7 @@ function impliedTax({ value, taxes }: TotalCandidate, { amounts }: Findings) {
     return undefined;
   }
   const isNamed = hasKind(findAmountLabels(net.row.next?.text ?? ''), 'tax', 'taxTotal');
+  // A round amount there is more likely a fee or a tip.
   const unnamed = amounts.find(
     amount =>
       amount.row === net.row.next &&

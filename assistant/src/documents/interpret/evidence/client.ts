@@ -7,7 +7,7 @@ import { partOf, trimmed, type Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import { findHeadingWords } from '../words/parties';
 import { countLetters, countWords } from '../words/spelling';
-import { findLetterWords } from '../words/workOrders';
+import { findLetterWords, type FormLabel } from '../words/workOrders';
 import { weighIssuers } from './issuer';
 import { ranked, weigh, type Candidate } from '../weigh';
 
@@ -22,7 +22,15 @@ const LABELS = {
   unknown: 0,
   other: 0,
 };
-const WEIGHTS = { isFirm: 3, signs: 3, rightAboveAddress: 1, onOwnForm: -4, isSomeoneElse: -6 };
+/** Added where a weaker label is followed by a firm's name. */
+const FIRM = 3;
+const WEIGHTS = {
+  signs: 3,
+  signsAsFirm: 1.5,
+  signsOverAddress: 1,
+  onOwnForm: -4,
+  isSomeoneElse: -6,
+};
 
 /** A person's or a firm's name at the start of a line, without "Mrs" or a phone number. */
 export function partyIn(line: Span): Span {
@@ -42,56 +50,54 @@ export function partyIn(line: Span): Span {
 export const isFirm = (name: string) =>
   !!legalFormOf(name) || findHeadingWords(name).some(term => term.kind === 'trade' && term.isExact);
 
-/** Ranks the names as that of the client: whoever orders the work and will get the invoice. */
-export function weighClients(findings: Findings, sheet: Sheet): Candidate<string>[] {
+const isName = ({ text }: Span) =>
+  countLetters(text) > 2 &&
+  /\p{Lu}/u.test(text) &&
+  !isProse(text) &&
+  (!namesStreet(text) || isFirm(text));
+
+const labelledNames = (sheet: Sheet) =>
+  (Object.entries(LABELS) as [FormLabel, number][]).flatMap(([kind, score]) =>
+    entriesOf(sheet, kind)
+      .flatMap(entry => entry.lines.slice(0, 1).map(partyIn))
+      .filter(isName)
+      .map(name => ({
+        value: name.text,
+        spans: [name],
+        score: score + (score < LABELS.customer && isFirm(name.text) ? FIRM : 0),
+      })),
+  );
+
+/** The names in the letterhead, the footer and the signature. */
+function issuingNames(findings: Findings, sheet: Sheet): Candidate<string>[] {
   const others = [
     ...sheet.entries.map(entry => entry.label),
     ...linesOf(sheet, 'site', 'address', 'contact', 'contractor', 'work', 'subject', 'notes'),
     ...findings.titles,
   ];
-  const issuers = weighIssuers(findings).filter(({ value }) => !isProse(value));
   const ownRow = sheet.ownBlock[0]?.row.index ?? Infinity;
   const isOwnForm =
     ownRow < 3 && !isAmong(sheet.ownBlock.slice(0, 1), linesOf(sheet, 'contractor'));
-  const unlabelled = issuers.map(issuer => ({
-    ...issuer,
-    score:
-      issuer.score +
-      weigh(WEIGHTS, {
-        isFirm: isFirm(issuer.value) && isAmong(issuer.spans, sheet.signature) && 0.5,
-        signs: isAmong(issuer.spans, sheet.signature) && countWords(issuer.value) > 1,
-        onOwnForm:
-          isOwnForm &&
-          issuer.spans.every(span => span.row.index >= ownRow) &&
-          !legalFormOf(issuer.value) &&
-          !isAmong(issuer.spans, sheet.signature),
-        rightAboveAddress:
-          isAmong(issuer.spans, sheet.signature) &&
-          issuer.spans.some(span => namesStreet((after(span) ?? below(span))?.text ?? '')),
-        isSomeoneElse:
-          isAmong(issuer.spans, others) ||
-          (hasKind(findLetterWords(issuer.value), 'jobTitle', 'salutation', 'closing') &&
-            !isFirm(issuer.value)),
-      }),
-  }));
-  const labelled = (Object.keys(LABELS) as (keyof typeof LABELS)[]).flatMap(kind =>
-    entriesOf(sheet, kind)
-      .flatMap(entry => entry.lines.slice(0, 1).map(partyIn))
-      .filter(
-        ({ text }) =>
-          countLetters(text) > 2 &&
-          /\p{Lu}/u.test(text) &&
-          !isProse(text) &&
-          (!namesStreet(text) || isFirm(text)),
-      )
-      .map(name => ({
-        value: name.text,
-        spans: [name],
-        score:
-          LABELS[kind] + (LABELS[kind] < LABELS.customer && isFirm(name.text) ? WEIGHTS.isFirm : 0),
-      })),
-  );
-  return ranked([...labelled, ...unlabelled]).filter(
+  return weighIssuers(findings)
+    .filter(({ value }) => !isProse(value))
+    .map(({ value, spans, score }) => {
+      const signs = isAmong(spans, sheet.signature);
+      const isFormula = hasKind(findLetterWords(value), 'jobTitle', 'salutation', 'closing');
+      const followsOwnName = spans.every(span => span.row.index >= ownRow);
+      const asClient = weigh(WEIGHTS, {
+        signs: signs && countWords(value) > 1,
+        signsAsFirm: signs && isFirm(value),
+        signsOverAddress:
+          signs && spans.some(span => namesStreet((after(span) ?? below(span))?.text ?? '')),
+        onOwnForm: isOwnForm && followsOwnName && !signs && !legalFormOf(value),
+        isSomeoneElse: isAmong(spans, others) || (isFormula && !isFirm(value)),
+      });
+      return { value, spans, score: score + asClient };
+    });
+}
+
+/** Ranks the names as that of the client: whoever orders the work and will get the invoice. */
+export const weighClients = (findings: Findings, sheet: Sheet): Candidate<string>[] =>
+  ranked([...labelledNames(sheet), ...issuingNames(findings, sheet)]).filter(
     ({ value }) => bareName(value) && !isSameParty(value, findings.context.business.name),
   );
-}

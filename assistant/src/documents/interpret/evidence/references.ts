@@ -3,7 +3,7 @@ import type { Findings } from '../candidates';
 import { isAddress } from '../candidates/addresses';
 import type { Reference } from '../candidates/references';
 import { cellOf } from '../layout/neighbours';
-import { heightOf, overlap } from '../layout/span';
+import { overlap, typeSizeOf } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import type { ReferenceLabel } from '../words/references';
 import { countDigits, countLetters, countWords } from '../words/spelling';
@@ -52,6 +52,8 @@ const WEIGHTS = {
   labelledOtherwise: -3,
 };
 
+const SERIAL = /^\p{Lu}{1,4}[/-]?\d|\d[/-]\d{3}/u;
+const AMERICAN_PHONE = /^(?:\d{3}-)?\d{3}-\d{4}$/;
 /** A job's number, as the team gives it to suppliers. */
 export const JOB_NUMBER = /(?<![\p{L}\d-])J ?- ?\d{4,}\b/u;
 
@@ -119,13 +121,10 @@ export function weighNumbers({
           byTitle:
             (!strength || kind === 'number') &&
             titles.some(title => Math.abs(row.index - title.row.index - 0.5) < 2),
-          serial:
-            countDigits(text) > 2 &&
-            /^\p{Lu}{1,4}[/-]?\d|\d[/-]\d{3}/u.test(text) &&
-            !/^(?:\d{3}-)?\d{3}-\d{4}$/.test(text),
+          serial: countDigits(text) > 2 && SERIAL.test(text) && !AMERICAN_PHONE.test(text),
           repeated: references.some(other => other.text === text && other.row !== row),
           early: share(1 - row.index / 30),
-          largeType: share(2 * (heightOf(reference.rect) / usualHeight - 1)),
+          largeType: share(2 * (typeSizeOf([reference]) / usualHeight - 1)),
           short:
             context.docType === 'receipt'
               ? 2 * Number(countDigits(text) < 4)
