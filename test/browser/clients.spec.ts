@@ -1,3 +1,4 @@
+import { dateIn } from '@vanclerk/core';
 import { newEmail } from '../support/testServer';
 import { enterCode, expect, test } from './support/fixtures';
 
@@ -76,6 +77,10 @@ test('acceptance check 2: a request becomes a quote of 110.00, and that a schedu
     { status: 'accepted', totalMinor: 11000 },
   ]);
   expect((await admin.get<any>('/requests')).items).toMatchObject([{ status: 'converted' }]);
+
+  const [{ start }] = (await admin.get<any>('/jobs')).items;
+  await page.goto(`schedule?date=${dateIn(start, 'America/New_York')}`);
+  await expect(page.getByRole('button', { name: /^Heater leaking, .*Scheduled/ })).toBeVisible();
 });
 
 test('offline, a call from a new client becomes a quote with a part, labour and a discount', async ({

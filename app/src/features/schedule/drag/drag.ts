@@ -27,9 +27,6 @@ interface DragState {
   target?: Target;
 }
 
-/** The click that ends a drag in a browser is no tap. */
-const AFTER_DRAG_MS = 150;
-
 /** One drag at a time. Only the ghost follows the pointer; nothing else draws until the target changes. */
 export class Drag {
   readonly state = createStore<DragState>(() => ({}));
@@ -37,9 +34,10 @@ export class Drag {
   readonly position = new Animated.ValueXY();
   pointer: Spot = { x: 0, y: 0 };
   onDrop?: (dragged: Dragged, target: Target) => void;
-  private endedAt = 0;
+  private swallowsTaps = false;
 
   begin(dragged: Dragged, pointer: Spot): void {
+    this.swallowsTaps = true;
     this.zones.forEach(zone => zone.measure());
     this.pointer = pointer;
     this.position.setValue(pointer);
@@ -59,7 +57,8 @@ export class Drag {
   end(isCancelled: boolean): void {
     const { dragged, target } = this.state.getState();
     if (dragged) {
-      this.endedAt = Date.now();
+      // A browser's click comes right after the drag that it ends, before any timer.
+      setTimeout(() => (this.swallowsTaps = false));
       this.state.setState({}, true);
     }
     if (dragged && target && !isCancelled) {
@@ -68,7 +67,7 @@ export class Drag {
   }
 
   unlessDragged(tap: () => void): void {
-    if (!this.state.getState().dragged && Date.now() - this.endedAt > AFTER_DRAG_MS) {
+    if (!this.swallowsTaps) {
       tap();
     }
   }
