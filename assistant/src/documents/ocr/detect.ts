@@ -10,12 +10,12 @@ import { THREADS } from './threads';
 
 /** The detector takes sides that are multiples of this. */
 const GRID = 32;
-const FIRST_LOOK_PIXELS = 600_000;
+const FIRST_LOOK_PIXELS = 700_000;
 const CLOSER_LOOK_PIXELS = 4_000_000;
 const WIDEST_VIEW = 2560;
 const MOST_ZOOM = 2.5;
 /** The detector's memory grows with its input, so a larger view is taken in slices. */
-const SLICE_PIXELS = 700_000;
+const SLICE_PIXELS = 770_000;
 const SLICE_OVERLAP = GRID;
 /** In the detector's pixels. Thinner lines run together, and single digits go missing. */
 const THINNEST_LINE = 17;

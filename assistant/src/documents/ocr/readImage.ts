@@ -12,7 +12,7 @@ import { withWords } from './words';
 
 const TRIAL_LINES = 4;
 const TRIAL_ASPECT = 5;
-const LEAST_STRETCH = 0.7;
+const LEAST_STRETCH = 0.8;
 const MOST_STRETCH = 1.6;
 /** Below this mean confidence a line is a barcode, a crease or the grain of a table. */
 const NOISE_BELOW = 0.5;

@@ -4,8 +4,10 @@ import type { GreyImage } from './greyImage';
 import { readStrip, type ReadStrip } from './recognise';
 
 /** In a strip's pixels. Wider characters only cost time; narrower ones start to go missing. */
-export const BEST_PITCH = 18;
-const NARROWEST_PITCH = 13.5;
+export const BEST_PITCH = 19;
+const NARROWEST_PITCH = 15;
+/** Length over thickness. Squeezed, a lone amount loses its point, and small print its letters. */
+const MAY_SQUEEZE = { from: 5, to: 25 };
 /** Against the page's usual line. */
 const HEADLINE_FROM = 1.25;
 const SURE_FROM = 0.97;
@@ -24,10 +26,13 @@ export interface Print {
 
 /** Reads a line, and once more if its letters were cramped or may have been cut off. */
 export async function readLine(image: GreyImage, band: Band, usual: Print): Promise<ReadStrip> {
-  const first = await readStrip(image, band, usual.stretch);
+  const aspect = band.length / band.thickness;
+  const maySqueeze = aspect >= MAY_SQUEEZE.from && aspect <= MAY_SQUEEZE.to;
+  const stretch = maySqueeze ? usual.stretch : Math.max(1, usual.stretch);
+  const first = await readStrip(image, band, stretch);
   const pitch = pitchIn(first);
   if (pitch && pitch < NARROWEST_PITCH) {
-    return readStrip(image, band, (usual.stretch * BEST_PITCH) / pitch);
+    return readStrip(image, band, (stretch * BEST_PITCH) / pitch);
   }
   if (band.thickness < HEADLINE_FROM * usual.thickness || meanConfidence(first) >= SURE_FROM) {
     return first;

@@ -18,6 +18,8 @@ const SPACES = [
   { width: 0.7, likelihood: 0.03 },
   { width: 0.8, likelihood: 0.003 },
 ];
+/** A decimal point leaves as much bare paper as a space. */
+const SPACE_AT_POINT_FROM = 0.3;
 
 /** Parts the characters of a page's lines into words. */
 export function withWords(lines: ReadStrip[]): TextLine[] {
@@ -42,12 +44,11 @@ function toWords(characters: Character[], gaps: number[]): Span[] {
   const reach = pitchOf(characters) / 2;
   const words: Span[] = [];
   characters.forEach((character, index) => {
-    const { text, confidence, spaceBefore } = character;
+    const { text, confidence } = character;
     const start = Math.max(0, middleOf(character) - reach);
     const end = Math.min(1, middleOf(character) + reach);
-    const gap = gaps[index] ?? 0;
     const word = words.at(-1);
-    if (!word || SPACES.some(space => gap >= space.width && spaceBefore >= space.likelihood)) {
+    if (!word || startsWord(character, gaps[index] ?? 0, word)) {
       words.push({ text, confidence, start: Math.max(start, word?.end ?? 0), end });
     } else {
       word.text += text;
@@ -56,4 +57,11 @@ function toWords(characters: Character[], gaps: number[]): Span[] {
     }
   });
   return words;
+}
+
+function startsWord({ text, spaceBefore }: Character, gap: number, before: Span): boolean {
+  if (/\d[.,]\d?$/.test(before.text + text) && spaceBefore < SPACE_AT_POINT_FROM) {
+    return false;
+  }
+  return SPACES.some(space => gap >= space.width && spaceBefore >= space.likelihood);
 }
