@@ -48,6 +48,7 @@ export function createCaller(app: FastifyInstance, token?: string) {
     get: <Result = Saved>(url: string) => call<Result>('GET', url),
     post: <Result = Saved>(url: string, body: object = {}) => call<Result>('POST', url, body),
     patch: <Result = Saved>(url: string, body: object) => call<Result>('PATCH', url, body),
+    put: (url: string, body: object) => call<null>('PUT', url, body),
     delete: (url: string) => call<null>('DELETE', url),
     upload: (fields: Record<string, string>, ...files: NamedFile[]) =>
       call<Attachment & AttachmentLinks>('POST', '/attachments', uploadForm(fields, files)),

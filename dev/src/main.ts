@@ -10,6 +10,7 @@ import { watchBrowserApp } from './browserBuild';
 import { DATABASE_URL, ensureDatabase } from './database';
 import { seedIfEmpty } from './demo';
 import { TEAM } from './demo/team';
+import { localGateway } from './gateway';
 import { openInbox } from './mail/inbox';
 import { inboxPage } from './mail/inboxPage';
 
@@ -28,6 +29,7 @@ await runProcess(async () => {
     MAIL_FROM: 'Vanclerk <hello@vanclerk.example>',
     APP_SECRET: 'a secret for local development only',
     PUBLIC_URL: `http://${host}:${port}`,
+    CARD_GATEWAY_URL: `http://${host}:${port + 1}/gateway`,
     MEDIA_DIR: process.env.MEDIA_DIR || path.join(DATA, 'media'),
     HOST: host,
     PORT: String(port),
@@ -35,13 +37,16 @@ await runProcess(async () => {
   });
   await ensureDatabase(settings.databaseUrl);
 
+  const appUrl = `${settings.publicUrl}/app`;
+  const standIns = fastify()
+    .register(inboxPage, { inbox, appUrl })
+    .register(localGateway, { prefix: '/gateway' });
+  const standInsUrl = await standIns.listen({ host, port: port + 1 });
+
   const appDir = path.join(DATA, 'app');
   const server = await startServer(realParts(settings, { appDir }));
   await Promise.all([seedIfEmpty(server.app.services), watchBrowserApp(appDir)]);
 
-  const appUrl = `${settings.publicUrl}/app`;
-  const standIns = fastify().register(inboxPage, { inbox, appUrl });
-  const standInsUrl = await standIns.listen({ host, port: port + 1 });
   const bundler = metro
     ? spawn('npm start --workspace app', { stdio: 'inherit', shell: true })
     : null;

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { createImaging, createReader } from '@vanclerk/assistant/documents';
+import { createHyperswitch } from './features/cards/hyperswitch';
 import type { ServerParts } from './services';
 import { createDiskFiles } from './services/files';
 import { createSmtpMailer } from './services/mailer';
@@ -13,6 +14,7 @@ export const realParts = (settings: Settings, given: Partial<ServerParts> = {}):
   // These two start processes, so they are made only when needed.
   imaging: given.imaging ?? createImaging(),
   reader: given.reader ?? createReader(settings.runsTasks ? {} : { processes: 0 }),
+  cardGateway: settings.cardGatewayUrl ? createHyperswitch(settings.cardGatewayUrl) : null,
   clock: () => new Date().toISOString(),
   appDir: path.resolve(import.meta.dirname, '../../app/dist'),
   ...given,

@@ -90,6 +90,8 @@ export function draftInvoice(
     dueDate: dueDate ?? dueByTerms(books.business, today),
     isDueDateChosen: dueDate !== undefined,
     sentAt: null,
+    mailing: null,
+    checkout: null,
     voidedAt: null,
     replacesId: replaced?.id ?? null,
     replacedById: null,

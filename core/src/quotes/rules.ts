@@ -29,6 +29,7 @@ export const blankQuote = (business: Pick<Business, 'defaultTaxRate'>, today: Ca
     status: 'draft',
     validUntil: addDays(today, VALID_FOR_DAYS),
     sentAt: null,
+    mailing: null,
   }) satisfies Partial<Quote>;
 
 /** The client hasn't answered, so it can still be changed. */

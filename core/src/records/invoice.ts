@@ -1,4 +1,6 @@
 import * as z from 'zod';
+import { checkoutSchema } from '../cards/schemas';
+import { mailingSchema } from '../delivery/mailing';
 import { LIMITS } from '../limits';
 import * as field from '../rules/fields';
 import { lineSchema, newLineSchema } from './line';
@@ -43,6 +45,8 @@ export const invoiceSchema = z.strictObject({
   /** Otherwise the payment terms count from the day that the draft is issued. */
   isDueDateChosen: z.boolean(),
   sentAt: field.instant.nullable(),
+  mailing: mailingSchema.nullable(),
+  checkout: checkoutSchema.nullable(),
   voidedAt: field.instant.nullable(),
   /** The two ends of a correction. */
   replacesId: field.id.nullable(),

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { mailingSchema } from '../delivery/mailing';
 import { LIMITS } from '../limits';
 import * as field from '../rules/fields';
 import { placeSchema } from './client';
@@ -21,6 +22,7 @@ export const quoteSchema = z.strictObject({
   status: z.enum(QUOTE_STATUSES),
   validUntil: field.date,
   sentAt: field.instant.nullable(),
+  mailing: mailingSchema.nullable(),
 });
 
 export const quotePatchSchema = placeSchema

@@ -2,6 +2,7 @@ import { addDays, dateIn, fromWallClock, shift } from '@vanclerk/core';
 import { buildServer } from '@vanclerk/server/buildServer';
 import { businesses } from '@vanclerk/server/features/businesses/model';
 import type { Services } from '@vanclerk/server/services/index';
+import { seedCards } from './cards';
 import { seedClients } from './clients';
 import type { Demo } from './demo';
 import { seedDrafts } from './drafts';
@@ -19,6 +20,7 @@ const FOUNDED_DAYS_AGO = 240;
 const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   // One line a feature.
   seedSettings,
+  seedCards,
   seedClients,
   seedParts,
   seedQuotes,

@@ -21,6 +21,10 @@ export async function openInbox(): Promise<Inbox> {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, done) {
+      // So that a refused address can be tried out.
+      done(address.endsWith('.invalid') ? new Error('No such mailbox') : null);
+    },
     onData(stream, { envelope }, done) {
       simpleParser(stream).then(mail => {
         mails.push(...envelope.rcptTo.map(({ address }) => ({ ...mail, recipient: address })));

@@ -2,7 +2,9 @@ import type { Feature } from '../records/feature';
 import { accountFeature } from './accounts/routes';
 import { attachmentFeature } from './attachments/routes';
 import { businessFeature } from './businesses/routes';
+import { cardFeature } from './cards/routes';
 import { clientFeature } from './clients/routes';
+import { deliveryFeature } from './delivery/routes';
 import { draftFeature } from './drafts/routes';
 import { expenseFeature } from './expenses/routes';
 import { exportFeature } from './exports/routes';
@@ -14,6 +16,7 @@ import { jobFeature } from './jobs/routes';
 import { memberFeature } from './members/routes';
 import { partFeature } from './parts/routes';
 import { paymentFeature } from './payments/routes';
+import { pdfFeature } from './pdf/routes';
 import { quoteFeature } from './quotes/routes';
 import { requestFeature } from './requests/routes';
 import { syncFeature } from './sync/routes';
@@ -22,7 +25,9 @@ export const features: Feature[] = [
   accountFeature,
   attachmentFeature,
   businessFeature,
+  cardFeature,
   clientFeature,
+  deliveryFeature,
   draftFeature,
   expenseFeature,
   exportFeature,
@@ -34,6 +39,7 @@ export const features: Feature[] = [
   memberFeature,
   partFeature,
   paymentFeature,
+  pdfFeature,
   quoteFeature,
   requestFeature,
   syncFeature,

@@ -3,6 +3,7 @@ import type { Instant } from '@vanclerk/core';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Store } from '../database/store';
 import type { Settings } from '../settings';
+import type { CardGateway } from './cardGateway';
 import type { FileStore } from './files';
 import type { Mailer } from './mailer';
 
@@ -15,6 +16,8 @@ export interface ServerParts {
   files: FileStore;
   imaging: Imaging;
   reader: DocumentReader;
+  /** Null on a server that takes no card payments. */
+  cardGateway: CardGateway | null;
   clock: Clock;
   /** The built browser app. */
   appDir: string;

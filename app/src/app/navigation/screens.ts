@@ -2,6 +2,7 @@ import { can, type Role } from '@vanclerk/core';
 import { attachmentScreens } from '../../features/attachments/screens';
 import { attentionScreens } from '../../features/attention/screens';
 import { captureScreens } from '../../features/capture/screens';
+import { cardScreens } from '../../features/cards/screens';
 import { clientScreens } from '../../features/clients/screens';
 import { draftScreens } from '../../features/drafts/screens';
 import { expenseScreens } from '../../features/expenses/screens';
@@ -21,6 +22,7 @@ const SCREENS: ScreenSpec[] = [
   ...attachmentScreens,
   ...attentionScreens,
   ...captureScreens,
+  ...cardScreens,
   ...clientScreens,
   ...draftScreens,
   ...expenseScreens,

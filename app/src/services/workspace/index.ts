@@ -7,4 +7,5 @@ export * from './useIsOnline';
 export * from './usePreference';
 export * from './useSendFile';
 export * from './useShareFile';
+export * from './useWhenSent';
 export * from './workspace';

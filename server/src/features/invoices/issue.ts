@@ -17,30 +17,42 @@ const partyOf = (
   taxNumber,
 });
 
-async function currentParticulars(
+/** The particulars that a quote has too, as they are now. */
+export async function partiesAndTax(
   { store, business }: BusinessContext,
-  invoice: InvoiceRow,
-  job: JobRow,
-): Promise<Particulars> {
-  const client = await store.get(clients, invoice.clientId);
-  const site = await store.get(sites, job.siteId);
-  const replaced = invoice.replacesId ? await store.get(invoices, invoice.replacesId) : undefined;
-  const rates = business.taxRates.filter(({ rate }) => rate === invoice.taxRate);
+  { clientId, taxRate }: Pick<InvoiceRow, 'clientId' | 'taxRate'>,
+  siteAddress: string | null,
+) {
+  const client = await store.get(clients, clientId);
+  const rates = business.taxRates.filter(({ rate }) => rate === taxRate);
   const tax = rates.find(({ isDefault }) => isDefault) ?? rates[0];
   return {
     business: partyOf(business, business.address),
-    client: partyOf(client, client.billingAddress ?? site.address),
+    client: partyOf(client, client.billingAddress ?? siteAddress),
     logoAttachmentId: business.logoAttachmentId,
-    siteAddress: site.address,
-    jobNumber: job.number,
-    jobTitle: job.title,
-    orderReference: job.orderReference,
-    replacesNumber: replaced?.number ?? null,
     language: client.language ?? business.locale,
     country: business.country,
     currency: business.currency,
     taxName: tax?.name ?? null,
     taxWording: tax?.wording ?? null,
+  };
+}
+
+async function currentParticulars(
+  context: BusinessContext,
+  invoice: InvoiceRow,
+  job: JobRow,
+): Promise<Particulars> {
+  const { store, business } = context;
+  const site = await store.get(sites, job.siteId);
+  const replaced = invoice.replacesId ? await store.get(invoices, invoice.replacesId) : undefined;
+  return {
+    ...(await partiesAndTax(context, invoice, site.address)),
+    siteAddress: site.address,
+    jobNumber: job.number,
+    jobTitle: job.title,
+    orderReference: job.orderReference,
+    replacesNumber: replaced?.number ?? null,
     paymentInstructions: business.paymentInstructions,
   };
 }

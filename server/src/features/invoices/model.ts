@@ -26,6 +26,8 @@ export const invoices: Resource<InvoiceRow> = {
     dueDate: column.date,
     isDueDateChosen: column.flag,
     sentAt: column.instant,
+    mailing: column.json,
+    checkout: column.json,
     voidedAt: column.instant,
     replacesId: column.id,
     replacedById: column.id,

@@ -20,5 +20,6 @@ export const quotes: Resource<QuoteRow> = {
     status: column.text,
     validUntil: column.date,
     sentAt: column.instant,
+    mailing: column.json,
   },
 };

@@ -11,7 +11,17 @@ const TONES = {
   void: 'neutral',
   overdue: 'red',
   refundDue: 'orange',
+  sending: 'neutral',
+  notSent: 'red',
 } as const;
+
+/** An invoice that was issued for an email doesn't say "Sent" before the mail server has taken that. */
+export function shownStatusOf({ status, sentAt, mailing }: Invoice) {
+  if (status === 'sent' && mailing && !sentAt) {
+    return mailing.state === 'queued' ? 'sending' : 'notSent';
+  }
+  return status;
+}
 
 export function InvoiceStatusBadge({ status }: { status: keyof typeof TONES }) {
   const { t } = useTranslation();
@@ -20,6 +30,6 @@ export function InvoiceStatusBadge({ status }: { status: keyof typeof TONES }) {
 
 /** For a row: what calls for action goes before the status. */
 export function InvoiceBadge({ invoice }: { invoice: Invoice }) {
-  const status = isInvoiceOverdue(invoice, useToday()) ? 'overdue' : invoice.status;
+  const status = isInvoiceOverdue(invoice, useToday()) ? 'overdue' : shownStatusOf(invoice);
   return <InvoiceStatusBadge status={invoice.refundDueMinor > 0 ? 'refundDue' : status} />;
 }

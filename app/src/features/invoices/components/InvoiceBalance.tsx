@@ -12,7 +12,7 @@ import { ProgressBar, Row, Stack, Text } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { colors } from '../../../theme';
 import { useInvoiceWords } from '../hooks/useInvoiceWords';
-import { InvoiceStatusBadge } from './InvoiceBadge';
+import { InvoiceStatusBadge, shownStatusOf } from './InvoiceBadge';
 
 export function InvoiceBalance({ invoice }: { invoice: Invoice }) {
   const { t } = useTranslation();
@@ -35,7 +35,7 @@ export function InvoiceBalance({ invoice }: { invoice: Invoice }) {
             {money(isOwed ? balanceOf(invoice) : totalMinor)}
           </Text>
         </View>
-        <InvoiceStatusBadge status={status} />
+        <InvoiceStatusBadge status={shownStatusOf(invoice)} />
       </Row>
       {(isOwed || status === 'paid') && (
         <>

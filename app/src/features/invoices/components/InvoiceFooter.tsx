@@ -27,6 +27,7 @@ export function InvoiceFooter({ invoice, actions }: { invoice: Invoice; actions:
   }
   return isOwed ? (
     <Footer>
+      <Button {...actions.takeCard} variant="secondary" />
       <Button {...recordPayment} />
     </Footer>
   ) : null;

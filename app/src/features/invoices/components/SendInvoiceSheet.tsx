@@ -1,26 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Sheet } from '../../../shared/components';
-import { useAction } from '../../../shared/hooks/useAction';
+import { SendSheet } from '../../delivery';
 import type { OpenInvoice } from '../hooks/useInvoices';
 import { useInvoiceWords } from '../hooks/useInvoiceWords';
+import { issuedWith, now } from '../previews';
 
-interface SendInvoiceSheetProps extends OpenInvoice {
-  visible: boolean;
-  onClose(): void;
-}
-
-export function SendInvoiceSheet({ invoice, billing, ...sheet }: SendInvoiceSheetProps) {
+export function SendInvoiceSheet({
+  invoice,
+  billing: { books },
+  onClose,
+}: OpenInvoice & { onClose(): void }) {
   const { t } = useTranslation();
   const { subjectOf } = useInvoiceWords();
-  const markSent = useAction(() => billing.markSent(invoice).finally(sheet.onClose));
+  const issued = issuedWith(invoice, books.paymentsOf(invoice), books);
   return (
-    <Sheet {...sheet} title={t('invoices.send')} subtitle={subjectOf(invoice)}>
-      <Button
-        label={t('invoices.markSent')}
-        disabled={invoice.status !== 'draft'}
-        busy={markSent.busy}
-        onPress={markSent.run}
-      />
-    </Sheet>
+    <SendSheet
+      title={t('invoices.send')}
+      subtitle={subjectOf(invoice)}
+      record={invoice}
+      whenQueued={issued}
+      whenSent={{ ...issued, sentAt: invoice.sentAt ?? now() }}
+      onClose={onClose}
+    />
   );
 }

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm, useToast, type MenuAction } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
 import type { ScreenProps } from '../../../shared/navigation';
+import { useCardPayment } from '../../cards';
+import { usePdf } from '../../delivery';
 import type { OpenInvoice } from './useInvoices';
 
 /** What the buttons of an invoice's screen do, and its menu. */
@@ -12,6 +14,8 @@ export function useInvoiceActions({ invoice, billing }: OpenInvoice) {
   const navigation = useNavigation<ScreenProps<'Invoice'>['navigation']>();
   const confirm = useConfirm();
   const toast = useToast();
+  const pdf = usePdf(invoice);
+  const takeCard = useCardPayment(invoice);
   const { id, status, paidMinor } = invoice;
 
   const issuing = useAction(async (sheet: 'send' | 'payment') => {
@@ -40,6 +44,13 @@ export function useInvoiceActions({ invoice, billing }: OpenInvoice) {
   };
   const isIssued = status !== 'draft' && status !== 'void';
   const menu: (MenuAction | false)[] = [
+    pdf.preview,
+    status === 'draft' &&
+      invoice.totalMinor > 0 && {
+        ...takeCard,
+        icon: 'card-outline',
+        subtitle: t('cards.issuesDraft'),
+      },
     isIssued && send,
     isIssued && {
       icon: 'create-outline',
@@ -61,6 +72,8 @@ export function useInvoiceActions({ invoice, billing }: OpenInvoice) {
     menu,
     edit,
     send,
+    share: pdf.share,
+    takeCard,
     recordPayment: () => issuing.run('payment'),
     markRefunded: () => navigation.setParams({ sheet: 'refund' }),
   };

@@ -8,7 +8,9 @@ import {
   Stack,
 } from '../../../shared/components';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { CheckoutNotice } from '../../cards';
 import { PlaceSection } from '../../clients';
+import { MailingNotice } from '../../delivery';
 import { DraftNotices } from '../components/DraftNotices';
 import { InvoiceBalance } from '../components/InvoiceBalance';
 import { InvoiceDetails } from '../components/InvoiceDetails';
@@ -43,8 +45,10 @@ function InvoiceView({ open, navigation, route }: ScreenProps<'Invoice'> & { ope
 
   const headerActions = (
     <>
-      {isDraft && (
+      {isDraft ? (
         <HeaderAction icon="create-outline" label={t('common.edit')} onPress={actions.edit} />
+      ) : (
+        <HeaderAction {...actions.share} />
       )}
       <ActionMenu title={titleOf(invoice)} actions={actions.menu} />
     </>
@@ -70,6 +74,14 @@ function InvoiceView({ open, navigation, route }: ScreenProps<'Invoice'> & { ope
           <>
             <Stack padding="lg" gap="md">
               <InvoiceBalance invoice={invoice} />
+              <CheckoutNotice invoice={invoice} />
+              {invoice.mailing && invoice.status !== 'void' && (
+                <MailingNotice
+                  recordId={invoice.id}
+                  mailing={invoice.mailing}
+                  onRetry={actions.send.onPress}
+                />
+              )}
               {isDraft ? (
                 <DraftNotices {...open} onEdit={actions.edit} />
               ) : (
@@ -87,7 +99,7 @@ function InvoiceView({ open, navigation, route }: ScreenProps<'Invoice'> & { ope
           </>
         }
       />
-      <SendInvoiceSheet {...open} visible={sheet === 'send'} onClose={closeSheet} />
+      {sheet === 'send' && <SendInvoiceSheet {...open} onClose={closeSheet} />}
       {(sheet === 'payment' || sheet === 'refund') && (
         <RecordPaymentSheet {...open} kind={sheet} onClose={closeSheet} />
       )}

@@ -8,9 +8,11 @@ import {
   HeaderAction,
   Screen,
   Section,
+  Stack,
 } from '../../../shared/components';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
 import { PlaceSection } from '../../clients';
+import { MailingNotice, usePdf } from '../../delivery';
 import { JobRow, useJobWords } from '../../jobs';
 import { LineItems } from '../../lines';
 import { RequestRow } from '../../requests';
@@ -36,6 +38,7 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
   const { titleOf, placeOf } = useQuoteWords();
   const { windowOf } = useJobWords();
   const actions = useQuoteActions(quote);
+  const pdf = usePdf(quote);
   const request = useCollection('requests').get(quote.requestId);
   const [job] = useCollection('jobs').where('quoteId', quote.id);
   const send = () => navigation.setParams({ sheet: 'send' });
@@ -45,10 +48,12 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
       {isOpenQuote(quote) && (
         <HeaderAction icon="create-outline" label={t('common.edit')} onPress={actions.edit} />
       )}
+      {quote.status !== 'draft' && <HeaderAction {...pdf.share} />}
       <ActionMenu
         title={titleOf(quote)}
         actions={[
-          quote.status === 'sent' && {
+          pdf.preview,
+          (quote.status === 'sent' || quote.status === 'accepted') && {
             icon: 'paper-plane-outline',
             label: t('quotes.sendAgain'),
             onPress: send,
@@ -89,6 +94,11 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
         left={
           <>
             <QuoteSteps status={quote.status} />
+            {quote.mailing && (
+              <Stack padding="lg">
+                <MailingNotice recordId={quote.id} mailing={quote.mailing} onRetry={send} />
+              </Stack>
+            )}
             <LineItems lines={quote.lines} taxRate={quote.taxRate} />
           </>
         }
@@ -105,11 +115,9 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
           </>
         }
       />
-      <SendQuoteSheet
-        quote={quote}
-        visible={route.params.sheet === 'send'}
-        onClose={() => navigation.setParams({ sheet: undefined })}
-      />
+      {route.params.sheet === 'send' && (
+        <SendQuoteSheet quote={quote} onClose={() => navigation.setParams({ sheet: undefined })} />
+      )}
     </Screen>
   );
 }

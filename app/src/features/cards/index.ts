@@ -1,0 +1,2 @@
+export * from './components/CheckoutNotice';
+export * from './hooks/useCardPayment';

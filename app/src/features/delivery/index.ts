@@ -1,0 +1,3 @@
+export * from './components/MailingNotice';
+export * from './components/SendSheet';
+export * from './hooks/usePdf';

@@ -1,0 +1,2 @@
+ALTER TABLE quotes ADD mailing jsonb;
+ALTER TABLE invoices ADD mailing jsonb;

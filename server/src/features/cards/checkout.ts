@@ -1,0 +1,97 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import { amountToCharge, assertCan, Refusal, shift, translator } from '@vanclerk/core';
+import type { FastifyRequest } from 'fastify';
+import { Op } from 'sequelize';
+import { readAs, type BusinessContext, type MemberContext } from '../../records/context';
+import { getVisible } from '../../records/visibility';
+import { writeAsMember } from '../../records/write';
+import { detailsOnIssue, issueInvoice } from '../invoices/issue';
+import { invoices, type InvoiceRow } from '../invoices/model';
+import { cardKeys, checkouts, type CheckoutRow } from './model';
+import { unsealKey } from './sealing';
+import { askGateway } from './setup';
+import { queueCheck } from './watch';
+
+const MINUTES_OPEN = 30;
+/** Time enough to find a card and type it in. */
+const MINUTES_TO_PAY = 5;
+
+const usableCheckout = async ({ store, now }: BusinessContext, { checkout }: InvoiceRow) =>
+  checkout &&
+  store.findOne(checkouts, {
+    id: checkout.id,
+    state: 'open',
+    expiresAt: { [Op.gt]: shift(now, MINUTES_TO_PAY, 'minute') },
+  });
+
+async function openAtGateway(context: MemberContext, invoice: InvoiceRow) {
+  const { services, store, business, member, now } = context;
+  const amountMinor = amountToCharge(invoice);
+  const { sealedKey } = (await store.findOne(cardKeys, {})) ?? {};
+  if (!sealedKey) {
+    throw new Refusal('invalid', 'cards.rules.notSetUp');
+  }
+  const { language } = invoice.particulars ?? (await detailsOnIssue(context, invoice)).particulars;
+  const id = randomUUID();
+  const reference = `pay_${randomBytes(13).toString('hex')}`;
+  const url = await askGateway(services, gateway =>
+    gateway.openCheckout(unsealKey(context, sealedKey), {
+      reference,
+      amountMinor,
+      currency: business.currency,
+      seller: business.name,
+      description: translator(language)('invoices.numbered', { number: invoice.number ?? '' }),
+      language,
+      minutesOpen: MINUTES_OPEN,
+      returnUrl: `${services.settings.publicUrl}/checkouts/${id}`,
+    }),
+  );
+  return {
+    id,
+    invoiceId: invoice.id,
+    amountMinor,
+    state: 'open',
+    reference,
+    url,
+    sealedKey,
+    expiresAt: shift(now, MINUTES_OPEN, 'minute'),
+    createdBy: member.id,
+  } as const;
+}
+
+/**
+ * The invoice's open checkout, or a new one. The gateway is called before the business is locked.
+ * If the write then fails, nobody has learnt the checkout's address, so it lapses unpaid.
+ */
+export async function startCheckout(
+  request: FastifyRequest,
+  invoiceId: string,
+): Promise<CheckoutRow> {
+  assertCan(request.member.role, 'invoices.manage');
+  const reading = await readAs(request.server.services, request.member);
+  const before = await getVisible(reading, invoices, invoiceId);
+  const usable = await usableCheckout(reading, before);
+  if (usable) {
+    return usable;
+  }
+  const opened = await openAtGateway(reading, before);
+
+  const checkoutId = await writeAsMember(request, 'invoices.manage', async context => {
+    const { store } = context;
+    const invoice = await store.get(invoices, invoiceId);
+    if (amountToCharge(invoice) !== opened.amountMinor) {
+      throw new Refusal('conflict', 'errors.changedMeanwhile');
+    }
+    const quicker = await usableCheckout(context, invoice);
+    if (quicker) {
+      return quicker;
+    }
+    const checkout = await store.create(checkouts, opened);
+    const { id, amountMinor, state } = checkout;
+    await issueInvoice(context, invoice);
+    await store.update(invoices, invoiceId, { checkout: { id, amountMinor, state } });
+    await queueCheck(store, checkout);
+    return checkout;
+  });
+  return reading.store.get(checkouts, checkoutId);
+}

@@ -1,0 +1,132 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import PDFDocument from 'pdfkit';
+import { oneLine } from './paper';
+
+const { resolve } = createRequire(import.meta.url);
+const inter = (cut: string) =>
+  readFileSync(resolve(`@expo-google-fonts/inter/${cut}/Inter_${cut}.ttf`));
+
+// PDF's built-in fonts lack Ł, and the narrow space in French amounts.
+const FONTS = { regular: inter('400Regular'), bold: inter('600SemiBold') };
+
+const MARGINS = { top: 50, left: 50, right: 50, bottom: 72 };
+
+/** Greys, so that the only colours on the page are those of the business's logo. */
+export const INK = { text: '#1f2937', muted: '#5b6472', rule: '#dfe3e8', band: '#f1f5f9' };
+
+export interface TextStyle {
+  size?: number;
+  bold?: boolean;
+  color?: string;
+  align?: 'left' | 'center' | 'right';
+}
+
+/** A column of the page, measured from the left margin. */
+export interface Span {
+  x: number;
+  width: number;
+}
+
+export type Cell = Span & TextStyle & { text: string };
+
+export const CAPTION: TextStyle = { size: 8, bold: true, color: INK.muted };
+
+export const paragraphsOf = (text: string) =>
+  text
+    .split(/[\r\n]+/)
+    .map(paragraph => paragraph.trim())
+    .filter(Boolean);
+
+/** A PDF that is written from top to bottom. `y` is how far down its last page that has come. */
+export class Pages {
+  readonly pdf: PDFKit.PDFDocument;
+  readonly left = MARGINS.left;
+  readonly width: number;
+  y = MARGINS.top;
+  /** Draws what each new page starts with. */
+  onNewPage: (() => void) | null = null;
+
+  constructor(options: PDFKit.PDFDocumentOptions) {
+    this.pdf = new PDFDocument({ ...options, margins: MARGINS, bufferPages: true });
+    Object.entries(FONTS).forEach(([name, bytes]) => this.pdf.registerFont(name, bytes));
+    this.width = this.pdf.page.width - MARGINS.left - MARGINS.right;
+  }
+
+  get bottom(): number {
+    return this.pdf.page.height - MARGINS.bottom;
+  }
+
+  /** The column of that width at the right margin. */
+  atRight(width: number): Span {
+    return { x: this.width - width, width };
+  }
+
+  widthOf(text: string, style: TextStyle = {}): number {
+    return Math.ceil(this.styled(style).widthOfString(text)) + 1;
+  }
+
+  heightOf(...cells: Cell[]): number {
+    return Math.max(
+      ...cells.map(cell =>
+        this.styled(cell).heightOfString(oneLine(cell.text), { width: cell.width }),
+      ),
+    );
+  }
+
+  /** Turns the page unless this much still fits on it. */
+  makeRoom(height: number): void {
+    if (this.y + height > this.bottom) {
+      this.pdf.addPage();
+      this.y = MARGINS.top;
+      this.onNewPage?.();
+    }
+  }
+
+  /** Writes cells side by side, on one page, and moves below the tallest. */
+  write(...cells: Cell[]): void {
+    const height = this.heightOf(...cells);
+    this.makeRoom(height);
+    cells.forEach(cell => this.place(cell, this.y));
+    this.y += height;
+  }
+
+  /** Writes one cell anywhere on the page. What doesn't fit its height is cut short. */
+  place({ text, x, width, ...style }: Cell, y: number, height = this.pdf.page.height): void {
+    this.styled(style)
+      .fillColor(style.color ?? INK.text)
+      .text(oneLine(text), this.left + x, y, { width, height, align: style.align, ellipsis: true });
+  }
+
+  /** Starts each column at the same height, and moves below the longest. */
+  columns(...columns: (() => void)[]): void {
+    const top = this.y;
+    const ends = columns.map(draw => {
+      this.y = top;
+      draw();
+      return this.y;
+    });
+    this.y = Math.max(...ends);
+  }
+
+  /** Writes cells on a rounded band of colour. */
+  band({ x, width }: Span, color: string, padding: number, ...cells: Cell[]): void {
+    const height = this.heightOf(...cells) + 2 * padding;
+    this.makeRoom(height);
+    this.pdf.roundedRect(this.left + x, this.y, width, height, 4).fill(color);
+    // The gap that follows each line would otherwise push the text off centre.
+    cells.forEach(cell => this.place(cell, this.y + padding + 1));
+    this.y += height;
+  }
+
+  rule(y = this.y): void {
+    this.pdf.rect(this.left, y, this.width, 0.5).fill(INK.rule);
+  }
+
+  private styled({ size = 9.5, bold }: TextStyle) {
+    return this.pdf
+      .font(bold ? 'bold' : 'regular')
+      .fontSize(size)
+      .lineGap(2.5);
+  }
+}
