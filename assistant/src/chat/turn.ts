@@ -2,6 +2,7 @@ import type {
   Business,
   ChatMessage,
   DateRange,
+  Expense,
   ExpenseSum,
   Instant,
   JobBooks,
@@ -9,6 +10,7 @@ import type {
   Member,
   NewChatMessage,
 } from '@vanclerk/core';
+import type { WorldCollection } from './world/records';
 import type { World } from './world/world';
 
 export interface SpendingQuery extends DateRange {
@@ -29,10 +31,27 @@ export interface LookUp {
   books(jobId: string): Promise<JobBooks>;
   /** Of the expenses that the member may see, less refunds. */
   spending(query: SpendingQuery): Promise<ExpenseSum>;
+  /** Each vendor of those expenses, with its latest category. */
+  vendors(): Promise<Pick<Expense, 'vendor' | 'category'>[]>;
+}
+
+/** A message that is read again once its question has an answer. */
+export interface OpenQuestion {
+  message: string;
+  /** The answers so far, each by the slot that it fills. */
+  answers: Record<string, string>;
+  slot: string;
+  /** Any words at all can answer it. */
+  takesText: boolean;
+  choices: string[];
 }
 
 /** Small, plain JSON that one reply hands to the next message. */
-export type ChatMemory = Record<string, unknown>;
+export type ChatMemory = {
+  /** The records just discussed. */
+  subject?: Partial<Record<WorldCollection, string>>;
+  question?: OpenQuestion;
+};
 
 export interface ChatTurn extends NewChatMessage {
   member: Pick<Member, 'id' | 'role' | 'language'>;

@@ -1,0 +1,89 @@
+import { invalid, type ClientPatch } from '@vanclerk/core';
+import { clientMentions, pickClient } from '../find/people';
+import { askFor, askForText } from '../question';
+import type { Span } from '../scan/span';
+import { is, isMark, isUnlisted, type Token } from '../scan/token';
+import type { Reader } from './change';
+import { asName, isWording } from './values';
+
+const STREET_ENDING = /(strasse|str|weg|platz|gasse|allee)$/;
+
+function contactIn(span: Span): ClientPatch {
+  const [phone, email] = (['digits', 'email'] as const).map(
+    kind => span.tokens.findLast(token => token.kind === kind)?.text,
+  );
+  return { ...(phone && { phone }), ...(email && { email }) };
+}
+
+const isCapitalised = (token: Token) => token.from > 0 && /^\p{Lu}/u.test(token.text);
+
+/** A capital shows that "La" or "Will" belongs to the name. */
+const trimName = (span: Span) =>
+  span.trim(
+    token =>
+      (isWording(token) || is(token, 'new', 'name', 'rename', 'change')) &&
+      !(isCapitalised(token) && !is(token, 'name', 'title', 'polite')),
+  );
+
+const beginsAddress = (token: Token) =>
+  /^\d/.test(token.text) || is(token, 'address', 'street') || STREET_ENDING.test(token.key);
+
+export const newClient: Reader = (talk, { span }) => {
+  const noun = span.find('client');
+  const runs = span.between(
+    token =>
+      token === noun ||
+      token.kind === 'digits' ||
+      token.kind === 'email' ||
+      (is(token, 'phone', 'email', 'number', 'polite') && !token.isGuess),
+  );
+  const [first = span.of([]), ...others] = runs.map(trimName).filter(run => !run.isEmpty);
+  const end = first.tokens.find(
+    (token, at) => isMark(token, ',;:(\n-–') || (at > 0 && beginsAddress(token)),
+  );
+  const name = asName(trimName(first.before(end)).text || askForText(talk, 'clientName', span));
+  const address = [first.startingAt(end), ...others]
+    .map(run => run.after(run.find('address')).trim(isWording))
+    .find(run => run.some(beginsAddress) || (run.some(isUnlisted) && span.has('address')))?.text;
+  const id = talk.newId();
+  const sites = address ? [{ id: talk.newId(), address }] : [];
+  talk.newClient = {
+    client: { id, name, phone: null, email: null, archived: false },
+    sites: sites.map(site => ({ ...site, clientId: id })),
+  };
+  return [
+    { kind: 'newClient', values: { id, name, ...contactIn(span), ...(address && { sites }) } },
+  ];
+};
+
+/** What follows "to" or "is now called". */
+function newNameIn(span: Span, oldName: Token | undefined): Span {
+  const rest = span.after(oldName);
+  const link = rest.tokens.find(
+    token =>
+      is(token, 'to', 'as', 'in', 'rename', 'now', 'by', 'for', 'isIt', 'change') ||
+      isMark(token, ':=>'),
+  );
+  return link ? trimName(rest.after(link)) : span.of([]);
+}
+
+export const updateClient: Reader = (talk, { span, about }) => {
+  const contact = contactIn(span);
+  const isRenamed = span.has('rename', 'name') && !contact.phone && !contact.email;
+  const newName = isRenamed
+    ? newNameIn(span, clientMentions(talk, span)[0]?.tokens[0])
+    : span.of([]);
+  const record = pickClient(talk, about.without(newName.tokens));
+  if (isRenamed) {
+    const name = asName(newName.text || askForText(talk, 'clientName', span));
+    return [{ kind: 'client', record, values: { name } }];
+  }
+  if (span.has('address') && span.some(beginsAddress) && span.numbers[0]) {
+    throw invalid('site', 'replies.unsupported');
+  }
+  const ifAny = (values: ClientPatch) => (Object.keys(values).length > 0 ? values : undefined);
+  const missing = span.has('email') ? 'email' : span.has('phone', 'number') ? 'phone' : 'contact';
+  const values =
+    ifAny(contact) ?? askFor(talk, missing, span, answer => ifAny(contactIn(answer)), record);
+  return [{ kind: 'client', record, values }];
+};

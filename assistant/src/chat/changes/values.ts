@@ -1,0 +1,41 @@
+import { toMinor } from '@vanclerk/core';
+import { prefer } from '../find/mentions';
+import type { Span } from '../scan/span';
+import { is, isGlue, isUnlisted, type Token } from '../scan/token';
+import type { Talk } from '../talk';
+
+export const minorOf = ({ business }: Talk, { value }: { value: number }) =>
+  toMinor(value, business.currency);
+
+/** The one number that is a sum of money. Of two that are as likely, neither. */
+export function amountIn(talk: Talk, span: Span): number | undefined {
+  const tests: ((number: Token) => unknown)[] = [
+    number => !is(span.next(number, isGlue), 'tax') && !is(span.previous(number), 'tax', 'number'),
+    number => number.isMoney,
+    number => /[.,]\d\d$/.test(number.text),
+    number => !isUnlisted(span.next(number)) && !is(span.next(number), 'unit', 'times'),
+  ];
+  const [amount, another] = tests.reduce((left, test) => prefer(left, test), span.numbers);
+  return amount && !another ? minorOf(talk, amount) : undefined;
+}
+
+export const capitalised = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** A name that was typed without any capitals gets them. */
+export const asName = (text: string) =>
+  text === text.toLowerCase() ? text.replace(/^\p{L}+|\p{L}{3,}/gu, capitalised) : text;
+
+/** Words that only give the order, at either end of free text. */
+export const isWording = (token: Token) =>
+  (isGlue(token) && !/[()]/.test(token.text)) ||
+  (is(token, 'create', 'add', 'put', 'book', 'greeting') && !token.isGuess);
+
+/** What is left of a command once its pieces are taken out, as it was typed. */
+export const freeText = (span: Span, isTaken: (token: Token) => boolean) =>
+  capitalised(
+    span
+      .between(isTaken)
+      .map(run => run.trim(isWording).text)
+      .filter(Boolean)
+      .join(', '),
+  );

@@ -1,0 +1,161 @@
+import {
+  addQuantities,
+  canMoveJob,
+  invalid,
+  isOpenJob,
+  JOB_STEPS,
+  type JobStatus,
+} from '@vanclerk/core';
+import { isUnderway, pickJob } from '../find/jobs';
+import { likenessOf } from '../find/mentions';
+import { partsUsedIn, pickPart, type PartMention } from '../find/parts';
+import { askFor, askForText, plainChoice } from '../question';
+import type { Span } from '../scan/span';
+import { countOf, is, isGlue, type Token } from '../scan/token';
+import type { Sense } from '../words/senses';
+import { LIKENESS } from '../world/nameIndex';
+import type { Reader } from './change';
+import { minorOf } from './values';
+
+/** Of two that are named, the first here is meant: "arrived and finished". */
+const STATUSES: [Sense, JobStatus][] = [
+  ['cancel', 'cancelled'],
+  ['reopen', 'in_progress'],
+  ['done', 'completed'],
+  ['started', 'in_progress'],
+  ['enRoute', 'en_route'],
+  ['scheduled', 'scheduled'],
+];
+
+export function jobStatusIn(span: Span): JobStatus | undefined {
+  const [first, second] = span.tokens.filter(token => !isGlue(token));
+  // "Done 2 hours at Lee's" says what was done, not that the job is.
+  const stated = span.only(
+    token =>
+      !(token === first && second?.minutes && span.next(first) === second) &&
+      !(is(token, 'away') && span.names('members')) &&
+      !(is(span.previous(token), 'from') && span.has('to')),
+  );
+  return STATUSES.find(([sense]) => stated.has(sense))?.[1];
+}
+
+/** Time spent on the work, unlike "in 20 minutes" or "an hour late". */
+export function workedMinutes(span: Span): number | undefined {
+  const isWorked = (token: Token) =>
+    !is(span.previous(token), 'ago') &&
+    !(is(span.previous(token), 'in') && !span.has('put', 'add', 'done')) &&
+    !is(
+      span.next(token, other => is(other, 'of')),
+      'ago',
+      'later',
+      'earlier',
+      'overdue',
+    );
+  const length = span.tokens.find(token => token.minutes !== undefined && isWorked(token));
+  const { clock = 0, untilClock } = span.tokens.find(token => token.untilClock) ?? {};
+  const isTravelling = span.has('enRoute') && !span.has('add', 'put', 'labour');
+  const byClock =
+    untilClock && span.has('labour', 'use') && !span.has('move', 'change', 'book')
+      ? untilClock - clock
+      : undefined;
+  return isTravelling ? undefined : (length?.minutes ?? byClock);
+}
+
+export function workedHours(span: Span): number | undefined {
+  const minutes = workedMinutes(span);
+  return minutes === undefined ? undefined : addQuantities(minutes / 60);
+}
+
+export const addNote: Reader = (talk, { span, about }) => {
+  const job = pickJob(talk, about, isOpenJob, isUnderway);
+  return [{ kind: 'note', job, text: span.text || askForText(talk, 'note', about) }];
+};
+
+function refuseRemoval(span: Span): void {
+  if (
+    span.some(token => is(token, 'remove') && !is(span.previous(token), 'done')) ||
+    /(^|\s)[-−]\d/.test(span.text)
+  ) {
+    throw invalid('qty', 'replies.unsupported');
+  }
+}
+
+export const addLabour: Reader = (talk, { span, about }) => {
+  refuseRemoval(span);
+  const job = pickJob(talk, about, isOpenJob, isUnderway);
+  const rate = span.numbers.find(
+    number =>
+      number.isMoney ||
+      is(span.next(number), 'each') ||
+      is(
+        span.previous(number, token => is(token, 'of')),
+        'rate',
+        'each',
+      ) ||
+      (is(span.previous(number), 'at', 'to') && number.clock === undefined),
+  );
+  const hoursIn = (words: Span) => workedHours(words) ?? words.without([rate]).numbers[0]?.value;
+  const qty = hoursIn(span) ?? askFor(talk, 'hours', span, hoursIn);
+  return [
+    {
+      kind: 'line',
+      job,
+      values: { kind: 'labour', qty, ...(rate && { unitPriceMinor: minorOf(talk, rate) }) },
+    },
+  ];
+};
+
+/** "Fitted the thermostat" is one. "Some valves" and "copper pipe 15 mm" need a number. */
+const isOne = ({ tokens }: PartMention, span: Span, name: string) =>
+  !span.has('some', 'unit') &&
+  !/\b(per|par|pro|por|au) m/i.test(name) &&
+  tokens.every(token => likenessOf(token, 'parts') !== LIKENESS.inflected);
+
+export const addPart: Reader = (talk, { span, about }) => {
+  refuseRemoval(span);
+  const job = pickJob(talk, about, isOpenJob, isUnderway);
+  const mentions = partsUsedIn(talk, span);
+  const price = span.numbers.find(
+    number =>
+      (number.isMoney ||
+        (is(span.previous(number), 'at', 'each') && number.clock === undefined) ||
+        is(span.next(number), 'each')) &&
+      mentions.every(({ count, tokens }) => count !== number && !tokens.includes(number)),
+  );
+  return (mentions[0] ? mentions : [undefined]).map(mention => {
+    const { id: partId, name } = pickPart(talk, span, mention);
+    const qty =
+      countOf(mention ? mention.count : span.numbers[0]) ??
+      (mention && isOne(mention, span, name)
+        ? 1
+        : askFor(
+            talk,
+            'quantity',
+            span.of(mention?.tokens ?? []),
+            ({ numbers, tokens }) => countOf(numbers[0] ?? tokens[0]),
+            { name },
+          ));
+    return {
+      kind: 'line',
+      job,
+      values: {
+        kind: 'part',
+        partId,
+        qty,
+        ...(price && !mentions[1] && { unitPriceMinor: minorOf(talk, price) }),
+      },
+    };
+  });
+};
+
+export const setJobStatus: Reader = (talk, { span, about }) => {
+  const stated = jobStatusIn(span);
+  const job = span.has('reopen')
+    ? pickJob(talk, about, ({ status }) => status === 'completed')
+    : pickJob(talk, about, isOpenJob, stated === 'completed' ? isUnderway : undefined);
+  const choices = JOB_STEPS.filter(step => canMoveJob(job, step, talk.member.role)).map(step =>
+    plainChoice(talk.t(`jobs.status.${step}`)),
+  );
+  const status = stated ?? askFor(talk, 'status', span, jobStatusIn, { choices });
+  return [{ kind: 'job', record: job, values: { status } }];
+};

@@ -1,0 +1,91 @@
+import { LINKED_ENTITIES, type ChatChoice } from '@vanclerk/core';
+import { captionOf } from '../captions';
+import { Question, slotOf } from '../question';
+import type { Span } from '../scan/span';
+import { is, isUnknown, isUnlisted } from '../scan/token';
+import type { Talk } from '../talk';
+import type { Known, WorldCollection } from '../world/records';
+import type { Shelves } from '../world/world';
+
+const MOST_CHOICES = 6;
+
+interface Search<Item> {
+  /** The records that some words name. `among` is given when they answer a question about those. */
+  find(span: Span, among?: Item[]): Item[];
+  /** What is meant where nothing is named. */
+  implied?: Item;
+  /** What to offer where nothing is named or implied. */
+  likely?(): Item[];
+}
+
+/** It names someone or something that the member has no record of, so "this one" isn't meant. */
+export const namesStranger = (span: Span) =>
+  span.some(token => {
+    if (token.kind === 'code' || (isUnlisted(token) && token.names?.clients?.[0]?.likeness === 1)) {
+      return token.names && !token.names.parts;
+    }
+    const [before, after] = [span.previous(token), span.next(token)];
+    const isIntroduced =
+      is(before, 'title', 'job') || (is(before, 'place') && !is(before, 'of', 'in'));
+    return (
+      isUnknown(token) &&
+      !span.has('this') &&
+      (isIntroduced ||
+        is(after, 'job') ||
+        (before && is(before, 'of') && is(span.previous(before), 'job', 'the')))
+    );
+  });
+
+export const choicesOf = <Name extends WorldCollection>(
+  talk: Talk,
+  name: Name,
+  records: Known[Name][],
+) =>
+  records.slice(0, MOST_CHOICES).map((record): ChatChoice => ({
+    value: record.id,
+    entity: LINKED_ENTITIES.find(entity => entity === name) ?? null,
+    ...captionOf(talk, name, record),
+  }));
+
+/** Makes a record what "it" means from here on. */
+export function discuss(
+  talk: Talk,
+  name: WorldCollection,
+  record: { id: string; clientId?: string },
+) {
+  Object.assign(
+    talk.subject,
+    { [name]: record.id },
+    record.clientId && { clients: record.clientId },
+  );
+}
+
+/** The one record that is meant, or else a question. */
+export function pickOne<Name extends WorldCollection>(
+  talk: Talk,
+  name: Name,
+  about: Span,
+  { find, implied, likely }: Search<Known[Name]>,
+): Known[Name] {
+  const shelves: Shelves = talk.world;
+  const slot = slotOf(name, about);
+  const answer = talk.answers[slot];
+  const chosen = shelves[name].get(answer);
+  const named = chosen ? [chosen] : find(about);
+  const answered = answer && !chosen ? find(talk.scan(answer), named[0] && named) : [];
+  const found = answered.length > 0 ? answered : named;
+  const isStranger = found.length === 0 && namesStranger(about);
+  const [record = isStranger ? undefined : implied, another] = found;
+  if (record && !another) {
+    talk.answers[slot] = record.id;
+    discuss(talk, name, record);
+    return record;
+  }
+  const reason = another
+    ? talk.t('replies.severalMatch', { count: found.length })
+    : isStranger && talk.t('replies.noMatch');
+  const text = [reason, talk.t(`replies.which.${name as WorldCollection}`)]
+    .filter(Boolean)
+    .join(' ');
+  throw new Question(slot, text, choicesOf(talk, name, another ? found : (likely?.() ?? [])));
+}

@@ -1,0 +1,94 @@
+import {
+  addQuantities,
+  lineTotal,
+  newJobLineSchema,
+  quotedAs,
+  stockAfter,
+  sumOf,
+  translator,
+  valuesOfJobLine,
+  type Line,
+  type NewLine,
+} from '@vanclerk/core';
+import { clientNameOf, dotted, hoursOf, titleOf } from '../captions';
+import type { Change } from '../changes/change';
+import type { Talk } from '../talk';
+import { creating, opening, row, type Proposer } from './action';
+
+const amountOf = (talk: Talk, { kind, qty }: Pick<NewLine, 'kind' | 'qty'>) =>
+  kind === 'labour' ? hoursOf(talk, qty) : talk.format.quantity(qty);
+
+/** "2 h × $120.00" */
+export const pricedAmountOf = (talk: Talk, line: NewLine) =>
+  line.unitPriceMinor === null
+    ? amountOf(talk, line)
+    : `${amountOf(talk, line)} × ${talk.format.money(line.unitPriceMinor)}`;
+
+function lineOf(
+  { world, business, member, now, newId }: Talk,
+  { job, values }: Change<'line'>,
+  lineCount = 0,
+) {
+  const labour = {
+    name: translator(business.locale)('jobs.labour'),
+    rateMinor: business.labourRateMinor,
+  };
+  const line = valuesOfJobLine(
+    { ...values, jobId: job.id },
+    { part: world.parts.get(values.partId), labour, lineCount },
+  );
+  return { ...line, id: newId(), createdBy: member.id, createdAt: now };
+}
+
+/** What the same message puts on that job first. */
+export const linesAddedBy = (talk: Talk, earlier: readonly Change[], jobId: string) =>
+  earlier.flatMap(change =>
+    change.kind === 'line' && change.job.id === jobId ? lineOf(talk, change) : [],
+  );
+
+export const line: Proposer<'line'> = async (talk, change, earlier) => {
+  const { t, format, world, lookUp } = talk;
+  const { job, values } = change;
+  const { write } = creating(talk, 'jobLines', newJobLineSchema, { ...values, jobId: job.id });
+  const before: Line[] = [
+    ...(await lookUp.lines('jobs', job.id)),
+    ...linesAddedBy(talk, earlier, job.id),
+  ];
+  const added = lineOf(talk, change, before.length);
+  const alike = before.filter(other => quotedAs(other) === quotedAs(added));
+  const qty = addQuantities(...alike.map(other => other.qty));
+  const isLabour = added.kind === 'labour';
+  const part = world.parts.get(added.partId);
+  const stock = part && stockAfter(part, -added.qty);
+  const charge = (label: string, lines: Line[]) =>
+    added.unitPriceMinor !== null &&
+    row(
+      label,
+      format.money(sumOf([...lines, added], lineTotal)),
+      format.money(sumOf(lines, lineTotal)),
+    );
+  return {
+    ...write,
+    title: titleOf(job),
+    detail: dotted(
+      clientNameOf(talk, job.clientId),
+      `${added.description}, ${pricedAmountOf(talk, added)}`,
+    ),
+    rows: [
+      row(
+        t(isLabour ? 'replies.fields.labourHours' : 'replies.fields.used'),
+        amountOf(talk, { ...added, qty: addQuantities(qty, added.qty) }),
+        amountOf(talk, { ...added, qty }),
+      ),
+      isLabour && charge(t('replies.fields.labourCharge'), alike),
+      typeof stock === 'number' &&
+        row(
+          t('replies.fields.stockQty'),
+          format.quantity(stock),
+          format.quantity(part?.stockQty ?? 0),
+        ),
+      charge(t('replies.fields.jobBeforeTax'), before),
+    ],
+    opens: opening('jobs', job),
+  };
+};

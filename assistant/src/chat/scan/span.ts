@@ -1,0 +1,113 @@
+import type { Sense } from '../words/senses';
+import type { WorldCollection } from '../world/records';
+import { is, isGlue, isNumber, names, type Token } from './token';
+
+type Test = (token: Token) => boolean;
+
+/** Some of a message's tokens, in their order. */
+export class Span {
+  constructor(
+    private readonly message: string,
+    readonly tokens: readonly Token[],
+  ) {}
+
+  get isEmpty(): boolean {
+    return this.tokens.length === 0;
+  }
+
+  /** Where it starts in the message. */
+  get from(): number {
+    return this.tokens[0]?.from ?? 0;
+  }
+
+  /** As it was typed. */
+  get text(): string {
+    return this.message.slice(this.from, this.tokens.at(-1)?.to ?? 0);
+  }
+
+  get numbers() {
+    return this.tokens.filter(isNumber);
+  }
+
+  has(...senses: Sense[]): boolean {
+    return this.find(...senses) !== undefined;
+  }
+
+  find(...senses: Sense[]): Token | undefined {
+    return this.tokens.find(token => is(token, ...senses));
+  }
+
+  some(test: (token: Token) => unknown): boolean {
+    return this.tokens.some(test);
+  }
+
+  ofKind(kind: Token['kind']): Token | undefined {
+    return this.tokens.find(token => token.kind === kind);
+  }
+
+  names(...collections: WorldCollection[]): boolean {
+    return this.some(token => names(token, ...collections));
+  }
+
+  /** The token before that one, leaving out those to `skip`. */
+  previous(token: Token, skip?: Test): Token | undefined {
+    return this.tokens.findLast(other => other.to <= token.from && !skip?.(other));
+  }
+
+  next(token: Token, skip?: Test): Token | undefined {
+    return this.tokens.find(other => other.from >= token.to && !skip?.(other));
+  }
+
+  before(token: Token | undefined): Span {
+    return token ? this.only(other => other.to <= token.from) : this;
+  }
+
+  after(token: Token | undefined): Span {
+    return this.only(other => other.from >= (token?.to ?? 0));
+  }
+
+  startingAt(token: Token | undefined): Span {
+    return this.only(other => other.from >= (token?.from ?? Infinity));
+  }
+
+  only(test: Test): Span {
+    return this.of(this.tokens.filter(test));
+  }
+
+  without(tokens: readonly (Token | undefined)[]): Span {
+    return this.only(token => !tokens.includes(token));
+  }
+
+  plus(other: Span): Span {
+    return this.of([...new Set([...this.tokens, ...other.tokens])].sort((a, b) => a.from - b.from));
+  }
+
+  trim(isSpare: Test = isGlue): Span {
+    const first = this.tokens.findIndex(token => !isSpare(token));
+    const last = this.tokens.findLastIndex(token => !isSpare(token));
+    return this.of(first < 0 ? [] : this.tokens.slice(first, last + 1));
+  }
+
+  /** Cuts before each token that passes the test. */
+  cutAt(test: Test): Span[] {
+    const runs: Token[][] = [];
+    for (const token of this.tokens) {
+      if (test(token) || runs.length === 0) {
+        runs.push([]);
+      }
+      runs.at(-1)?.push(token);
+    }
+    return runs.map(run => this.of(run));
+  }
+
+  /** The runs of tokens between those that pass the test. */
+  between(test: Test): Span[] {
+    return this.cutAt(test)
+      .map(run => run.only(token => !test(token)))
+      .filter(run => !run.isEmpty);
+  }
+
+  of(tokens: readonly Token[]): Span {
+    return new Span(this.message, tokens);
+  }
+}

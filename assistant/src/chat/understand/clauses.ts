@@ -1,0 +1,46 @@
+import { possibleClients } from '../find/people';
+import type { Span } from '../scan/span';
+import { is, isGlue, isMark, names, touches, type Token } from '../scan/token';
+import type { Talk } from '../talk';
+
+export const isSeparator = (token: Token, span: Span) =>
+  is(token, 'and') ||
+  isMark(token, ',;+&!?\n–—') ||
+  (isMark(token, '-/') && !touches(span.previous(token), token)) ||
+  (isMark(token, '.') &&
+    !touches(token, span.next(token)) &&
+    !isAbbreviation(span.previous(token)));
+
+const isAbbreviation = (token: Token | undefined) =>
+  token?.kind === 'word' &&
+  (token.key.length < 3 || is(token, 'title', 'unit', 'phone', 'sku', 'filler'));
+
+/** "Tom and Inés" and "Lee and Price" are lists, not two clauses. */
+function joinsNames(token: Token, message: Span): boolean {
+  const before = message.previous(token);
+  const after = message.next(token, other => is(other, 'the', 'to', 'for', 'title', 'of'));
+  return is(token, 'and') && names(before, 'members') && names(after, 'members');
+}
+
+export const clausesOf = (message: Span) =>
+  message.cutAt(token => isSeparator(token, message) && !joinsNames(token, message));
+
+/** "invoice Lee and Price" once for each of them. */
+export function forEachSubject(talk: Talk, span: Span): Span[] {
+  const codes = span.tokens.filter(
+    token => token.kind === 'code' && token.names && !token.names.parts,
+  );
+  const subjects = codes[1]
+    ? codes.map(code => [code])
+    : possibleClients(talk, span).map(({ tokens }) => tokens);
+  const isList = subjects.slice(1).every(([first], index) => {
+    const gap = span.after(subjects[index]?.at(-1)).before(first);
+    return (
+      gap.some(token => isSeparator(token, span)) &&
+      gap.tokens.every(token => isGlue(token) || is(token, 'job', 'quote') || names(token, 'jobs'))
+    );
+  });
+  return subjects[1] && isList
+    ? subjects.map(own => span.without(subjects.filter(other => other !== own).flat()))
+    : [span];
+}

@@ -1,0 +1,91 @@
+import type { Span } from '../scan/span';
+import { is, isGlue, isMark, isNumber, isUnknown, names, type Token } from '../scan/token';
+import type { Sense } from '../words/senses';
+import { METHODS, VERBS } from './command';
+
+const ASKING: Sense[] = ['what', 'who', 'howMuch', 'howMany'];
+const OPENING: Sense[] = [...ASKING, 'whatFirst', 'when', 'where', 'show'];
+
+/** It wants to know something, rather than to have something done. */
+export function isQuestion(message: Span): boolean {
+  const opener = message.tokens.find(
+    token =>
+      is(token, ...OPENING, 'isIt') ||
+      !(token.kind === 'mark' || is(token, 'greeting', 'polite', 'and', 'yes', 'me')),
+  );
+  const hasMark = message.some(token => isMark(token, '?¿'));
+  const isRequest = message.some(token => is(token, 'polite') && !is(token, 'thanks'));
+  const hasOrder =
+    message.has(...VERBS.filter(verb => verb !== 'assign'), 'new', 'note', 'request') ||
+    message.some(token => isMark(token, ':'));
+  const hasFigure = message.some(token => isNumber(token) || token.minutes);
+  if (is(opener, ...OPENING)) {
+    return hasMark || !(is(opener, 'place', 'that') && (hasFigure || message.has('use', 'done')));
+  }
+  if (is(opener, 'isIt')) {
+    return (
+      hasMark ||
+      !(hasFigure || message.has('create', 'put', 'add', 'mark', 'move', 'done', 'cancel'))
+    );
+  }
+  if (
+    isMark(message.trim(token => is(token, 'polite') || isMark(token, '!.')).tokens.at(-1), '?') &&
+    !isRequest
+  ) {
+    return !is(opener, ...VERBS, 'new', 'note') || message.has(...ASKING);
+  }
+  return message.has(...ASKING) && !hasOrder && !hasFigure;
+}
+
+function kindOfValue(token: Token | undefined) {
+  const kinds = [
+    token?.day,
+    token?.clock,
+    token?.minutes ?? token?.value,
+    is(token, ...METHODS),
+    names(token, 'members'),
+  ];
+  return kinds.findIndex(Boolean);
+}
+
+/** In "Friday, not Thursday" the "not" takes back one value rather than the whole order. */
+export function withoutContrasts(message: Span): Span {
+  const dropped = new Set<Token>();
+  const tokens = message.tokens.map(token => {
+    const value = is(token, 'not')
+      ? message.next(token, other => isGlue(other) && other.kind !== 'mark')
+      : undefined;
+    const kind = kindOfValue(value);
+    if (
+      !value ||
+      kind < 0 ||
+      !message.some(other => other !== value && kindOfValue(other) === kind)
+    ) {
+      return token;
+    }
+    if (!names(value, 'members')) {
+      dropped.add(value);
+    }
+    return { ...token, senses: [names(value, 'members') ? 'swap' : 'filler'] as const };
+  });
+  return message.of(tokens.filter(token => !dropped.has(token)));
+}
+
+export const isDenied = (clause: Span) =>
+  clause.some(token => is(token, 'not', 'unsure') && !token.isGuess);
+
+/** Free text may say "not" without denying anything: "new request, boiler not firing". */
+export function isOpeningDenied(clause: Span, sign: Token): boolean {
+  const before = clause.previous(
+    sign,
+    token => !is(token, 'not', 'unsure') && (isGlue(token) || is(token, ...VERBS, 'new')),
+  );
+  const opening = clause.of(
+    clause.trim(token => isGlue(token) && !is(token, 'not')).tokens.slice(0, 1),
+  );
+  return (
+    is(before, 'not', 'unsure') ||
+    isDenied(opening) ||
+    (isDenied(clause) && is(clause.trim().tokens.at(-1), ...VERBS) && !clause.some(isUnknown))
+  );
+}

@@ -1,0 +1,183 @@
+import { isPlainly } from '../find/mentions';
+import { clientsNamed } from '../find/people';
+import type { Span } from '../scan/span';
+import { is, isGlue, isUnknown, isUnlisted, type Token } from '../scan/token';
+import type { Talk } from '../talk';
+import type { Sense } from '../words/senses';
+import { METHODS, type OpenIntent } from './command';
+
+/** Gives the word that shows the intent. */
+type Sign = (clause: Span, talk: Talk) => Token | undefined | false;
+
+export const hasContact = (span: Span) =>
+  span.some(({ kind, names }) => kind === 'email' || (kind === 'digits' && !names));
+
+const namesClient = (span: Span) => span.some(token => isPlainly(token, 'clients'));
+
+/** The noun of "new job", "add a client", "Auftrag anlegen" or "… as a customer". */
+export function introduced(clause: Span, noun: Sense): Token | undefined {
+  return clause.tokens.find(token => {
+    if (!is(token, noun)) {
+      return false;
+    }
+    const [before, after] = [clause.previous(token), clause.next(token)];
+    const verb = clause.previous(
+      token,
+      other => is(other, 'the', 'a', 'me', 'polite') || other.key === 'al',
+    );
+    const isNewAfter =
+      after &&
+      is(after, 'new') &&
+      !is(clause.next(after), 'phone', 'email', 'number', 'price', 'name', 'book', 'assign');
+    const isBare = !is(before, 'the', 'this', 'to', 'for', 'on', 'of', 'place', 'in', 'me');
+    return (
+      is(token, 'new') ||
+      is(verb, 'new', 'create') ||
+      isNewAfter ||
+      (is(before, 'a', 'as') && clause.has('create', 'add', 'put', 'book', 'polite')) ||
+      ((isBare || noun !== 'job') &&
+        is(clause.trim().tokens.at(-1), 'create') &&
+        !clause.has('bill', 'quote', 'request', 'expense') &&
+        !clause.some(other => other.minutes))
+    );
+  });
+}
+
+const newClient: Sign = clause => {
+  const noun = clause.find('client');
+  const isAdded =
+    clause.has('add', 'put', 'create', 'new') && clause.some(isUnknown) && !namesClient(clause);
+  const isListed =
+    noun &&
+    is(
+      clause.previous(noun, token => is(token, 'the', 'me', 'we')),
+      'add',
+      'put',
+      'to',
+      'in',
+    );
+  const isForContact = clause.some(
+    token => is(token, 'new') && is(clause.next(token), 'phone', 'email', 'number'),
+  );
+  return (
+    introduced(clause, 'client') ??
+    (isAdded &&
+      (isListed || (hasContact(clause) && !isForContact && !clause.has('barcode', 'part'))) &&
+      (noun ?? clause.tokens.at(-1)))
+  );
+};
+
+const newPart: Sign = clause => {
+  const isForJob = namesClient(clause) || clause.has('job', 'use');
+  const isKnown = clause.names('parts') && !clause.some(isUnknown);
+  const noun = introduced(clause, 'part');
+  if (noun && clause.has('new', 'create') && !namesClient(clause)) {
+    return noun;
+  }
+  const isDescribed =
+    clause.has('part', 'sku', 'barcode') || (clause.has('cost') && clause.has('price'));
+  const isAdded =
+    clause.has('add', 'put', 'create', 'new') &&
+    clause.some(isUnknown) &&
+    !clause.has('expense', 'spent');
+  const isBought =
+    clause.some(token => token.isMoney) &&
+    !clause.has('price', 'cost', 'sku') &&
+    clause.some(token => token.category);
+  const hasKnownCode = clause.some(token => token.kind !== 'word' && token.names?.parts);
+  return (
+    isDescribed &&
+    isAdded &&
+    !isForJob &&
+    !isKnown &&
+    !isBought &&
+    !hasKnownCode &&
+    (clause.find('part') ?? clause.tokens.at(-1))
+  );
+};
+
+const isConversion = (clause: Span) =>
+  clause.has('request') && !introduced(clause, 'request') && !is(clause.trim().tokens[0], 'request')
+    ? clause.has('convert', 'job', 'book')
+    : clause.has('request') &&
+      (clause.has('convert') || (clause.has('book', 'job') && !clause.some(isUnknown)));
+
+const newJob: Sign = clause =>
+  isConversion(clause) ? clause.tokens[0] : introduced(clause, 'job');
+
+const newRequest: Sign = clause =>
+  introduced(clause, 'request') ??
+  (!(clause.has('move', 'cancel', 'done', 'delete', 'bill', 'quote') && !clause.some(isUnknown)) &&
+    clause.find('request'));
+
+const newQuote: Sign = clause => {
+  const noun = clause.find('quote');
+  const isAnswered = clause.has(
+    'accepted',
+    'declined',
+    'sent',
+    'yes',
+    'cancel',
+    'delete',
+    'mark',
+    'status',
+  );
+  const isExisting = noun && is(clause.previous(noun, isUnlisted), 'the') && !clause.has('create');
+  return (
+    introduced(clause, 'quote') ??
+    ((clause.numbers.length > 1 ||
+      !(isAnswered || isExisting || (clause.has('send') && !clause.numbers[0]))) &&
+      noun)
+  );
+};
+
+const newExpense: Sign = (clause, talk) => {
+  const hasMoney = clause.numbers.some(number => number.isMoney || !Number.isInteger(number.value));
+  const hasVendor = clause.some(
+    token =>
+      (isUnknown(token) || is(token, 'shop')) &&
+      is(
+        clause.previous(token, other => is(other, 'the')),
+        'place',
+        'to',
+      ),
+  );
+  const isAboutPart =
+    clause.names('parts') && !hasVendor && !(hasMoney && !clause.has('cost', 'price'));
+  const word = clause.find('expense', 'spent');
+  if (word) {
+    return !isAboutPart && !(is(word, 'cost') && clause.names('parts') && !hasVendor) && word;
+  }
+  const category = clause.tokens.find(token => token.category && !token.names?.parts);
+  const isFromClient =
+    clause.has('invoice', 'payment') ||
+    clause.names('invoices') ||
+    (clause.has(...METHODS, 'paid', 'received') &&
+      clientsNamed(talk, clause).length > 0 &&
+      !category &&
+      !clause.has('job', 'for'));
+  const isPurchase = category
+    ? hasMoney || hasVendor || clause.has('paid')
+    : hasVendor && (hasMoney || clause.has('paid'));
+  const isOther =
+    isFromClient ||
+    isAboutPart ||
+    clause.has('price', 'stock') ||
+    clause.some(token => token.minutes);
+  return (
+    clause.numbers.length > 0 &&
+    isPurchase &&
+    !isOther &&
+    clause.tokens.findLast(token => !isGlue(token))
+  );
+};
+
+const SIGNS = Object.entries({ newJob, newRequest, newQuote, newClient, newPart, newExpense });
+
+/** The kind of record that a clause begins. Whatever follows its first sign may be free text. */
+export function openIntentOf(talk: Talk, clause: Span) {
+  return SIGNS.flatMap(([intent, find]) => {
+    const sign = find(clause, talk);
+    return sign ? { intent: intent as OpenIntent, sign } : [];
+  }).sort((one, other) => one.sign.from - other.sign.from)[0];
+}

@@ -1,0 +1,112 @@
+import type { ExpenseCategory } from '@vanclerk/core';
+import { MultiMap } from '../multiMap';
+import type { Sense, Vocabulary } from './senses';
+import { isWithinSlips, keysOf } from './spelling';
+
+export interface Meaning {
+  sense?: Sense;
+  value?: number;
+  /** 0 is Monday. */
+  weekday?: number;
+  /** 1 is January. */
+  month?: number;
+  ordinal?: number;
+  category?: ExpenseCategory;
+}
+
+export interface Entry {
+  words: string[];
+  meaning: Meaning;
+}
+
+const SHORTEST_STEM = 3;
+const SHORTEST_MISSPELT = 5;
+
+function spellOut(pattern: string): string[] {
+  const [group, options] = /\(([^()]*)\)/.exec(pattern) ?? [];
+  return group && options
+    ? options.split('|').flatMap(option => spellOut(pattern.replace(group, option)))
+    : [pattern];
+}
+
+const entriesOf = (list: string, meaning: Meaning): Entry[] =>
+  list
+    .split(',')
+    .flatMap(spellOut)
+    .map(entry => ({ words: keysOf(entry).join(' ').replaceAll(' *', '*').split(' '), meaning }));
+
+const inOrder = (list: string | undefined, meaningAt: (index: number) => Meaning) =>
+  list
+    ?.split(',')
+    .flatMap((row, at) => entriesOf(row.trim().replaceAll(' ', ','), meaningAt(at))) ?? [];
+
+const allEntriesOf = (vocabulary: Vocabulary): Entry[] => [
+  ...Object.entries(vocabulary.senses).flatMap(([sense, list]) =>
+    entriesOf(list, { sense: sense as Sense }),
+  ),
+  ...Object.entries(vocabulary.categories ?? {}).flatMap(([category, list]) =>
+    entriesOf(list, { category: category as ExpenseCategory }),
+  ),
+  ...[...(vocabulary.numbers ?? '').matchAll(/(\S+) ([\d.]+)/g)].flatMap(([, word = '', value]) =>
+    entriesOf(word, { value: Number(value) }),
+  ),
+  ...inOrder(vocabulary.weekdays, weekday => ({ weekday })),
+  ...inOrder(vocabulary.months, index => ({ month: index + 1 })),
+  ...inOrder(vocabulary.ordinals, index => ({ ordinal: index + 1 })),
+];
+
+const isStem = (word: string) => word.endsWith('*');
+
+export const hasStem = ({ words }: Entry) => words.some(isStem);
+
+const fits = (word: string, key = '') =>
+  isStem(word) ? key.startsWith(word.slice(0, -1)) : word === key;
+
+/** One language's words, ready to be looked up. */
+export function createLexicon(...vocabularies: Vocabulary[]) {
+  const byOpening = new MultiMap<Entry>();
+  const longWords = new MultiMap<Entry>();
+  const numbers = new Map<string, number>();
+  for (const entry of vocabularies.flatMap(allEntriesOf)) {
+    const [first = '', second] = entry.words;
+    byOpening.add(first.slice(0, SHORTEST_STEM), entry);
+    if (!second && entry.meaning.value !== undefined) {
+      numbers.set(first, entry.meaning.value);
+    } else if (!second && first.length >= SHORTEST_MISSPELT + (isStem(first) ? 2 : 0)) {
+      longWords.add(first.charAt(0), entry);
+    }
+  }
+  const numberWord = new RegExp(
+    [...numbers.keys(), 'und'].sort((a, b) => b.length - a.length).join('|'),
+    'gy',
+  );
+
+  return {
+    /** The longest entries that start at that word. */
+    entriesAt(keys: readonly string[], at: number): Entry[] {
+      const found = [...byOpening.get(keys[at]?.slice(0, SHORTEST_STEM) ?? '')].filter(
+        ({ words }) => words.every((word, offset) => fits(word, keys[at + offset])),
+      );
+      const longest = Math.max(...found.map(({ words }) => words.length));
+      return found.filter(({ words }) => words.length === longest);
+    },
+
+    entriesLike: (typed: string): Entry[] =>
+      [...longWords.get(typed.length < SHORTEST_MISSPELT ? '' : typed.charAt(0))].filter(
+        ({ words: [word = ''] }) =>
+          isStem(word)
+            ? [-2, -1, 0].some(more =>
+                isWithinSlips(typed.slice(0, word.length + more), word.slice(0, -1), 1),
+              )
+            : isWithinSlips(typed, word, 1),
+      ),
+
+    /** The numbers that one word such as "hundertfünfzig" or "veintidós" is made of. */
+    numbersIn(key: string): number[] {
+      const parts: string[] = key.match(numberWord) ?? [];
+      return parts.join('') === key ? parts.flatMap(part => numbers.get(part) ?? []) : [];
+    },
+  };
+}
+
+export type Lexicon = ReturnType<typeof createLexicon>;
