@@ -56,7 +56,10 @@ export const newPart: Reader = (talk, { span }) => {
   const spare = span.without([...figures.values()]).numbers;
   const price = spare.find(number => number.isMoney || is(span.previous(number), 'at', 'for'));
   const count = spare.find(
-    number => isMark(span.previous(number), ',') && is(span.next(number), 'unit'),
+    number =>
+      number !== price &&
+      (is(span.previous(number), 'isIt', 'we', 'me', 'times', 'received') ||
+        (isMark(span.previous(number), ',') && is(span.next(number), 'unit'))),
   );
   for (const [label, figure] of [
     ['price', price],
@@ -81,7 +84,7 @@ export const newPart: Reader = (talk, { span }) => {
         isMark(token, ',;:') ||
         (is(token, 'part', 'sku', 'barcode', ...LABELS) && !token.isGuess),
     )
-    .map(run => run.trim(token => isWording(token) || is(token, 'new', 'name')))
+    .map(run => run.trim(token => isWording(token) || is(token, 'new', 'name', 'not')))
     .filter(run => !run.isEmpty);
   const values = {
     name: capitalised(named?.text ?? askForText(talk, 'partName', span)),

@@ -7,11 +7,11 @@ import {
   type JobStatus,
 } from '@vanclerk/core';
 import { isUnderway, pickJob } from '../find/jobs';
-import { likenessOf } from '../find/mentions';
+import { likenessOf, prefer } from '../find/mentions';
 import { partsUsedIn, pickPart, type PartMention } from '../find/parts';
 import { askFor, askForText, plainChoice } from '../question';
 import type { Span } from '../scan/span';
-import { countOf, is, isGlue, type Token } from '../scan/token';
+import { countOf, is, isGlue, isUnknown, type Token } from '../scan/token';
 import type { Sense } from '../words/senses';
 import { LIKENESS } from '../world/nameIndex';
 import type { Reader } from './change';
@@ -34,6 +34,7 @@ export function jobStatusIn(span: Span): JobStatus | undefined {
     token =>
       !(token === first && second?.minutes && span.next(first) === second) &&
       !(is(token, 'away') && span.names('members')) &&
+      !(token.isGuess && span.some(isUnknown)) &&
       !(is(span.previous(token), 'from') && span.has('to')),
   );
   return STATUSES.find(([sense]) => stated.has(sense))?.[1];
@@ -51,7 +52,8 @@ export function workedMinutes(span: Span): number | undefined {
       'earlier',
       'overdue',
     );
-  const length = span.tokens.find(token => token.minutes !== undefined && isWorked(token));
+  const lengths = span.tokens.filter(token => token.minutes !== undefined && isWorked(token));
+  const [length] = prefer(lengths, token => span.before(token).has('put', 'add'));
   const { clock = 0, untilClock } = span.tokens.find(token => token.untilClock) ?? {};
   const isTravelling = span.has('enRoute') && !span.has('add', 'put', 'labour');
   const byClock =

@@ -101,7 +101,7 @@ function readSpeltDate(at: Cursor, { today }: Calendar): Piece | undefined {
       is(next, 'at', 'from'));
   const isAnnounced =
     is(at(-1), 'onDay') &&
-    !(day.length === 1 && isUnlisted(next)) &&
+    !(isUnlisted(next) && !(isMark(at(1), '.') && at(-1)?.key === 'am')) &&
     at(-1)?.key !== 'al' &&
     at(-1)?.key !== 'del';
   const isBeforeTime =
@@ -110,7 +110,11 @@ function readSpeltDate(at: Cursor, { today }: Calendar): Piece | undefined {
     at(day.length + 1)?.kind !== 'word';
   const hasWeekdayAndDot = at(-1)?.weekday !== undefined && day.length === 2 && next !== undefined;
   return !isCounted &&
-    (is(at(1), 'nth') || isOnWeekday || isAnnounced || isBeforeTime || hasWeekdayAndDot)
+    ((is(at(1), 'nth') && !isUnlisted(next)) ||
+      isOnWeekday ||
+      isAnnounced ||
+      isBeforeTime ||
+      hasWeekdayAndDot)
     ? [day.length, meaning]
     : undefined;
 }

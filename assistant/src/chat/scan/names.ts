@@ -80,7 +80,7 @@ function namesOfUnlisted({ key, isGuess }: Token, world: World): Token['names'] 
 /** A listed word such as "mark" or "bill" is somebody's name only where the sentence shows it. */
 function namesOfListed(token: Token, [before, after]: (Token | undefined)[], world: World) {
   return namesBy(world, (index, name) => {
-    const terms = index.termsFor(token.key);
+    const terms = [...index.termsFor(token.key), ...index.translationsOf(token.key)];
     const isBesideOwnName = [before, after].some(
       other =>
         other &&
@@ -113,6 +113,14 @@ export function addNames(tokens: Token[], world: World): Token[] {
   return coded.map((token, at) => {
     if (token.kind !== 'word' || token.key.length < 2) {
       return token;
+    }
+    // "Cobre" is copper after "de", though it is a verb too.
+    if (
+      is(coded[at - 1], 'of', 'unit') &&
+      !isGlue(token) &&
+      world.parts.names.translationsOf(token.key)[0]
+    ) {
+      return { ...token, senses: [], names: namesOfUnlisted(token, world) };
     }
     const names = isUnlisted(token)
       ? namesOfUnlisted(token, world)

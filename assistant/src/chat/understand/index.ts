@@ -89,7 +89,8 @@ function join(talk: Talk, first: Passage, second: Passage): Passage {
   const lead =
     [first, second].find(({ open }) => open) ?? [first, second].find(({ intents }) => intents[0]);
   if (!lead) {
-    return passageOf(talk, span);
+    const order = [second, first].find(passage => passage.span.has(...VERBS));
+    return { ...passageOf(talk, span), ...(order && { isDenied: order.isDenied }) };
   }
   const intents = lead.open ? [] : intentsOf(talk, span);
   return {
@@ -110,6 +111,16 @@ function passagesOf(talk: Talk, message: Span): Passage[] {
     }
   }
   return passages;
+}
+
+/** In "20 minutes here and 10 there, so put half an hour" the first figures only explain the order. */
+function isExplanation({ intent, span, about }: Command, later: Command): boolean {
+  const isSameJob =
+    about === later.about || !(about.names('clients') || later.about.names('clients'));
+  const isSummedUp =
+    later.span.has('total') ||
+    (later.span.has('put') && !span.has('put', 'add') && !later.span.has('more', 'also'));
+  return intent === 'addLabour' && later.intent === intent && isSameJob && isSummedUp;
 }
 
 /** The commands in a message, in its own order. */
@@ -134,7 +145,9 @@ export function understand(talk: Talk, message: Span): { commands: Command[]; is
     });
   });
   return {
-    commands: note ? [...commands, note] : commands,
+    commands: [...commands, ...(note ? [note] : [])].filter(
+      (command, at) => !commands.slice(at + 1).some(later => isExplanation(command, later)),
+    ),
     isDenied: passages.some(passage => passage.isDenied && passage.intents[0]),
   };
 }

@@ -15,7 +15,8 @@ import { hasContact } from './openIntents';
 type Test = (clause: Span, talk: Talk) => unknown;
 
 const namesClient = (span: Span) => span.some(token => isPlainly(token, 'clients'));
-const isAboutQuote = (span: Span) => span.has('quote') || span.names('quotes');
+const isAboutQuote = (span: Span) =>
+  span.some(token => is(token, 'quote') && !is(token, 'price')) || span.names('quotes');
 const isAboutInvoice = (span: Span) => span.has('invoice') || span.names('invoices');
 
 const unsupported: Test = clause =>
@@ -59,7 +60,10 @@ const newPayment: Test = clause =>
   (clause.has('paid', 'payment') ||
     (clause.has(...METHODS) &&
       !clause.names('members') &&
-      (clause.numbers[0] || clause.has('received', 'full', 'put') || isAboutInvoice(clause))) ||
+      (clause.numbers[0] ||
+        clause.has('received', 'full', 'partly', 'put') ||
+        (namesClient(clause) && !is(clause.trim().tokens[0], 'cheque')) ||
+        isAboutInvoice(clause))) ||
     (clause.has('received', 'put') &&
       !clause.names('parts') &&
       clause.numbers[0] &&
@@ -103,9 +107,11 @@ const updateClient: Test = clause =>
     clause.has('change', 'new', 'add', 'put')) ||
   (clause.has('client') && clause.has('change') && !clause.has('job') && !clause.some(isWhen));
 
-const newInvoice: Test = clause =>
-  clause.has('bill') &&
-  !clause.has('owed', 'overdue', 'unbilled') &&
+const newInvoice: Test = (clause, talk) =>
+  (clause.has('unbilled')
+    ? namesSubject(talk, clause) || clause.has('this', 'it')
+    : clause.has('bill')) &&
+  !clause.has('owed', 'overdue') &&
   !clause.some(token => token.minutes);
 
 const reschedule: Test = (clause, talk) => {
@@ -126,7 +132,7 @@ const reschedule: Test = (clause, talk) => {
     const hasHour = clause.numbers.some(number => is(clause.previous(number), 'to', 'for'));
     return (
       (clause.has('move', 'book') ||
-        (clause.has('change') && (hasHour || clause.has('hour', 'day', 'labour', 'job')))) &&
+        (clause.has('change') && (hasHour || clause.has('hour', 'date', 'onDay', 'job')))) &&
       !status &&
       (hasHour || !clause.names('members')) &&
       !clause.has('status', 'team', 'part')

@@ -1,5 +1,14 @@
 import type { Span } from '../scan/span';
-import { is, isGlue, isMark, isNumber, isUnknown, names, type Token } from '../scan/token';
+import {
+  is,
+  isGlue,
+  isMark,
+  isNumber,
+  isUnknown,
+  isUnlisted,
+  names,
+  type Token,
+} from '../scan/token';
 import type { Sense } from '../words/senses';
 import { METHODS, VERBS } from './command';
 
@@ -20,7 +29,10 @@ export function isQuestion(message: Span): boolean {
     message.some(token => isMark(token, ':'));
   const hasFigure = message.some(token => isNumber(token) || token.minutes);
   if (is(opener, ...OPENING)) {
-    return hasMark || !(is(opener, 'place', 'that') && (hasFigure || message.has('use', 'done')));
+    const isReport = is(opener, 'place')
+      ? hasFigure || message.has('use', 'done')
+      : is(opener, 'show') && message.names('parts') && (hasFigure || message.has('a'));
+    return hasMark || !isReport;
   }
   if (is(opener, 'isIt')) {
     return (
@@ -34,7 +46,11 @@ export function isQuestion(message: Span): boolean {
   ) {
     return !is(opener, ...VERBS, 'new', 'note') || message.has(...ASKING);
   }
-  return message.has(...ASKING) && !hasOrder && !hasFigure;
+  const isRelative = (token: Token) =>
+    is(token, 'who') && isUnlisted(message.previous(token)) && message.next(token);
+  return (
+    message.some(token => is(token, ...ASKING) && !isRelative(token)) && !hasOrder && !hasFigure
+  );
 }
 
 function kindOfValue(token: Token | undefined) {

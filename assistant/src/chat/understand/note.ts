@@ -54,7 +54,11 @@ function recordsSomethingElse(trigger: Token, head: Span, text: Span, opener?: T
     is(trigger, 'note') &&
     (!is(trigger, 'jot') || is(head.previous(trigger), 'a', 'in', 'add', 'put', 'the', 'new'));
   if (isNoun) {
-    return false;
+    return (
+      !opener &&
+      is(head.next(trigger) ?? text.tokens[0], 'of') &&
+      is(text.trim().tokens[0], ...OTHER_RECORDS)
+    );
   }
   if (head.has(...OTHER_RECORDS) || head.some(token => token.minutes)) {
     return true;

@@ -34,6 +34,12 @@ export function introduced(clause: Span, noun: Sense): Token | undefined {
       is(token, 'new') ||
       is(verb, 'new', 'create') ||
       isNewAfter ||
+      (isBare &&
+        is(
+          clause.next(token, other => is(other, 'to', 'polite')),
+          'create',
+        ) &&
+        !is(after, 'put', 'mark')) ||
       (is(before, 'a', 'as') && clause.has('create', 'add', 'put', 'book', 'polite')) ||
       ((isBare || noun !== 'job') &&
         is(clause.trim().tokens.at(-1), 'create') &&
@@ -112,6 +118,10 @@ const newRequest: Sign = clause =>
 
 const newQuote: Sign = clause => {
   const noun = clause.find('quote');
+  // "Price up two taps" is a quote, and "put the price up" isn't.
+  if (is(noun, 'price') && !clause.before(noun).trim().isEmpty) {
+    return false;
+  }
   const isAnswered = clause.has(
     'accepted',
     'declined',

@@ -16,6 +16,7 @@ export interface Meaning {
 
 export interface Entry {
   words: string[];
+  particle?: string;
   meaning: Meaning;
 }
 
@@ -33,7 +34,11 @@ const entriesOf = (list: string, meaning: Meaning): Entry[] =>
   list
     .split(',')
     .flatMap(spellOut)
-    .map(entry => ({ words: keysOf(entry).join(' ').replaceAll(' *', '*').split(' '), meaning }));
+    .map(entry => {
+      const [opening = '', particle] = entry.split('…');
+      const words = keysOf(opening).join(' ').replaceAll(' *', '*').split(' ');
+      return { words, particle: particle && keysOf(particle)[0], meaning };
+    });
 
 const inOrder = (list: string | undefined, meaningAt: (index: number) => Meaning) =>
   list
@@ -59,8 +64,25 @@ const isStem = (word: string) => word.endsWith('*');
 
 export const hasStem = ({ words }: Entry) => words.some(isStem);
 
+const lengthOf = ({ words, particle }: Entry) => words.length + (particle ? 0.5 : 0);
+
 const fits = (word: string, key = '') =>
   isStem(word) ? key.startsWith(word.slice(0, -1)) : word === key;
+
+const AFTER_CLAUSE = /^(\P{L}?|und|bitte|danke|and|please|pls)$/u;
+
+function endsClause(particle: string, keys: readonly string[], from: number): boolean {
+  const end = keys.findIndex(
+    (key, at) => at > from && /^[,;:.!?]$/.test(key) && !/\d/.test(keys[at - 1] ?? ''),
+  );
+  return keys.some(
+    (key, at) =>
+      at > from &&
+      (end < 0 || at < end) &&
+      key === particle &&
+      AFTER_CLAUSE.test((keys[at + 1] ?? '').replace(/\d/, 'n')),
+  );
+}
 
 /** One language's words, ready to be looked up. */
 export function createLexicon(...vocabularies: Vocabulary[]) {
@@ -84,11 +106,13 @@ export function createLexicon(...vocabularies: Vocabulary[]) {
   return {
     /** The longest entries that start at that word. */
     entriesAt(keys: readonly string[], at: number): Entry[] {
-      const found = [...byOpening.get(keys[at]?.slice(0, SHORTEST_STEM) ?? '')].filter(
-        ({ words }) => words.every((word, offset) => fits(word, keys[at + offset])),
+      const fitting = [...byOpening.get(keys[at]?.slice(0, SHORTEST_STEM) ?? '')].filter(
+        ({ words, particle }) =>
+          words.every((word, offset) => fits(word, keys[at + offset])) &&
+          (!particle || endsClause(particle, keys, at)),
       );
-      const longest = Math.max(...found.map(({ words }) => words.length));
-      return found.filter(({ words }) => words.length === longest);
+      const longest = Math.max(...fitting.map(lengthOf));
+      return fitting.filter(entry => lengthOf(entry) === longest);
     },
 
     entriesLike: (typed: string): Entry[] =>

@@ -9,7 +9,7 @@ export const GLUE = [
 
 // prettier-ignore
 type Mood =
-  | 'not' | 'unsure' | 'neverMind' | 'greeting' | 'thanks' | 'help' | 'wants' | 'says'
+  | 'not' | 'unsure' | 'neverMind' | 'greeting' | 'thanks' | 'help' | 'wants'
   | 'what' | 'whatFirst' | 'who' | 'when' | 'where' | 'howMuch' | 'howMany' | 'show';
 
 // prettier-ignore
@@ -22,7 +22,7 @@ type Time =
   | 'today' | 'tomorrow' | 'inTwoDays' | 'yesterday' | 'twoDaysAgo' | 'day' | 'week' | 'month'
   | 'year' | 'next' | 'last' | 'ago' | 'nth' | 'onDay' | 'oClock' | 'morning' | 'afternoon' | 'noon'
   | 'halfPast' | 'halfTo' | 'quarterPast' | 'quarterTo' | 'minus' | 'until' | 'between' | 'later'
-  | 'earlier' | 'longer' | 'ends' | 'sameTime' | 'first' | 'since';
+  | 'earlier' | 'longer' | 'ends' | 'sameTime' | 'first' | 'since' | 'date';
 
 // prettier-ignore
 type Thing =
@@ -35,7 +35,7 @@ type Thing =
 type Verb =
   | 'new' | 'create' | 'add' | 'put' | 'mark' | 'change' | 'rename' | 'remove' | 'delete' | 'jot'
   | 'use' | 'move' | 'book' | 'convert' | 'assign' | 'joins' | 'swap' | 'only' | 'away' | 'send'
-  | 'bill' | 'paid' | 'received' | 'spent' | 'raise' | 'lower' | 'restock' | 'off';
+  | 'bill' | 'paid' | 'received' | 'spent' | 'raise' | 'lower' | 'restock';
 
 // prettier-ignore
 type State =
@@ -48,7 +48,8 @@ export type Sense = (typeof GLUE)[number] | Mood | Measure | Time | Thing | Verb
 
 /**
  * Entries are set off by commas. `(a|b)` stands for either, `(a|)` makes it optional, and a final
- * `*` for any ending. Accents, case, hyphens and apostrophes don't count. The longest entry wins.
+ * `*` for any ending. `a … b` is a verb whose particle ends the clause.
+ * Accents, case, hyphens and apostrophes don't count. The longest entry wins.
  */
 type Entries = string;
 

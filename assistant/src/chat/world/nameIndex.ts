@@ -69,8 +69,10 @@ export class NameIndex {
     );
     const sameInitial = [...this.byInitial.get(typed.charAt(0))];
     const misspelt = sameInitial.filter(word =>
-      forms.some(form =>
-        isWithinSlips(form, word, Math.min(slipsAllowed(form), slipsAllowed(word))),
+      forms.some(
+        form =>
+          (form === typed || word.length >= SHORTEST_PARTIAL) &&
+          isWithinSlips(form, word, Math.min(slipsAllowed(form), slipsAllowed(word))),
       ),
     );
     const partial = forms

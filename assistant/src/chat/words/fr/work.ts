@@ -18,8 +18,7 @@ export const work: Vocabulary = {
     jot: 'note, noter, notez, écris, écrire, écrivez, inscris, indique*, précise*, signale*, mentionne*, marque, marquer',
     labour: `main d'oeuvre, main doeuvre, mo, mdo, m.o, temps, travail, travaillé, bossé, heures de (boulot|taf)`,
     team: `équipe, technicien, techniciens, technicienne, tech, gars, quelqu'un, intervenant`,
-    schedule:
-      'planning, agenda, programme, prévu, prévus, prévue, prévues, emploi du temps, tournée, bosse, travaille',
+    schedule: `planning, agenda, programme, prévu, prévus, prévue, prévues, emploi du temps, tournée, bosse, travaille, (au|dans le|sur le) planning`,
     phone:
       'téléphone, tél, portable, port, mobile, fixe, (numéro|num|n°) de (téléphone|tél|portable), joignable',
     email: 'mail, email, e-mail, courriel, mél, adresse (mail|email|e-mail|électronique|courriel)',
@@ -48,12 +47,12 @@ export const work: Vocabulary = {
     card: 'carte, carte (bleue|bancaire), (par|en) cb',
     discount: 'remise, ristourne, réduction',
     ownMoney: 'de ma poche, ma carte perso',
+    date: `date, l'heure, horaire, jour`,
     new: 'nouveau, nouvelle, nouvel, nouveaux, nouvelles, nv, nvx, nvelle, nvl, nouv',
     create: `crée, créer, créez, créé, création, fais, faire, faites, prépar*, établi*, génèr*, ouvre, ouvrir, ouvrez, édite*,
       rédige*, monte, sors, sortir, émets, émettre, lance`,
     add: 'ajout*, rajout*',
-    put: `mets, met, mettre, mettez, enregistr*, saisi*, compte, compter, comptez, rentre, rentrer, entre, pointe, pointer,
-      colle, impute*, inscris, note, noter, déclare*, prends, prendre, laisse`,
+    put: `mets, met, mettre, mettez, enregistr*, saisi*, compte, compter, comptez, rentre, rentrer, entre, pointe, pointer, colle, impute*, inscris, note, noter, déclare*, prends, prendre, laisse, fous, balance, flanque, compte-moi, marque-moi`,
     mark: 'marque, marquer, marquez, passe, passer, passez, bascule*, remets, remettre, repasse*, classe',
     change:
       'chang*, modifi*, corrig*, (mets|met|mettre|mettez|mise) à jour, maj, actualis*, ajust*, rectifi*, passe, passer, devient',
@@ -63,7 +62,7 @@ export const work: Vocabulary = {
     use: `utilis*, posé, posés, posée, posées, installé, installés, installée, installées, mis, monté, montés, consommé*,
       remplacé, changé, pris, tiré`,
     move: 'déplac*, décal*, report*, repouss*, avanc*, recul*, reprogramm*, replanifi*, bouge*, recale*, retarde*',
-    book: 'planifie, planifier, planifiez, programme, programmer, programmez, cale, caler, calez, prévois, prévoir, fixe, fixer, réserve, place, placer, positionne, bloque',
+    book: `planifie, planifier, planifiez, programme, programmer, programmez, cale, caler, calez, prévois, prévoir, fixe, fixer, réserve, place, placer, positionne, bloque, (au|dans le|sur le) planning, trouve* (un créneau|une date)`,
     convert: 'converti*, transform*',
     assign: `affect*, réaffect*, assign*, réassign*, attribu*, réattribu*, confie*, donne, donner, file, refile*, envoie, envoyer,
       (s'en|s') (occupe|charge|occupera|chargera), prend, reprend, ira, fera, y va, transfère*`,
