@@ -13,7 +13,7 @@ export const realParts = (settings: Settings, given: Partial<ServerParts> = {}):
   files: createDiskFiles(settings.mediaDir),
   // These two start processes, so they are made only when needed.
   imaging: given.imaging ?? createImaging(),
-  reader: given.reader ?? createReader(settings.runsTasks ? {} : { processes: 0 }),
+  reader: given.reader ?? createReader({ keepWarm: settings.runsTasks }),
   cardGateway: settings.cardGatewayUrl ? createHyperswitch(settings.cardGatewayUrl) : null,
   clock: () => new Date().toISOString(),
   appDir: path.resolve(import.meta.dirname, '../../app/dist'),

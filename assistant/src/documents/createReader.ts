@@ -8,6 +8,8 @@ import type * as tasks from './readerTasks';
 export interface ReaderOptions {
   /** How many documents are read at once. Others wait their turn. */
   processes?: number;
+  /** Off, they start only when a document comes. */
+  keepWarm?: boolean;
   /** For one document, from when its turn comes. */
   timeoutMs?: number;
 }
@@ -16,12 +18,13 @@ export const READING_TIMEOUT_MS = 90_000;
 
 export function createReader({
   processes = availableParallelism() >= 4 ? 2 : 1,
+  keepWarm = true,
   timeoutMs = READING_TIMEOUT_MS,
 }: ReaderOptions = {}): DocumentReader {
   const readers = createProcessPool<typeof tasks>({
     tasks: new URL('./readerTasks.ts', import.meta.url),
     processes,
-    keepWarm: true,
+    keepWarm,
     timeoutMs,
   });
 
