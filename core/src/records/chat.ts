@@ -56,6 +56,9 @@ export const actionSchema = z.strictObject({
   card: actionCardSchema,
 });
 
+/** `outdated`: a record changed between the proposal and Apply. */
+const closedAs = z.enum(['dismissed', 'outdated']);
+
 export const chatMessageSchema = z.strictObject({
   id: field.id,
   memberId: field.id,
@@ -63,7 +66,11 @@ export const chatMessageSchema = z.strictObject({
   text: z.string(),
   /** In the order in which they have to be applied. */
   proposedActions: z.array(actionSchema),
+  /** Why the actions that aren't applied are no longer on offer. */
+  closedAs: closedAs.nullable(),
   choices: z.array(chatChoiceSchema),
+  /** The `value` of the choice that was tapped. */
+  chosen: z.string().nullable(),
   links: z.array(chatLinkSchema),
   createdAt: field.instant,
 });
@@ -76,6 +83,14 @@ export const newChatMessageSchema = z.strictObject({
   jobId: field.id.nullish(),
 });
 
+export const chatMessagePatchSchema = z.strictObject({ closedAs });
+
+/**
+ * The idempotency key to apply an action with. It is the same on every device, so the action is
+ * written once, and the server knows from its log of writes that it is applied.
+ */
+export const keyOfAction = (messageId: string, index: number) => `chat:${messageId}:${index}`;
+
 export type LinkedEntity = (typeof LINKED_ENTITIES)[number];
 export type ActionEntity = (typeof ACTION_ENTITIES)[number];
 export type ChatLink = z.output<typeof chatLinkSchema>;
@@ -84,3 +99,4 @@ export type ActionCard = z.output<typeof actionCardSchema>;
 export type ChatAction = z.output<typeof actionSchema>;
 export type ChatMessage = z.output<typeof chatMessageSchema>;
 export type NewChatMessage = z.output<typeof newChatMessageSchema>;
+export type ChatMessagePatch = z.output<typeof chatMessagePatchSchema>;

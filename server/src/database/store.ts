@@ -13,7 +13,7 @@ export type Where<Row> = WhereOptions<NoInfer<Row>>;
 
 export type Search<Row> = Pick<
   FindOptions,
-  'attributes' | 'order' | 'limit' | 'lock' | 'replacements'
+  'attributes' | 'group' | 'order' | 'limit' | 'lock' | 'replacements'
 > & {
   where?: Where<Row>;
 };

@@ -3,6 +3,7 @@ import { accountFeature } from './accounts/routes';
 import { attachmentFeature } from './attachments/routes';
 import { businessFeature } from './businesses/routes';
 import { cardFeature } from './cards/routes';
+import { chatFeature } from './chat/routes';
 import { clientFeature } from './clients/routes';
 import { deliveryFeature } from './delivery/routes';
 import { draftFeature } from './drafts/routes';
@@ -26,6 +27,7 @@ export const features: Feature[] = [
   attachmentFeature,
   businessFeature,
   cardFeature,
+  chatFeature,
   clientFeature,
   deliveryFeature,
   draftFeature,

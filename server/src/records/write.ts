@@ -12,6 +12,9 @@ import { openBusiness, type BusinessContext, type MemberContext } from './contex
 
 const headersSchema = z.object({ 'idempotency-key': field.name.optional() });
 
+export const idempotencyKeyOf = (request: FastifyRequest) =>
+  validate(headersSchema, request.headers)['idempotency-key'] ?? null;
+
 /**
  * Holding the business's row puts its writes in order, which makes numbering, balances and the
  * feed right by construction. Nothing slow may happen while it is held.
@@ -44,7 +47,7 @@ export function writeAsMember(
   act: (context: MemberContext) => Promise<Identified>,
 ): Promise<string> {
   const { services } = request.server;
-  const idempotencyKey = validate(headersSchema, request.headers)['idempotency-key'] ?? null;
+  const idempotencyKey = idempotencyKeyOf(request);
   const route = `${request.method} ${request.url}`;
 
   return services.database.inTransaction(async database => {

@@ -3,6 +3,7 @@ import { attachmentScreens } from '../../features/attachments/screens';
 import { attentionScreens } from '../../features/attention/screens';
 import { captureScreens } from '../../features/capture/screens';
 import { cardScreens } from '../../features/cards/screens';
+import { chatScreens } from '../../features/chat/screens';
 import { clientScreens } from '../../features/clients/screens';
 import { draftScreens } from '../../features/drafts/screens';
 import { expenseScreens } from '../../features/expenses/screens';
@@ -23,6 +24,7 @@ const SCREENS: ScreenSpec[] = [
   ...attentionScreens,
   ...captureScreens,
   ...cardScreens,
+  ...chatScreens,
   ...clientScreens,
   ...draftScreens,
   ...expenseScreens,

@@ -46,6 +46,7 @@ export * from './ui/IconTile';
 export * from './ui/KeyValue';
 export * from './ui/ListRow';
 export * from './ui/Logo';
+export * from './ui/Looping';
 export * from './ui/Notice';
 export * from './ui/ProgressBar';
 export * from './ui/SearchField';

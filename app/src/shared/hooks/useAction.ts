@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useToast } from '../components';
-import { useErrorText } from './useErrorText';
+import { reasonIn, useErrorText } from './useErrorText';
 
 /** What a button does outside a form. A second tap while it runs is ignored, and a failure is shown. */
 export function useAction<Arguments extends unknown[]>(
@@ -20,8 +20,7 @@ export function useAction<Arguments extends unknown[]>(
     try {
       await action(...given);
     } catch (error) {
-      const { message, fields } = textOf(error);
-      toast(Object.values(fields)[0] ?? message, { tone: 'error' });
+      toast(reasonIn(textOf(error)), { tone: 'error' });
     } finally {
       isRunning.current = false;
       setBusy(false);

@@ -10,6 +10,9 @@ export interface ErrorText {
   fields: Record<string, string>;
 }
 
+/** For where there are no fields to mark. */
+export const reasonIn = ({ message, fields }: ErrorText) => Object.values(fields)[0] ?? message;
+
 /** Puts whatever was thrown into the member's words: a rule's refusal, the server's, or a failure. */
 export function useErrorText(): (error: unknown) => ErrorText {
   const { language } = useTranslation().i18n;

@@ -7,6 +7,7 @@ import type { Services } from '../../services';
 import { enqueue } from '../../services/tasks';
 import { removeFiles } from '../attachments/storage';
 import { businesses } from '../businesses/model';
+import { exchanges } from '../chat/model';
 import { members, type MemberRow } from '../members/model';
 import { signInCodes, users, type UserRow } from './model';
 
@@ -23,6 +24,7 @@ async function leaveForGood(context: BusinessContext, { id, active }: MemberRow)
     throw new Refusal('invalid', { key: 'settings.rules.lastAdminOf', values });
   }
   await store.update(members, id, { active: false, userId: null, email: null });
+  await store.removeWhere(exchanges, { memberId: id });
   return logWrite(context);
 }
 

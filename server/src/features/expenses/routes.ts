@@ -1,5 +1,4 @@
 import { expensePatchSchema, field, newExpenseSchema, repaymentSchema } from '@vanclerk/core';
-import { Op } from 'sequelize';
 import * as z from 'zod';
 import { readAs } from '../../records/context';
 import type { Feature } from '../../records/feature';
@@ -7,8 +6,8 @@ import { recordRoutes } from '../../records/routes';
 import { listVisible } from '../../records/visibility';
 import { members } from '../members/model';
 import { createExpense, deleteExpense, repayMember, updateExpense } from './actions';
-import { expenses, namingJob } from './model';
-import { matchingSearch, readReceiptWords } from './search';
+import { expenses } from './model';
+import { matchingFilter, matchingSearch, readReceiptWords } from './search';
 
 const MOST_MATCHES = 5_000;
 
@@ -21,18 +20,7 @@ const filterSchema = searchSchema
 export const expenseFeature: Feature = {
   async memberRoutes(app) {
     const routes = recordRoutes(app, expenses);
-    routes.read({
-      query: filterSchema,
-      where: ({ search, from, to, category, jobId }) => ({
-        [Op.and]: [
-          search ? matchingSearch(search) : {},
-          from ? { date: { [Op.gte]: from } } : {},
-          to ? { date: { [Op.lte]: to } } : {},
-          category ? { category } : {},
-          jobId ? namingJob(jobId) : {},
-        ],
-      }),
-    });
+    routes.read({ query: filterSchema, where: matchingFilter });
     routes.create('expenses.manage', newExpenseSchema, createExpense);
     routes.update('expenses.manage', expensePatchSchema, updateExpense);
     routes.remove('expenses.manage', deleteExpense);

@@ -1,4 +1,4 @@
-import { fold } from '@vanclerk/core';
+import { fold, type DateRange } from '@vanclerk/core';
 import { literal, Op, where } from 'sequelize';
 import type { Store, Where } from '../../database/store';
 import { openBusiness, todayOf, type BusinessContext } from '../../records/context';
@@ -6,7 +6,7 @@ import { enqueue, type Task } from '../../services/tasks';
 import { attachments } from '../attachments/model';
 import { readFiles } from '../attachments/storage';
 import { drafts } from '../drafts/model';
-import { expenses, type ExpenseRow } from './model';
+import { expenses, namingJob, type ExpenseRow } from './model';
 
 // These columns aren't in the model, so that lists and the feed never load them.
 const ALL_WORDS = literal(`(words || ' ' || receipt_words)`);
@@ -17,6 +17,18 @@ export const matchingSearch = (search: string): Where<ExpenseRow> => ({
   [Op.and]: (fold(search).match(/\S+/g) ?? []).map(word =>
     where(ALL_WORDS, { [Op.like]: `%${word.replace(/[\\%_]/g, '\\$&')}%` }),
   ),
+});
+
+type Filter = DateRange & { search?: string; category?: string; jobId?: string };
+
+export const matchingFilter = ({ search, from, to, category, jobId }: Filter): Where<ExpenseRow> => ({
+  [Op.and]: [
+    search ? matchingSearch(search) : {},
+    from ? { date: { [Op.gte]: from } } : {},
+    to ? { date: { [Op.lte]: to } } : {},
+    category ? { category } : {},
+    jobId ? namingJob(jobId) : {},
+  ],
 });
 
 export const keepReceiptWords = (

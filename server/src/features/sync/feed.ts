@@ -14,7 +14,12 @@ import { toCursor } from '../../records/cursor';
 import { listVisible, present } from '../../records/visibility';
 import { RESOURCES } from './resources';
 
-const PAGE_SIZE = 500;
+export interface FeedScope {
+  collections: readonly CollectionName[];
+  pageSize: number;
+}
+
+const FOR_DEVICES: FeedScope = { collections: COLLECTION_NAMES, pageSize: 500 };
 
 export const positionSchema = z.object({
   sequence: z.int(),
@@ -25,7 +30,7 @@ export const positionSchema = z.object({
   epoch: field.id.nullable(),
 });
 
-type Position = z.output<typeof positionSchema>;
+export type Position = z.output<typeof positionSchema>;
 
 interface Change {
   collection: CollectionName;
@@ -55,7 +60,7 @@ async function loadChanges(context: MemberContext, collection: CollectionName, c
 }
 
 /** The next page of what has changed, as this member may see it. Needs one snapshot. */
-export async function readFeed(context: MemberContext, cursor?: Position): Promise<FeedPage> {
+export async function readFeed(context: MemberContext, cursor?: Position, { collections, pageSize } = FOR_DEVICES): Promise<FeedPage> {
   const { store, business, member } = context;
   const resumed = cursor && (await canResume(context, cursor)) ? cursor : undefined;
   const { sequence, firstSync } = resumed ?? { sequence: 0, firstSync: business.sequence };
@@ -68,11 +73,11 @@ export async function readFeed(context: MemberContext, cursor?: Position): Promi
                   first_sequence <= $sequence AND sequence > $firstSync AS "mayBeHeld"
            FROM changes
            WHERE business_id = $businessId AND sequence > $sequence AND collection = ANY ($collections)
-           ORDER BY sequence LIMIT ${PAGE_SIZE}`,
+           ORDER BY sequence LIMIT ${pageSize}`,
           {
             sequence,
             firstSync,
-            collections: COLLECTION_NAMES.filter(name => can(member.role, COLLECTIONS[name].read)),
+            collections: collections.filter(name => can(member.role, COLLECTIONS[name].read)),
           },
         );
 
@@ -85,7 +90,7 @@ export async function readFeed(context: MemberContext, cursor?: Position): Promi
     }
   }
 
-  const hasMore = found.length === PAGE_SIZE;
+  const hasMore = found.length === pageSize;
   const next: Position = {
     sequence: hasMore ? Number(found.at(-1)?.sequence) : business.sequence,
     firstSync,

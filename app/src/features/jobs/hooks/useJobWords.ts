@@ -1,38 +1,21 @@
-import {
-  dateIn,
-  daysBetween,
-  isBooked,
-  splitAddress,
-  type Instant,
-  type Job,
-} from '@vanclerk/core';
+import { isBooked, splitAddress, type Job } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCollection, useToday } from '../../../services/workspace';
+import { useCollection } from '../../../services/workspace';
+import { useDayWords } from '../../../shared/hooks/useDayWords';
 import { useFormat } from '../../../shared/hooks/useFormat';
-
-const NEAR_DAYS = ['common.yesterday', 'common.today', 'common.tomorrow'] as const;
 
 /** How a job is named wherever it shows. The functions keep their identity between draws. */
 export function useJobWords() {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
+  const { dayOf, momentOf } = useDayWords();
   const clients = useCollection('clients');
   const sites = useCollection('sites');
 
   return useMemo(() => {
     const numberOf = (job: Job) => job.number ?? t('common.numberPending');
     const addressOf = (job: Job) => sites.get(job.siteId)?.address ?? '';
-
-    function dayOf(instant: Instant): string {
-      const date = dateIn(instant, format.timeZone);
-      const nearDay = NEAR_DAYS[daysBetween(today, date) + 1];
-      const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-      return nearDay ? t(nearDay) : format.date(date, isThisYear ? 'weekdayAndDate' : 'medium');
-    }
-
-    const momentOf = (instant: Instant) => `${dayOf(instant)}, ${format.time(instant)}`;
 
     /** Today, 8:00–11:30 AM */
     function windowOf(job: Pick<Job, 'start' | 'end'>): string {
@@ -56,5 +39,5 @@ export function useJobWords() {
       momentOf,
       windowOf,
     };
-  }, [t, format, today, clients, sites]);
+  }, [t, format, dayOf, momentOf, clients, sites]);
 }

@@ -1,0 +1,103 @@
+import { examplesFor } from '@vanclerk/assistant/chat';
+import {
+  assertCan,
+  chatMessagePatchSchema,
+  chatMessageSchema,
+  field,
+  newChatMessageSchema,
+} from '@vanclerk/core';
+import * as z from 'zod';
+import { readAs } from '../../records/context';
+import type { Feature } from '../../records/feature';
+import { pageQuerySchema } from '../../records/paging';
+import { idParamsSchema } from '../../records/routes';
+import { idempotencyKeyOf } from '../../records/write';
+import { interpret, keepExchange, situationOf } from './actions';
+import { getExchange, listExchanges, presentMessages, presentReply } from './history';
+import { exchanges } from './model';
+import { createWorlds } from './worlds';
+
+const tags = ['chat'];
+
+const one = { tags, params: idParamsSchema, response: { 200: chatMessageSchema } };
+
+const SCHEMAS = {
+  ask: {
+    tags,
+    description:
+      'Changes no record. To apply an action, send its `patch` to the entity’s own route with ' +
+      '`Idempotency-Key: chat:<message id>:<index>`, which also marks it applied.',
+    body: newChatMessageSchema,
+    response: { 201: chatMessageSchema },
+  },
+  history: {
+    tags,
+    description: 'The member’s own messages and the replies, newest first.',
+    querystring: pageQuerySchema,
+    response: {
+      200: z.object({ items: z.array(chatMessageSchema), nextCursor: z.string().nullable() }),
+    },
+  },
+  examples: {
+    tags,
+    querystring: z.object({ jobId: field.id.optional() }),
+    response: { 200: z.object({ examples: z.array(z.string()) }) },
+  },
+  close: { ...one, body: chatMessagePatchSchema },
+  clear: { tags, response: { 204: z.undefined() } },
+};
+
+export const chatFeature: Feature = {
+  async memberRoutes(app) {
+    const { services } = app;
+    const withWorld = createWorlds(services);
+    app.addHook('preHandler', async ({ member }) => assertCan(member.role, 'chat.use'));
+
+    app.post('/chat', { schema: SCHEMAS.ask }, async (request, reply) => {
+      const { member, body } = request;
+      const idempotencyKey = idempotencyKeyOf(request);
+      const context = await readAs(services, member);
+      const earlier =
+        idempotencyKey &&
+        (await context.store.findOne(exchanges, { memberId: member.id, idempotencyKey }));
+      reply.code(201);
+      if (earlier) {
+        return presentReply(context, await getExchange(context, earlier.id));
+      }
+      const turn = await withWorld(member, (snapshot, world) => interpret(snapshot, world, body));
+      return presentReply(context, await keepExchange(context, turn, idempotencyKey));
+    });
+
+    app.get('/chat', { schema: SCHEMAS.history }, async ({ member, query, log }) => {
+      const context = await readAs(services, member);
+      const { rows, nextCursor } = await listExchanges(context, query);
+      const items = await presentMessages(context, rows);
+      // The world is built while the member types.
+      withWorld(member, async () => {}).catch(error => log.warn(error.message));
+      return { items, nextCursor };
+    });
+
+    app.get('/chat/examples', { schema: SCHEMAS.examples }, ({ member, query }) =>
+      withWorld(member, async (context, world) => ({
+        examples: examplesFor(await situationOf(context, world, query.jobId)),
+      })),
+    );
+
+    app.get('/chat/:id', { schema: one }, async ({ member, params }) => {
+      const context = await readAs(services, member);
+      return presentReply(context, await getExchange(context, params.id));
+    });
+
+    app.patch('/chat/:id', { schema: SCHEMAS.close }, async ({ member, params, body }) => {
+      const context = await readAs(services, member);
+      const { id } = await getExchange(context, params.id);
+      return presentReply(context, await context.store.update(exchanges, id, body));
+    });
+
+    app.delete('/chat', { schema: SCHEMAS.clear }, async ({ member }, reply) => {
+      const { store } = await readAs(services, member);
+      await store.removeWhere(exchanges, { memberId: member.id });
+      return reply.code(204).send();
+    });
+  },
+};
