@@ -50,6 +50,15 @@ async function spending(
   };
 }
 
+async function vendors(context: MemberContext) {
+  const oldestFirst = await listVisible(context, expenses, {
+    attributes: ['vendor', 'category'],
+    group: ['vendor', 'category'],
+    order: [literal('max(date)')],
+  });
+  return [...new Map(oldestFirst.map(row => [row.vendor, row])).values()];
+}
+
 async function partsUsed(context: MemberContext, jobId: string) {
   const rows = await listVisible(context, jobLines, {
     where: { jobId },
@@ -64,12 +73,14 @@ export const lookUpAs = (context: MemberContext): LookUp => ({
     if (of === 'jobs') {
       return partsUsed(context, id);
     }
-    const record = of === 'quotes' ? getVisible(context, quotes, id) : getVisible(context, invoices, id);
+    const record =
+      of === 'quotes' ? getVisible(context, quotes, id) : getVisible(context, invoices, id);
     return (await record).lines;
   },
   books(jobId) {
     assertCan(context.member.role, 'invoices.manage');
     return readBooks(context, jobId);
   },
+  vendors: () => vendors(context),
   spending: query => spending(context, query),
 });

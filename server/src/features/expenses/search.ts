@@ -21,7 +21,13 @@ export const matchingSearch = (search: string): Where<ExpenseRow> => ({
 
 type Filter = DateRange & { search?: string; category?: string; jobId?: string };
 
-export const matchingFilter = ({ search, from, to, category, jobId }: Filter): Where<ExpenseRow> => ({
+export const matchingFilter = ({
+  search,
+  from,
+  to,
+  category,
+  jobId,
+}: Filter): Where<ExpenseRow> => ({
   [Op.and]: [
     search ? matchingSearch(search) : {},
     from ? { date: { [Op.gte]: from } } : {},

@@ -60,7 +60,11 @@ async function loadChanges(context: MemberContext, collection: CollectionName, c
 }
 
 /** The next page of what has changed, as this member may see it. Needs one snapshot. */
-export async function readFeed(context: MemberContext, cursor?: Position, { collections, pageSize } = FOR_DEVICES): Promise<FeedPage> {
+export async function readFeed(
+  context: MemberContext,
+  cursor?: Position,
+  { collections, pageSize } = FOR_DEVICES,
+): Promise<FeedPage> {
   const { store, business, member } = context;
   const resumed = cursor && (await canResume(context, cursor)) ? cursor : undefined;
   const { sequence, firstSync } = resumed ?? { sequence: 0, firstSync: business.sequence };

@@ -1,7 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../services/workspace';
-import { ActionMenu, HeaderAction, Sheet, useCloseThen, useConfirm } from '../../../shared/components';
+import {
+  ActionMenu,
+  HeaderAction,
+  Sheet,
+  useCloseThen,
+  useConfirm,
+} from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { useHistoryEdits } from '../hooks/useHistory';

@@ -23,7 +23,13 @@ interface ConversationProps {
   children: ReactNode;
 }
 
-export function Conversation({ ref, exchanges, onChoose, onLoadEarlier, children }: ConversationProps) {
+export function Conversation({
+  ref,
+  exchanges,
+  onChoose,
+  onLoadEarlier,
+  children,
+}: ConversationProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { dayOf, momentOf } = useDayWords();

@@ -13,7 +13,11 @@ function Welcome(examples: ExamplesProps) {
   const isWide = useIsWide();
   return (
     <>
-      <EmptyState icon="sparkles" title={t('chat.welcome.title')} message={t('chat.welcome.message')} />
+      <EmptyState
+        icon="sparkles"
+        title={t('chat.welcome.title')}
+        message={t('chat.welcome.message')}
+      />
       {!isWide && (
         <Stack>
           <GroupLabel title={t('chat.examples.title')} />

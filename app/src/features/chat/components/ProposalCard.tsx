@@ -47,7 +47,11 @@ export function ProposalCard({ message }: { message: ChatMessage }) {
     <Card raised padding="none">
       <Stack gap="xs" style={styles.changes}>
         {actions.map(({ card, applied }, index) => (
-          <ProposedChange key={index} card={card} state={applied ? 'applied' : (closedAs ?? 'open')} />
+          <ProposedChange
+            key={index}
+            card={card}
+            state={applied ? 'applied' : (closedAs ?? 'open')}
+          />
         ))}
       </Stack>
       {(isOpen || isOutdated || done.length > 0) && (

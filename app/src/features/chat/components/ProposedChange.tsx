@@ -25,7 +25,11 @@ function ChangeRow({ label, before, after, isDropped }: ChangeRowProps) {
     <View
       accessible
       role="group"
-      aria-label={t(before === null ? 'chat.card.value' : 'chat.card.change', { label, before, after })}
+      aria-label={t(before === null ? 'chat.card.value' : 'chat.card.change', {
+        label,
+        before,
+        after,
+      })}
       style={[styles.row, !isLong && styles.beside]}
     >
       <Text variant="small" tone="secondary">

@@ -5,13 +5,13 @@ import type { Tone } from '../../../theme';
 import { JOB_TONES } from '../../jobs';
 
 const LOOKS: Record<LinkedEntity, { icon: IconName; tone: Tone }> = {
-  jobs: { icon: 'briefcase-outline', tone: 'slate' },
-  clients: { icon: 'people-outline', tone: 'sky' },
-  requests: { icon: 'chatbox-ellipses-outline', tone: 'amber' },
-  quotes: { icon: 'document-text-outline', tone: 'violet' },
-  invoices: { icon: 'cash-outline', tone: 'green' },
-  parts: { icon: 'cube-outline', tone: 'teal' },
-  expenses: { icon: 'receipt-outline', tone: 'brand' },
+  jobs: { icon: 'briefcase-outline', tone: 'orange' },
+  clients: { icon: 'people-outline', tone: 'brand' },
+  requests: { icon: 'chatbox-outline', tone: 'sky' },
+  quotes: { icon: 'pricetag-outline', tone: 'violet' },
+  invoices: { icon: 'document-text-outline', tone: 'green' },
+  parts: { icon: 'cube-outline', tone: 'slate' },
+  expenses: { icon: 'receipt-outline', tone: 'amber' },
 };
 
 /** A job's tile has the colour of its status. */

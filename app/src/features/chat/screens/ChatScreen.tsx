@@ -79,7 +79,12 @@ export function ChatScreen({ navigation, route }: ScreenProps<'Chat'>) {
     );
 
   const composer = (
-    <Composer ref={field} value={typed} onChange={setTyped} onSend={canSend ? sendTyped : undefined}>
+    <Composer
+      ref={field}
+      value={typed}
+      onChange={setTyped}
+      onSend={canSend ? sendTyped : undefined}
+    >
       {job && <JobInView job={job} onRemove={() => navigation.setParams({ jobId: undefined })} />}
     </Composer>
   );

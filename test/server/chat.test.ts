@@ -1,0 +1,169 @@
+import { LIMITS } from '@vanclerk/core';
+import { exchanges } from '@vanclerk/server/features/chat/model';
+import { lookUpAs } from '@vanclerk/server/features/chat/lookUp';
+import { readAs } from '@vanclerk/server/records/context';
+import { expect, test } from 'vitest';
+import { applyAll, chattingTeam, OFFICE_ONLY, PRYING, say } from '../support/chat';
+import { addJob } from '../support/jobs';
+import { refusal, serverForFile } from '../support/serverForFile';
+
+const server = await serverForFile();
+
+const LABOUR = 'add 2 hours labour to the Lee job';
+
+const historyOf = async member => (await member.get('/chat')).items;
+const linesOf = async (member, job) => (await member.get(`/jobs/${job.id}`)).partsUsed;
+
+test('a proposal writes nothing; applied, however often, it writes once and says so', async () => {
+  const { technician, job } = await chattingTeam(server);
+  const { cursor } = await technician.get('/sync');
+  const reply = await say(technician, LABOUR);
+  expect(reply).toMatchObject({ role: 'assistant', proposedActions: [{ applied: false }] });
+  expect((await technician.get(`/sync?cursor=${cursor}`)).changes).toEqual({});
+
+  await Promise.all([applyAll(technician, reply), applyAll(technician, reply)]);
+  expect(await linesOf(technician, job)).toMatchObject([{ kind: 'labour', qty: 2 }]);
+  expect(await historyOf(technician)).toMatchObject([
+    { id: reply.id, proposedActions: [{ applied: true }] },
+    { role: 'user', text: LABOUR },
+  ]);
+});
+
+test('a message that is sent again with its key gets the same reply', async () => {
+  const { admin } = await chattingTeam(server);
+  const send = () => admin.request('POST', '/chat', { text: LABOUR }, { 'idempotency-key': 'one' });
+  const first = (await send()).json();
+  expect((await send()).json()).toEqual(first);
+  expect(await historyOf(admin)).toHaveLength(2);
+});
+
+test('a chat is its member’s alone, to read, dismiss and clear', async () => {
+  const { admin, technician } = await chattingTeam(server);
+  const { id } = await say(technician, LABOUR);
+  for (const other of [admin, await server.business()]) {
+    expect(await historyOf(other)).toEqual([]);
+    await refusal(404, other.request('GET', `/chat/${id}`));
+    await refusal(404, other.request('PATCH', `/chat/${id}`, { closedAs: 'dismissed' }));
+    await other.delete('/chat');
+  }
+  await technician.patch(`/chat/${id}`, { closedAs: 'dismissed' });
+  expect((await historyOf(technician))[0].closedAs).toBe('dismissed');
+  await technician.delete('/chat');
+  expect(await historyOf(technician)).toEqual([]);
+});
+
+test('a deleted account takes its chat with it', async () => {
+  const { technician } = await chattingTeam(server);
+  await say(technician, LABOUR);
+  await technician.delete('/account');
+  expect(await server.services.database.count(exchanges, { memberId: technician.member.id })).toBe(0);
+});
+
+test('bad messages are refused, and not kept', async () => {
+  const { technician, otherJob } = await chattingTeam(server);
+  const fieldsFor = async body => (await refusal(422, technician.request('POST', '/chat', body))).fields;
+  await refusal(401, server.anonymous.request('POST', '/chat', { text: LABOUR }));
+  expect(await fieldsFor({ text: '  ' })).toHaveProperty('text');
+  expect((await fieldsFor({ text: 'a'.repeat(LIMITS.chatLength + 1) })).text).toMatch(/2.?000/);
+  expect(await fieldsFor({ text: 'mark this job done', jobId: otherJob.id })).toHaveProperty('jobId');
+  await refusal(422, technician.request('GET', `/chat/examples?jobId=${otherJob.id}`));
+  expect(await historyOf(technician)).toEqual([]);
+});
+
+test('a long history comes in pages, newest first', async () => {
+  const admin: any = await server.business();
+  const texts = Array.from({ length: 27 }, (_, index) => `hello ${index}`);
+  for (const text of texts) {
+    await say(admin, text);
+  }
+  const first = await admin.get('/chat');
+  const second = await admin.get(`/chat?cursor=${first.nextCursor}`);
+  const own = [...first.items, ...second.items].filter(({ role }) => role === 'user');
+  expect(own.map(({ text }) => text)).toEqual(texts.toReversed());
+  expect(second.nextCursor).toBeNull();
+});
+
+test('each message sees the records as they are now, and a tapped choice answers a question', async () => {
+  const { admin } = await chattingTeam(server);
+  expect((await say(admin, LABOUR)).proposedActions).toHaveLength(1);
+  const second = await addJob(admin, { title: 'New thermostat', client: { name: 'Daniel Lee' } });
+  await admin.delete('/chat');
+
+  const question = await say(admin, LABOUR);
+  expect(question.proposedActions).toEqual([]);
+  const { label, value } = question.choices.find(choice => choice.label.includes('Daniel'));
+  const reply = await say(admin, label, { choice: value });
+  expect(reply.proposedActions).toMatchObject([{ patch: { jobId: second.id, qty: 2 } }]);
+  expect((await admin.get(`/chat/${question.id}`)).chosen).toBe(value);
+});
+
+test('a technician is told nothing of invoices or of other people’s jobs', async () => {
+  const { admin, technician, otherJob, invoice } = await chattingTeam(server);
+  const toldTo = async member => {
+    const replies = [await member.get('/chat/examples')];
+    for (const text of PRYING) {
+      replies.push(await say(member, text));
+    }
+    return JSON.stringify(replies);
+  };
+  expect(await toldTo(admin)).toMatch(OFFICE_ONLY);
+  const told = await toldTo(technician);
+  expect(told).toMatch(/Lee/);
+  expect(told).not.toMatch(OFFICE_ONLY);
+  expect(told).not.toMatch(new RegExp(`${otherJob.id}|${otherJob.clientId}|${invoice.id}`));
+});
+
+test('a job that is taken from a technician leaves their history and their assistant', async () => {
+  const { admin, technician, job } = await chattingTeam(server);
+  await say(technician, 'spent 64.20 on diesel at Rivoil yesterday');
+  const { id } = await say(technician, LABOUR);
+  await admin.patch(`/jobs/${job.id}`, { assigneeIds: [] });
+
+  expect(await historyOf(technician)).toMatchObject([{}, { text: expect.stringMatching(/diesel/) }]);
+  await refusal(404, technician.request('GET', `/chat/${id}`));
+  for (const text of ['mark it complete', LABOUR]) {
+    const reply = await say(technician, text);
+    expect(reply.proposedActions).toEqual([]);
+    expect(JSON.stringify(reply)).not.toMatch(/Grace|Water heater/);
+  }
+});
+
+test('what was said under another role doesn’t come back', async () => {
+  const { admin } = await chattingTeam(server);
+  const partner: any = await server.join(admin, 'admin', 'Tess Okafor');
+  expect(JSON.stringify(await say(partner, 'who owes us money?'))).toMatch(/437\.00/);
+  await admin.patch(`/members/${partner.member.id}`, { role: 'dispatcher' });
+  expect(await historyOf(partner)).toEqual([]);
+  expect(JSON.stringify(await say(partner, 'who owes us money?'))).not.toMatch(/437\.00|INV-/);
+});
+
+test('spending adds up what the member may see, less refunds', async () => {
+  const { admin, technician, job } = await chattingTeam(server);
+  const spend = (member, amountMinor, values = {}) =>
+    member.post('/expenses', { vendor: 'Müller Bau', date: '2026-10-15', category: 'materials', amountMinor, ...values });
+  await spend(admin, 10000, { splits: [{ jobId: job.id, amountMinor: 3000, billing: 'cost' }] });
+  await spend(admin, 1500, { isRefund: true, date: '2026-10-16', category: 'tools' });
+  await spend(technician, 700);
+  await spend(technician, 6420, { vendor: 'Rivoil', category: 'fuel', date: '2026-11-01' });
+  const [office, van] = await Promise.all(
+    [admin, technician].map(async ({ member }) => lookUpAs(await readAs(server.services, member))),
+  );
+
+  expect(await office.spending({})).toEqual({ count: 4, totalMinor: 15620 });
+  expect(await office.spending({ vendor: 'muller' })).toEqual({ count: 3, totalMinor: 9200 });
+  expect(await office.spending({ jobId: job.id })).toEqual({ count: 1, totalMinor: 3000 });
+  expect(await office.spending({ to: '2026-10-31', memberId: technician.member.id })).toEqual({ count: 1, totalMinor: 700 });
+  expect(await van.spending({})).toEqual({ count: 2, totalMinor: 7120 });
+  expect(await van.spending({ memberId: admin.member.id })).toEqual({ count: 0, totalMinor: 0 });
+  expect(await office.vendors()).toContainEqual({ vendor: 'Müller Bau', category: 'tools' });
+  expect(await van.vendors()).toContainEqual({ vendor: 'Müller Bau', category: 'materials' });
+});
+
+test('“it” is the record just discussed, but not after a long pause', async () => {
+  const { admin, job } = await chattingTeam(server);
+  await addJob(admin, { title: 'Leaking tap', client: { name: 'Nora Brandt' } });
+  await say(admin, LABOUR);
+  expect((await say(admin, 'mark it complete')).proposedActions).toMatchObject([{ recordId: job.id }]);
+  server.advance({ minutes: 31 });
+  expect((await say(admin, 'mark it complete')).proposedActions).toEqual([]);
+});
