@@ -14,7 +14,11 @@ async function say(page, text) {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
 }
 
-test('acceptance check 8: a note is saved only after Apply, and Dismiss changes nothing', async ({ page, server, signIn }) => {
+test('acceptance check 8: a note is saved only after Apply, and Dismiss changes nothing', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const { technician, job } = await chattingTeam(server);
   const notes = async () => (await technician.get(`/job-notes?jobId=${job.id}`)).items;
   await signIn(technician, `jobs/${job.id}`);
@@ -40,14 +44,21 @@ test('acceptance check 8: a note is saved only after Apply, and Dismiss changes 
   await expect(page).toHaveURL(new RegExp(`jobs/${job.id}`));
 });
 
-test('a double tap on Apply writes once, and so does Apply on a second device', async ({ page, otherPage, server, signIn }) => {
+test('a double tap on Apply writes once, and so does Apply on a second device', async ({
+  page,
+  otherPage,
+  server,
+  signIn,
+}) => {
   const { admin, job } = await chattingTeam(server);
   await addJob(admin, { title: 'New thermostat', client: { name: 'Daniel Lee' } });
   await admin.post('/job-lines', { jobId: job.id, kind: 'labour', qty: 3.5 });
   await signIn(admin, 'assistant');
   await say(page, 'Add 2 hours labour to the Lee job');
   await page.getByRole('radio', { name: /Grace Lee/ }).click();
-  await expect(page.getByRole('group', { name: /from \$420\.00 to \$660\.00/ }).first()).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: /from \$420\.00 to \$660\.00/ }).first(),
+  ).toBeVisible();
   await expect(page.getByRole('radio', { name: /Grace Lee/ })).toBeChecked();
   await otherPage.setViewportSize(DESKTOP.viewport);
   await signIn(admin, 'assistant', otherPage);
@@ -64,7 +75,11 @@ test('a double tap on Apply writes once, and so does Apply on a second device', 
   await expect(otherPage.getByText('What needs doing?')).toBeVisible();
 });
 
-test('a card for a record that changed meanwhile doesn’t overwrite it', async ({ page, server, signIn }) => {
+test('a card for a record that changed meanwhile doesn’t overwrite it', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const { admin, dispatcher, job } = await chattingTeam(server);
   await signIn(dispatcher, 'assistant');
   await say(page, 'move the Lee job to tomorrow 9am');
@@ -77,7 +92,11 @@ test('a card for a record that changed meanwhile doesn’t overwrite it', async 
   expect(await admin.get(`/jobs/${job.id}`)).toMatchObject(moved);
 });
 
-test('a failed message keeps its text, and a card that fails midway says what was done', async ({ page, server, signIn }) => {
+test('a failed message keeps its text, and a card that fails midway says what was done', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const { admin, technician, job } = await chattingTeam(server);
   const failOnce = url => page.route(url, route => route.fulfill({ status: 500 }), { times: 1 });
   await addPipe(admin);
@@ -98,19 +117,33 @@ test('a failed message keeps its text, and a card that fails midway says what wa
   await page.context().setOffline(false);
   await button(page, 'Apply the rest').click();
   await expect(badge(page, 'Applied')).toHaveCount(2);
-  expect(await admin.get(`/jobs/${job.id}`)).toMatchObject({ status: 'completed', partsUsed: [{ qty: 3 }] });
+  expect(await admin.get(`/jobs/${job.id}`)).toMatchObject({
+    status: 'completed',
+    partsUsed: [{ qty: 3 }],
+  });
 });
 
-test('a technician learns nothing of invoices or others’ jobs', async ({ page, server, signIn }) => {
+test('a technician learns nothing of invoices or others’ jobs', async ({
+  page,
+  server,
+  signIn,
+}) => {
   const { technician, job } = await chattingTeam(server);
   await signIn(technician, 'assistant');
-  await page.getByRole('group', { name: 'Try saying' }).getByRole('button', { name: /Lee/ }).first().click();
+  await page
+    .getByRole('group', { name: 'Try saying' })
+    .getByRole('button', { name: /Lee/ })
+    .first()
+    .click();
   await expect(field(page)).toHaveValue(/Lee/);
   for (const text of [...PRYING, 'what’s on today?']) {
     await expect(page.getByRole('main')).not.toContainText(OFFICE_ONLY);
     await say(page, text);
   }
   await expect(page.getByRole('main')).not.toContainText(OFFICE_ONLY);
-  await page.getByRole('button', { name: /Grace Lee/ }).first().click();
+  await page
+    .getByRole('button', { name: /Grace Lee/ })
+    .first()
+    .click();
   await expect(page).toHaveURL(new RegExp(`jobs/${job.id}`));
 });

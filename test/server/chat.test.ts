@@ -3,6 +3,7 @@ import { exchanges } from '@vanclerk/server/features/chat/model';
 import { lookUpAs } from '@vanclerk/server/features/chat/lookUp';
 import { readAs } from '@vanclerk/server/records/context';
 import { expect, test } from 'vitest';
+import { cash } from '../support/billing';
 import { applyAll, chattingTeam, OFFICE_ONLY, PRYING, say } from '../support/chat';
 import { addJob } from '../support/jobs';
 import { refusal, serverForFile } from '../support/serverForFile';
@@ -29,6 +30,21 @@ test('a proposal writes nothing; applied, however often, it writes once and says
   ]);
 });
 
+test('an addition is out of date once its job or invoice changes, but not through the member’s own cards', async () => {
+  const { admin, technician, job, invoice } = await chattingTeam(server);
+  const closedAs = async ({ id }) => (await admin.post(`/chat/${id}/check`)).closedAs;
+  const [first, second] = [await say(admin, LABOUR), await say(admin, LABOUR)];
+  const payment = await say(admin, 'haddad paid 60 in cash');
+  await applyAll(admin, first);
+  expect(await closedAs(second)).toBeNull();
+  await technician.post('/job-lines', { jobId: job.id, kind: 'labour', qty: 2 });
+  expect(await closedAs(second)).toBe('outdated');
+
+  expect(await closedAs(payment)).toBeNull();
+  await admin.post('/payments', cash(invoice, 6000));
+  expect(await closedAs(payment)).toBe('outdated');
+});
+
 test('a message that is sent again with its key gets the same reply', async () => {
   const { admin } = await chattingTeam(server);
   const send = () => admin.request('POST', '/chat', { text: LABOUR }, { 'idempotency-key': 'one' });
@@ -42,7 +58,7 @@ test('a chat is its member’s alone, to read, dismiss and clear', async () => {
   const { id } = await say(technician, LABOUR);
   for (const other of [admin, await server.business()]) {
     expect(await historyOf(other)).toEqual([]);
-    await refusal(404, other.request('GET', `/chat/${id}`));
+    await refusal(404, other.request('POST', `/chat/${id}/check`));
     await refusal(404, other.request('PATCH', `/chat/${id}`, { closedAs: 'dismissed' }));
     await other.delete('/chat');
   }
@@ -56,16 +72,21 @@ test('a deleted account takes its chat with it', async () => {
   const { technician } = await chattingTeam(server);
   await say(technician, LABOUR);
   await technician.delete('/account');
-  expect(await server.services.database.count(exchanges, { memberId: technician.member.id })).toBe(0);
+  expect(await server.services.database.count(exchanges, { memberId: technician.member.id })).toBe(
+    0,
+  );
 });
 
 test('bad messages are refused, and not kept', async () => {
   const { technician, otherJob } = await chattingTeam(server);
-  const fieldsFor = async body => (await refusal(422, technician.request('POST', '/chat', body))).fields;
+  const fieldsFor = async body =>
+    (await refusal(422, technician.request('POST', '/chat', body))).fields;
   await refusal(401, server.anonymous.request('POST', '/chat', { text: LABOUR }));
   expect(await fieldsFor({ text: '  ' })).toHaveProperty('text');
   expect((await fieldsFor({ text: 'a'.repeat(LIMITS.chatLength + 1) })).text).toMatch(/2.?000/);
-  expect(await fieldsFor({ text: 'mark this job done', jobId: otherJob.id })).toHaveProperty('jobId');
+  expect(await fieldsFor({ text: 'mark this job done', jobId: otherJob.id })).toHaveProperty(
+    'jobId',
+  );
   await refusal(422, technician.request('GET', `/chat/examples?jobId=${otherJob.id}`));
   expect(await historyOf(technician)).toEqual([]);
 });
@@ -94,7 +115,7 @@ test('each message sees the records as they are now, and a tapped choice answers
   const { label, value } = question.choices.find(choice => choice.label.includes('Daniel'));
   const reply = await say(admin, label, { choice: value });
   expect(reply.proposedActions).toMatchObject([{ patch: { jobId: second.id, qty: 2 } }]);
-  expect((await admin.get(`/chat/${question.id}`)).chosen).toBe(value);
+  expect((await historyOf(admin))[2].chosen).toBe(value);
 });
 
 test('a technician is told nothing of invoices or of other people’s jobs', async () => {
@@ -119,8 +140,11 @@ test('a job that is taken from a technician leaves their history and their assis
   const { id } = await say(technician, LABOUR);
   await admin.patch(`/jobs/${job.id}`, { assigneeIds: [] });
 
-  expect(await historyOf(technician)).toMatchObject([{}, { text: expect.stringMatching(/diesel/) }]);
-  await refusal(404, technician.request('GET', `/chat/${id}`));
+  expect(await historyOf(technician)).toMatchObject([
+    {},
+    { text: expect.stringMatching(/diesel/) },
+  ]);
+  await refusal(404, technician.request('POST', `/chat/${id}/check`));
   for (const text of ['mark it complete', LABOUR]) {
     const reply = await say(technician, text);
     expect(reply.proposedActions).toEqual([]);
@@ -140,7 +164,13 @@ test('what was said under another role doesn’t come back', async () => {
 test('spending adds up what the member may see, less refunds', async () => {
   const { admin, technician, job } = await chattingTeam(server);
   const spend = (member, amountMinor, values = {}) =>
-    member.post('/expenses', { vendor: 'Müller Bau', date: '2026-10-15', category: 'materials', amountMinor, ...values });
+    member.post('/expenses', {
+      vendor: 'Müller Bau',
+      date: '2026-10-15',
+      category: 'materials',
+      amountMinor,
+      ...values,
+    });
   await spend(admin, 10000, { splits: [{ jobId: job.id, amountMinor: 3000, billing: 'cost' }] });
   await spend(admin, 1500, { isRefund: true, date: '2026-10-16', category: 'tools' });
   await spend(technician, 700);
@@ -152,7 +182,10 @@ test('spending adds up what the member may see, less refunds', async () => {
   expect(await office.spending({})).toEqual({ count: 4, totalMinor: 15620 });
   expect(await office.spending({ vendor: 'muller' })).toEqual({ count: 3, totalMinor: 9200 });
   expect(await office.spending({ jobId: job.id })).toEqual({ count: 1, totalMinor: 3000 });
-  expect(await office.spending({ to: '2026-10-31', memberId: technician.member.id })).toEqual({ count: 1, totalMinor: 700 });
+  expect(await office.spending({ to: '2026-10-31', memberId: technician.member.id })).toEqual({
+    count: 1,
+    totalMinor: 700,
+  });
   expect(await van.spending({})).toEqual({ count: 2, totalMinor: 7120 });
   expect(await van.spending({ memberId: admin.member.id })).toEqual({ count: 0, totalMinor: 0 });
   expect(await office.vendors()).toContainEqual({ vendor: 'Müller Bau', category: 'tools' });
@@ -163,7 +196,9 @@ test('“it” is the record just discussed, but not after a long pause', async 
   const { admin, job } = await chattingTeam(server);
   await addJob(admin, { title: 'Leaking tap', client: { name: 'Nora Brandt' } });
   await say(admin, LABOUR);
-  expect((await say(admin, 'mark it complete')).proposedActions).toMatchObject([{ recordId: job.id }]);
+  expect((await say(admin, 'mark it complete')).proposedActions).toMatchObject([
+    { recordId: job.id },
+  ]);
   server.advance({ minutes: 31 });
   expect((await say(admin, 'mark it complete')).proposedActions).toEqual([]);
 });

@@ -16,7 +16,10 @@ async function start() {
   const { admin, job } = team;
   await addPipe(admin);
   await admin.post('/job-lines', { jobId: job.id, kind: 'labour', qty: 1 });
-  const client = await admin.post('/clients', { name: 'Fiona Brandt', sites: [{ address: '4 Mill Lane' }] });
+  const client = await admin.post('/clients', {
+    name: 'Fiona Brandt',
+    sites: [{ address: '4 Mill Lane' }],
+  });
   await admin.post('/quotes', {
     clientId: client.id,
     lines: [{ description: 'Towel rail', qty: 1, unitPriceMinor: 14000 }],
@@ -47,16 +50,19 @@ const INTENTS: [string, string, string, object][] = [
   ['update a part', 'dispatcher', 'put the copper pipe price up to 26.50', { unitPriceMinor: 2650 }],
 ];
 
-test.each(INTENTS)('the proposal to %s, for the %s, is accepted by its route', async (_, role, text, saved) => {
-  const member = (await start())[role];
-  const reply = await say(member, text);
-  expect(reply.proposedActions, reply.text).toHaveLength(1);
-  const [answer] = await applyAll(member, reply);
-  expect(answer.json()).toMatchObject(saved);
+test.each(INTENTS)(
+  'the proposal to %s, for the %s, is accepted by its route',
+  async (_, role, text, saved) => {
+    const member = (await start())[role];
+    const reply = await say(member, text);
+    expect(reply.proposedActions, reply.text).toHaveLength(1);
+    const [answer] = await applyAll(member, reply);
+    expect(answer.json()).toMatchObject(saved);
 
-  // Without its key an update is a new write, whose record is no longer as it was shown.
-  if (reply.proposedActions[0].type === 'update') {
-    const [again] = await applyAll(member, { ...reply, id: 'another' });
-    expect(again.statusCode).toBe(409);
-  }
-});
+    // Without its key an update is a new write, whose record is no longer as it was shown.
+    if (reply.proposedActions[0].type === 'update') {
+      const [again] = await applyAll(member, { ...reply, id: 'another' });
+      expect(again.statusCode).toBe(409);
+    }
+  },
+);

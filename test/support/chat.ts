@@ -9,7 +9,9 @@ export async function applyAll(member, { id, proposedActions }) {
   for (const [index, { type, entity, recordId, patch }] of proposedActions.entries()) {
     const [method, path] =
       type === 'create' ? ['POST', pathOf(entity)] : ['PATCH', `${pathOf(entity)}/${recordId}`];
-    answers.push(await member.request(method, path, patch, { 'idempotency-key': keyOfAction(id, index) }));
+    answers.push(
+      await member.request(method, path, patch, { 'idempotency-key': keyOfAction(id, index) }),
+    );
   }
   return answers;
 }

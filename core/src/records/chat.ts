@@ -85,6 +85,9 @@ export const newChatMessageSchema = z.strictObject({
 
 export const chatMessagePatchSchema = z.strictObject({ closedAs });
 
+/** What a tapped choice makes of the reply that offered it. Its card, if any, gives way to the next. */
+export const answeredBy = (chosen: string) => ({ chosen, closedAs: 'dismissed' as const });
+
 /**
  * The idempotency key to apply an action with. It is the same on every device, so the action is
  * written once, and the server knows from its log of writes that it is applied.

@@ -9,6 +9,7 @@ CREATE TABLE chat_exchanges (
   asked text NOT NULL,
   text text NOT NULL,
   proposed_actions jsonb NOT NULL,
+  basis text NOT NULL,
   closed_as text,
   choices jsonb NOT NULL,
   chosen text,

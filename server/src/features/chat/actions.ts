@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { respond, type World } from '@vanclerk/assistant/chat';
-import { pick, shift, type Business, type NewChatMessage } from '@vanclerk/core';
+import { answeredBy, pick, shift, type Business, type NewChatMessage } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
 import { getReferenced, present } from '../../records/visibility';
 import { businesses } from '../businesses/model';
 import { jobs } from '../jobs/model';
+import { basisOf } from './basis';
 import { listExchanges } from './history';
 import { lookUpAs } from './lookUp';
 import { exchanges, type ExchangeRow } from './model';
@@ -47,7 +48,11 @@ export async function interpret(context: MemberContext, world: World, message: N
     lookUp: lookUpAs(context),
     newId: randomUUID,
   });
-  return { message, previous, reply };
+  return {
+    message,
+    previous,
+    reply: { ...reply, basis: await basisOf(context, reply.proposedActions) },
+  };
 }
 
 /** A chat is in no feed, so this doesn't wait for the business's lock. */
@@ -56,8 +61,8 @@ export async function keepExchange(
   { message, previous, reply }: Awaited<ReturnType<typeof interpret>>,
   idempotencyKey: string | null,
 ): Promise<ExchangeRow> {
-  if (previous?.choices.some(({ value }) => value === message.choice)) {
-    await store.updateWhere(exchanges, { id: previous.id }, { chosen: message.choice });
+  if (previous && message.choice) {
+    await store.updateWhere(exchanges, { id: previous.id }, answeredBy(message.choice));
   }
   return store.create(exchanges, {
     ...reply,

@@ -11,6 +11,8 @@ export interface ExchangeRow
   idempotencyKey: string | null;
   askedId: string;
   asked: string;
+  /** A digest of the rows that the card's figures were worked out from. */
+  basis: string;
   /** The job that was on screen. */
   jobId: string | null;
 }
@@ -26,6 +28,7 @@ export const exchanges: Table<ExchangeRow> = {
     asked: column.text,
     text: column.text,
     proposedActions: column.json,
+    basis: column.text,
     closedAs: column.text,
     choices: column.json,
     chosen: column.text,

@@ -13,6 +13,7 @@ import { pageQuerySchema } from '../../records/paging';
 import { idParamsSchema } from '../../records/routes';
 import { idempotencyKeyOf } from '../../records/write';
 import { interpret, keepExchange, situationOf } from './actions';
+import { closeIfOutdated } from './basis';
 import { getExchange, listExchanges, presentMessages, presentReply } from './history';
 import { exchanges } from './model';
 import { createWorlds } from './worlds';
@@ -42,6 +43,10 @@ const SCHEMAS = {
     tags,
     querystring: z.object({ jobId: field.id.optional() }),
     response: { 200: z.object({ examples: z.array(z.string()) }) },
+  },
+  check: {
+    ...one,
+    description: 'Call before applying: closes the card if what it adds to has changed.',
   },
   close: { ...one, body: chatMessagePatchSchema },
   clear: { tags, response: { 204: z.undefined() } },
@@ -83,9 +88,10 @@ export const chatFeature: Feature = {
       })),
     );
 
-    app.get('/chat/:id', { schema: one }, async ({ member, params }) => {
+    app.post('/chat/:id/check', { schema: SCHEMAS.check }, async ({ member, params }) => {
       const context = await readAs(services, member);
-      return presentReply(context, await getExchange(context, params.id));
+      const exchange = await getExchange(context, params.id);
+      return presentReply(context, await closeIfOutdated(context, exchange));
     });
 
     app.patch('/chat/:id', { schema: SCHEMAS.close }, async ({ member, params, body }) => {

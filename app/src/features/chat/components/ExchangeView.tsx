@@ -26,7 +26,12 @@ export const ExchangeView = memo(({ asked, reply, moment, onChoose }: ExchangeVi
     <Stack style={styles.reply}>
       <Bubble text={reply.text} />
       {reply.links.length > 0 && <Links links={reply.links} />}
-      {reply.choices.length > 0 && <Choices message={reply} onChoose={onChoose} />}
+      {reply.choices.length > 0 && (
+        <Choices
+          message={reply}
+          onChoose={reply.proposedActions[0]?.applied ? undefined : onChoose}
+        />
+      )}
       {reply.proposedActions.length > 0 && <ProposalCard message={reply} />}
     </Stack>
   </View>

@@ -1,5 +1,5 @@
 import { infiniteQueryOptions, useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
-import type { ChatMessage } from '@vanclerk/core';
+import { answeredBy, type ChatMessage } from '@vanclerk/core';
 import { useEffect, useMemo } from 'react';
 import { useMember, useSend } from '../../../services/workspace';
 
@@ -89,7 +89,7 @@ export function useHistoryEdits() {
           return items;
         }
         return last && choice
-          ? [added, { ...last, reply: { ...last.reply, chosen: choice } }, ...earlier]
+          ? [added, { ...last, reply: { ...last.reply, ...answeredBy(choice) } }, ...earlier]
           : [added, ...items];
       });
     },

@@ -32,8 +32,8 @@ export function useProposal(messageId: string) {
     history.replace(await send({ method: 'PATCH', path, body }));
 
   async function applyTheRest() {
-    // Another device may have applied or dismissed it since it was loaded.
-    const message = await send<ChatMessage>({ path });
+    // It may be out of date by now, or another device may have applied or dismissed it.
+    const message = await send<ChatMessage>({ method: 'POST', path: `${path}/check` });
     history.replace(message);
     for (const [index, action] of message.proposedActions.entries()) {
       if (!message.closedAs && !action.applied) {
