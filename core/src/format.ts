@@ -4,6 +4,7 @@ import type { Language } from './languages';
 import { fromPercent, toPercent } from './money/arithmetic';
 import { currencyExponent, toMajor, toMinor } from './money/currency';
 import { parseDecimal, type DecimalMark } from './money/parseDecimal';
+import { pick } from './pick';
 
 /** The member's language, with the business's country, currency and zone. */
 export interface Region {
@@ -50,8 +51,7 @@ function cached<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
   };
 }
 
-/** Writes and reads numbers and dates the way one member expects them. */
-export function createFormat(region: Region) {
+function buildFormat(region: Region) {
   const locale = localeOf(region);
   const decimalsOf = (currency: string) => ({
     minimumFractionDigits: currencyExponent(currency),
@@ -118,4 +118,16 @@ export function createFormat(region: Region) {
   };
 }
 
-export type Format = ReturnType<typeof createFormat>;
+export type Format = ReturnType<typeof buildFormat>;
+
+const REGION_FIELDS = ['language', 'country', 'currency', 'timeZone'] as const;
+
+let latest: Format | undefined;
+
+/** Writes and reads numbers and dates the way one member expects them. */
+export function createFormat(region: Region): Format {
+  if (!latest || REGION_FIELDS.some(name => latest?.[name] !== region[name])) {
+    latest = buildFormat(pick(region, REGION_FIELDS));
+  }
+  return latest;
+}

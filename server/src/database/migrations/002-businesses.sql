@@ -55,6 +55,7 @@ CREATE TABLE invites (
   UNIQUE (email, business_id),
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, id) INITIALLY DEFERRED
 );
+CREATE INDEX ON invites (business_id);
 
 -- One row a record, moved to the business's next sequence number whenever the record changes.
 CREATE TABLE changes (

@@ -19,6 +19,7 @@ CREATE TABLE requests (
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, id) INITIALLY DEFERRED
 );
 CREATE INDEX ON requests (business_id, created_at, id);
+CREATE INDEX ON requests (business_id, created_by, created_at, id);
 CREATE INDEX ON requests (client_id);
 CREATE INDEX ON requests (site_id);
 CREATE INDEX ON requests (attachment_id);

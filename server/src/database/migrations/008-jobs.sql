@@ -29,12 +29,14 @@ CREATE TABLE jobs (
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, id) INITIALLY DEFERRED
 );
 CREATE INDEX ON jobs (business_id, created_at, id);
+CREATE INDEX ON jobs (business_id, completed_at);
 CREATE INDEX ON jobs (client_id);
 CREATE INDEX ON jobs (site_id);
 CREATE INDEX ON jobs (request_id);
 CREATE INDEX ON jobs (quote_id);
 CREATE UNIQUE INDEX ON jobs (business_id, number);
-CREATE INDEX ON jobs USING gin (assignee_ids);
+-- Without a list of pending entries, which every look-up would have to read through.
+CREATE INDEX ON jobs USING gin (assignee_ids) WITH (fastupdate = off);
 
 CREATE TABLE job_lines (
   id uuid PRIMARY KEY,

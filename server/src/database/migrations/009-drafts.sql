@@ -25,6 +25,7 @@ CREATE TABLE drafts (
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, id) INITIALLY DEFERRED
 );
 CREATE INDEX ON drafts (business_id, created_at, id);
+CREATE INDEX ON drafts (business_id, created_by, created_at, id);
 CREATE INDEX ON drafts (source_attachment_id);
 CREATE INDEX ON drafts (reading_deadline) WHERE status = 'processing';
 CREATE INDEX ON drafts (business_id) WHERE status IN ('processing', 'ready', 'failed');

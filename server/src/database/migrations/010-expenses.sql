@@ -39,10 +39,11 @@ CREATE TABLE expenses (
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, id) INITIALLY DEFERRED
 );
 CREATE INDEX ON expenses (business_id, created_at, id);
+CREATE INDEX ON expenses (business_id, created_by, created_at, id);
 CREATE INDEX ON expenses (job_id);
 CREATE INDEX ON expenses (attachment_id);
 CREATE INDEX ON expenses (business_id, date, id);
-CREATE INDEX ON expenses USING gin (splits jsonb_path_ops);
+CREATE INDEX ON expenses USING gin (splits jsonb_path_ops) WITH (fastupdate = off);
 
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE INDEX expenses_search ON expenses USING gin ((words || ' ' || receipt_words) gin_trgm_ops);

@@ -32,6 +32,7 @@ CREATE TABLE invoices (
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, id) INITIALLY DEFERRED
 );
 CREATE INDEX ON invoices (business_id, created_at, id);
+CREATE INDEX ON invoices (business_id, created_at, id) WHERE status <> 'paid';
 CREATE INDEX ON invoices (job_id);
 CREATE INDEX ON invoices (client_id);
 CREATE INDEX ON invoices (business_id, issue_date, id);

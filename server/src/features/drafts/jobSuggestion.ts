@@ -30,7 +30,7 @@ async function jobByAddress(context: MemberContext, { text, fields }: Reading) {
   const current = await store.query<{ id: string; address: string }>(
     `SELECT jobs.id, address FROM jobs JOIN sites ON sites.id = site_id
      WHERE jobs.business_id = $businessId AND status <> 'cancelled'
-       AND (status <> 'completed' OR completed_at > $since)`,
+       AND (completed_at IS NULL OR completed_at > $since)`,
     { since: shift(now, -LATE_INVOICE_DAYS, 'day') },
   );
   const isNamed = addressFinder(text);

@@ -1,9 +1,12 @@
 import { column } from '../../database/table';
 import { authoredColumns, type Resource, type Stored } from '../../records/resource';
 
+/** Written with `@>`, since `= ANY` can't use the index. */
+const IS_ASSIGNED = 'jobs.assignee_ids @> ARRAY[ :memberId ]::uuid[]';
+
 /** SQL: the member is assigned to a job whose column holds that value. */
 export const hasOwnJob = (jobColumn: string, value: string) =>
-  `EXISTS (SELECT 1 FROM jobs WHERE jobs.${jobColumn} = ${value} AND :memberId = ANY (jobs.assignee_ids))`;
+  `EXISTS (SELECT 1 FROM jobs WHERE jobs.${jobColumn} = ${value} AND ${IS_ASSIGNED})`;
 
 export interface JobRow extends Stored<'jobs'> {
   /** They may still add the notes, parts and files that they made offline. */
@@ -33,7 +36,7 @@ export const jobs: Resource<JobRow> = {
     completedAt: column.instant,
     isInvoiced: column.flag,
   },
-  own: () => 'assignee_ids @> ARRAY[ :memberId ]::uuid[]',
+  own: () => IS_ASSIGNED,
 };
 
 export type JobLineRow = Stored<'jobLines'>;
