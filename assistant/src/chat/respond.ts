@@ -42,7 +42,9 @@ async function interpret(talk: Talk, message: Span): Promise<Said> {
     return { text: talk.t('replies.leftAlone') };
   }
   // A few bare words, such as "fuel last month", ask too.
-  const isTerse = message.tokens.filter(isUnknown).length < 2 && !message.has('greeting', 'thanks');
+  const isTerse =
+    (message.tokens.filter(isUnknown).length < 2 || message.has('owed', 'overdue')) &&
+    !message.has('greeting', 'thanks');
   return (isTerse ? await answer(talk, message) : undefined) ?? smallTalk(talk, message);
 }
 

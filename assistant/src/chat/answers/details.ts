@@ -1,6 +1,6 @@
 import { assertCan, stockStateOf } from '@vanclerk/core';
 import { dotted } from '../captions';
-import { isPlainly } from '../find/mentions';
+import { isPlainly, likenessOf } from '../find/mentions';
 import { partMentions } from '../find/parts';
 import { impliedClient, pickClient } from '../find/people';
 import type { Talk } from '../talk';
@@ -24,7 +24,13 @@ function describePart({ t, format }: Talk, part: Known['parts']): string {
 
 export const parts: Topic = (talk, question) => {
   const mentions = partMentions(talk, question);
-  const mayBeJob = mentions.every(({ tokens }) => tokens.every(token => token.names?.jobs));
+  const mayBeJob = mentions.every(({ tokens }) =>
+    tokens.every(
+      token =>
+        likenessOf(token, 'jobs') >= likenessOf(token, 'parts') ||
+        (token.names?.jobs && question.has('who', 'when', 'where', 'job')),
+    ),
+  );
   const isAboutParts =
     question.has('stock', 'cost', 'howMany', 'howMuch', 'sku', 'barcode') ||
     (question.has('price') && !question.has('when', 'who', 'where', 'job', 'status'));

@@ -101,7 +101,7 @@ export const requests: Topic = (talk, question) => {
 
 export const waitingJobs: Topic = (talk, question) => {
   const { t, world, member } = talk;
-  const isLacking = question.has('not', 'open');
+  const isLacking = question.has('not', 'open', 'unanswered', 'lacks');
   if (
     question.has('unbilled') ||
     (question.has('bill') && question.has('job', 'done') && !question.names('clients'))
@@ -121,7 +121,7 @@ export const waitingJobs: Topic = (talk, question) => {
     );
   }
   return question.has('unscheduled') ||
-    (isLacking && question.has('book', 'scheduled', 'schedule') && !question.some(isWhen))
+    (isLacking && question.has('book', 'scheduled', 'schedule', 'date') && !question.some(isWhen))
     ? jobList(talk, world.jobs.all().filter(awaitsBooking), t('jobs.notBooked'))
     : undefined;
 };

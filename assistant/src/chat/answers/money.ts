@@ -79,7 +79,11 @@ export const invoices: Topic = (talk, question) => {
   const isAboutMoney =
     question.has('owed', 'invoice', 'bill', 'paid', 'payment') ||
     (question.has('overdue') && !question.has('job')) ||
-    (question.has('open', 'received', 'full') && question.has('howMuch'));
+    (question.has('howMuch') &&
+      (question.has('open', 'received', 'full', 'lacks') ||
+        (question.has('we', 'stock') &&
+          question.names('clients') &&
+          !question.has('hour', 'labour', 'part', 'use', 'job'))));
   if (!isAboutMoney && !question.names('invoices')) {
     return undefined;
   }
@@ -105,7 +109,13 @@ export const invoices: Topic = (talk, question) => {
       }),
     );
   }
-  const all = named ?? world.invoices.all();
+  const due = periodIn(question, 'ahead');
+  if (due && !question.has('owed', 'overdue', 'open')) {
+    return { text: t('replies.noTakings') };
+  }
+  const all = (named ?? world.invoices.all()).filter(
+    ({ dueDate }) => !due || question.has('today') || (dueDate >= due.from && dueDate <= due.to),
+  );
   const isSettled = question.has('paid') && !question.has('not', 'owed', 'open', 'overdue');
   const status = question.has('draft')
     ? 'draft'

@@ -4,7 +4,7 @@ import { askFor, askForText } from '../question';
 import type { Span } from '../scan/span';
 import { is, isMark, isUnlisted, type Token } from '../scan/token';
 import type { Reader } from './change';
-import { asName, isWording } from './values';
+import { asName, fromOrderOn, isWording } from './values';
 
 const STREET_ENDING = /(strasse|str|weg|platz|gasse|allee)$/;
 
@@ -28,9 +28,9 @@ const trimName = (span: Span) =>
 const beginsAddress = (token: Token) =>
   /^\d/.test(token.text) || is(token, 'address', 'street') || STREET_ENDING.test(token.key);
 
-export const newClient: Reader = (talk, { span }) => {
+function clientIn(span: Span) {
   const noun = span.find('client');
-  const runs = span.between(
+  const runs = fromOrderOn(span, noun).between(
     token =>
       token === noun ||
       token.kind === 'digits' ||
@@ -41,19 +41,26 @@ export const newClient: Reader = (talk, { span }) => {
   const end = first.tokens.find(
     (token, at) => isMark(token, ',;:(\n-–') || (at > 0 && beginsAddress(token)),
   );
-  const name = asName(trimName(first.before(end)).text || askForText(talk, 'clientName', span));
+  const name = asName(trimName(first.before(end)).text);
   const address = [first.startingAt(end), ...others]
     .map(run => run.after(run.find('address')).trim(isWording))
     .find(run => run.some(beginsAddress) || (run.some(isUnlisted) && span.has('address')))?.text;
+  return { name, ...contactIn(span), ...(address && { address }) };
+}
+
+export const newClient: Reader = (talk, { span }) => {
+  const named = (words: Span) => (clientIn(words).name ? clientIn(words) : undefined);
+  const { address, ...details } = {
+    ...clientIn(span),
+    ...(named(span) ?? askFor(talk, 'clientName', span, named, { takesText: true })),
+  };
   const id = talk.newId();
   const sites = address ? [{ id: talk.newId(), address }] : [];
   talk.newClient = {
-    client: { id, name, phone: null, email: null, archived: false },
+    client: { id, phone: null, email: null, archived: false, ...details },
     sites: sites.map(site => ({ ...site, clientId: id })),
   };
-  return [
-    { kind: 'newClient', values: { id, name, ...contactIn(span), ...(address && { sites }) } },
-  ];
+  return [{ kind: 'newClient', values: { id, ...details, ...(address && { sites }) } }];
 };
 
 /** What follows "to" or "is now called". */

@@ -5,6 +5,7 @@ import { askFor, askForText } from '../question';
 import type { Span } from '../scan/span';
 import { is, isGlue, isMark, isNumber, isUnlisted, names, type Token } from '../scan/token';
 import type { Talk } from '../talk';
+import { METHODS } from '../understand/command';
 import { isWithinSlips, keysOf } from '../words/spelling';
 import { thingsIn } from '../words/trade';
 import type { Reader } from './change';
@@ -18,9 +19,19 @@ const leadOf = (span: Span, token: Token) =>
 
 /** Runs of words that could be a shop's name, the likeliest first. */
 function namesOfShops(span: Span): Span[] {
+  // "Total" or "Point" can name a shop too.
+  const isPlace = (token: Token) =>
+    token.kind === 'word' &&
+    !isGlue(token) &&
+    !token.category &&
+    !token.names &&
+    !is(token, 'job', 'expense', 'spent', 'client', 'ownMoney', ...METHODS) &&
+    is(span.previous(token), 'place') &&
+    !is(span.previous(token), 'of', 'in', 'to');
   const isWord = (token: Token | undefined) =>
     token !== undefined &&
     (is(token, 'shop') ||
+      isPlace(token) ||
       (isUnlisted(token) &&
         !is(token, 'expense', 'spent') &&
         !isPlainly(token, 'clients') &&

@@ -9,9 +9,14 @@ import { is, isGlue, isUnknown, isUnlisted, isWhen, names, type Token } from '..
 import type { Talk } from '../talk';
 import type { Reader } from './change';
 import { clientOf, placeOf } from './place';
-import { membersIn } from './team';
+import { membersIn, refuseClosed } from './team';
 import { formerTimes, refuseImpossibleTime, visitIn } from './times';
-import { freeText } from './values';
+import { freeText, fromOrderOn } from './values';
+
+const describedIn = (span: Span) =>
+  span.tokens.filter(
+    token => isUnlisted(token) && !token.isGuess && !names(token, 'clients', 'members'),
+  );
 
 function pickRequest(talk: Talk, about: Span) {
   const { world } = talk;
@@ -25,6 +30,17 @@ function pickRequest(talk: Talk, about: Span) {
         : bestNamed(world, 'requests', span.tokens, isOpenRequest);
     },
   });
+}
+
+/** "Book the Northgate intercom", where Northgate has asked about one and nothing else is described. */
+function namesRequest(talk: Talk, span: Span): boolean {
+  const open = talk.world.requests.ofClients(clientsNamed(talk, span)).filter(isOpenRequest);
+  const words = describedIn(span);
+  return (
+    words.length > 0 &&
+    !span.has('new') &&
+    words.every(word => bestNamed(talk.world, 'requests', [word], one => open.includes(one))[0])
+  );
 }
 
 function bookingIn(talk: Talk, span: Span) {
@@ -41,7 +57,7 @@ function bookingIn(talk: Talk, span: Span) {
 
 export const newJob: Reader = (talk, command) => {
   const { span } = command;
-  if (span.has('request')) {
+  if (span.has('request') || namesRequest(talk, span)) {
     const request = pickRequest(talk, span);
     const { id: requestId, clientId, siteId } = request;
     const values = {
@@ -66,32 +82,31 @@ export const newJob: Reader = (talk, command) => {
     is(token, 'morning', 'afternoon', 'next', 'until', 'between', 'unscheduled', 'polite') ||
     (is(token, 'new') && [span.previous(token), span.next(token)].includes(noun)) ||
     (is(token, 'assign') && isBesideMember(token));
-  const title = freeText(span, isTaken) || askForText(talk, 'title', span);
+  const title = freeText(fromOrderOn(span, noun), isTaken) || askForText(talk, 'title', span);
   const { place, isSiteAssumed } = placeOf(talk, client, span);
   return [{ kind: 'newJob', values: { ...place, title, ...bookingIn(talk, span) }, isSiteAssumed }];
 };
 
 /** "Book Lee in for a blocked drain" is a new job, unless Lee has an open one of that name. */
 export function booksOtherWork(talk: Talk, span: Span): boolean {
-  if (!span.has('book', 'put') || span.has('move') || !clientsNamed(talk, span)[0]) {
+  const jobs = talk.world.jobs.ofClients(clientsNamed(talk, span));
+  if (span.has('move', 'change', 'later', 'earlier', 'longer') || !clientsNamed(talk, span)[0]) {
     return false;
   }
-  const open = jobsNamed(talk, span).filter(isOpenJob);
-  const described = span.tokens.filter(
-    token => isUnlisted(token) && !token.isGuess && !names(token, 'clients', 'members'),
-  );
+  const open = jobs.filter(isOpenJob);
+  const described = describedIn(span);
   const isKnown = bestNamed(talk.world, 'jobs', described, job => open.includes(job)).length > 0;
-  return !open[0]
-    ? (described.length > 0 &&
-        !bestNamed(talk.world, 'jobs', described, job => jobsNamed(talk, span).includes(job))[0]) ||
-        described.some(isUnknown)
-    : described.length > 1 && !isKnown;
+  const isDefinite = span.some(
+    token => is(token, 'job') && is(span.previous(token, isUnlisted), 'the'),
+  );
+  return described.length > (open[0] ? 1 : 0) && !isKnown && !isDefinite;
 }
 
 export const reschedule: Reader = (talk, { span, about }) => {
   const former = formerTimes(span);
   const wanted = span.without(former);
   const job = pickJob(talk, about.without(wanted.tokens.filter(isWhen)));
+  refuseClosed(talk, job);
   return [{ kind: 'job', record: job, values: visitIn(talk, wanted, job) }];
 };
 
@@ -111,7 +126,8 @@ export const newRequest: Reader = (talk, command) => {
     (is(token, 'new') && [span.previous(token), span.next(token)].includes(noun)) ||
     (is(token, 'wants', 'next') &&
       span.next(token, other => isGlue(other) || is(other, 'next')) === wanted);
-  const description = freeText(span, isTaken) || askForText(talk, 'description', span);
+  const description =
+    freeText(fromOrderOn(span, noun), isTaken) || askForText(talk, 'description', span);
   const { place, isSiteAssumed } = placeOf(talk, client, span);
   const values = { ...place, description, ...(wanted && { preferredDate: wanted.day?.ahead }) };
   return [{ kind: 'newRequest', values, isSiteAssumed }];

@@ -7,7 +7,7 @@ import type { Talk } from '../talk';
 import { clausesOf } from '../understand/clauses';
 import type { Known } from '../world/records';
 import type { Reader } from './change';
-import { capitalised, isWording, minorOf } from './values';
+import { capitalised, fromOrderOn, isWording, minorOf } from './values';
 
 const FIELDS = { cost: 'unitCostMinor', price: 'unitPriceMinor', stock: 'stockQty' } as const;
 
@@ -21,8 +21,12 @@ const isFigure = (token: Token) => isNumber(token) || token.percent !== undefine
 /** Pairs each of "cost", "price" and "stock" with its number, which may come before or after it. */
 function labelledFigures(span: Span): Map<Label, Token> {
   const figures = new Map<Label, Token>();
+  const isOutspelt = (token: Token) =>
+    token.isGuess && span.some(other => !other.isGuess && labelOf(other) === labelOf(token));
   for (const clause of clausesOf(span)) {
-    const row = clause.tokens.filter(token => labelOf(token) || isFigure(token));
+    const row = clause.tokens.filter(
+      token => (labelOf(token) && !isOutspelt(token)) || isFigure(token),
+    );
     const isOld = (token: Token, at: number) =>
       isFigure(token) &&
       is(clause.previous(token), 'from', 'swap') &&
@@ -37,8 +41,9 @@ function labelledFigures(span: Span): Map<Label, Token> {
         !(label === 'stock' && other.isMoney);
       const [before, after] = [current[at - 1], current[at + 1]];
       const followsFigure =
-        label === 'stock' &&
-        clause.previous(token, other => isGlue(other) || is(other, 'unit')) === before;
+        (labelOf(current.at(-1)) && !labelOf(current[0])) ||
+        (label === 'stock' &&
+          clause.previous(token, other => isGlue(other) || is(other, 'unit')) === before);
       const figure = (followsFigure ? [before, after] : [after, before]).find(isFree);
       if (label && figure && !figures.has(label)) {
         figures.set(label, figure);
@@ -77,7 +82,7 @@ export const newPart: Reader = (talk, { span }) => {
     skuStart?.kind === 'digits' ? undefined : /^[^\s,;]+/.exec(span.startingAt(skuStart).text)?.[0];
   const barcode = span.ofKind('digits');
   const taken = [...figures.values(), skuStart, barcode];
-  const [named] = span
+  const [named] = fromOrderOn(span, span.find('part'))
     .between(
       token =>
         taken.includes(token) ||
@@ -132,7 +137,7 @@ export const updatePart: Reader = (talk, { span }) => {
     const choices = LABELS.map(label => plainChoice(talk.t(`replies.fields.${FIELDS[label]}`)));
     const implied = rest.has('restock')
       ? 'stock'
-      : figure?.isMoney || rest.has('raise', 'lower')
+      : figure?.isMoney || /[.,]\d\d$/.test(figure?.text ?? '') || rest.has('raise', 'lower')
         ? 'price'
         : undefined;
     figures.set(

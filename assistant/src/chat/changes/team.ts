@@ -1,11 +1,12 @@
-import { isOpenJob } from '@vanclerk/core';
-import { pickJob } from '../find/jobs';
+import { invalid, isOpenJob } from '@vanclerk/core';
+import { pickJobs } from '../find/jobs';
 import type { Mention } from '../find/mentions';
 import { memberMentions } from '../find/people';
 import { pickOne } from '../find/pick';
 import type { Span } from '../scan/span';
 import { is, isGlue, isWhen } from '../scan/token';
 import type { Talk } from '../talk';
+import type { Known } from '../world/records';
 import type { Reader } from './change';
 import { formerTimes } from './times';
 
@@ -72,6 +73,16 @@ function teamAfter(talk: Talk, span: Span, current: readonly string[]): string[]
   return [...new Set([...(isWithOthers ? current : []), ...idsOf(named)])];
 }
 
+/** A finished job's time and team are history, which a sentence is unlikely to mean. */
+export function refuseClosed(talk: Talk, job: Known['jobs']): void {
+  if (!isOpenJob(job) && !talk.scan(talk.text).has('reopen')) {
+    throw invalid(
+      'status',
+      job.status === 'cancelled' ? 'jobs.rules.cancelled' : 'replies.jobIsDone',
+    );
+  }
+}
+
 export const assign: Reader = (talk, { span, about }) => {
   const hasNewTime = about.some(token => token.clock) || about.has('move', 'book');
   const former = formerTimes(about);
@@ -79,12 +90,17 @@ export const assign: Reader = (talk, { span, about }) => {
   const isLeaving =
     span.has('swap', 'remove', 'away', 'from', 'with', 'joins') ||
     memberMentions(talk, span).length > 1;
-  const job = pickJob(
+  const jobs = pickJobs(
     talk,
     naming.only(token => isLeaving || !token.names?.members || Boolean(token.names.clients)),
     isOpenJob,
   );
-  return [
-    { kind: 'job', record: job, values: { assigneeIds: teamAfter(talk, span, job.assigneeIds) } },
-  ];
+  return jobs.map(record => {
+    refuseClosed(talk, record);
+    return {
+      kind: 'job',
+      record,
+      values: { assigneeIds: teamAfter(talk, span, record.assigneeIds) },
+    };
+  });
 };

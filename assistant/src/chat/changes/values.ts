@@ -30,6 +30,24 @@ export const isWording = (token: Token) =>
   (isGlue(token) && !/[()]/.test(token.text)) ||
   (is(token, 'create', 'add', 'put', 'book', 'greeting') && !token.isGuess);
 
+/** Without whatever leads up to the order, such as "gotta" in "gotta add a client". */
+export function fromOrderOn(span: Span, noun: Token | undefined): Span {
+  const lead = noun ? span.before(noun) : span.of([]);
+  const isOneWord =
+    lead.tokens.filter(isUnlisted).length === 1 &&
+    !lead.names('clients') &&
+    !lead.has('as', 'to', 'in');
+  const hasArticle = is(
+    lead.only(token => !is(token, 'new') || is(token, 'a')).tokens.at(-1),
+    'a',
+    'the',
+  );
+  return isOneWord &&
+    (hasArticle || !lead.after(lead.find('create', 'add', 'put')).some(isUnlisted))
+    ? span.startingAt(noun)
+    : span;
+}
+
 /** What is left of a command once its pieces are taken out, as it was typed. */
 export const freeText = (span: Span, isTaken: (token: Token) => boolean) =>
   capitalised(

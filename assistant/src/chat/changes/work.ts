@@ -6,12 +6,12 @@ import {
   JOB_STEPS,
   type JobStatus,
 } from '@vanclerk/core';
-import { isUnderway, pickJob } from '../find/jobs';
+import { isUnderway, pickJob, pickJobs } from '../find/jobs';
 import { likenessOf, prefer } from '../find/mentions';
 import { partsUsedIn, pickPart, type PartMention } from '../find/parts';
 import { askFor, askForText, plainChoice } from '../question';
 import type { Span } from '../scan/span';
-import { countOf, is, isGlue, isUnknown, type Token } from '../scan/token';
+import { countOf, is, isGlue, isNumber, isUnknown, type Token } from '../scan/token';
 import type { Sense } from '../words/senses';
 import { LIKENESS } from '../world/nameIndex';
 import type { Reader } from './change';
@@ -60,7 +60,11 @@ export function workedMinutes(span: Span): number | undefined {
     untilClock && span.has('labour', 'use') && !span.has('move', 'change', 'book')
       ? untilClock - clock
       : undefined;
-  return isTravelling ? undefined : (length?.minutes ?? byClock);
+  const isBooking =
+    span.some(token => token.clock && !isNumber(token) && token !== length) &&
+    span.has('book', 'move', 'tomorrow', 'new') &&
+    !span.has('labour');
+  return isTravelling || isBooking ? undefined : (length?.minutes ?? byClock);
 }
 
 export function workedHours(span: Span): number | undefined {
@@ -75,7 +79,9 @@ export const addNote: Reader = (talk, { span, about }) => {
 
 function refuseRemoval(span: Span): void {
   if (
-    span.some(token => is(token, 'remove') && !is(span.previous(token), 'done')) ||
+    (span.has('remove') &&
+      !span.has('use', 'add', 'put', 'done', 'stock', 'for') &&
+      !span.some(token => token.category)) ||
     /(^|\s)[-−]\d/.test(span.text)
   ) {
     throw invalid('qty', 'replies.unsupported');
@@ -152,12 +158,14 @@ export const addPart: Reader = (talk, { span, about }) => {
 
 export const setJobStatus: Reader = (talk, { span, about }) => {
   const stated = jobStatusIn(span);
-  const job = span.has('reopen')
-    ? pickJob(talk, about, ({ status }) => status === 'completed')
-    : pickJob(talk, about, isOpenJob, stated === 'completed' ? isUnderway : undefined);
-  const choices = JOB_STEPS.filter(step => canMoveJob(job, step, talk.member.role)).map(step =>
-    plainChoice(talk.t(`jobs.status.${step}`)),
-  );
-  const status = stated ?? askFor(talk, 'status', span, jobStatusIn, { choices });
-  return [{ kind: 'job', record: job, values: { status } }];
+  const jobs = span.has('reopen')
+    ? pickJobs(talk, about, ({ status }) => status === 'completed')
+    : pickJobs(talk, about, isOpenJob, stated === 'completed' ? isUnderway : undefined);
+  return jobs.map(record => {
+    const choices = JOB_STEPS.filter(step => canMoveJob(record, step, talk.member.role)).map(step =>
+      plainChoice(talk.t(`jobs.status.${step}`)),
+    );
+    const status = stated ?? askFor(talk, 'status', span, jobStatusIn, { choices });
+    return { kind: 'job', record, values: { status } };
+  });
 };

@@ -132,6 +132,12 @@ const nearestFirst = ({ now }: Talk, jobs: Job[]) =>
     job.start ? Math.abs(Date.parse(job.start) - Date.parse(now)) : Number.MAX_VALUE,
   );
 
+/** "Both Müller jobs" are two. Anything else has to be one. */
+export function pickJobs(...[talk, about, ...tests]: Parameters<typeof pickJob>): Job[] {
+  const pair = about.has('both') ? jobsNamed(talk, about, tests[0]) : [];
+  return pair.length === 2 ? pair : [pickJob(talk, about, ...tests)];
+}
+
 /** `isAtHand` settles it between jobs of one client, such as today's and one next month. */
 export function pickJob(
   talk: Talk,

@@ -29,7 +29,17 @@ function sizeOf(talk: Talk, { tokens, records }: Mention<'parts'>, span: Span) {
   const isBareSize = isNumber(after) && !after.isMoney && !is(span.next(after), 'unit', 'times');
   return (
     [...inside, before, after].find(token => token?.size) ??
-    (isBareSize && records.some(part => hasSize(talk, part, after)) ? after : undefined)
+    [
+      isBareSize ? after : undefined,
+      isNumber(before) &&
+      is(
+        span.previous(before, token => is(token, 'of')),
+        'unit',
+        'times',
+      )
+        ? before
+        : undefined,
+    ].find(token => token && records.some(part => hasSize(talk, part, token)))
   );
 }
 
@@ -50,7 +60,7 @@ export function partMentions(talk: Talk, span: Span): PartMention[] {
     return {
       tokens: size ? [...tokens, size] : tokens,
       records: fitting,
-      count: countBefore(tokens[0], span),
+      count: countBefore(tokens[0], span.without([size])),
     };
   });
   const taken = new Set(mentions.flatMap(({ tokens, count }) => [...tokens, count]));
@@ -66,17 +76,46 @@ export function partMentions(talk: Talk, span: Span): PartMention[] {
   });
 }
 
+/** "A new pump, UP-25" is one part. */
+function withoutRepeats(mentions: PartMention[]): PartMention[] {
+  const distinct: PartMention[] = [];
+  for (const mention of mentions) {
+    const own = new Set(mention.records);
+    const same = distinct.find(
+      other =>
+        other.records.some(part => own.has(part)) &&
+        !(isNumber(other.count) && isNumber(mention.count)),
+    );
+    if (same) {
+      same.tokens.push(...mention.tokens);
+      same.records = same.records.filter(part => own.has(part));
+      same.count = isNumber(mention.count) ? mention.count : (same.count ?? mention.count);
+    } else {
+      distinct.push(mention);
+    }
+  }
+  return distinct;
+}
+
 /** Those that are said to have been used. "The shower job" doesn't use a shower mixer. */
 export function partsUsedIn(talk: Talk, span: Span): PartMention[] {
   const mentions = partMentions(talk, span);
   const countsOther = mentions.some(({ count }) => count) || span.some(token => token.minutes);
-  return mentions.filter(({ tokens, count }) => {
+  return withoutRepeats(mentions).filter(({ tokens, count }) => {
     const before = span.previous(
       tokens[0],
       token => is(token, 'the') || Boolean(token.names?.clients),
     );
     const mayBeJob = tokens.every(token => token.names?.jobs);
     const isPlace = isGlue(before) && is(before, 'on', 'to', 'for', 'place', 'in');
+    if (count && !isNumber(count)) {
+      const isWish = span.has('wants') || span.some(token => token.clock && !isNumber(token));
+      return (
+        span.has('use') ||
+        (!isWish &&
+          (span.has('add', 'put', 'new', 'this', 'job', 'more', 'also') || !span.some(isUnknown)))
+      );
+    }
     if (count) {
       return !(mayBeJob && count.from > tokens[0].from && count.clock !== undefined);
     }
@@ -86,15 +125,31 @@ export function partsUsedIn(talk: Talk, span: Span): PartMention[] {
   });
 }
 
+/** A "pressure valve" needn't be the ball valve, though that is the only valve there is. */
+function isOtherKind({ tokens, records }: Mention<'parts'>, span: Span): boolean {
+  const [before, after] = [span.previous(tokens[0]), span.next(tokens.at(-1) ?? tokens[0])];
+  const isQualified =
+    (before && isUnknown(before) && countOf(span.previous(before)) !== undefined) ||
+    (after && is(after, 'of') && isUnknown(span.next(after)));
+  const wordsOf = ({ name }: Part) => name.match(/\p{L}{3,}/gu)?.length ?? 0;
+  return (
+    Boolean(isQualified) &&
+    tokens[0].kind === 'word' &&
+    records.every(part => wordsOf(part) > tokens.length) &&
+    !tokens[1]
+  );
+}
+
 export function pickPart(talk: Talk, span: Span, mention: Mention<'parts'> | undefined): Part {
   const about = mention ? span.of(mention.tokens) : span;
   return pickOne(talk, 'parts', about, {
     implied: mention
       ? undefined
       : talk.world.parts.get(talk.subject.parts ?? talk.memory?.subject?.parts),
+    likely: () => mention?.records ?? [],
     find(words, among) {
       if (words === about) {
-        return mention?.records ?? [];
+        return mention && !isOtherKind(mention, span) ? mention.records : [];
       }
       return among
         ? prefer(preferNamed(talk.world, 'parts', among, words.tokens), part =>

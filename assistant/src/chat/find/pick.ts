@@ -26,14 +26,12 @@ export const namesStranger = (span: Span) =>
     }
     const [before, after] = [span.previous(token), span.next(token)];
     const isIntroduced =
-      is(before, 'title', 'job') || (is(before, 'place') && !is(before, 'of', 'in'));
-    return (
-      isUnknown(token) &&
-      !span.has('this') &&
-      (isIntroduced ||
-        is(after, 'job') ||
-        (before && is(before, 'of') && is(span.previous(before), 'job', 'the')))
-    );
+      before &&
+      (is(before, 'of')
+        ? is(span.previous(before), 'job', 'the')
+        : is(before, 'title', 'job', 'place', 'to', 'on'));
+    const isSubject = is(after, 'job') || (!before && is(after, 'done', 'cancel'));
+    return isUnknown(token) && !span.has('this') && (isIntroduced || isSubject);
   });
 
 export const choicesOf = <Name extends WorldCollection>(

@@ -18,7 +18,7 @@ interface Setting {
 export function scan(message: string, { world, format, today }: Setting): Span {
   const isMonthFirst = format.date('2000-12-31', 'numeric').startsWith('12');
   const words = addSenses(split(message), format.language, world);
-  const numbers = addNumbers(words, format.decimalMark);
+  const numbers = addNumbers(words, format);
   const times = addTimes(addDates(numbers, { today, isMonthFirst }));
   return new Span(message, addNames(times, world));
 }

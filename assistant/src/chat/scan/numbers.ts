@@ -1,4 +1,4 @@
-import { parseDecimal, type DecimalMark } from '@vanclerk/core';
+import { currencyExponent, parseDecimal, type Format } from '@vanclerk/core';
 import { countOf, is, isMark, isNumber, joinPieces, touches } from './token';
 import type { Cursor, Piece, Token } from './token';
 
@@ -55,12 +55,20 @@ function readNumberWords(at: Cursor): Piece | undefined {
   return numbers.length > 0 ? [length, { kind: 'number', value }] : undefined;
 }
 
-function readDigits(at: Cursor, decimalMark: DecimalMark): Piece | undefined {
+function readDigits(at: Cursor, { decimalMark, currency }: Format): Piece | undefined {
   const fractionAt = (offset: number) =>
     at(offset)?.kind === 'number' || [1, 2].some(ahead => is(at(offset + ahead), 'hour', 'unit'))
       ? FRACTIONS.get(at(offset)?.text ?? '')
       : undefined;
-  const whole = at(0)?.kind === 'number' ? parseDecimal(at(0)?.text ?? '', decimalMark) : null;
+  const { kind, text = '' } = at(0) ?? {};
+  // Only a quantity has three decimals, so as money "1,800" and "1.800" are both thousands.
+  const mark =
+    is(at(1), 'unit', 'hour') || currencyExponent(currency) > 2
+      ? decimalMark
+      : text.includes(',')
+        ? '.'
+        : ',';
+  const whole = kind === 'number' ? parseDecimal(text, mark) : null;
   const fraction = fractionAt(whole === null ? 0 : 1);
   return whole === null && !fraction
     ? undefined
@@ -142,7 +150,7 @@ function readMeasure(at: Cursor): Piece | undefined {
 }
 
 /** Numbers in digits or words, and the money, percentages and sizes that they make. */
-export function addNumbers(tokens: Token[], decimalMark: DecimalMark): Token[] {
-  const numbers = joinPieces(tokens, at => readDigits(at, decimalMark) ?? readNumberWords(at));
+export function addNumbers(tokens: Token[], format: Format): Token[] {
+  const numbers = joinPieces(tokens, at => readDigits(at, format) ?? readNumberWords(at));
   return joinPieces(joinPieces(numbers, readFraction), readMeasure);
 }

@@ -1,25 +1,47 @@
 import { LANGUAGES, sortBy, sumOf, type Language } from '@vanclerk/core';
 import { LEXICONS } from '../words';
-import { hasStem, type Entry } from '../words/lexicon';
+import { hasStem, type Entry, type Lexicon } from '../words/lexicon';
 import type { World } from '../world/world';
 import { sumOfNumberWords } from './numbers';
 import { joinPieces, type Piece, type Token } from './token';
 
 const SHORTEST_BORROWED = 4;
 
-/** The languages by how much of the message each knows. The member's own wins a tie. */
-function rankLanguages(keys: string[], own: Language, isName: (key: string) => boolean) {
-  const wordsKnownIn = (language: Language) =>
-    sumOf([...keys.entries()], ([at, key]) => {
-      const isKnown =
-        /\p{L}/u.test(key) && !isName(key) && LEXICONS[language].entriesAt(keys, at)[0];
-      return isKnown ? Math.min(key.length, SHORTEST_BORROWED) : 0;
-    });
-  return sortBy(
-    LANGUAGES,
-    language => wordsKnownIn(language) + (language === own ? SHORTEST_BORROWED - 0.5 : 0),
-    'descending',
-  );
+/** The words in each language's spelling, those that it knows most of first. The member's own wins a tie. */
+function readingsOf(tokens: Token[], own: Language, isName: (key: string) => boolean) {
+  const readings = LANGUAGES.map(language => {
+    const lexicon = LEXICONS[language];
+    const keys = tokens.map(({ key, kind }) =>
+      kind === 'word' && !isName(key) ? lexicon.respell(key) : key,
+    );
+    const known = sumOf([...tokens.entries()], ([at, { key, kind }]) =>
+      kind === 'word' && !isName(key) && lexicon.entriesAt(keys, at)[0]
+        ? Math.min(key.length, SHORTEST_BORROWED)
+        : 0,
+    );
+    return { lexicon, keys, known: known + (language === own ? SHORTEST_BORROWED - 0.5 : 0) };
+  });
+  return sortBy(readings, ({ known }) => known, 'descending');
+}
+
+/** "jcommence" and "lhotel" are two words each. */
+function withoutPrefix(token: Token, lexicon: Lexicon, isName: (key: string) => boolean): Token[] {
+  const { key, text, from } = token;
+  const isWord = (word: string) => lexicon.has(word) || isName(word);
+  const { length } =
+    lexicon
+      .prefixesOf(key)
+      .find(
+        prefix =>
+          isWord(key.slice(prefix.length)) &&
+          (prefix === 'j' || /^[aeiouh]/.test(key.slice(prefix.length))),
+      ) ?? '';
+  return length === 0 || isWord(key) || (text !== text.toLowerCase() && from > 0)
+    ? [token]
+    : [
+        { ...token, key: key.slice(0, length), text: text.slice(0, length), to: from + length },
+        { ...token, key: key.slice(length), text: text.slice(length), from: from + length },
+      ];
 }
 
 function pieceOf(token: Token, entries: Entry[], isGuess = false): Piece | undefined {
@@ -35,12 +57,15 @@ function pieceOf(token: Token, entries: Entry[], isGuess = false): Piece | undef
  * Gives each word its senses in the message's language, so that "hier" is yesterday in French and
  * here in German. A word which that language lacks may be borrowed from another, or misspelt.
  */
-export function addSenses(tokens: Token[], own: Language, world: World): Token[] {
-  const keys = tokens.map(({ key }) => key);
+export function addSenses(typed: Token[], own: Language, world: World): Token[] {
   const named = [world.clients.names, world.members.names, world.parts.names];
   const isName = (key: string) => key.length > 2 && named.some(index => index.termsFor(key)[0]);
-  const [language = own, ...others] = rankLanguages(keys, own, isName);
-  const lexicon = LEXICONS[language];
+  const [{ lexicon } = { lexicon: LEXICONS[own] }] = readingsOf(typed, own, isName);
+  const tokens = typed.flatMap(token => withoutPrefix(token, lexicon, isName));
+  const readings = readingsOf(tokens, own, isName);
+  const keys = readings.find(reading => reading.lexicon === lexicon)?.keys ?? [];
+
+  const particles = new Set<string | undefined>();
 
   return joinPieces(tokens, (at, index) => {
     const token = at(0);
@@ -48,9 +73,13 @@ export function addSenses(tokens: Token[], own: Language, world: World): Token[]
       return undefined;
     }
     const { key, kind } = token;
+    if ((at(1)?.kind ?? 'mark') === 'mark' && particles.delete(keys[index])) {
+      return [1, { kind, senses: ['filler'] }];
+    }
     const entries = lexicon
       .entriesAt(keys, index)
       .filter(entry => !hasStem(entry) || entry.words.length > 1 || !isName(key));
+    particles.add(entries[0]?.particle);
     if (entries.length > 0 || isName(key)) {
       return pieceOf(token, entries);
     }
@@ -58,8 +87,9 @@ export function addSenses(tokens: Token[], own: Language, world: World): Token[]
     if (numbers.length > 0) {
       return [1, { kind, value: sumOfNumberWords(numbers) }];
     }
-    const borrowed = others
-      .map(other => LEXICONS[other].entriesAt(keys, index))
+    const borrowed = readings
+      .filter(other => other.keys[index] === key)
+      .map(other => other.lexicon.entriesAt(other.keys, index))
       .find(
         ([entry]) => entry && (kind === 'mark' || entry.words.join('').length >= SHORTEST_BORROWED),
       )

@@ -192,7 +192,9 @@ function settleHours(token: Token, at: number, tokens: Token[]): Token {
   const isLabour = [1, 2].some(ahead => is(tokens[at + ahead], 'labour'));
   const isBooking = tokens.some(
     other =>
-      is(other, 'move', 'book') || (other.day && !is(other, 'today', 'yesterday', 'twoDaysAgo')),
+      is(other, 'move', 'book', 'new', 'create', 'change') ||
+      (other.day && minutes > NOON) ||
+      (other.day && !is(other, 'today', 'yesterday', 'twoDaysAgo')),
   );
   const isClock =
     (is(before, 'at', 'until') && !is(before, 'for')) ||

@@ -22,8 +22,26 @@ function joinsNames(token: Token, message: Span): boolean {
   return is(token, 'and') && names(before, 'members') && names(after, 'members');
 }
 
+const isStatus = (token: Token) =>
+  is(token, 'done', 'enRoute', 'started', 'cancel', 'accepted', 'declined');
+
+/** "done at Lee heading to Price" is two clauses without a comma: each has a client and a status, or hours. */
+function splitRunOn(clause: Span): Span[] {
+  const [first, second] =
+    [isStatus, (token: Token) => token.minutes]
+      .map(test => clause.tokens.filter(test))
+      .find(found => found[1]) ?? [];
+  const nameIn = (span: Span) => span.tokens.find(token => names(token, 'clients', 'quotes'));
+  const between = second && nameIn(clause.after(first).before(second));
+  const start =
+    between && (nameIn(clause.after(second)) ? second : nameIn(clause.before(first)) && between);
+  return clause.cutAt(token => token === start);
+}
+
 export const clausesOf = (message: Span) =>
-  message.cutAt(token => isSeparator(token, message) && !joinsNames(token, message));
+  message
+    .cutAt(token => isSeparator(token, message) && !joinsNames(token, message))
+    .flatMap(splitRunOn);
 
 /** "invoice Lee and Price" once for each of them. */
 export function forEachSubject(talk: Talk, span: Span): Span[] {

@@ -1,14 +1,15 @@
 import { booksOtherWork } from '../changes/jobs';
 import { namesSubject } from '../find/jobs';
+import { partsUsedIn } from '../find/parts';
 import type { Span } from '../scan/span';
 import { is, isMark, isUnknown } from '../scan/token';
 import type { Talk } from '../talk';
 import { clausesOf, forEachSubject } from './clauses';
 import { VERBS, type Command, type Intent, type OpenIntent } from './command';
-import { intentsOf } from './intents';
+import { intentsOf, isForecast } from './intents';
 import { isDenied, isOpeningDenied, withoutContrasts } from './mood';
 import { findNote } from './note';
-import { introduced, openIntentOf } from './openIntents';
+import { introduced, openIntentOf, reportsCall } from './openIntents';
 
 /** One or more clauses that belong together. */
 interface Passage {
@@ -40,7 +41,7 @@ function passageOf(talk: Talk, span: Span): Passage {
   const intents = intentsOf(talk, span);
   return intents.includes('reschedule') && booksOtherWork(talk, span)
     ? { span, intents: ['newJob'], open: 'newJob', isDenied: isDenied(span) }
-    : { span, intents, isDenied: isDenied(span) };
+    : { span, intents, isDenied: isDenied(span) || isForecast(span, intents) };
 }
 
 /** Beside free text, only a clear order counts as one. */
@@ -59,6 +60,9 @@ function standsApart(talk: Talk, { span, intents, open }: Passage, from: Passage
       ? isIntroduced && span.names('clients')
       : isIntroduced || span.has('spent', 'expense');
   }
+  if (from.open === 'newQuote' && span.numbers[0] && !span.names('clients')) {
+    return false;
+  }
   const isPointed =
     span.has(...VERBS, 'this', 'it', 'job', 'bill') || span.names('clients', 'quotes', 'invoices');
   return (
@@ -73,6 +77,13 @@ function belongTogether(talk: Talk, first: Passage, second: Passage): boolean {
   }
   if (!first.intents[0] || !second.intents[0]) {
     return true;
+  }
+  const partsIn = (span: Span) => partsUsedIn(talk, span).length;
+  if (
+    partsIn(first.span.plus(second.span)) < partsIn(first.span) + partsIn(second.span) &&
+    !namesSubject(talk, second.span)
+  ) {
+    return first.isDenied === second.isDenied && first.intents[0] === second.intents[0];
   }
   const isRepeat = second.intents.every(
     intent => first.intents.includes(intent) && !REPEATABLE.includes(intent),
@@ -93,6 +104,9 @@ function join(talk: Talk, first: Passage, second: Passage): Passage {
     return { ...passageOf(talk, span), ...(order && { isDenied: order.isDenied }) };
   }
   const intents = lead.open ? [] : intentsOf(talk, span);
+  if (intents.includes('reschedule') && booksOtherWork(talk, span)) {
+    return { ...lead, span, intents: ['newJob'], open: 'newJob' };
+  }
   return {
     ...lead,
     span,
@@ -130,6 +144,13 @@ export function understand(talk: Talk, message: Span): { commands: Command[]; is
     return { commands: [], isDenied: true };
   }
   const passages = passagesOf(talk, withoutContrasts(earlier));
+  const [only, another] = passages;
+  if (only && !another && !only.intents[0] && !note && reportsCall(only.span)) {
+    return {
+      commands: [{ intent: 'newRequest', span: only.span, about: only.span }],
+      isDenied: false,
+    };
+  }
   const spans = passages.map(({ span }) => span);
   const commands = passages.flatMap(({ span: whole, intents, open, isDenied }, index) => {
     const neighbours = [

@@ -56,6 +56,7 @@ const setQuoteStatus: Test = (clause, talk) => {
 };
 
 const newPayment: Test = clause =>
+  !(clause.has('remove') && clause.names('members')) &&
   !(clause.names('parts') && clause.has('cost', 'price') && !namesClient(clause)) &&
   (clause.has('paid', 'payment') ||
     (clause.has(...METHODS) &&
@@ -94,7 +95,7 @@ const updatePart: Test = (clause, talk) => {
     clause.has('cost', 'raise', 'lower') ||
     (clause.has('price') && !isOnlyTitle) ||
     clause.some(token => token.isMoney) ||
-    (clause.has('change', 'now') && clause.numbers[0]);
+    clause.numbers.some(number => clause.has('change', 'now') || is(clause.previous(number), 'to'));
   return (
     clause.has('stock') || (clause.has('restock') && clause.numbers[0]) || (isPriced && !isCounted)
   );
@@ -104,13 +105,15 @@ const updateClient: Test = clause =>
   hasContact(clause) ||
   (clause.has('rename') && clause.names('clients')) ||
   (clause.has('phone', 'email', 'number', 'name', 'address') &&
-    clause.has('change', 'new', 'add', 'put')) ||
+    clause.has('change', 'new', 'add', 'put') &&
+    !clause.some(isWhen) &&
+    !clause.names('members')) ||
   (clause.has('client') && clause.has('change') && !clause.has('job') && !clause.some(isWhen));
 
 const newInvoice: Test = (clause, talk) =>
   (clause.has('unbilled')
     ? namesSubject(talk, clause) || clause.has('this', 'it')
-    : clause.has('bill')) &&
+    : clause.has('bill') || (clause.has('invoice') && clause.has('create'))) &&
   !clause.has('owed', 'overdue') &&
   !clause.some(token => token.minutes);
 
@@ -132,7 +135,7 @@ const reschedule: Test = (clause, talk) => {
     const hasHour = clause.numbers.some(number => is(clause.previous(number), 'to', 'for'));
     return (
       (clause.has('move', 'book') ||
-        (clause.has('change') && (hasHour || clause.has('hour', 'date', 'onDay', 'job')))) &&
+        (clause.has('change') && (hasHour || clause.has('hour', 'date', 'job')))) &&
       !status &&
       (hasHour || !clause.names('members')) &&
       !clause.has('status', 'team', 'part')
@@ -161,7 +164,9 @@ const reschedule: Test = (clause, talk) => {
   return (
     clause.has('move', 'book', 'change', 'longer', 'ends') ||
     ((hasTime || isTarget || clause.has('sameTime', 'put', 'mark')) &&
-      (clause.has('put', 'mark') || !clause.some(isUnknown)))
+      (clause.has('put', 'mark') ||
+        !clause.some(isUnknown) ||
+        (isAhead && hasTime && namesSubject(talk, clause) && !clause.has('me'))))
   );
 };
 
@@ -225,6 +230,12 @@ const GROUPS: Partial<Record<Intent, Test>>[] = [
   { reschedule, assign },
   { addPart, addLabour, setJobStatus },
 ];
+
+/** "It will take 2 more hours" and "need a thermostat" report nothing that was done. */
+export const isForecast = (clause: Span, intents: Intent[]) =>
+  clause.has('yetToDo') &&
+  !clause.has(...VERBS, 'enRoute', 'use') &&
+  intents.some(intent => ['addPart', 'addLabour', 'setJobStatus'].includes(intent));
 
 /** What a clause without free text asks for. */
 export function intentsOf(talk: Talk, clause: Span): Intent[] {

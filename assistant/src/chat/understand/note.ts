@@ -2,7 +2,17 @@ import { namesSubject } from '../find/jobs';
 import { bestNamed, isPlainly } from '../find/mentions';
 import { clientsNamed } from '../find/people';
 import type { Span } from '../scan/span';
-import { is, isGlue, isMark, isNumber, isUnknown, names, touches, type Token } from '../scan/token';
+import {
+  is,
+  isGlue,
+  isMark,
+  isNumber,
+  isUnknown,
+  isWhen,
+  names,
+  touches,
+  type Token,
+} from '../scan/token';
 import type { Talk } from '../talk';
 import type { Sense } from '../words/senses';
 import { METHODS, type Command } from './command';
@@ -63,10 +73,30 @@ function recordsSomethingElse(trigger: Token, head: Span, text: Span, opener?: T
   if (head.has(...OTHER_RECORDS) || head.some(token => token.minutes)) {
     return true;
   }
+  if (!is(trigger, 'jot')) {
+    return (
+      !(is(opener, 'that') || isMark(opener, '"“«„')) ||
+      !text.some(isUnlisted) ||
+      text.names('members') ||
+      head.names('members') ||
+      head.some(isWhen)
+    );
+  }
   const [first] = text.trim().tokens;
   const isCounted = isNumber(first) || Boolean(first?.minutes) || is(first, ...OTHER_RECORDS);
   if (opener) {
-    return !is(opener, 'that') && !is(trigger, 'note') && isCounted && !text.some(isUnknown);
+    return (
+      !is(opener, 'that') &&
+      !is(trigger, 'note') &&
+      isCounted &&
+      text.tokens.every(
+        token =>
+          token.kind !== 'word' ||
+          isGlue(token) ||
+          names(token, 'parts') ||
+          is(token, 'labour', 'unit', 'more', 'done', ...OTHER_RECORDS),
+      )
+    );
   }
   return (
     isCounted ||
@@ -91,7 +121,7 @@ function noteBefore(talk: Talk, earlier: Span, order: Span): Command {
  * `earlier` is what the message says before it.
  */
 export function findNote(talk: Talk, message: Span): { note: Command; earlier: Span } | undefined {
-  const trigger = message.find('note') ?? message.find('jot');
+  const trigger = message.find('note') ?? message.find('jot') ?? message.find('put', 'add');
   if (!trigger) {
     return undefined;
   }
@@ -129,7 +159,11 @@ export function findNote(talk: Talk, message: Span): { note: Command; earlier: S
   const text = body.before(closer).trim(token => isMark(token, `${OPENERS}”»,'-`));
   if (text.trim().isEmpty) {
     const said = boundary ? earlier : message.before(trigger).trim(isFrame);
-    if (said.some(isUnknown) && (is(trigger, 'note') || clause.has('it', 'that', 'the'))) {
+    if (
+      said.some(isUnknown) &&
+      said.only(token => !isFrame(token)).tokens.length > 2 &&
+      (is(trigger, 'note') || clause.has('it', 'that', 'the'))
+    ) {
       return { note: noteBefore(talk, said, boundary ? clause : rest), earlier: message.of([]) };
     }
     if (!is(trigger, 'note')) {

@@ -35,12 +35,18 @@ export function introduced(clause: Span, noun: Sense): Token | undefined {
       is(verb, 'new', 'create') ||
       isNewAfter ||
       (isBare &&
+        (is(after, 'put', 'add') || is(before, 'put', 'add', 'book')) &&
+        !clause.has('note', 'phone', 'email', 'number') &&
+        !clause.some(other => other.minutes)) ||
+      (isBare &&
         is(
           clause.next(token, other => is(other, 'to', 'polite')),
           'create',
         ) &&
         !is(after, 'put', 'mark')) ||
-      (is(before, 'a', 'as') && clause.has('create', 'add', 'put', 'book', 'polite')) ||
+      (is(before, 'a', 'as') &&
+        (clause.has('create', 'add', 'put', 'book', 'polite') ||
+          (noun === 'job' && !clause.has('move', 'cancel', 'assign', 'done', 'bill', 'change')))) ||
       ((isBare || noun !== 'job') &&
         is(clause.trim().tokens.at(-1), 'create') &&
         !clause.has('bill', 'quote', 'request', 'expense') &&
@@ -168,7 +174,12 @@ const newExpense: Sign = (clause, talk) => {
       !clause.has('job', 'for'));
   const isPurchase = category
     ? hasMoney || hasVendor || clause.has('paid')
-    : hasVendor && (hasMoney || clause.has('paid'));
+    : (hasVendor && (hasMoney || clause.has('paid'))) ||
+      (hasMoney &&
+        clause.some(isUnknown) &&
+        clause.trim().tokens.length <= 4 &&
+        !clause.names('clients') &&
+        !clause.has(...METHODS));
   const isOther =
     isFromClient ||
     isAboutPart ||
@@ -181,6 +192,16 @@ const newExpense: Sign = (clause, talk) => {
     clause.tokens.findLast(token => !isGlue(token))
   );
 };
+
+/** "Mrs Lee rang, her tap drips, log it" is a request without the word. */
+export const reportsCall = (message: Span) =>
+  namesClient(message) &&
+  message.some(token => isUnlisted(token) && !token.names?.clients) &&
+  [
+    message.has('called'),
+    message.has('wants', 'lacks'),
+    message.has('put', 'jot', 'create'),
+  ].filter(Boolean).length > 1;
 
 const SIGNS = Object.entries({ newJob, newRequest, newQuote, newClient, newPart, newExpense });
 

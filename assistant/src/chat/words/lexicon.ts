@@ -64,7 +64,7 @@ const isStem = (word: string) => word.endsWith('*');
 
 export const hasStem = ({ words }: Entry) => words.some(isStem);
 
-const lengthOf = ({ words, particle }: Entry) => words.length + (particle ? 0.5 : 0);
+const lengthOf = ({ words, particle }: Entry) => words.length + (particle ? 1.5 : 0);
 
 const fits = (word: string, key = '') =>
   isStem(word) ? key.startsWith(word.slice(0, -1)) : word === key;
@@ -103,7 +103,43 @@ export function createLexicon(...vocabularies: Vocabulary[]) {
     'gy',
   );
 
+  const listed = (name: 'spellings' | 'prefixes' | 'suffixes' | 'heads') =>
+    vocabularies.map(one => one[name] ?? '').join(' ');
+  const spellings = new Map(
+    listed('spellings')
+      .split(',')
+      .map(keysOf)
+      .map(([typed, word]) => [typed, word]),
+  );
+  const prefixes = keysOf(listed('prefixes'));
+  const suffixes = keysOf(listed('suffixes'));
+  const heads = keysOf(listed('heads'));
+  const has = (key: string) =>
+    [...byOpening.get(key.slice(0, SHORTEST_STEM))].some(
+      ({ words }) => words.length === 1 && fits(words[0] ?? '', key),
+    );
+
   return {
+    has,
+
+    /** The word as the lists have it. */
+    respell(key: string): string {
+      if (spellings.has(key) || has(key)) {
+        return spellings.get(key) ?? key;
+      }
+      const bare = suffixes.flatMap(suffix =>
+        key.endsWith(suffix) ? key.slice(0, -suffix.length) : [],
+      );
+      return (
+        bare.find(word => word.length > SHORTEST_STEM && has(word)) ??
+        heads.find(head => key.endsWith(head)) ??
+        key
+      );
+    },
+
+    prefixesOf: (key: string) =>
+      prefixes.filter(prefix => key.startsWith(prefix) && key.length > prefix.length + 2),
+
     /** The longest entries that start at that word. */
     entriesAt(keys: readonly string[], at: number): Entry[] {
       const fitting = [...byOpening.get(keys[at]?.slice(0, SHORTEST_STEM) ?? '')].filter(

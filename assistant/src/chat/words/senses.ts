@@ -9,13 +9,14 @@ export const GLUE = [
 
 // prettier-ignore
 type Mood =
-  | 'not' | 'unsure' | 'neverMind' | 'greeting' | 'thanks' | 'help' | 'wants'
+  | 'not' | 'unsure' | 'neverMind' | 'greeting' | 'thanks' | 'help' | 'wants' | 'yetToDo' | 'called'
   | 'what' | 'whatFirst' | 'who' | 'when' | 'where' | 'howMuch' | 'howMany' | 'show';
 
 // prettier-ignore
 type Measure =
   | 'hour' | 'minute' | 'half' | 'quarter' | 'quarterHour' | 'threeQuarterHour'
-  | 'currency' | 'cent' | 'percent' | 'size' | 'unit' | 'times' | 'each' | 'some' | 'more' | 'point';
+  | 'currency' | 'cent' | 'percent' | 'size' | 'unit' | 'times' | 'each' | 'some' | 'more' | 'point'
+  | 'both';
 
 // prettier-ignore
 type Time =
@@ -41,7 +42,7 @@ type Verb =
 type State =
   | 'scheduled' | 'enRoute' | 'started' | 'done' | 'cancel' | 'reopen' | 'draft' | 'sent'
   | 'accepted' | 'declined' | 'yes' | 'full' | 'partly' | 'owed' | 'overdue' | 'open'
-  | 'unanswered' | 'unscheduled' | 'unassigned' | 'unbilled' | 'low' | 'free';
+  | 'unanswered' | 'unscheduled' | 'unassigned' | 'unbilled' | 'low' | 'free' | 'lacks';
 
 /** What a word or phrase can mean, in any of the languages. */
 export type Sense = (typeof GLUE)[number] | Mood | Measure | Time | Thing | Verb | State;
@@ -55,6 +56,13 @@ type Entries = string;
 
 export interface Vocabulary {
   senses: Partial<Record<Sense, Entries>>;
+  /** How people write a word, and the word: "ki qui, dat das". */
+  spellings?: string;
+  /** Small words that get written on to the start of another ("jveux"), or its end ("ponle"). */
+  prefixes?: string;
+  suffixes?: string;
+  /** Words that give their sense to any compound that ends in them. */
+  heads?: string;
   /** Such as "two 2, dozen 12". */
   numbers?: string;
   /** In order, each with its spellings set off by spaces. */

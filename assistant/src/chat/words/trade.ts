@@ -54,6 +54,8 @@ const THING_BY_WORD = new Map(
     .flatMap(words => words.map(word => [word, `=${words[0]}`] as const)),
 );
 
+export const isThing = (word: string) => THING_BY_WORD.has(word);
+
 /** The things that a word names: itself, or either end of a compound such as "Kupferrohr". */
 export function thingsIn(word: string): string[] {
   const whole = THING_BY_WORD.get(word);

@@ -1,6 +1,6 @@
 import { MultiMap } from '../multiMap';
 import { isWithinSlips, keyOf, keysOf, singularsOf } from '../words/spelling';
-import { thingsIn } from '../words/trade';
+import { isThing, thingsIn } from '../words/trade';
 
 /** How surely a typed word stands for a word of a record's name. */
 export const LIKENESS = { same: 1, inflected: 0.95, misspelt: 0.8, partial: 0.7, translated: 0.6 };
@@ -64,6 +64,9 @@ export class NameIndex {
 
   /** Words that it may be a slip for, or one end of. The first letter is taken to be right. */
   termsLike(typed: string): Term[] {
+    if (singularsOf(typed).some(isThing)) {
+      return [];
+    }
     const forms = singularsOf(typed).filter(
       form => form === typed || form.length >= SHORTEST_PARTIAL,
     );

@@ -1,6 +1,10 @@
 import type { Vocabulary } from '../senses';
 
 export const grammar: Vocabulary = {
+  spellings: `q que, k que, ke que, xq porque, xa para, pal al, d de, dl del, tb también, toy estoy, ta está, tamos estamos,
+    kien quién, qn quién, cto cuánto, cuant cuánto, qdo cuándo, dnd dónde, mñn mañana, oi hoy, oy hoy, ai hay, terminao terminado, acabao acabado,
+    pagao pagado, cobrao cobrado, gastao gastado, llegao llegado, aceptao aceptado, usao usado, na nada, to todo`,
+  suffixes: 'melo mela selo sela nos les los las me le lo la',
   numbers: `cero 0, uno 1, dos 2, tres 3, cuatro 4, cinco 5, seis 6, siete 7, ocho 8, nueve 9, diez 10, once 11,
     doce 12, trece 13, catorce 14, quince 15, dieciséis 16, diecisiete 17, dieciocho 18,
     diecinueve 19, veinte 20, veinti 20, veintiún 21, treinta 30, cuarenta 40, cincuenta 50, sesenta 60,
@@ -13,9 +17,7 @@ export const grammar: Vocabulary = {
   ordinals:
     'primero primera primer, segundo segunda, tercero tercera, cuarta, quinto quinta, sexto sexta',
   senses: {
-    filler: `se, he, ha, han, has, hemos, es, son, era, fue, está, están, estoy, estamos, sido, ser, será, ya, su, sus, tu, te, pues,
-      bueno, oye, mira, vale, ok, venga, o, porque, todavía, aún, muy, bien, todo, todos, todas, al final, mejor, hay que, tiene que,
-      tienes que, acabo de, acaba de, acaban de, acabamos de, va, van, queda, tiene, tienen, aprox, más o menos, casa, sin iva, más iva, con iva, así que`,
+    filler: `se, he, ha, han, has, hemos, es, son, era, fue, está, están, estoy, estamos, sido, ser, será, ya, su, sus, tu, te, pues, bueno, oye, mira, vale, ok, venga, o, porque, todavía, aún, muy, bien, todo, todos, todas, al final, mejor, hay que, tiene que, tienes que, acabo de, acaba de, acaban de, acabamos de, va, van, queda, tiene, tienen, aprox, más o menos, casa, sin iva, más iva, con iva, así que, nomás, órale, ándale, che, dale que, anda, eh, entonces, ahorita mismo, recién, apenas, ojo, ambos`,
     the: 'el, la, los, las, lo',
     a: 'un, una, otro, otra',
     and: 'y, e, más, luego, y luego, después, pero',
@@ -33,14 +35,12 @@ export const grammar: Vocabulary = {
     that: 'que, q, diciendo que, de que, que diga',
     this: 'este, esta, esto, aquí, acá',
     it: 'le, les, ahí, allí, allá, ese, esa, eso, ella, ellos',
-    me: 'yo, me, mi, mis, tengo, me toca, conmigo, llevo',
+    me: `yo, me, mi, mis, tengo, me toca, conmigo, llevo, tengo algo`,
     we: 'nos, nosotros, tenemos, nuestro, nuestra, nuestros, llevamos',
     now: 'ahora, ahora mismo, ahorita, a partir de ahora, actualmente',
-    title: 'sr, sra, señor, señora, don, doña, srta, dr, dra, familia',
+    title: `sr, sra, señor, señora, don, doña, srta, dr, dra`,
     also: 'también, tb, tmb, además',
-    polite: `por favor, porfa, porfavor, xfa, porfi, gracias, (me|) (puedes|podrías|podrás), podemos, cuando puedas, si puedes, si (es posible|puede ser),
-      a ser posible, quiero, quisiera, necesito, me gustaría, no (te|) olvides (de|), haz el favor de, hazme el favor de, (quiero|necesito) que,
-      cuando tengas un (momento|rato|hueco), a poder ser`,
+    polite: `por favor, porfa, porfavor, xfa, porfi, gracias, (me|) (puedes|podrías|podrás), podemos, cuando puedas, si puedes, si (es posible|puede ser), a ser posible, quiero, quisiera, necesito, me gustaría, no (te|) olvides (de|), haz el favor de, hazme el favor de, (quiero|necesito) que, cuando tengas un (momento|rato|hueco), a poder ser, ocupo, quería, querría, necesitamos, toca, hace falta, me haces el favor de, regálame, te encargo, porfis, me ayudas a, vamos a, voy a, habría que, tengo que, tenemos que, sería tan amable de, le ruego, ruego, podés, podría, puede, haga el favor de`,
     isIt: 'hay, alguna, algún, tengo algo, tenemos algo, sabes si',
     not: 'no, nunca, ni, tampoco, nada, ningún, ninguna, espera, espérate, sin, nadie, jamás',
     unsure: `si, quizá, quizás, tal vez, a lo mejor, igual, casi, puede que, probablemente, (va|van) a (pagar|aceptar), pagará, pagarán, pensando,
@@ -62,7 +62,7 @@ export const grammar: Vocabulary = {
     half: 'media, medio, mitad',
     quarter: 'cuarto, cuartos',
     point: 'coma',
-    currency: '€, e, eur, euro, euros, pavos, pesos, dólares, eurillos',
+    currency: `€, e, eur, euro, euros, pavos, pesos, dólares, eurillos, lucas, varos, mangos, napos, lereles, eurazos`,
     cent: 'céntimo, céntimos, centavos',
     percent: '%, por ciento, porciento',
     size: 'mm, cm, amperios, kw, μf, uf, microfaradios, litros, pulgadas',
