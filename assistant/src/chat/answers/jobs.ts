@@ -104,7 +104,7 @@ export const waitingJobs: Topic = (talk, question) => {
   const isLacking = question.has('not', 'open', 'unanswered', 'lacks');
   if (
     question.has('unbilled') ||
-    (question.has('bill') && question.has('job', 'done') && !question.names('clients'))
+    (question.has('bill', 'invoice') && question.has('job', 'done') && !question.names('clients'))
   ) {
     assertCan(member.role, 'invoices.manage');
     return jobList(

@@ -66,11 +66,13 @@ export const newClient: Reader = (talk, { span }) => {
 /** What follows "to" or "is now called". */
 function newNameIn(span: Span, oldName: Token | undefined): Span {
   const rest = span.after(oldName);
-  const link = rest.tokens.find(
-    token =>
-      is(token, 'to', 'as', 'in', 'rename', 'now', 'by', 'for', 'isIt', 'change') ||
-      isMark(token, ':=>'),
-  );
+  const link =
+    rest.tokens.findLast(token => is(token, 'rename') && rest.after(token).some(isUnlisted)) ??
+    rest.tokens.find(
+      token =>
+        is(token, 'to', 'as', 'in', 'rename', 'now', 'by', 'for', 'isIt', 'change') ||
+        isMark(token, ':=>'),
+    );
   return link ? trimName(rest.after(link)) : span.of([]);
 }
 

@@ -1,4 +1,4 @@
-import { isOpenJob, isOpenRequest, JOB_DEFAULTS, summaryOf } from '@vanclerk/core';
+import { awaitsBooking, isOpenJob, isOpenRequest, JOB_DEFAULTS, summaryOf } from '@vanclerk/core';
 import { jobsNamed, pickJob } from '../find/jobs';
 import { bestNamed, prefer, preferNamed } from '../find/mentions';
 import { clientsNamed } from '../find/people';
@@ -70,6 +70,14 @@ export const newJob: Reader = (talk, command) => {
     return [{ kind: 'newJob', values, isSiteAssumed: false }];
   }
   const { client, words } = clientOf(talk, command);
+  // "Lee needs an appointment" books the job that waits for one.
+  if (
+    !describedIn(span)[0] &&
+    !span.has('new') &&
+    talk.world.jobs.ofClients([client]).some(awaitsBooking)
+  ) {
+    return reschedule(talk, command);
+  }
   const noun = span.find('job');
   const isBesideMember = (token: Token) =>
     [span.previous(token, isGlue), span.next(token, isGlue)].some(other => names(other, 'members'));

@@ -22,7 +22,11 @@ const isFigure = (token: Token) => isNumber(token) || token.percent !== undefine
 function labelledFigures(span: Span): Map<Label, Token> {
   const figures = new Map<Label, Token>();
   const isOutspelt = (token: Token) =>
-    token.isGuess && span.some(other => !other.isGuess && labelOf(other) === labelOf(token));
+    token.isGuess &&
+    span.some(
+      other =>
+        !other.isGuess && labelOf(other) && (labelOf(other) === labelOf(token) || !span.numbers[1]),
+    );
   for (const clause of clausesOf(span)) {
     const row = clause.tokens.filter(
       token => (labelOf(token) && !isOutspelt(token)) || isFigure(token),

@@ -1,7 +1,7 @@
 import { dayWindow, isOpenJob, jobsOnDay, sortBy, toWallClock } from '@vanclerk/core';
 import type { Span } from '../scan/span';
 import { timeOf } from '../scan/times';
-import { isUnlisted, type Token } from '../scan/token';
+import { is, isGlue, isUnknown, isUnlisted, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import { LIKENESS } from '../world/nameIndex';
 import type { Known } from '../world/records';
@@ -47,7 +47,16 @@ function jobsByNumber({ world }: Talk, span: Span): Job[] | undefined {
 function jobsWithoutClient(talk: Talk, span: Span, suits: JobTest): Job[] {
   const { world, member, today } = talk;
   const onScreen = world.jobs.get(talk.jobId);
-  if (namesStranger(span) || (onScreen && span.has('this'))) {
+  if (
+    (namesStranger(span) &&
+      !span.some(
+        token =>
+          isClearTitle(token) &&
+          is(span.previous(token), 'the') &&
+          !isUnknown(span.next(token, isGlue)),
+      )) ||
+    (onScreen && span.has('this'))
+  ) {
     return [];
   }
   const words = titleWords(talk, span).filter(onScreen ? isClearTitle : isUnlisted);

@@ -23,6 +23,8 @@ const DAYS_FROM_TODAY: [Sense, number][] = [
   ['today', 0], ['tomorrow', 1], ['inTwoDays', 2], ['yesterday', -1], ['twoDaysAgo', -2],
 ];
 
+const LONGEST_ABBREVIATION = 4;
+
 const exactly = (date: CalendarDate) => ({ day: { ahead: date, behind: date } });
 const twoDigits = (number: number) => String(number).padStart(2, '0');
 
@@ -119,6 +121,14 @@ function readSpeltDate(at: Cursor, { today }: Calendar): Piece | undefined {
     : undefined;
 }
 
+/** "Sam", "Fr." and "vend" are days only beside a time, or a word that leads to one. */
+const standsAsDay = (at: Cursor) =>
+  Number(at(1)?.value) <= 31 ||
+  at(1)?.kind === 'clock' ||
+  at(1)?.kind === 'date' ||
+  is(at(1), 'morning', 'afternoon', 'noon', 'next', 'sameTime', 'halfTo', 'halfPast') ||
+  (!at(0)?.senses[0] && !isUnlisted(at(1)) && !(isMark(at(1), '.') && isUnlisted(at(2))));
+
 function readRelativeDay(at: Cursor, { today }: Calendar): Piece | undefined {
   const [, offset] = DAYS_FROM_TODAY.find(([sense]) => is(at(0), sense)) ?? [];
   if (offset !== undefined) {
@@ -135,7 +145,10 @@ function readRelativeDay(at: Cursor, { today }: Calendar): Piece | undefined {
     return [3, exactly(addDays(today, -daysAt(0)))];
   }
   const weekday = at(0)?.weekday;
-  if (weekday === undefined) {
+  if (
+    weekday === undefined ||
+    ((at(0)?.key.length ?? 0) <= LONGEST_ABBREVIATION && !standsAsDay(at))
+  ) {
     return undefined;
   }
   const ahead = addDays(today, (weekday - weekdayOf(today) + 7) % 7 || 7);

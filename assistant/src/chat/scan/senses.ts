@@ -1,11 +1,17 @@
 import { LANGUAGES, sortBy, sumOf, type Language } from '@vanclerk/core';
 import { LEXICONS } from '../words';
 import { hasStem, type Entry, type Lexicon } from '../words/lexicon';
+import type { Sense } from '../words/senses';
+import { isThing } from '../words/trade';
 import type { World } from '../world/world';
 import { sumOfNumberWords } from './numbers';
-import { joinPieces, type Piece, type Token } from './token';
+import { is, joinPieces, touches, type Piece, type Token } from './token';
 
 const SHORTEST_BORROWED = 4;
+
+/** After an article, a word that could be either is the noun: "el saldo", "the schedule". */
+const NOUNS: (Sense | undefined)[] = ['owed', 'schedule', 'phone', 'street', 'stock'];
+const ALSO_VERBS: (Sense | undefined)[] = ['paid', 'book'];
 
 /** The words in each language's spelling, those that it knows most of first. The member's own wins a tie. */
 function readingsOf(tokens: Token[], own: Language, isName: (key: string) => boolean) {
@@ -47,7 +53,10 @@ function withoutPrefix(token: Token, lexicon: Lexicon, isName: (key: string) => 
 function pieceOf(token: Token, entries: Entry[], isGuess = false): Piece | undefined {
   const meanings = entries.map(({ meaning: { sense, ...rest } }) => rest);
   const senses = entries.flatMap(({ meaning }) => meaning.sense ?? []);
-  const meaning: Partial<Token> = Object.assign({ kind: token.kind, senses, isGuess }, ...meanings);
+  const meaning: Partial<Token> = Object.assign(
+    { kind: token.kind === 'mark' ? 'mark' : 'word', senses, isGuess },
+    ...meanings,
+  );
   // "ein" is listed as a number only for the sake of "einundzwanzig".
   const value = senses.includes('a') ? undefined : meaning.value;
   return entries[0] && [entries[0].words.length, { ...meaning, value }];
@@ -63,13 +72,17 @@ export function addSenses(typed: Token[], own: Language, world: World): Token[] 
   const [{ lexicon } = { lexicon: LEXICONS[own] }] = readingsOf(typed, own, isName);
   const tokens = typed.flatMap(token => withoutPrefix(token, lexicon, isName));
   const readings = readingsOf(tokens, own, isName);
-  const keys = readings.find(reading => reading.lexicon === lexicon)?.keys ?? [];
+  const keys = (readings.find(reading => reading.lexicon === lexicon)?.keys ?? []).map((key, at) =>
+    isName(key) || isThing(key) || (at > 0 && /^\p{Lu}\p{Ll}/u.test(tokens[at]?.text ?? ''))
+      ? key
+      : lexicon.respellByEar(key),
+  );
 
   const particles = new Set<string | undefined>();
 
   return joinPieces(tokens, (at, index) => {
     const token = at(0);
-    if (token?.kind !== 'word' && token?.kind !== 'mark') {
+    if (!token || !(token.kind === 'word' || token.kind === 'mark' || touches(token, at(1)))) {
       return undefined;
     }
     const { key, kind } = token;
@@ -78,9 +91,22 @@ export function addSenses(typed: Token[], own: Language, world: World): Token[] 
     }
     const entries = lexicon
       .entriesAt(keys, index)
-      .filter(entry => !hasStem(entry) || entry.words.length > 1 || !isName(key));
+      .filter(
+        entry =>
+          !(hasStem(entry) || entry.meaning.weekday !== undefined) ||
+          entry.words.length > 1 ||
+          !isName(key),
+      );
+    const isNoun =
+      is(at(-1), 'the', 'a') && entries.some(({ meaning }) => NOUNS.includes(meaning.sense));
+    if (isNoun) {
+      return pieceOf(
+        token,
+        entries.filter(({ meaning }) => !ALSO_VERBS.includes(meaning.sense)),
+      );
+    }
     particles.add(entries[0]?.particle);
-    if (entries.length > 0 || isName(key)) {
+    if (entries.length > 0 || isName(key) || /\d/.test(key)) {
       return pieceOf(token, entries);
     }
     const numbers = lexicon.numbersIn(key);

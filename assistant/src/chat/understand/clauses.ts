@@ -34,7 +34,9 @@ function splitRunOn(clause: Span): Span[] {
   const nameIn = (span: Span) => span.tokens.find(token => names(token, 'clients', 'quotes'));
   const between = second && nameIn(clause.after(first).before(second));
   const start =
-    between && (nameIn(clause.after(second)) ? second : nameIn(clause.before(first)) && between);
+    second &&
+    nameIn(clause.before(second)) &&
+    (nameIn(clause.after(second)) ? second : nameIn(clause.before(first)) && between);
   return clause.cutAt(token => token === start);
 }
 

@@ -2,12 +2,12 @@ import { booksOtherWork } from '../changes/jobs';
 import { namesSubject } from '../find/jobs';
 import { partsUsedIn } from '../find/parts';
 import type { Span } from '../scan/span';
-import { is, isMark, isUnknown } from '../scan/token';
+import { isMark, isUnknown } from '../scan/token';
 import type { Talk } from '../talk';
 import { clausesOf, forEachSubject } from './clauses';
 import { VERBS, type Command, type Intent, type OpenIntent } from './command';
 import { intentsOf, isForecast } from './intents';
-import { isDenied, isOpeningDenied, withoutContrasts } from './mood';
+import { isDenied, isOpeningDenied, isTakenBack, withoutContrasts } from './mood';
 import { findNote } from './note';
 import { introduced, openIntentOf, reportsCall } from './openIntents';
 
@@ -140,7 +140,7 @@ function isExplanation({ intent, span, about }: Command, later: Command): boolea
 /** The commands in a message, in its own order. */
 export function understand(talk: Talk, message: Span): { commands: Command[]; isDenied: boolean } {
   const { note, earlier = message } = findNote(talk, message) ?? {};
-  if (is(earlier.trim().tokens.at(-1), 'neverMind')) {
+  if (isTakenBack(earlier)) {
     return { commands: [], isDenied: true };
   }
   const passages = passagesOf(talk, withoutContrasts(earlier));

@@ -10,6 +10,7 @@ import {
   type Token,
 } from '../scan/token';
 import type { Sense } from '../words/senses';
+import { clausesOf } from './clauses';
 import { METHODS, VERBS } from './command';
 
 const ASKING: Sense[] = ['what', 'who', 'howMuch', 'howMany'];
@@ -20,7 +21,7 @@ export function isQuestion(message: Span): boolean {
   const opener = message.tokens.find(
     token =>
       is(token, ...OPENING, 'isIt') ||
-      !(token.kind === 'mark' || is(token, 'greeting', 'polite', 'and', 'yes', 'me')),
+      !(token.kind === 'mark' || is(token, 'greeting', 'polite', 'and', 'yes', 'me', 'filler')),
   );
   const hasMark = message.some(token => isMark(token, '?¿'));
   const isRequest = message.some(token => is(token, 'polite') && !is(token, 'thanks'));
@@ -32,12 +33,24 @@ export function isQuestion(message: Span): boolean {
     const isReport = is(opener, 'place')
       ? hasFigure || message.has('use', 'done')
       : is(opener, 'show') && message.names('parts') && (hasFigure || message.has('a'));
-    return hasMark || !isReport;
+    const isWish =
+      is(opener, 'that') &&
+      message.names('members') &&
+      message.has('joins', 'swap', 'assign', 'also', 'with');
+    return hasMark || !(isReport || isWish);
   }
-  if (is(opener, 'isIt')) {
+  if (opener && is(opener, 'isIt') && !message.before(opener).has('me', 'filler')) {
     return (
       hasMark ||
-      !(hasFigure || message.has('create', 'put', 'add', 'mark', 'move', 'done', 'cancel'))
+      !(
+        hasFigure ||
+        message.has('create', 'put', 'add', 'mark', 'move') ||
+        is(
+          message.next(opener, token => is(token, 'filler', 'now')),
+          'done',
+          'cancel',
+        )
+      )
     );
   }
   if (
@@ -103,5 +116,15 @@ export function isOpeningDenied(clause: Span, sign: Token): boolean {
     is(before, 'not', 'unsure') ||
     isDenied(opening) ||
     (isDenied(clause) && is(clause.trim().tokens.at(-1), ...VERBS) && !clause.some(isUnknown))
+  );
+}
+
+/** It ends in "never mind", or in a bare "no, wait". */
+export function isTakenBack(message: Span): boolean {
+  const [last, earlier] = clausesOf(message.trim()).reverse();
+  const words = last?.tokens.filter(token => !isGlue(token)) ?? [];
+  return (
+    is(words.at(-1), 'neverMind') ||
+    (earlier !== undefined && words.length > 0 && words.every(token => is(token, 'not')))
   );
 }

@@ -8,6 +8,7 @@ import {
   isMark,
   isNumber,
   isUnknown,
+  isUnlisted,
   isWhen,
   names,
   touches,

@@ -1,6 +1,7 @@
 import type { ExpenseCategory } from '@vanclerk/core';
 import { MultiMap } from '../multiMap';
 import type { Sense, Vocabulary } from './senses';
+import { createSpeller } from './speller';
 import { isWithinSlips, keysOf } from './spelling';
 
 export interface Meaning {
@@ -89,7 +90,8 @@ export function createLexicon(...vocabularies: Vocabulary[]) {
   const byOpening = new MultiMap<Entry>();
   const longWords = new MultiMap<Entry>();
   const numbers = new Map<string, number>();
-  for (const entry of vocabularies.flatMap(allEntriesOf)) {
+  const entries = vocabularies.flatMap(allEntriesOf);
+  for (const entry of entries) {
     const [first = '', second] = entry.words;
     byOpening.add(first.slice(0, SHORTEST_STEM), entry);
     if (!second && entry.meaning.value !== undefined) {
@@ -103,17 +105,6 @@ export function createLexicon(...vocabularies: Vocabulary[]) {
     'gy',
   );
 
-  const listed = (name: 'spellings' | 'prefixes' | 'suffixes' | 'heads') =>
-    vocabularies.map(one => one[name] ?? '').join(' ');
-  const spellings = new Map(
-    listed('spellings')
-      .split(',')
-      .map(keysOf)
-      .map(([typed, word]) => [typed, word]),
-  );
-  const prefixes = keysOf(listed('prefixes'));
-  const suffixes = keysOf(listed('suffixes'));
-  const heads = keysOf(listed('heads'));
   const has = (key: string) =>
     [...byOpening.get(key.slice(0, SHORTEST_STEM))].some(
       ({ words }) => words.length === 1 && fits(words[0] ?? '', key),
@@ -122,23 +113,11 @@ export function createLexicon(...vocabularies: Vocabulary[]) {
   return {
     has,
 
-    /** The word as the lists have it. */
-    respell(key: string): string {
-      if (spellings.has(key) || has(key)) {
-        return spellings.get(key) ?? key;
-      }
-      const bare = suffixes.flatMap(suffix =>
-        key.endsWith(suffix) ? key.slice(0, -suffix.length) : [],
-      );
-      return (
-        bare.find(word => word.length > SHORTEST_STEM && has(word)) ??
-        heads.find(head => key.endsWith(head)) ??
-        key
-      );
-    },
-
-    prefixesOf: (key: string) =>
-      prefixes.filter(prefix => key.startsWith(prefix) && key.length > prefix.length + 2),
+    ...createSpeller(
+      vocabularies,
+      entries.flatMap(({ words }) => words),
+      has,
+    ),
 
     /** The longest entries that start at that word. */
     entriesAt(keys: readonly string[], at: number): Entry[] {

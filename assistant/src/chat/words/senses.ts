@@ -58,6 +58,8 @@ export interface Vocabulary {
   senses: Partial<Record<Sense, Entries>>;
   /** How people write a word, and the word: "ki qui, dat das". */
   spellings?: string;
+  /** Rewrites that make words which sound alike equal, for those who spell by ear. */
+  sounds?: [RegExp, string][];
   /** Small words that get written on to the start of another ("jveux"), or its end ("ponle"). */
   prefixes?: string;
   suffixes?: string;

@@ -1,12 +1,17 @@
 import type { Vocabulary } from '../senses';
 
 export const grammar: Vocabulary = {
-  spellings: `dat das, zwoa zwei, oans eins, oa ein, stund stunden, heit heute, moing morgen, hob hab, san sind, koa kein, kei kein, det das, wat was, is ist, isses ist, isch ist, nich nicht, net nicht, ned nicht, nit nicht, nüt nichts, feddich fertig,
+  spellings: `dat das, nochn einen, nochne eine, son ein, mitn mit, zwoa zwei, oans eins, oa ein, stund stunden, heit heute, moing morgen, hob hab, san sind, koa kein, kei kein, det das, wat was, is ist, isses ist, isch ist, nich nicht, net nicht, ned nicht, nit nicht, nüt nichts, feddich fertig,
     feddisch fertig, ferdig fertig, fertsch fertig, jetz jetzt, jez jetzt, nu jetzt, ma mal, ham haben, hamma haben, hammer haben, habs hab, hats hat,
     wa wir, mer wir, ick ich, i ich, uff auf, aufm auf, aufn auf, mitm mit, fürn für, vonner von, inner in, nem einem, ner einer, nix nichts,
     haste hast, machste mach, wg wegen, f für, kd kunde, gestan gestern, scho schon, no noch, irgendne eine, irgendwelche welche, irgendeine eine, irgendwas etwas`,
   heads: `stunden stunde auftrag aufträge termin rechnung rechnungen angebot anfrage notiz vermerk preis bestand
     zahlung beleg quittung ausgabe ausgaben kunde kundin einsatz`,
+  // prettier-ignore
+  sounds: [
+    [/ph|v/g, 'f'], [/(?<=[aeiou])h/g, ''], [/ie/g, 'i'], [/ck/g, 'k'], [/tz/g, 'z'],
+    [/dt?$/, 't'], [/ich$/, 'ig'],
+  ],
   numbers: `null 0, eins 1, ein 1, zwei 2, zwo 2, drei 3, vier 4, fünf 5, sechs 6, sieben 7, acht 8, neun 9,
     zehn 10, elf 11, zwölf 12, sechzehn 16, siebzehn 17, zwanzig 20, dreißig 30, vierzig 40,
     fünfzig 50, sechzig 60, siebzig 70, achtzig 80, neunzig 90, hundert 100, tausend 1000,
@@ -17,10 +22,10 @@ export const grammar: Vocabulary = {
   ordinals:
     'erste ersten erster, zweite zweiten zweiter, dritte dritten, vierte vierten, fünfte fünften, sechste',
   senses: {
-    filler: `s, mal, doch, noch, schon, eben, gerade, grad, grade, gleich, so, also, ja, halt, denn, nun, bin, war, waren, wurde, wurden, wird, werden, worden, sein, hab, habe, hatte, soll, sollen, muss, müssen, kann, er, sie, du, dir, sich, seine, seinen, seiner, ihre, ihren, ihrer, oder, weil, ca, circa, etwa, ungefähr, rund, kurz, schnell, einfach, netto, brutto, alle, alles, wieder, erst, erstmal, ok, okay, rein, hin, los, geht, gehen, kommt, übrigens, leider, endlich, eigentlich, lieber, gemacht, aus, jeweils, zurück, gern, gerne, na, hast, nochmal, eh, wohl, echt, bloß, rüber, zur info, beide`,
+    filler: `s, mal, doch, noch, schon, eben, gerade, grad, grade, gleich, so, also, ja, halt, denn, nun, bin, war, waren, wurde, wurden, wird, werden, worden, sein, hab, habe, hatte, soll, sollen, muss, müssen, kann, er, sie, du, dir, sich, seine, seinen, seiner, ihre, ihren, ihrer, oder, weil, ca, circa, etwa, ungefähr, rund, kurz, schnell, einfach, netto, brutto, alle, alles, wieder, erst, erstmal, ok, okay, rein, hin, los, geht, gehen, kommt, übrigens, leider, endlich, eigentlich, lieber, gemacht, aus, jeweils, zurück, gern, gerne, na, hast, nochmal, eh, wohl, echt, bloß, rüber, zur info, beide, akte`,
     the: 'der, die, das, den, dem, des',
     a: 'ein, eine, einen, einem, einer, ne, nen, n',
-    and: 'und, u, sowie, plus, dann, und dann, danach, außerdem, aber',
+    and: `und, u, sowie, plus, dann, und dann, danach, außerdem, aber, also, deshalb, daher, darum, deswegen`,
     at: 'um, gegen, ab, à',
     place: 'bei, beim, von, vom, im, an der, in der, bei der',
     to: 'auf, zu, zum, zur, nach, an, aufs, ins',
@@ -33,7 +38,7 @@ export const grammar: Vocabulary = {
     in: 'in, im',
     as: 'als, namens',
     that: 'dass',
-    this: 'hier, dies, diese, dieser, diesen, diesem, dieses, aktuellen',
+    this: `hier, dies, diese, dieser, diesen, diesem, dieses, aktuellen, hierfür, hierzu, hierauf, hierher, hierhin, hierbei`,
     it: 'es, da, dort, ihn, ihm, ihr, ihnen, dafür, davon',
     me: `ich, mir, mich, mein, meine, meinen, meiner, meinem, (hab|habe|muss|bin) ich`,
     we: 'wir, uns, unser, unsere, unseren',
@@ -57,7 +62,7 @@ export const grammar: Vocabulary = {
     where: 'wo, wohin',
     howMuch: 'wieviel, wie (viel|hoch|teuer)',
     howMany: 'wieviele, wie viele',
-    show: 'zeig*, anzeigen, liste, auflisten, (sag|gib|nenn) mir, such, suche, übersicht, mir sagen, weißt du',
+    show: `zeig*, anzeigen, liste, auflisten, (sag|gib|nenn) mir, such, suche, übersicht, mir sagen, weißt du, wissen, wüsste, schau*, guck*, nachschauen, nachsehen`,
     hour: `h, std, stdn, stunde, stunden, stündchen, arbeitsstunde, arbeitsstunden, monteurstunde*, überstunde*, mannstunden, stünderl, stunderl`,
     minute: 'min, minute, minuten',
     half: 'halbe, halben, halbes, hälfte',

@@ -1,9 +1,14 @@
 import type { Vocabulary } from '../senses';
 
 export const grammar: Vocabulary = {
-  spellings: `u you, ur your, r are, wat what, wot what, wots whats, wats whats, wen when, abt about, frm from,
+  spellings: `u you, av have, wiv with, wth with, ur your, r are, wat what, wot what, wots whats, wats whats, wen when, abt about, frm from,
     nxt next, dun done, gonna going, wanna want, lemme let, gimme show, da the, dis this, em them, fer for, b4 before,
     hw how, mch much, wud would, cud could, cn can, nt not, pd paid, rcvd received, recd received, qte quote, sched schedule, mv move`,
+  // prettier-ignore
+  sounds: [
+    [/ph/g, 'f'], [/ck|c(?![ehi])/g, 'k'], [/ei|ie|ea/g, 'ee'], [/our/g, 'or'],
+    [/ing$/, 'in'], [/(?<=v)e$/, ''],
+  ],
   numbers: `zero 0, one 1, two 2, three 3, four 4, five 5, six 6, seven 7, eight 8, nine 9, ten 10,
     eleven 11, twelve 12, thirteen 13, fourteen 14, fifteen 15, sixteen 16, seventeen 17,
     eighteen 18, nineteen 19, twenty 20, thirty 30, forty 40, fourty 40, fifty 50, sixty 60,
@@ -15,10 +20,10 @@ export const grammar: Vocabulary = {
     september sep sept, october oct, november nov, december dec`,
   ordinals: 'first former, second latter, third, fourth, fifth, sixth',
   senses: {
-    filler: `s, ve, ll, d, re, be, been, being, was, were, had, just, so, but, or, out, up, back, over, down, about, around, approx, roughly, all, he, she, they, his, their, your, you, now, yet, still, already, again, well, right, actually, quick, quickly, get, go, goes, gone, going, take, took, will, would, should, must, can, could, let's, lets, need to, needs to, have to, got to, gotta, mate, oh, um, sorry, really, finally, currently, away, then, because, cos, since, ok, okay, asap, instead, after all, ex vat, plus vat, before tax, net, inc vat, incl vat, have, both, either, fyi, heads up, btw`,
+    filler: `s, ve, ll, d, re, be, been, being, was, were, had, just, so, but, or, out, up, back, over, down, about, around, approx, roughly, all, he, she, they, his, their, your, you, now, yet, still, already, again, well, right, actually, quick, quickly, get, go, goes, gone, going, take, took, will, would, should, must, can, could, let's, lets, need to, needs to, have to, got to, gotta, mate, oh, um, sorry, really, finally, currently, away, then, because, cos, since, ok, okay, asap, instead, after all, ex vat, plus vat, before tax, net, inc vat, incl vat, have, both, either, fyi, heads up, btw, sheet, job sheet, job card`,
     the: 'the, teh',
     a: 'a, an, another, a single',
-    and: 'and, plus, then, and then, n, but',
+    and: `and, plus, then, and then, n, but, so`,
     at: 'at, @, starting at, start at, starts at, (at|for) (about|around)',
     place: 'at, @, from, round at, over at',
     to: 'to, into, onto, over to, back to, up to, down to',
@@ -59,8 +64,7 @@ export const grammar: Vocabulary = {
     where: 'where, wheres',
     howMuch: 'how much, how big',
     howMany: 'how many',
-    show: `show, list, tell me, give me, remind me (what|when|who|where|of), look up, lookup, find, search,
-      pull up, bring up, let me (see|know), check (if|whether|what|the|stock), do you know, overview`,
+    show: `show, list, tell me, give me, remind me (what|when|who|where|of), look up, lookup, find, search, pull up, bring up, let me (see|know), check (if|whether|what|the|stock), do you know, overview, (want|need|like) to know, i (want|need) to know, (i'd|id|i would) like to know, any idea, wondering (what|how|who|when)`,
     hour: 'h, hr, hrs, hour, hours, hous, houres, man hours',
     minute: 'min, mins, minute, minutes',
     half: 'half, a half',

@@ -2,7 +2,7 @@ import type { Vocabulary } from '../senses';
 
 export const work: Vocabulary = {
   senses: {
-    job: `job, jobs, appointment, appointments, appt, visit, visits, call out, callout, callouts, booking, bookings, work order, service call, slot, gig, wo, service ticket, return visit`,
+    job: `job, jobs, appointment, appointments, appt, visit, visits, call out, callout, callouts, booking, bookings, work order, service call, slot, gig, wo, service ticket, return visit, job sheet, job card`,
     client: 'client, clients, customer, customers, cust, contact',
     request: 'request, requests, req, enquiry, enquiries, inquiry, inquiries, new lead, leads',
     quote: `quote, quotes, quoted, quotation, quotations, estimate, estimates, proposal, bid, price up`,

@@ -1,10 +1,15 @@
 import type { Vocabulary } from '../senses';
 
 export const grammar: Vocabulary = {
-  spellings: `q que, k que, ke que, xq porque, xa para, pal al, d de, dl del, tb también, toy estoy, ta está, tamos estamos,
+  spellings: `q que, ay hay, k que, ke que, xq porque, xa para, pal al, d de, dl del, tb también, toy estoy, ta está, tamos estamos,
     kien quién, qn quién, cto cuánto, cuant cuánto, qdo cuándo, dnd dónde, mñn mañana, oi hoy, oy hoy, ai hay, terminao terminado, acabao acabado,
     pagao pagado, cobrao cobrado, gastao gastado, llegao llegado, aceptao aceptado, usao usado, na nada, to todo`,
   suffixes: 'melo mela selo sela nos les los las me le lo la',
+  // prettier-ignore
+  sounds: [
+    [/(?<!c)h/g, ''], [/v/g, 'b'], [/qu|c(?![ehi])/g, 'k'], [/z|c(?=[ei])/g, 's'],
+    [/g(?=[ei])/g, 'j'], [/ll|y/g, 'i'], [/m(?=[bp])/g, 'n'],
+  ],
   numbers: `cero 0, uno 1, dos 2, tres 3, cuatro 4, cinco 5, seis 6, siete 7, ocho 8, nueve 9, diez 10, once 11,
     doce 12, trece 13, catorce 14, quince 15, dieciséis 16, diecisiete 17, dieciocho 18,
     diecinueve 19, veinte 20, veinti 20, veintiún 21, treinta 30, cuarenta 40, cincuenta 50, sesenta 60,
@@ -17,13 +22,13 @@ export const grammar: Vocabulary = {
   ordinals:
     'primero primera primer, segundo segunda, tercero tercera, cuarta, quinto quinta, sexto sexta',
   senses: {
-    filler: `se, he, ha, han, has, hemos, es, son, era, fue, está, están, estoy, estamos, sido, ser, será, ya, su, sus, tu, te, pues, bueno, oye, mira, vale, ok, venga, o, porque, todavía, aún, muy, bien, todo, todos, todas, al final, mejor, hay que, tiene que, tienes que, acabo de, acaba de, acaban de, acabamos de, va, van, queda, tiene, tienen, aprox, más o menos, casa, sin iva, más iva, con iva, así que, nomás, órale, ándale, che, dale que, anda, eh, entonces, ahorita mismo, recién, apenas, ojo, ambos`,
+    filler: `se, he, ha, han, has, hemos, es, son, era, fue, está, están, estoy, estamos, sido, ser, será, ya, su, sus, tu, te, pues, bueno, oye, mira, vale, ok, venga, o, porque, todavía, aún, muy, bien, todo, todos, todas, al final, mejor, hay que, tiene que, tienes que, acabo de, acaba de, acaban de, acabamos de, va, van, queda, tiene, tienen, aprox, más o menos, casa, sin iva, más iva, con iva, así que, nomás, órale, ándale, che, dale que, anda, eh, entonces, ahorita mismo, recién, apenas, ojo, ambos, e, a ver, aver, ea, ficha, hoja`,
     the: 'el, la, los, las, lo',
     a: 'un, una, otro, otra',
-    and: 'y, e, más, luego, y luego, después, pero',
-    at: 'a, (a|sobre|para|hacia|desde) (las|la), a partir de las',
+    and: `y, más, luego, y luego, después, pero, así que, entonces`,
+    at: `a, (a|sobre|para|hacia|desde) (las|la), a partir de las, alas, ala`,
     place: 'en, donde, en casa de, de',
-    to: 'a, al, hacia, pa, (a|para) (las|la)',
+    to: `a, al, hacia, pa, (a|para) (las|la), alas`,
     from: 'de, del, desde, de parte de, (de|desde) las',
     of: 'de, del',
     for: 'para, pa, por, durante',
@@ -56,7 +61,7 @@ export const grammar: Vocabulary = {
     where: 'dónde, adónde',
     howMuch: 'cuánto, cuánta, a cómo, qué importe',
     howMany: 'cuántos, cuántas',
-    show: 'muestra*, enséña*, dime, dame, lista, listado, lístame, busca*, ver, decirme, consulta, resumen, pásame (el|la|los|las)',
+    show: `muestra*, enséña*, dime, dame, lista, listado, lístame, busca*, ver, decirme, consulta, resumen, pásame (el|la|los|las), me (confirma|confirmas|dice|dices|indica|indicas|recuerdas), confírmame, indíqueme, dígame, (quiero|quisiera|necesito|quería) saber, saber`,
     hour: 'h, hs, hr, hrs, hora, horas, horita, horitas',
     minute: 'min, mins, minuto, minutos, minutillos',
     half: 'media, medio, mitad',
