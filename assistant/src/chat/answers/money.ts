@@ -109,6 +109,9 @@ export const invoices: Topic = (talk, question) => {
       }),
     );
   }
+  if (named && !named[0]) {
+    return { text: t('replies.noInvoice') };
+  }
   const due = periodIn(question, 'ahead');
   if (due && !question.has('owed', 'overdue', 'open')) {
     return { text: t('replies.noTakings') };

@@ -4,7 +4,7 @@ import { askFor, askForText } from '../question';
 import type { Span } from '../scan/span';
 import { is, isMark, isUnlisted, type Token } from '../scan/token';
 import type { Reader } from './change';
-import { asName, fromOrderOn, isWording } from './values';
+import { asName, fromNameOn, isWording } from './values';
 
 const STREET_ENDING = /(strasse|str|weg|platz|gasse|allee)$/;
 
@@ -30,7 +30,7 @@ const beginsAddress = (token: Token) =>
 
 function clientIn(span: Span) {
   const noun = span.find('client');
-  const runs = fromOrderOn(span, noun).between(
+  const runs = fromNameOn(span, noun).between(
     token =>
       token === noun ||
       token.kind === 'digits' ||

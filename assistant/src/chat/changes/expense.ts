@@ -43,10 +43,13 @@ function namesOfShops(span: Span): Span[] {
   const likelihoodOf = ({ tokens }: Span) => {
     const [first] = tokens;
     const lead = first && leadOf(span, first);
+    const [after] = span.after(tokens.at(-1)).tokens;
     return (
       (is(lead, 'place') ? (is(lead, 'of') ? 1 : 4) : 0) +
       Number(is(lead, 'to')) +
       Number(isNumber(lead) || is(lead, 'expense')) +
+      3 * Number(!lead && isNumber(after)) -
+      2 * Number(is(after, 'and') || is(lead, 'and')) +
       Number(/^\p{Lu}/u.test(first?.text ?? '') && first?.from !== 0) +
       (tokens.some(isUnlisted) ? 2 * Number(tokens.some(token => is(token, 'shop'))) : -4) -
       2 * Number(is(lead, 'for', 'on', 'a') && !is(lead, 'place')) -

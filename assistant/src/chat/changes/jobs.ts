@@ -1,5 +1,6 @@
 import { awaitsBooking, isOpenJob, isOpenRequest, JOB_DEFAULTS, summaryOf } from '@vanclerk/core';
-import { jobsNamed, pickJob } from '../find/jobs';
+import { clientNameOf } from '../captions';
+import { pickJob } from '../find/jobs';
 import { bestNamed, prefer, preferNamed } from '../find/mentions';
 import { clientsNamed } from '../find/people';
 import { pickOne } from '../find/pick';
@@ -7,7 +8,8 @@ import { askForText } from '../question';
 import type { Span } from '../scan/span';
 import { is, isGlue, isUnknown, isUnlisted, isWhen, names, type Token } from '../scan/token';
 import type { Talk } from '../talk';
-import type { Reader } from './change';
+import type { Known } from '../world/records';
+import type { Change, Reader } from './change';
 import { clientOf, placeOf } from './place';
 import { membersIn, refuseClosed } from './team';
 import { formerTimes, refuseImpossibleTime, visitIn } from './times';
@@ -110,7 +112,42 @@ export function booksOtherWork(talk: Talk, span: Span): boolean {
   return described.length > (open[0] ? 1 : 0) && !isKnown && !isDefinite;
 }
 
+async function jobFromQuote(talk: Talk, quote: Known['quotes'], span: Span): Promise<Change[]> {
+  const [line] = await talk.lookUp.lines('quotes', quote.id);
+  const title = line ? summaryOf(line) : askForText(talk, 'title', span);
+  const { place, isSiteAssumed } = placeOf(
+    talk,
+    { id: quote.clientId, name: clientNameOf(talk, quote.clientId) },
+    span,
+  );
+  return [
+    {
+      kind: 'newJob',
+      values: { ...place, quoteId: quote.id, title, ...bookingIn(talk, span) },
+      isSiteAssumed,
+    },
+  ];
+}
+
+/** The quote that was just discussed, if booking its client can only mean that work. */
+function quoteToBook({ world, subject, memory }: Talk, clients: Known['clients'][]) {
+  const quote = world.quotes.get(subject.quotes ?? memory?.subject?.quotes);
+  const isMeant =
+    quote && quote.status !== 'declined' && clients.every(({ id }) => id === quote.clientId);
+  return isMeant && !world.jobs.ofClients([{ id: quote.clientId }]).some(isOpenJob)
+    ? quote
+    : undefined;
+}
+
 export const reschedule: Reader = (talk, { span, about }) => {
+  const quote =
+    span.has('book') &&
+    !span.has('this') &&
+    !span.names('jobs') &&
+    quoteToBook(talk, clientsNamed(talk, about));
+  if (quote) {
+    return jobFromQuote(talk, quote, span);
+  }
   const former = formerTimes(span);
   const wanted = span.without(former);
   const job = pickJob(talk, about.without(wanted.tokens.filter(isWhen)));

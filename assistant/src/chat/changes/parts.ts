@@ -7,7 +7,7 @@ import type { Talk } from '../talk';
 import { clausesOf } from '../understand/clauses';
 import type { Known } from '../world/records';
 import type { Reader } from './change';
-import { capitalised, fromOrderOn, isWording, minorOf } from './values';
+import { capitalised, fromNameOn, isWording, minorOf } from './values';
 
 const FIELDS = { cost: 'unitCostMinor', price: 'unitPriceMinor', stock: 'stockQty' } as const;
 
@@ -86,7 +86,7 @@ export const newPart: Reader = (talk, { span }) => {
     skuStart?.kind === 'digits' ? undefined : /^[^\s,;]+/.exec(span.startingAt(skuStart).text)?.[0];
   const barcode = span.ofKind('digits');
   const taken = [...figures.values(), skuStart, barcode];
-  const [named] = fromOrderOn(span, span.find('part'))
+  const [named] = fromNameOn(span, span.find('part'))
     .between(
       token =>
         taken.includes(token) ||

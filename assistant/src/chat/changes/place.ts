@@ -36,9 +36,10 @@ export function clientOf(talk: Talk, { span, about }: Command) {
 }
 
 /** Where the work is. Of several sites it takes the one named, or else the one last worked at, and says so. */
-export function placeOf(talk: Talk, client: Known['clients'], span: Span) {
+export function placeOf(talk: Talk, client: Pick<Known['clients'], 'id' | 'name'>, span: Span) {
   const { world, newClient } = talk;
-  const sites = client === newClient?.client ? newClient.sites : world.sites.ofClients([client]);
+  const sites =
+    client.id === newClient?.client.id ? newClient.sites : world.sites.ofClients([client]);
   const words = span.tokens.filter(token => isPlainly(token, 'sites'));
   const [named, another] = sites[1]
     ? bestNamed(world, 'sites', words, site => sites.includes(site))

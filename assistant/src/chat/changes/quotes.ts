@@ -133,7 +133,7 @@ export const newQuote: Reader = (talk, command) => {
     .without([...words, noun, tax])
     .only(
       token =>
-        !is(token, 'tax', 'noTax', 'polite', 'title') &&
+        !is(token, 'tax', 'noTax', 'polite', 'title', 'wants', 'called') &&
         !(is(token, 'new', 'create', 'send') && token.from < (words[0] ?? noun ?? token).from),
     );
   const lines =

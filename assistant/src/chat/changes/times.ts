@@ -12,7 +12,7 @@ import {
 import { askFor } from '../question';
 import type { Span } from '../scan/span';
 import { clockOf, inWorkingHours, timeOf } from '../scan/times';
-import { countOf, is, isWhen, type Token } from '../scan/token';
+import { countOf, is, isGlue, isUnknown, isWhen, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known } from '../world/records';
 
@@ -42,7 +42,8 @@ export function shiftIn(span: Span): { minutes: number; days: number } | undefin
   const unit = span.find('day', 'week');
   const count = (unit && countOf(span.previous(unit))) ?? 0;
   const days = count > LONGEST_SHIFT_DAYS ? 0 : count * (is(unit, 'week') ? 7 : 1);
-  const minutes = span.tokens.find(token => token.minutes)?.minutes ?? 0;
+  const minutes =
+    span.tokens.find(token => token.minutes && !is(span.previous(token), 'in'))?.minutes ?? 0;
   return days || minutes ? { minutes: sign * minutes, days: sign * days } : undefined;
 }
 
@@ -128,8 +129,12 @@ export function visitIn(talk: Talk, span: Span, job: Timed): TimeWindow {
     said.date ??= addDays(week.from, weekdayOf(booked.date));
   }
   const wish = ifAny(said) ?? askFor(talk, 'when', span, answer => ifAny(wishIn(answer)));
+  // A word that isn't understood, just before the time, is likely to be the day.
+  const mayNameDay = span.some(token => token.clock && isUnknown(span.previous(token, isGlue)));
   const date =
-    wish.date ?? booked?.date ?? askFor(talk, 'day', span, answer => wishIn(answer).date);
+    wish.date ??
+    (mayNameDay ? undefined : booked?.date) ??
+    askFor(talk, 'day', span, answer => wishIn(answer).date);
   const keepsTime = booked && !span.has(booked.time < '12:00' ? 'afternoon' : 'morning');
   const {
     clock,

@@ -48,6 +48,14 @@ export function fromOrderOn(span: Span, noun: Token | undefined): Span {
     : span;
 }
 
+/** A new record's name follows its noun, unless the noun comes last: "add Ann Lee as a client". */
+export function fromNameOn(span: Span, noun: Token | undefined): Span {
+  const rest = span.after(noun).trim(token => isWording(token) || is(token, 'new', 'name'));
+  const isNamedAfter =
+    noun && isUnlisted(rest.tokens[0]) && !span.before(noun).has('as', 'to', 'in', 'isIt');
+  return isNamedAfter ? span.startingAt(noun) : fromOrderOn(span, noun);
+}
+
 /** What is left of a command once its pieces are taken out, as it was typed. */
 export const freeText = (span: Span, isTaken: (token: Token) => boolean) =>
   capitalised(

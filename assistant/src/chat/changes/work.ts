@@ -35,9 +35,16 @@ export function jobStatusIn(span: Span): JobStatus | undefined {
       !(token === first && second?.minutes && span.next(first) === second) &&
       !(is(token, 'away') && span.names('members')) &&
       !(token.isGuess && span.some(isUnknown)) &&
+      !(span.next(token, isGlue)?.untilClock && !span.has('labour')) &&
       !(is(span.previous(token), 'from') && span.has('to')),
   );
-  return STATUSES.find(([sense]) => stated.has(sense))?.[1];
+  if (span.has('declined') && span.has('job') && !span.has('quote', 'done')) {
+    return 'cancelled';
+  }
+  const latest = stated.tokens.findLast(token => is(token, 'started', 'enRoute'));
+  return STATUSES.find(([sense]) =>
+    sense === 'started' ? is(latest, sense) : stated.has(sense),
+  )?.[1];
 }
 
 /** Time spent on the work, unlike "in 20 minutes" or "an hour late". */
@@ -55,7 +62,7 @@ export function workedMinutes(span: Span): number | undefined {
   const lengths = span.tokens.filter(token => token.minutes !== undefined && isWorked(token));
   const [length] = prefer(lengths, token => span.before(token).has('put', 'add'));
   const { clock = 0, untilClock } = span.tokens.find(token => token.untilClock) ?? {};
-  const isTravelling = span.has('enRoute') && !span.has('add', 'put', 'labour');
+  const isAway = span.has('enRoute', 'pause') && !span.has('add', 'put', 'labour');
   const byClock =
     untilClock && span.has('labour', 'use') && !span.has('move', 'change', 'book')
       ? untilClock - clock
@@ -64,7 +71,7 @@ export function workedMinutes(span: Span): number | undefined {
     span.some(token => token.clock && !isNumber(token) && token !== length) &&
     span.has('book', 'move', 'tomorrow', 'new') &&
     !span.has('labour');
-  return isTravelling || isBooking ? undefined : (length?.minutes ?? byClock);
+  return isAway || isBooking ? undefined : (length?.minutes ?? byClock);
 }
 
 export function workedHours(span: Span): number | undefined {

@@ -33,7 +33,7 @@ function sizeOf(talk: Talk, { tokens, records }: Mention<'parts'>, span: Span) {
       isBareSize ? after : undefined,
       isNumber(before) &&
       is(
-        span.previous(before, token => is(token, 'of')),
+        span.previous(before, token => is(token, 'of', 'the')),
         'unit',
         'times',
       )

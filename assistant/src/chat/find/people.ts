@@ -1,7 +1,7 @@
 import type { Span } from '../scan/span';
-import { isUnknown, isUnlisted, names } from '../scan/token';
+import { isGlue, isMark, isUnknown, isUnlisted, names } from '../scan/token';
 import type { Talk } from '../talk';
-import { keysOf } from '../words/spelling';
+import { keyOf, keysOf } from '../words/spelling';
 import { LIKENESS } from '../world/nameIndex';
 import type { Known } from '../world/records';
 import { isPlainly, likenessOf, mentionsIn, prefer, type Mention } from './mentions';
@@ -62,7 +62,12 @@ export function clientMentions(talk: Talk, span: Span): ClientMention[] {
 
 export const clientsNamed = (talk: Talk, span: Span) =>
   prefer(
-    clientMentions(talk, span).flatMap(({ records }) => records),
+    clientMentions(talk, span).flatMap(({ tokens, records }) => {
+      // "H. Dubois"
+      const before = span.previous(tokens[0], token => isMark(token, '.'));
+      const initial = before?.key.length === 1 && !isGlue(before) && before.key;
+      return prefer(records, ({ name }) => initial && keyOf(name).startsWith(initial));
+    }),
     client => !client.archived,
   );
 

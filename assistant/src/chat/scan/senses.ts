@@ -5,9 +5,10 @@ import type { Sense } from '../words/senses';
 import { isThing } from '../words/trade';
 import type { World } from '../world/world';
 import { sumOfNumberWords } from './numbers';
-import { is, joinPieces, touches, type Piece, type Token } from './token';
+import { is, isMark, joinPieces, touches, type Cursor, type Piece, type Token } from './token';
 
 const SHORTEST_BORROWED = 4;
+const LONGEST_ABBREVIATION = 4;
 
 /** After an article, a word that could be either is the noun: "el saldo", "the schedule". */
 const NOUNS: (Sense | undefined)[] = ['owed', 'schedule', 'phone', 'street', 'stock'];
@@ -50,6 +51,21 @@ function withoutPrefix(token: Token, lexicon: Lexicon, isName: (key: string) => 
       ];
 }
 
+/** An arrow for "to", and the dot of "jeu. 11" or "Inv. 5". */
+function readShorthand(at: Cursor): Piece | undefined {
+  const [first, second] = [at(0), at(1)];
+  const arrowLength = isMark(first, '→>') ? 1 : isMark(first, '-=') && isMark(second, '>') ? 2 : 0;
+  if (arrowLength) {
+    return [arrowLength, { kind: 'word', senses: ['to'] }];
+  }
+  const isShort =
+    first?.kind === 'word' && first.key.length <= LONGEST_ABBREVIATION && isMark(second, '.');
+  const isListed =
+    (first?.weekday ?? first?.month) !== undefined ||
+    is(first, 'quote', 'invoice', 'hour', 'minute', 'price', 'cost');
+  return isShort && isListed && second ? [2, { ...first, to: second.to }] : undefined;
+}
+
 function pieceOf(token: Token, entries: Entry[], isGuess = false): Piece | undefined {
   const meanings = entries.map(({ meaning: { sense, ...rest } }) => rest);
   const senses = entries.flatMap(({ meaning }) => meaning.sense ?? []);
@@ -80,7 +96,7 @@ export function addSenses(typed: Token[], own: Language, world: World): Token[] 
 
   const particles = new Set<string | undefined>();
 
-  return joinPieces(tokens, (at, index) => {
+  const words = joinPieces(tokens, (at, index) => {
     const token = at(0);
     if (!token || !(token.kind === 'word' || token.kind === 'mark' || touches(token, at(1)))) {
       return undefined;
@@ -128,4 +144,5 @@ export function addSenses(typed: Token[], own: Language, world: World): Token[] 
       named.some(names => names.termsLike(key)[0] ?? names.translationsOf(key)[0]);
     return isLikeName ? undefined : pieceOf(token, lexicon.entriesLike(key), true);
   });
+  return joinPieces(words, readShorthand);
 }

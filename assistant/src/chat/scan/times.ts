@@ -118,7 +118,10 @@ function readClock(at: Cursor): Piece | undefined {
     hasUnit ||
     hour?.kind !== 'number' ||
     (is(next, 'morning', 'afternoon') && !next?.day);
-  const followsDay = Boolean(at(-1)?.day) || is(at(-1), 'morning', 'afternoon');
+  const followsDay =
+    Boolean(at(-1)?.day) ||
+    is(at(-1), 'morning', 'afternoon') ||
+    (isMark(at(-1), ',') && Boolean(at(-2)?.day) && !isUnlisted(next));
   const isLikely =
     (is(at(-1), 'at', 'until', 'ends') || followsDay) &&
     !is(next, 'unit', 'times', 'each', 'day', 'week');
@@ -167,7 +170,7 @@ function readRange(at: Cursor): Piece | undefined {
   }
   const isAnnounced =
     is(before, 'from', 'between', 'labour') ||
-    Boolean(before?.day ?? at(lastAt + 1)?.day ?? at(-2)?.day);
+    Boolean(before?.day ?? at(lastAt + 1)?.day ?? at(-2)?.day ?? at(-3)?.day);
   const endsInClock = at(lastAt)?.clock !== undefined && !isNumber(at(lastAt));
   const isBareRange = link?.kind === 'mark' && !isUnlisted(at(lastAt + 1));
   return isAnnounced || endsInClock || isBareRange || is(link, 'until')

@@ -1,7 +1,8 @@
 import { possibleClients } from '../find/people';
 import type { Span } from '../scan/span';
-import { is, isGlue, isMark, names, touches, type Token } from '../scan/token';
+import { is, isGlue, isMark, isWhen, names, touches, type Token } from '../scan/token';
 import type { Talk } from '../talk';
+import { VERBS } from './command';
 
 export const isSeparator = (token: Token, span: Span) =>
   is(token, 'and') ||
@@ -40,10 +41,39 @@ function splitRunOn(clause: Span): Span[] {
   return clause.cutAt(token => token === start);
 }
 
+/** In "she can't do today move her to Friday" the "not" ends before the order. */
+function splitAfterDenial(clause: Span): Span[] {
+  const not = clause.find('not');
+  const isContent = (token: Token) =>
+    names(token, 'clients', 'members') || isWhen(token) || is(token, 'done', 'part');
+  const start =
+    not &&
+    clause.after(not).tokens.find(token => {
+      const isComplete =
+        clause.after(not).before(token).some(isContent) || clause.before(not).some(isWhen);
+      const hasValue = clause
+        .after(token)
+        .some(other => isWhen(other) || other.minutes || names(other, 'members'));
+      return is(token, ...VERBS, 'only', 'just') && isComplete && hasValue;
+    });
+  return clause.cutAt(token => token === start);
+}
+
+/** "…, que no se vende" gives a reason, and denies nothing before it. */
+const beginsReason = (token: Token, message: Span) =>
+  is(token, 'that') &&
+  is(message.next(token), 'not') &&
+  message.before(token).some(other => other.names);
+
 export const clausesOf = (message: Span) =>
   message
-    .cutAt(token => isSeparator(token, message) && !joinsNames(token, message))
-    .flatMap(splitRunOn);
+    .cutAt(
+      token =>
+        (isSeparator(token, message) && !joinsNames(token, message)) ||
+        beginsReason(token, message),
+    )
+    .flatMap(splitRunOn)
+    .flatMap(splitAfterDenial);
 
 /** "invoice Lee and Price" once for each of them. */
 export function forEachSubject(talk: Talk, span: Span): Span[] {

@@ -7,7 +7,7 @@ import type { Talk } from '../talk';
 import { clausesOf, forEachSubject } from './clauses';
 import { VERBS, type Command, type Intent, type OpenIntent } from './command';
 import { intentsOf, isForecast } from './intents';
-import { isDenied, isOpeningDenied, isTakenBack, withoutContrasts } from './mood';
+import { isDenied, isOpeningDenied, isTakenBack, withCorrection, withoutContrasts } from './mood';
 import { findNote } from './note';
 import { introduced, openIntentOf, reportsCall } from './openIntents';
 
@@ -143,7 +143,7 @@ export function understand(talk: Talk, message: Span): { commands: Command[]; is
   if (isTakenBack(earlier)) {
     return { commands: [], isDenied: true };
   }
-  const passages = passagesOf(talk, withoutContrasts(earlier));
+  const passages = passagesOf(talk, withoutContrasts(withCorrection(earlier)));
   const [only, another] = passages;
   if (only && !another && !only.intents[0] && !note && reportsCall(only.span)) {
     return {

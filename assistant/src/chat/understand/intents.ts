@@ -30,16 +30,19 @@ const unsupported: Test = clause =>
 
 const setQuoteStatus: Test = (clause, talk) => {
   if (isAboutQuote(clause)) {
-    return clause.has(
-      'accepted',
-      'declined',
-      'sent',
-      'yes',
-      'draft',
-      'mark',
-      'status',
-      'cancel',
-      'change',
+    return (
+      clause.has(
+        'accepted',
+        'declined',
+        'sent',
+        'yes',
+        'draft',
+        'mark',
+        'status',
+        'cancel',
+        'change',
+      ) ||
+      (clause.some(isUnknown) && namesSubject(talk, clause))
     );
   }
   const quotes = clause.names('clients')
@@ -182,7 +185,7 @@ const assign: Test = (clause, talk) => {
   if (!members[0]) {
     const isWanted = clause.has('assign')
       ? clause.has('me', 'team') || !clause.some(isWhen)
-      : clause.has('team') && clause.has(...VERBS);
+      : clause.has('team') && clause.has(...VERBS, 'lacks', 'yetToDo', 'send');
     return (
       isWanted &&
       !isWork &&
@@ -194,8 +197,8 @@ const assign: Test = (clause, talk) => {
   return (
     (!isWork || reschedule(clause, talk)) &&
     (hasVerb ||
-      (!clause.some(isUnknown) &&
-        !clause.has('away', 'greeting', 'thanks') &&
+      (clause.tokens.filter(isUnknown).length <= Number(clause.has('polite', 'for', 'to', 'on')) &&
+        !clause.has('away', 'greeting', 'thanks', 'called') &&
         (namesSubject(talk, clause) || clause.has('job', 'this', 'it', 'with'))))
   );
 };
@@ -233,7 +236,8 @@ const GROUPS: Partial<Record<Intent, Test>>[] = [
 
 /** "It will take 2 more hours" and "need a thermostat" report nothing that was done. */
 export const isForecast = (clause: Span, intents: Intent[]) =>
-  clause.has('yetToDo') &&
+  (clause.has('yetToDo') ||
+    clause.some(token => token.minutes && is(clause.previous(token), 'within'))) &&
   !clause.has(...VERBS, 'enRoute', 'use') &&
   intents.some(intent => ['addPart', 'addLabour', 'setJobStatus'].includes(intent));
 

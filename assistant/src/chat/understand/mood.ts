@@ -57,7 +57,11 @@ export function isQuestion(message: Span): boolean {
     isMark(message.trim(token => is(token, 'polite') || isMark(token, '!.')).tokens.at(-1), '?') &&
     !isRequest
   ) {
-    return !is(opener, ...VERBS, 'new', 'note') || message.has(...ASKING);
+    return (
+      !is(opener, ...VERBS, 'new', 'note') ||
+      message.has(...ASKING) ||
+      (is(opener, 'schedule') && !message.names('clients'))
+    );
   }
   const isRelative = (token: Token) =>
     is(token, 'who') && isUnlisted(message.previous(token)) && message.next(token);
@@ -73,6 +77,7 @@ function kindOfValue(token: Token | undefined) {
     token?.minutes ?? token?.value,
     is(token, ...METHODS),
     names(token, 'members'),
+    names(token, 'clients'),
   ];
   return kinds.findIndex(Boolean);
 }
@@ -100,6 +105,28 @@ export function withoutContrasts(message: Span): Span {
   return message.of(tokens.filter(token => !dropped.has(token)));
 }
 
+/** In "2 hours, sorry, I mean 3" the later value stands in for the earlier. */
+export function withCorrection(message: Span): Span {
+  const word = message.tokens.findLast(token => is(token, 'correction'));
+  const value = word && message.next(word, isGlue);
+  const kind = kindOfValue(value);
+  const wrong = message.before(word).tokens.findLast(token => kindOfValue(token) === kind);
+  if (!value || !wrong || kind < 0) {
+    return message;
+  }
+  const minutes =
+    wrong.minutes && isNumber(value)
+      ? value.value * (wrong.minutes < 60 && value.value >= 5 ? 1 : 60)
+      : undefined;
+  const right = minutes ? { ...wrong, minutes } : { ...value, from: wrong.from, to: wrong.to };
+  const aside = message
+    .after(message.previous(value, token => isGlue(token) || is(token, 'correction', 'not')))
+    .before(message.next(value));
+  return message.of(
+    message.without(aside.tokens).tokens.map(token => (token === wrong ? right : token)),
+  );
+}
+
 export const isDenied = (clause: Span) =>
   clause.some(token => is(token, 'not', 'unsure') && !token.isGuess);
 
@@ -121,8 +148,10 @@ export function isOpeningDenied(clause: Span, sign: Token): boolean {
 
 /** It ends in "never mind", or in a bare "no, wait". */
 export function isTakenBack(message: Span): boolean {
-  const [last, earlier] = clausesOf(message.trim()).reverse();
-  const words = last?.tokens.filter(token => !isGlue(token)) ?? [];
+  const [last, earlier] = clausesOf(
+    message.trim(token => token.kind === 'mark' || is(token, 'polite')),
+  ).reverse();
+  const words = last?.tokens.filter(token => !isGlue(token) || is(token, 'full')) ?? [];
   return (
     is(words.at(-1), 'neverMind') ||
     (earlier !== undefined && words.length > 0 && words.every(token => is(token, 'not')))

@@ -1,7 +1,9 @@
+import { isOpenQuote } from '@vanclerk/core';
 import { isPlainly } from '../find/mentions';
+import { papersNamed } from '../find/papers';
 import { clientsNamed } from '../find/people';
 import type { Span } from '../scan/span';
-import { is, isGlue, isUnknown, isUnlisted, type Token } from '../scan/token';
+import { is, isGlue, isMark, isNumber, isUnknown, isUnlisted, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Sense } from '../words/senses';
 import { METHODS, type OpenIntent } from './command';
@@ -114,31 +116,35 @@ const isConversion = (clause: Span) =>
     : clause.has('request') &&
       (clause.has('convert') || (clause.has('book', 'job') && !clause.some(isUnknown)));
 
+/** "Job for Lee: …" */
+const isHeaded = ({ tokens: [noun, link, ...rest] }: Span) =>
+  is(noun, 'job') &&
+  is(link, 'for') &&
+  rest.some(token => isMark(token, ':')) &&
+  rest.filter(isUnlisted).length > 1;
+
 const newJob: Sign = clause =>
-  isConversion(clause) ? clause.tokens[0] : introduced(clause, 'job');
+  isConversion(clause) || isHeaded(clause) ? clause.tokens[0] : introduced(clause, 'job');
 
 const newRequest: Sign = clause =>
   introduced(clause, 'request') ??
   (!(clause.has('move', 'cancel', 'done', 'delete', 'bill', 'quote') && !clause.some(isUnknown)) &&
     clause.find('request'));
 
-const newQuote: Sign = clause => {
+const newQuote: Sign = (clause, talk) => {
   const noun = clause.find('quote');
   // "Price up two taps" is a quote, and "put the price up" isn't.
   if (is(noun, 'price') && !clause.before(noun).trim().isEmpty) {
     return false;
   }
-  const isAnswered = clause.has(
-    'accepted',
-    'declined',
-    'sent',
-    'yes',
-    'cancel',
-    'delete',
-    'mark',
-    'status',
-  );
-  const isExisting = noun && is(clause.previous(noun, isUnlisted), 'the') && !clause.has('create');
+  const isAnswered =
+    clause.has('accepted', 'declined', 'sent', 'yes', 'cancel', 'delete', 'mark', 'status') ||
+    (!namesClient(clause) && clause.has('open', 'unanswered', 'draft'));
+  const isPriced = clause.some(token => isNumber(token) || token.minutes);
+  const hasOpenOne =
+    !isPriced && !clause.has('for') && papersNamed(talk, 'quotes', clause).some(isOpenQuote);
+  const isExisting =
+    noun && (is(clause.previous(noun, isUnlisted), 'the') || hasOpenOne) && !clause.has('create');
   return (
     introduced(clause, 'quote') ??
     ((clause.numbers.length > 1 ||

@@ -10,20 +10,21 @@ export const GLUE = [
 // prettier-ignore
 type Mood =
   | 'not' | 'unsure' | 'neverMind' | 'greeting' | 'thanks' | 'help' | 'wants' | 'yetToDo' | 'called'
+  | 'correction'
   | 'what' | 'whatFirst' | 'who' | 'when' | 'where' | 'howMuch' | 'howMany' | 'show';
 
 // prettier-ignore
 type Measure =
   | 'hour' | 'minute' | 'half' | 'quarter' | 'quarterHour' | 'threeQuarterHour'
   | 'currency' | 'cent' | 'percent' | 'size' | 'unit' | 'times' | 'each' | 'some' | 'more' | 'point'
-  | 'both';
+  | 'both' | 'just';
 
 // prettier-ignore
 type Time =
   | 'today' | 'tomorrow' | 'inTwoDays' | 'yesterday' | 'twoDaysAgo' | 'day' | 'week' | 'month'
   | 'year' | 'next' | 'last' | 'ago' | 'nth' | 'onDay' | 'oClock' | 'morning' | 'afternoon' | 'noon'
   | 'halfPast' | 'halfTo' | 'quarterPast' | 'quarterTo' | 'minus' | 'until' | 'between' | 'later'
-  | 'earlier' | 'longer' | 'ends' | 'sameTime' | 'first' | 'since' | 'date';
+  | 'earlier' | 'longer' | 'ends' | 'sameTime' | 'first' | 'since' | 'date' | 'within' | 'pause';
 
 // prettier-ignore
 type Thing =

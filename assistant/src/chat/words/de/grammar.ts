@@ -22,10 +22,10 @@ export const grammar: Vocabulary = {
   ordinals:
     'erste ersten erster, zweite zweiten zweiter, dritte dritten, vierte vierten, fünfte fünften, sechste',
   senses: {
-    filler: `s, mal, doch, noch, schon, eben, gerade, grad, grade, gleich, so, also, ja, halt, denn, nun, bin, war, waren, wurde, wurden, wird, werden, worden, sein, hab, habe, hatte, soll, sollen, muss, müssen, kann, er, sie, du, dir, sich, seine, seinen, seiner, ihre, ihren, ihrer, oder, weil, ca, circa, etwa, ungefähr, rund, kurz, schnell, einfach, netto, brutto, alle, alles, wieder, erst, erstmal, ok, okay, rein, hin, los, geht, gehen, kommt, übrigens, leider, endlich, eigentlich, lieber, gemacht, aus, jeweils, zurück, gern, gerne, na, hast, nochmal, eh, wohl, echt, bloß, rüber, zur info, beide, akte`,
+    filler: `s, mal, doch, noch, schon, eben, gerade, grad, grade, gleich, so, also, ja, halt, denn, nun, bin, war, waren, wurde, wurden, wird, werden, worden, sein, hab, habe, hatte, soll, sollen, muss, müssen, kann, er, sie, du, dir, sich, seine, seinen, seiner, ihre, ihren, ihrer, oder, weil, ca, circa, etwa, ungefähr, rund, kurz, schnell, einfach, netto, brutto, alle, alles, wieder, erst, erstmal, ok, okay, rein, hin, los, geht, gehen, kommt, übrigens, leider, endlich, eigentlich, lieber, gemacht, aus, jeweils, zurück, gern, gerne, na, hast, nochmal, eh, wohl, echt, bloß, rüber, zur info, beide, akte, gell, fei, eh klar, jo, joa, chef, mann, sodele, nu`,
     the: 'der, die, das, den, dem, des',
     a: 'ein, eine, einen, einem, einer, ne, nen, n',
-    and: `und, u, sowie, plus, dann, und dann, danach, außerdem, aber, also, deshalb, daher, darum, deswegen`,
+    and: `und, u, sowie, plus, dann, und dann, danach, außerdem, aber, also, deshalb, daher, darum, deswegen, weil, denn, nachdem`,
     at: 'um, gegen, ab, à',
     place: 'bei, beim, von, vom, im, an der, in der, bei der',
     to: 'auf, zu, zum, zur, nach, an, aufs, ins',

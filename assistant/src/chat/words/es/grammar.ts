@@ -22,10 +22,10 @@ export const grammar: Vocabulary = {
   ordinals:
     'primero primera primer, segundo segunda, tercero tercera, cuarta, quinto quinta, sexto sexta',
   senses: {
-    filler: `se, he, ha, han, has, hemos, es, son, era, fue, está, están, estoy, estamos, sido, ser, será, ya, su, sus, tu, te, pues, bueno, oye, mira, vale, ok, venga, o, porque, todavía, aún, muy, bien, todo, todos, todas, al final, mejor, hay que, tiene que, tienes que, acabo de, acaba de, acaban de, acabamos de, va, van, queda, tiene, tienen, aprox, más o menos, casa, sin iva, más iva, con iva, así que, nomás, órale, ándale, che, dale que, anda, eh, entonces, ahorita mismo, recién, apenas, ojo, ambos, e, a ver, aver, ea, ficha, hoja`,
+    filler: `se, he, ha, han, has, hemos, es, son, era, fue, está, están, estoy, estamos, sido, ser, será, ya, su, sus, tu, te, pues, bueno, oye, mira, vale, ok, venga, o, porque, todavía, aún, muy, bien, todo, todos, todas, al final, mejor, hay que, tiene que, tienes que, acabo de, acaba de, acaban de, acabamos de, va, van, queda, tiene, tienen, aprox, más o menos, casa, sin iva, más iva, con iva, así que, nomás, órale, ándale, che, dale que, anda, eh, entonces, ahorita mismo, recién, apenas, ojo, ambos, e, a ver, aver, ea, ficha, hoja, (acabo de|he) (ver|visto), tío, illo, quillo, macho, jefe, jefa, pana, parce, wey, güey, po, pues nada, o sea`,
     the: 'el, la, los, las, lo',
     a: 'un, una, otro, otra',
-    and: `y, más, luego, y luego, después, pero, así que, entonces`,
+    and: `y, más, luego, y luego, después, pero, así que, entonces, porque, ya que, es que, puesto que`,
     at: `a, (a|sobre|para|hacia|desde) (las|la), a partir de las, alas, ala`,
     place: 'en, donde, en casa de, de',
     to: `a, al, hacia, pa, (a|para) (las|la), alas`,

@@ -20,10 +20,10 @@ export const grammar: Vocabulary = {
     octobre oct, novembre nov, décembre déc`,
   ordinals: 'premier première, deuxième second seconde, troisième, quatrième, cinquième, sixième',
   senses: {
-    filler: `c, s, t, n, ne, se, ai, as, est, sont, ont, été, être, avoir, avons, suis, sommes, était, sera, il, ils, elle, elles, tu, te, vous, son, sa, ses, leur, leurs, ça, cela, bon, bien, donc, alors, voilà, déjà, juste, faut, faudrait, faudra, va, vais, vient, viens, viennent, fait, ou, car, environ, finalement, enfin, ok, plutôt, toujours, tout, tous, toutes, ht, ttc, hors (taxe|taxes), euh, bah, ben, du coup, au fait, vite, très, qui, c'est, cest, doit être, peut, plus, là, peux, faudrais, là-dessus, hein, quand même, comme prévu, pour info, attention, fiche`,
+    filler: `c, s, t, n, ne, se, ai, as, est, sont, ont, été, être, avoir, avons, suis, sommes, était, sera, il, ils, elle, elles, tu, te, vous, son, sa, ses, leur, leurs, ça, cela, bon, bien, donc, alors, voilà, déjà, juste, faut, faudrait, faudra, va, vais, vient, viens, viennent, fait, ou, car, environ, finalement, enfin, ok, plutôt, toujours, tout, tous, toutes, ht, ttc, hors (taxe|taxes), euh, bah, ben, du coup, au fait, vite, très, qui, c'est, cest, doit être, peut, plus, là, peux, faudrais, là-dessus, hein, quand même, comme prévu, pour info, attention, fiche, tsé, faque, ouais, bref, genre, chef, mec`,
     the: 'le, la, les, l',
     a: 'un, une, (un|une) autre',
-    and: `et, puis, et puis, ensuite, plus, mais, ainsi que, donc, du coup, alors`,
+    and: `et, puis, et puis, ensuite, plus, mais, ainsi que, donc, du coup, alors, car, parce (que|qu), puisque, vu (que|qu), pis, fait que`,
     at: 'à, vers, pour, dès, à partir de',
     place: 'chez, à, au, auprès de',
     to: 'à, au, aux, vers',
