@@ -134,8 +134,9 @@ test('names that look like formulas, markup or headers stay text in the mail, th
 
   await admin.post(`${path}/email`);
 
-  const { subject, text, html, attachments } = await server.mailTo(email);
+  const { from, subject, text, html, attachments } = await server.mailTo(email);
   const sender = '=1+1 "Łoś"/../<b>x</b> Bcc: copy@example.com';
+  expect(from.value).toEqual([{ name: sender, address: 'hello@vanclerk.example' }]);
   expect(subject).toBe(`Quote Q-0001 from ${sender}`);
   expect(text).toContain('Hello <i>{{name}}</i> $t(pdf.thanks),');
   expect(html).toBe(false);

@@ -18,7 +18,7 @@ const answerOf = (payment: LocalPayment) => ({
   status: payment.status,
   amount: payment.amount,
   net_amount: payment.amount,
-  amount_capturable: 0,
+  amount_capturable: payment.amount,
   amount_received: payment.status === 'succeeded' ? payment.amount : null,
   currency: payment.currency,
   payment_method: 'card',

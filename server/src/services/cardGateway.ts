@@ -1,7 +1,7 @@
 import type { Language } from '@vanclerk/core';
 
 export interface CheckoutOrder {
-  /** Our own name for the payment, by which it is asked about later. */
+  /** Our own name for the payment, 30 characters long, by which it is asked about later. */
   reference: string;
   amountMinor: number;
   currency: string;

@@ -1,9 +1,12 @@
 import { createTransport } from 'nodemailer';
+import parseAddresses from 'nodemailer/lib/addressparser';
 import type { Settings } from '../settings';
 
 /** Plain text, so that nothing a user typed can become markup. */
 export interface Mail {
   to: string;
+  /** Shown in place of the name in MAIL_FROM, whose address stays. */
+  senderName?: string;
   replyTo?: string;
   subject: string;
   text: string;
@@ -22,9 +25,11 @@ export function createSmtpMailer({ smtpUrl, mailFrom }: Settings): Mailer {
     greetingTimeout: 10_000,
     socketTimeout: 30_000,
   });
+  const [sender] = parseAddresses(mailFrom, { flatten: true });
   return {
-    async send(mail) {
-      await transport.sendMail({ ...mail, from: mailFrom });
+    async send({ senderName, ...mail }) {
+      const from = sender && senderName ? { ...sender, name: senderName } : mailFrom;
+      await transport.sendMail({ ...mail, from });
     },
   };
 }

@@ -4,6 +4,8 @@ import { GatewayFailure, type CardGateway, type CardPayment } from '../../servic
 /** Well within the time that the app waits for the server. */
 const TIMEOUT_MS = 10_000;
 
+const UNUSED_REFERENCE = 'pay_'.padEnd(30, '0');
+
 /** Any other status is neither an end nor open to cancelling. */
 const STATUSES: Record<string, CardPayment['status']> = {
   requires_payment_method: 'waiting',
@@ -87,7 +89,7 @@ export function createHyperswitch(baseUrl: string, timeoutMs = TIMEOUT_MS): Card
 
     async checkKey(key) {
       // Only a key that the gateway accepts gets as far as "no such payment".
-      await findPayment(key, 'vanclerk_key_check').catch((failure: GatewayFailure) => {
+      await findPayment(key, UNUSED_REFERENCE).catch((failure: GatewayFailure) => {
         if (failure.reason !== 'unknownPayment') {
           throw failure;
         }

@@ -22,6 +22,7 @@ export function letterOf(
   ];
   return {
     to,
+    senderName: sender,
     subject: t('delivery.mail.subject', { title: titleOf(paper), business: sender }),
     text: paragraphs.filter(Boolean).join('\n\n'),
     attachments: [{ filename: pdfNameOf(paper), content: pdf, contentType: PDF }],

@@ -43,8 +43,8 @@ export function drawClosing(pages: Pages, { t, taxWording, summary, closing, sta
     write(taxWording, { color: INK.muted });
   }
   if (closing) {
-    pages.y += 22;
-    pages.makeRoom(80);
+    pages.y += 16;
+    pages.makeRoom(60);
     write(closing.title, CAPTION);
     pages.y += 2;
     write(summary, { bold: true });
@@ -61,7 +61,7 @@ export function drawFooters(pages: Pages, paper: Paper): void {
   const { count } = pages.pdf.bufferedPageRange();
   const style = { size: 8, color: INK.muted };
   const right = pages.atRight(220);
-  const y = pages.bottom + 30;
+  const y = pages.bottom + 20;
   for (let page = 1; page <= count; page++) {
     const place = `${titleOf(paper)} · ${paper.t('pdf.page', { page, pages: count })}`;
     pages.pdf.switchToPage(page - 1);

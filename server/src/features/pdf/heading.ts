@@ -2,7 +2,7 @@ import { splitAddress } from '@vanclerk/core';
 import { CAPTION, INK, paragraphsOf, type Pages, type Span } from './pages';
 import type { Paper } from './paper';
 
-export const LOGO = { width: 170, height: 56 };
+export const LOGO = { width: 170, height: 50 };
 
 const FACTS_WIDTH = 190;
 const GUTTER = 20;
@@ -102,10 +102,10 @@ export function drawHeading(pages: Pages, paper: Paper, logo: Buffer | null): vo
     () => drawSender(pages, paper, logo),
     () => drawTitle(pages, paper),
   );
-  pages.rule(pages.y + 16);
-  pages.y += 34;
+  pages.rule(pages.y + 12);
+  pages.y += 28;
   drawRecipient(pages, paper);
-  pages.y += 22;
+  pages.y += 18;
   if (paper.warning) {
     const { fill, color } = STAMPS.void;
     const words = { x: 10, width: width - 20, text: paper.warning, color, bold: true };

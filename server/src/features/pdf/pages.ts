@@ -4,13 +4,14 @@ import PDFDocument from 'pdfkit';
 import { oneLine } from './paper';
 
 const { resolve } = createRequire(import.meta.url);
-const inter = (cut: string) =>
-  readFileSync(resolve(`@expo-google-fonts/inter/${cut}/Inter_${cut}.ttf`));
+const arimo = (cut: string) =>
+  readFileSync(resolve(`@expo-google-fonts/arimo/${cut}/Arimo_${cut}.ttf`));
 
-// PDF's built-in fonts lack Ł, and the narrow space in French amounts.
-const FONTS = { regular: inter('400Regular'), bold: inter('600SemiBold') };
+// PDF's built-in fonts lack Ł, and the narrow space in French amounts. Arimo has both, and digits
+// that line up in columns.
+const FONTS = { regular: arimo('400Regular'), bold: arimo('700Bold') };
 
-const MARGINS = { top: 50, left: 50, right: 50, bottom: 72 };
+const MARGINS = { top: 46, left: 50, right: 50, bottom: 62 };
 
 /** Greys, so that the only colours on the page are those of the business's logo. */
 export const INK = { text: '#1f2937', muted: '#5b6472', rule: '#dfe3e8', band: '#f1f5f9' };
@@ -115,7 +116,7 @@ export class Pages {
     this.makeRoom(height);
     this.pdf.roundedRect(this.left + x, this.y, width, height, 4).fill(color);
     // The gap that follows each line would otherwise push the text off centre.
-    cells.forEach(cell => this.place(cell, this.y + padding + 1));
+    cells.forEach(cell => this.place(cell, this.y + padding + 1.5));
     this.y += height;
   }
 
@@ -127,6 +128,6 @@ export class Pages {
     return this.pdf
       .font(bold ? 'bold' : 'regular')
       .fontSize(size)
-      .lineGap(2.5);
+      .lineGap(3);
   }
 }

@@ -31,7 +31,7 @@ export function MailingNotice({ recordId, mailing, onRetry }: MailingNoticeProps
   }
   if (state === 'sent') {
     const when = `${shortDay(at)}, ${time(at)}`;
-    return <Notice tone="green" message={t('delivery.state.sent', { to, when })} />;
+    return <Notice tone="green" title={t('delivery.state.sent', { to })} message={when} />;
   }
   if (onDevice?.state === 'waiting' && !isOnline) {
     return (
