@@ -1,6 +1,7 @@
 export * from './api/accounts';
 export * from './api/errors';
 export * from './api/feed';
+export * from './attachments';
 export * from './businesses';
 export * from './cards';
 export * from './clients';

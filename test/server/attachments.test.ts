@@ -3,6 +3,7 @@ import path from 'node:path';
 import { MAX_UPLOAD_BYTES } from '@vanclerk/core';
 import { uploadForm } from '@vanclerk/dev/caller';
 import { expect, test, vi } from 'vitest';
+import { addJob } from '../support/jobs';
 import { anyPhoto, EXPENSE } from '../support/samples';
 import { refusal, serverForFile } from '../support/serverForFile';
 
@@ -92,4 +93,25 @@ test('a receipt is seen by whoever sees its expense, and goes when it is replace
   await refusal(404, dispatcher.request('GET', `/attachments/${second.id}`));
   await refusal(404, admin.request('GET', `/attachments/${first.id}`));
   await expect.poll(() => foldersOf(admin), { timeout: 10_000 }).toHaveLength(1);
+});
+
+test('a file that names only its job is that job’s photo, for the whole team, and goes with it', async () => {
+  const { admin, dispatcher, technician } = await server.team();
+  const { id: jobId } = await addJob(admin, { assigneeIds: [technician.member.id] });
+  const { id } = await technician.upload({ mime: 'image/jpeg', jobId }, await anyPhoto());
+
+  expect(await dispatcher.get(`/attachments/${id}`)).toMatchObject({ kind: 'photo', jobId });
+  await admin.delete(`/jobs/${jobId}`);
+  await refusal(404, admin.request('GET', `/attachments/${id}`));
+});
+
+test('a technician can’t take a colleague’s job photo away as a receipt or a draft', async () => {
+  const { admin, technician } = await server.team();
+  const { id: jobId } = await addJob(admin, { assigneeIds: [technician.member.id] });
+  const { id } = await admin.upload({ kind: 'photo', jobId }, await anyPhoto());
+  const draft = { sourceAttachmentId: id, docType: 'receipt' };
+
+  await refusal(403, technician.request('POST', '/expenses', { ...EXPENSE, attachmentId: id }));
+  await refusal(403, technician.request('POST', '/drafts', draft));
+  expect(await admin.get(`/attachments/${id}`)).toMatchObject({ kind: 'photo', jobId });
 });

@@ -241,3 +241,14 @@ test('a draft that waited gets its full payment terms', async () => {
   expect(sent.issueDate > draft.dueDate).toBe(true);
   expect(sent.dueDate).toBe(addDays(sent.issueDate, 14));
 });
+
+test('an invoice may name its job’s client, and no other', async () => {
+  const admin = await server.business();
+  const { id: jobId, clientId } = await quotedJob(admin);
+  const other = await admin.post('/clients', { name: 'Omar Haddad' });
+
+  expect(await refused(admin, 'POST', '/invoices', { jobId, clientId: other.id })).toHaveProperty(
+    'clientId',
+  );
+  expect(await admin.post('/invoices', { jobId, clientId })).toMatchObject({ clientId });
+});

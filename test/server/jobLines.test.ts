@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@vanclerk/core';
 import { jobLines } from '@vanclerk/server/features/jobs/model';
 import { expect, test } from 'vitest';
+import { importFile } from '../support/imports';
 import { addJob, addPipe } from '../support/jobs';
 import { refusal, serverForFile } from '../support/serverForFile';
 
@@ -107,4 +108,39 @@ test('a note is signed, and can’t be changed or removed', async () => {
   expect(note.createdBy).toBe(technician.member.id);
   await refusal(404, admin.request('PATCH', `/job-notes/${note.id}`, { text: 'Fine' }));
   await refusal(404, admin.request('DELETE', `/job-notes/${note.id}`));
+});
+
+test.each([
+  [
+    'its form',
+    (admin, id) => admin.patch(`/parts/${id}`, { unitCostMinor: 300, unitPriceMinor: 500 }),
+  ],
+  ['an import', admin => importFile(admin, 'parts', 'Name,Cost,Price\nWasher,3.00,5.00')],
+])('a part that was used unpriced is billed at the first price from %s', async (_way, price) => {
+  const { admin, technician, jobId } = await start();
+  const { id: partId } = await technician.post('/parts', { name: 'Washer' });
+  await technician.post('/job-lines', { jobId, partId, qty: 2 });
+
+  await price(admin, partId);
+  await admin.patch(`/parts/${partId}`, { unitCostMinor: 400, unitPriceMinor: 900 });
+
+  expect((await admin.get(`/jobs/${jobId}`)).partsUsed).toMatchObject([{ unitCostMinor: 300 }]);
+  expect(await admin.post('/invoices', { jobId })).toMatchObject({ totalMinor: 1000 });
+});
+
+test('labour isn’t given away while the business has no hourly rate', async () => {
+  const { admin, technician, jobId } = await start();
+  await technician.post('/job-lines', { jobId, kind: 'labour', qty: 3 });
+
+  const sending = admin.request('POST', '/invoices', { jobId, status: 'sent' });
+
+  expect((await refusal(422, sending)).fields).toHaveProperty(['lines.0.unitPriceMinor']);
+});
+
+test('a new job may bring its parts used', async () => {
+  const { admin, partId, stock } = await start();
+  const line = { partId, description: 'Copper pipe', qty: 2, unitPriceMinor: 2000 };
+
+  expect((await addJob(admin, { partsUsed: [line] })).partsUsed).toMatchObject([line]);
+  expect(await stock()).toBe(18);
 });

@@ -1,3 +1,4 @@
+import { shift } from '@vanclerk/core';
 import { describe, expect, test } from 'vitest';
 import { addJob, addPipe, today } from '../support/jobs';
 import { anyPhoto, EXPENSE, readDraft } from '../support/samples';
@@ -217,4 +218,22 @@ test('deleting a job takes its files, returns its parts, and leaves its expenses
     jobId: null,
     splits: [{ jobId: other.id, amountMinor: 7000, billing: 'billable' }],
   });
+});
+
+test('work done offline keeps its time, unless the device’s clock is ahead', async () => {
+  const { admin, technician } = await server.team();
+  const { id: jobId } = await addJob(admin, { assigneeIds: [technician.member.id] });
+  const [friday, nextYear] = [-3, 365].map(days => shift(new Date(), days, 'day'));
+  const note = createdAt => technician.post('/job-notes', { jobId, text: 'Done', createdAt });
+  const complete = completedAt =>
+    technician.patch(`/jobs/${jobId}`, { status: 'completed', completedAt });
+
+  expect(await note(friday)).toMatchObject({ createdAt: friday });
+  expect((await note(nextYear)).createdAt < nextYear).toBe(true);
+  expect(await technician.upload({ jobId, createdAt: friday }, await anyPhoto())).toMatchObject({
+    createdAt: friday,
+  });
+  await refusal(422, patching(technician, { id: jobId }, { completedAt: friday }));
+  expect(await complete(friday)).toMatchObject({ completedAt: friday });
+  expect(await complete(nextYear)).toMatchObject({ completedAt: friday });
 });

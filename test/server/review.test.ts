@@ -242,3 +242,15 @@ test('a Confirm that names no tax rates keeps those that were read', async () =>
 
   expect(expense.taxes).toEqual(taxes);
 });
+
+test('an expense passes over a part that was deleted, and refuses another business’s', async () => {
+  const [admin, stranger] = [await server.business(), await server.business()];
+  const gone = await admin.post('/parts', { name: 'Ball valve' });
+  const foreign = await stranger.post('/parts', { name: 'Ball valve' });
+  const updating = ({ id }) =>
+    admin.request('POST', '/expenses', { ...EXPENSE, updatePartIds: [id] });
+  await admin.delete(`/parts/${gone.id}`);
+
+  await refusal(422, updating(foreign));
+  expect((await updating(gone)).statusCode).toBe(201);
+});

@@ -72,3 +72,7 @@ export const shift = (
   ).toISOString();
 
 export const minutesBetween = (from: Instant, to: Instant) => dayjs(to).diff(from, 'minute');
+
+/** When a device says that something happened. Its clock may be fast, and an API call may not say. */
+export const noLaterThan = (now: Instant, claimed: Instant = now) =>
+  claimed < now ? claimed : now;

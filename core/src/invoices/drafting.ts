@@ -68,6 +68,9 @@ export function draftInvoice(
   books: JobBooks,
   { today, newId }: { today: CalendarDate; newId(): string },
 ) {
+  if (input.clientId && input.clientId !== books.job.clientId) {
+    throw invalid('clientId', 'invoices.rules.jobsClient');
+  }
   const replaced = input.replacesId ? invoiceToReplace(books, input.replacesId) : undefined;
   const start = replaced ? termsOfCorrection(replaced, today) : startFromJob(books, input.lines);
   const {

@@ -1,4 +1,4 @@
-import { minutesBetween, type Instant } from '../dates/zone';
+import { minutesBetween, noLaterThan, type Instant } from '../dates/zone';
 import type { Job, Member, Quote, ServiceRequest } from '../records/collections';
 import type { JobPatch, JobStatus } from '../records/job';
 import { summaryOf } from '../requests';
@@ -8,7 +8,7 @@ import { isBooked } from './booking';
 import { checkJobMove } from './status';
 
 type Times = Pick<Job, 'start' | 'end'>;
-type Changeable = Times & Pick<Job, 'status' | 'isInvoiced'>;
+type Changeable = Times & Pick<Job, 'status' | 'isInvoiced'> & Partial<Pick<Job, 'completedAt'>>;
 
 function checkTimes({ start, end }: Times, wanted: JobStatus | undefined): void {
   if (!start && (end || wanted === 'scheduled')) {
@@ -43,6 +43,9 @@ export function effectsOnJob(
 ): Partial<Pick<Job, 'status' | 'completedAt' | 'plannedMinutes'>> {
   const { start = job.start, end = job.end, status: wanted = job.status } = patch;
   checkTimes({ start, end }, patch.status);
+  if (patch.completedAt && patch.status !== 'completed') {
+    throw invalid('completedAt', 'validation.notAllowed');
+  }
   // Taking its times away is the one way back from scheduled to unscheduled.
   const standing = start || !patch.status ? job.status : statusWith({ start, end }, job.status);
   checkJobMove({ ...job, status: standing }, wanted, role);
@@ -51,7 +54,11 @@ export function effectsOnJob(
   return {
     ...(keepsLength && { plannedMinutes: minutesBetween(job.start, job.end) || null }),
     ...((patch.status || status !== job.status) && { status }),
-    ...(status !== job.status && { completedAt: status === 'completed' ? now : null }),
+    ...((patch.completedAt || status !== job.status) && {
+      // Where two of its team both complete it, the first to be heard counts.
+      completedAt:
+        status === 'completed' ? (job.completedAt ?? noLaterThan(now, patch.completedAt)) : null,
+    }),
   };
 }
 

@@ -27,7 +27,8 @@ export function valuesOfJobLine(input: NewJobLine, { part, labour, lineCount }: 
   if (!description) {
     throw invalid('description', 'validation.required');
   }
-  const usualPrice = kind === 'labour' ? labour.rateMinor : part?.unitPriceMinor;
+  // Until the business sets its rate, labour waits for a price rather than being free.
+  const usualPrice = kind === 'labour' ? labour.rateMinor || null : part?.unitPriceMinor;
   return {
     jobId: input.jobId,
     kind,

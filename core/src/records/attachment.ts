@@ -30,13 +30,16 @@ export const attachmentLinksSchema = z.strictObject({
 /** The fields that come before the files in an upload. */
 export const newAttachmentSchema = z.strictObject({
   id: field.id.optional(),
-  kind: z.enum(ATTACHMENT_KINDS).default('capture'),
+  /** Left out, it follows from what the file is added to. */
+  kind: z.enum(ATTACHMENT_KINDS).optional(),
   /** What the sender believes. The server goes by the content. */
   mime: field.text(100).optional(),
   /** Instead of the first file's own name. */
   name: field.name.optional(),
   jobId: field.id.optional(),
   expenseId: field.id.optional(),
+  /** When the device took it, which may be long before the upload. */
+  createdAt: field.instant.optional(),
 });
 
 export type AttachmentKind = (typeof ATTACHMENT_KINDS)[number];

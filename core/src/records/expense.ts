@@ -107,7 +107,7 @@ export const newExpenseSchema = expensePatchSchema
   .extend({
     id: field.id.optional(),
     draftId: field.id.optional(),
-    /** The parts whose cost and stock follow the draft's lines. */
+    /** The parts whose cost and stock follow its lines. */
     updatePartIds: z.array(field.id).max(LIMITS.lines).optional(),
   });
 

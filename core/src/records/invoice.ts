@@ -66,6 +66,8 @@ export const invoicePatchSchema = invoiceTermsSchema.extend({
 export const newInvoiceSchema = invoiceTermsSchema.extend({
   id: field.id.optional(),
   jobId: field.id,
+  /** Always the job's. */
+  clientId: field.id.optional(),
   status: z.enum(['draft', 'sent']).optional(),
   replacesId: field.id.nullish(),
 });

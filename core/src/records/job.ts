@@ -1,6 +1,8 @@
 import * as z from 'zod';
+import { LIMITS } from '../limits';
 import * as field from '../rules/fields';
 import { placeSchema } from './client';
+import { newJobLineSchema } from './jobLine';
 
 /** In the order in which a job may pass through them. */
 export const JOB_STATUSES = [
@@ -43,7 +45,11 @@ export const jobSchema = editable.extend({
   isInvoiced: z.boolean(),
 });
 
-export const jobPatchSchema = editable.partial().extend(placeSchema.shape);
+export const jobPatchSchema = editable.partial().extend({
+  ...placeSchema.shape,
+  /** Beside `status: 'completed'`, for a job that was completed offline. */
+  completedAt: field.instant.optional(),
+});
 
 /** What is left out comes from the request or quote, where one is named. */
 export const newJobSchema = jobPatchSchema.extend({
@@ -52,6 +58,10 @@ export const newJobSchema = jobPatchSchema.extend({
   quoteId: field.id.nullish(),
   /** The work order that it is confirmed from. */
   draftId: field.id.optional(),
+  partsUsed: z
+    .array(newJobLineSchema.omit({ jobId: true }))
+    .max(LIMITS.lines)
+    .optional(),
 });
 
 /** What a new job has where its maker says nothing, on the server and in the offline preview. */

@@ -8,8 +8,9 @@ export const jobNoteSchema = z.strictObject({
   text: field.note.min(1),
 });
 
+/** `createdAt` is for a note that was written offline. */
 export const newJobNoteSchema = jobNoteSchema
-  .pick({ id: true, jobId: true, text: true })
-  .partial({ id: true });
+  .omit({ createdBy: true })
+  .partial({ id: true, createdAt: true });
 
 export type NewJobNote = z.output<typeof newJobNoteSchema>;

@@ -7,7 +7,10 @@ import type { Owned } from './resource';
 
 type OwnedTable<Row extends Owned> = Table<Row> & { collection?: CollectionName };
 
-export type NewRow<Row extends Owned> = Omit<NoInfer<Row>, keyof Owned> & { id?: string };
+export type NewRow<Row extends Owned> = Omit<NoInfer<Row>, keyof Owned> & {
+  id?: string;
+  createdAt?: Instant;
+};
 
 /**
  * The only way in which features reach the database. It never leaves its business, and it notes
@@ -48,10 +51,10 @@ export class BusinessStore {
   }
 
   async createMany<Row extends Owned>(table: OwnedTable<Row>, all: NewRow<Row>[]): Promise<Row[]> {
-    const { businessId, now: createdAt } = this;
+    const { businessId, now } = this;
     const rows = all.map(
-      values =>
-        ({ ...values, id: values.id ?? randomUUID(), businessId, createdAt }) as Owned as Row,
+      ({ id = randomUUID(), createdAt = now, ...values }) =>
+        ({ ...values, id, businessId, createdAt }) as Owned as Row,
     );
     await this.store.insert(table, rows);
     return this.stamp(table, rows);

@@ -1,4 +1,12 @@
-import { assertCan } from '@vanclerk/core';
+import {
+  assertCan,
+  invalid,
+  mayRemoveAttachment,
+  noLaterThan,
+  PDF,
+  Refusal,
+  type AttachmentKind,
+} from '@vanclerk/core';
 import type { Where } from '../../database/store';
 import type { BusinessContext, MemberContext } from '../../records/context';
 import { getReferenced } from '../../records/visibility';
@@ -23,6 +31,22 @@ export async function deleteAttachments({ store }: BusinessContext, where: Where
   }
 }
 
+export function assertMayRemove({ member }: MemberContext, attachment: AttachmentRow): void {
+  if (!mayRemoveAttachment(member, attachment)) {
+    throw new Refusal('forbidden', 'errors.forbidden');
+  }
+}
+
+/** A file that is to become a receipt or a draft's document, which takes it from its job. */
+export async function getUnclaimedAttachment(context: MemberContext, id: string, field: string) {
+  const attachment = await getReferenced(context, attachments, id, field);
+  if (attachment.expenseId) {
+    throw invalid(field, 'attachments.alreadyAReceipt');
+  }
+  assertMayRemove(context, attachment);
+  return attachment;
+}
+
 /** Gives the expense this receipt, or none, in place of the one that it had. */
 export async function setReceipt(
   context: BusinessContext,
@@ -44,16 +68,23 @@ export async function setReceipt(
   return store.update(expenses, expense.id, { attachmentId });
 }
 
-export async function createAttachment(
-  context: MemberContext,
-  { jobId, expenseId, ...upload }: Upload,
-) {
-  const { store, member } = context;
-  if (upload.kind === 'logo') {
+function usualKindOf({ jobId, expenseId, mime }: Upload): AttachmentKind {
+  if (jobId && !expenseId) {
+    return mime === PDF ? 'document' : 'photo';
+  }
+  return expenseId ? 'receipt' : 'capture';
+}
+
+export async function createAttachment(context: MemberContext, upload: Upload) {
+  const { store, member, now } = context;
+  const { kind = usualKindOf(upload), jobId, expenseId } = upload;
+  if (kind === 'logo') {
     assertCan(member.role, 'business.manage');
   }
   const attachment = await store.create(attachments, {
     ...upload,
+    kind,
+    createdAt: noLaterThan(now, upload.createdAt),
     jobId: jobId ? (await getJobToAddTo(context, jobId)).id : null,
     expenseId: null,
     uploadState: 'uploaded',

@@ -1,11 +1,11 @@
-import { attachmentLinksSchema, field, notFound, type AttachmentLinks } from '@vanclerk/core';
+import { attachmentLinksSchema, field, notFound, PDF, type AttachmentLinks } from '@vanclerk/core';
 import * as z from 'zod';
 import type { Routes } from '../../records/feature';
 import type { Details } from '../../records/routes';
 import type { Services } from '../../services';
 import { requireSignedLink, signedLink } from '../../services/signing';
 import { attachments, type AttachmentRow } from './model';
-import { PDF, readFile, readRendition } from './storage';
+import { readFile, readRendition } from './storage';
 
 const params = z.object({
   id: field.id,

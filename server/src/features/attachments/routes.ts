@@ -1,22 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import multipart from '@fastify/multipart';
-import { assertCan } from '@vanclerk/core';
+import { Refusal } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
 import type { Feature } from '../../records/feature';
 import { recordRoutes } from '../../records/routes';
 import { writeAsMember } from '../../records/write';
-import { createAttachment, deleteAttachments } from './actions';
+import { assertMayRemove, createAttachment, deleteAttachments } from './actions';
 import { attachmentLinks, fileRoutes } from './links';
 import { attachments, type AttachmentRow } from './model';
 import { removeFiles } from './storage';
 import { receiveUpload, UPLOAD_LIMITS } from './upload';
 
-/** A technician sees a colleague's job photo, and may not delete it. */
-function deleteAttachment(context: MemberContext, { id, jobId, createdBy }: AttachmentRow) {
-  if (jobId && createdBy !== context.member.id) {
-    assertCan(context.member.role, 'jobs.write');
-  }
-  return deleteAttachments(context, { id });
+function deleteAttachment(context: MemberContext, attachment: AttachmentRow) {
+  assertMayRemove(context, attachment);
+  return deleteAttachments(context, { id: attachment.id });
 }
 
 export const attachmentFeature: Feature = {
@@ -39,17 +36,16 @@ export const attachmentFeature: Feature = {
     app.post('/attachments', { schema }, async (request, reply) => {
       const { businessId } = request.member;
       const storageKey = `${businessId}/${randomUUID()}`;
-      let id: string;
-      try {
-        const upload = await receiveUpload(request, storageKey);
-        id = await writeAsMember(request, 'attachments.manage', context =>
-          createAttachment(context, upload),
-        );
-      } finally {
-        // A refused or repeated upload leaves files that no record names.
-        if (!(await database.count(attachments, { storageKey }))) {
-          await files.remove(storageKey);
-        }
+      const discard = (error: unknown) =>
+        files.remove(storageKey).then(() => Promise.reject(error));
+      const upload = await receiveUpload(request, storageKey).catch(discard);
+      // After any failure but a refusal the write may have committed, so housekeeping decides.
+      const id = await writeAsMember(request, 'attachments.manage', context =>
+        createAttachment(context, upload),
+      ).catch(error => (error instanceof Refusal ? discard(error) : Promise.reject(error)));
+      const isRepeat = (await database.count(attachments, { storageKey })) === 0;
+      if (isRepeat) {
+        await files.remove(storageKey);
       }
       return routes.answer(reply, id, 201);
     });

@@ -1,15 +1,11 @@
-import { notFound } from '@vanclerk/core';
+import { extensionOf, notFound, PDF } from '@vanclerk/core';
 import type { Services } from '../../services';
 import type { Task } from '../../services/tasks';
 import type { AttachmentRow } from './model';
 
-export const PDF = 'application/pdf';
-
 const LONG_SIDES = { thumbnail: 320, page: 2000 };
 
 export type Rendition = keyof typeof LONG_SIDES;
-
-export const extensionOf = (mime: string) => (mime === 'image/jpeg' ? 'jpg' : mime.split('/')[1]);
 
 /** An attachment is a folder of its files, numbered from 1, and of the images made from them. */
 export const fileKey = (storageKey: string, number: number, mime: string) =>

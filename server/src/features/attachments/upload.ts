@@ -2,18 +2,20 @@ import { createHash } from 'node:crypto';
 import type { MultipartFile } from '@fastify/multipart';
 import { RejectedFile, type PreparedFile } from '@vanclerk/assistant/documents';
 import {
+  extensionOf,
   field,
   invalid,
   LIMITS,
   MAX_UPLOAD_BYTES,
   newAttachmentSchema,
+  PDF,
   validate,
   type NewAttachment,
 } from '@vanclerk/core';
 import type { FastifyRequest } from 'fastify';
 import type { Services } from '../../services';
 import type { AttachmentRow } from './model';
-import { extensionOf, fileKey, PDF } from './storage';
+import { fileKey } from './storage';
 
 export type Upload = NewAttachment &
   Pick<AttachmentRow, 'name' | 'mime' | 'storageKey' | 'fileMimes' | 'checksum' | 'pages'>;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   checkBusinessPatch,
   invalid,
+  PDF,
   translator,
   withOneDefault,
   type BusinessPatch,
@@ -10,7 +11,6 @@ import { Op } from 'sequelize';
 import type { MemberContext } from '../../records/context';
 import { getReferenced } from '../../records/visibility';
 import { attachments } from '../attachments/model';
-import { PDF } from '../attachments/storage';
 import { expenses } from '../expenses/model';
 import { invoices } from '../invoices/model';
 import { jobLines } from '../jobs/model';

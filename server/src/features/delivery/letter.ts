@@ -1,6 +1,5 @@
-import type { Mailing } from '@vanclerk/core';
+import { PDF, type Mailing } from '@vanclerk/core';
 import type { Mail } from '../../services/mailer';
-import { PDF } from '../attachments/storage';
 import { oneLine, pdfNameOf, titleOf, type Paper } from '../pdf/paper';
 
 /** The email that brings a PDF to the client. `opening` says what is attached. */

@@ -1,9 +1,8 @@
 import { invalid, shift, unreadDraft, type DraftPatch, type NewDraft } from '@vanclerk/core';
 import { wasDeleted } from '../../records/changeLog';
 import type { BusinessContext, MemberContext } from '../../records/context';
-import { getReferenced } from '../../records/visibility';
 import { enqueue } from '../../services/tasks';
-import { attachments } from '../attachments/model';
+import { getUnclaimedAttachment } from '../attachments/actions';
 import { getJobToAddTo } from '../jobs/access';
 import { jobs } from '../jobs/model';
 import { drafts, type DraftRow } from './model';
@@ -27,15 +26,7 @@ async function queueReading({ store }: BusinessContext, draft: DraftRow): Promis
 
 export async function createDraft(context: MemberContext, { jobId, ...input }: NewDraft) {
   const { store, member } = context;
-  const source = await getReferenced(
-    context,
-    attachments,
-    input.sourceAttachmentId,
-    'sourceAttachmentId',
-  );
-  if (source.expenseId) {
-    throw invalid('sourceAttachmentId', 'attachments.alreadyAReceipt');
-  }
+  await getUnclaimedAttachment(context, input.sourceAttachmentId, 'sourceAttachmentId');
   // A job that was deleted while the device was offline doesn't cost the member their draft.
   const job =
     jobId && !(await wasDeleted(context, jobs, jobId)) ? await getJobToAddTo(context, jobId) : null;

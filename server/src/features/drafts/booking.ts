@@ -1,19 +1,9 @@
-import { assertCan, checkOriginalAmount, partUpdatesOf, type NewExpense } from '@vanclerk/core';
+import { checkOriginalAmount, type NewExpense } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
 import { expenses, type ExpenseRow } from '../expenses/model';
-import { parts } from '../parts/model';
 import { confirmDraft } from './confirm';
 import { drafts, type DraftRow } from './model';
 import { rememberVendor } from './vendorMemory';
-
-/** A part that has gone, or no longer matches a line, is passed over: the expense matters more. */
-async function updateParts({ store, member }: MemberContext, expense: ExpenseRow, id: string[]) {
-  assertCan(member.role, 'parts.write');
-  const chosen = await store.findAll(parts, { where: { id } });
-  for (const { part, changes } of partUpdatesOf(expense, chosen)) {
-    await store.update(parts, part.id, changes);
-  }
-}
 
 /** Confirms a receipt or a supplier invoice, with all that follows from it, once. */
 export function bookDraft(
@@ -25,9 +15,6 @@ export function bookDraft(
     checkOriginalAmount(draft, input, context.business.currency);
     const expense = await insert(draft);
     await rememberVendor(context, draft, expense);
-    if (input.updatePartIds?.length) {
-      await updateParts(context, expense, input.updatePartIds);
-    }
     return expense;
   });
 }

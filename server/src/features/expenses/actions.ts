@@ -21,13 +21,12 @@ import {
 } from '@vanclerk/core';
 import { wasDeleted } from '../../records/changeLog';
 import type { MemberContext } from '../../records/context';
-import { getReferenced } from '../../records/visibility';
-import { deleteAttachments, setReceipt } from '../attachments/actions';
-import { attachments } from '../attachments/model';
+import { deleteAttachments, getUnclaimedAttachment, setReceipt } from '../attachments/actions';
 import { bookDraft, learnFromCorrection } from '../drafts/booking';
 import { getJobToAddTo } from '../jobs/access';
 import { jobs } from '../jobs/model';
 import type { MemberRow } from '../members/model';
+import { updatePartsFrom } from '../parts/purchases';
 import { expenses, type ExpenseRow } from './model';
 import { keepWords } from './search';
 
@@ -64,17 +63,14 @@ async function attachReceipt(
     return expense;
   }
   if (attachmentId) {
-    const receipt = await getReferenced(context, attachments, attachmentId, 'attachmentId');
-    if (receipt.expenseId) {
-      throw invalid('attachmentId', 'attachments.alreadyAReceipt');
-    }
+    await getUnclaimedAttachment(context, attachmentId, 'attachmentId');
   }
   return setReceipt(context, expense, attachmentId);
 }
 
 export async function insertExpense(
   context: MemberContext,
-  { attachmentId, ...input }: Omit<NewExpense, 'draftId'> & Partial<ExpenseRow>,
+  { attachmentId, updatePartIds = [], ...input }: Omit<NewExpense, 'draftId'> & Partial<ExpenseRow>,
 ) {
   const values = {
     ...EXPENSE_DEFAULTS,
@@ -88,17 +84,17 @@ export async function insertExpense(
     category: knownCategory(context.business, values.category),
     ...(await checkedJobs(context, values)),
   });
+  if (updatePartIds.length > 0) {
+    await updatePartsFrom(context, expense, updatePartIds);
+  }
   return keepWords(context, await attachReceipt(context, expense, attachmentId));
 }
 
-export function createExpense(
-  context: MemberContext,
-  { draftId, updatePartIds, ...input }: NewExpense,
-) {
+export function createExpense(context: MemberContext, { draftId, ...input }: NewExpense) {
   if (!draftId) {
     return insertExpense(context, input);
   }
-  return bookDraft(context, { ...input, draftId, updatePartIds }, draft =>
+  return bookDraft(context, { ...input, draftId }, draft =>
     insertExpense(context, {
       docType: draft.docType === 'supplier_invoice' ? 'supplier_invoice' : 'receipt',
       taxes: fitTaxes({ taxMinor: null, ...input, taxes: draft.fields.taxes }),

@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
-import { signedAmountOf } from '@vanclerk/core';
+import { extensionOf, signedAmountOf } from '@vanclerk/core';
 import type { AttachmentRow } from '../attachments/model';
-import { extensionOf, fileKey } from '../attachments/storage';
+import { fileKey } from '../attachments/storage';
 import type { ExpenseRow } from '../expenses/model';
 import type { ExportContext } from './part';
 import type { ZipEntry } from './zip';

@@ -13,6 +13,7 @@ import {
 } from '@vanclerk/core';
 import { literal } from 'sequelize';
 import type { BusinessContext } from '../../records/context';
+import { priceUsedLines } from '../parts/actions';
 import { parts, type PartRow } from '../parts/model';
 import { isAmong, isEmpty, valuesReplaced, type Importer } from './importer';
 import { ANY, Lookup, type Identity } from './lookup';
@@ -99,7 +100,7 @@ export const partImporter: Importer<PartPatch> = {
   async plan(context, rows) {
     const existing = await partsNamedBy(context, rows);
     const added: NewPart[] = [];
-    const changed: PartRow[] = [];
+    const changed = new Map<PartRow, PartRow>();
     const taken = new Set<PartRow>();
     const asChanged = new Lookup<PartPatch, PartRow>(identity);
 
@@ -126,14 +127,17 @@ export const partImporter: Importer<PartPatch> = {
         const before = valuesReplaced(part, wanted);
         asChanged.add({ ...part, ...wanted }, part);
         if (!isEmpty(before)) {
-          changed.push({ ...part, ...wanted });
+          changed.set(part, { ...part, ...wanted });
         }
         return { outcome: isEmpty(before) ? 'same' : 'changed', values: wanted, before };
       },
 
       async save(createdBy) {
         const { store } = context;
-        await store.replaceMany(parts, changed);
+        await store.replaceMany(parts, [...changed.values()]);
+        for (const [before, after] of changed) {
+          await priceUsedLines(context, before, after);
+        }
         await store.createMany(
           parts,
           added.map(part => ({ ...PART_DEFAULTS, ...part, createdBy })),

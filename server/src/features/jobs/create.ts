@@ -18,6 +18,7 @@ import { members } from '../members/model';
 import { quotes, type QuoteRow } from '../quotes/model';
 import { requests, type RequestRow } from '../requests/model';
 import { settleRequest } from '../requests/status';
+import { createJobLine } from './lines';
 import { jobs, type JobRow } from './model';
 import { checkAssignable, stampClients } from './team';
 
@@ -56,7 +57,11 @@ async function findConverted({ store }: MemberContext, { request, quote }: Sourc
   return job && store.update(jobs, job.id, { quoteId: quote.id });
 }
 
-async function insertJob(context: MemberContext, input: NewJob, { request, quote }: Sources) {
+async function insertJob(
+  context: MemberContext,
+  { partsUsed = [], ...input }: NewJob,
+  { request, quote }: Sources,
+) {
   const { store, member, now } = context;
   const {
     requestId,
@@ -80,7 +85,7 @@ async function insertJob(context: MemberContext, input: NewJob, { request, quote
   const assigneeIds = input.assigneeIds ?? defaultAssigneeIds(await store.findAll(members));
   await checkAssignable(context, assigneeIds);
   await stampClients(context, values.clientId);
-  return store.create(jobs, {
+  const job = await store.create(jobs, {
     ...JOB_DEFAULTS,
     ...values,
     title,
@@ -91,10 +96,14 @@ async function insertJob(context: MemberContext, input: NewJob, { request, quote
     number: await takeNumber(context, 'job'),
     createdBy: member.id,
   });
+  for (const line of partsUsed) {
+    await createJobLine(context, { ...line, jobId: job.id });
+  }
+  return job;
 }
 
-const attachWorkOrder = ({ store }: MemberContext, job: JobRow, attachmentId: string) =>
-  store.update(attachments, attachmentId, { kind: 'document', jobId: job.id });
+const attachWorkOrder = ({ store }: MemberContext, job: JobRow, id: string) =>
+  store.updateWhere(attachments, { id, expenseId: null }, { kind: 'document', jobId: job.id });
 
 async function convertToJob(context: MemberContext, input: NewJob): Promise<JobRow> {
   const { store } = context;

@@ -7,10 +7,8 @@ import {
   type JobLinePatch,
   type NewJobLine,
 } from '@vanclerk/core';
-import { wasDeleted } from '../../records/changeLog';
 import type { BusinessContext, MemberContext } from '../../records/context';
-import { getReferenced } from '../../records/visibility';
-import { changeStock } from '../parts/actions';
+import { changeStock, findNamedParts } from '../parts/actions';
 import { parts } from '../parts/model';
 import { getJobToAddTo } from './access';
 import { jobLines, type JobLineRow } from './model';
@@ -23,17 +21,13 @@ export async function takeFromStock(context: BusinessContext, partId: string | n
   }
 }
 
-/** A part that was deleted while the device was offline leaves its line, without a price. */
-const findUsedPart = async (context: MemberContext, partId: string | null | undefined) =>
-  !partId || (await wasDeleted(context, parts, partId))
-    ? undefined
-    : getReferenced(context, parts, partId, 'partId');
-
 export async function createJobLine(context: MemberContext, input: NewJobLine) {
   const { store, business, member } = context;
   const job = await getJobToAddTo(context, input.jobId);
+  // A part that was deleted while the device was offline leaves its line, without a price.
+  const [part] = await findNamedParts(context, [input.partId], () => 'partId');
   const values = valuesOfJobLine(input, {
-    part: await findUsedPart(context, input.partId),
+    part,
     labour: {
       name: translator(business.locale)('jobs.labour'),
       rateMinor: business.labourRateMinor,

@@ -1,32 +1,17 @@
-import { heldByInvoice, sumOf } from '@vanclerk/core';
+import { heldByInvoice, withoutJobShare } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
 import { deleteAttachments } from '../attachments/actions';
 import { attachments } from '../attachments/model';
-import { expenses, namingJob, type ExpenseRow } from '../expenses/model';
+import { expenses, namingJob } from '../expenses/model';
 import { invoices } from '../invoices/model';
 import { settleRequest } from '../requests/status';
 import { takeFromStock } from './lines';
 import { jobLines, jobNotes, jobs, type JobRow } from './model';
 import { stampClients } from './team';
 
-/**
- * The job's share becomes a cost of no job. What splits leave belongs to the expense's own job, so
- * that job's share turns into a split, or it would grow by the share that was freed.
- */
-function withoutJob(expense: ExpenseRow, deletedId: string): Partial<ExpenseRow> {
-  const { jobId, billing, splits } = expense;
-  const amountMinor = expense.amountMinor - sumOf(splits, split => split.amountMinor);
-  const shares = jobId && amountMinor > 0 ? [{ jobId, amountMinor, billing }, ...splits] : splits;
-  return {
-    jobId: null,
-    billing: 'cost',
-    splits: shares.filter(share => share.jobId !== deletedId),
-  };
-}
-
 async function releaseExpenses({ store }: MemberContext, jobId: string) {
   for (const expense of await store.findAll(expenses, { where: namingJob(jobId) })) {
-    await store.update(expenses, expense.id, withoutJob(expense, jobId));
+    await store.update(expenses, expense.id, withoutJobShare(expense, jobId));
   }
 }
 

@@ -11,10 +11,10 @@ import * as z from 'zod';
 import type { Feature } from '../../records/feature';
 import { recordRoutes, type Details } from '../../records/routes';
 import { present } from '../../records/visibility';
-import { getJobToAddTo } from './access';
 import { createJob } from './create';
 import { createJobLine, deleteJobLine, updateJobLine } from './lines';
 import { jobLines, jobNotes, jobs, type JobRow } from './model';
+import { createJobNote } from './notes';
 import { deleteJob } from './remove';
 import { updateJob } from './update';
 
@@ -51,9 +51,6 @@ export const jobFeature: Feature = {
 
     const noteRoutes = recordRoutes(app, jobNotes);
     noteRoutes.read(ofOneJob);
-    noteRoutes.create('jobs.work', newJobNoteSchema, async (context, note) => {
-      await getJobToAddTo(context, note.jobId);
-      return context.store.create(jobNotes, { ...note, createdBy: context.member.id });
-    });
+    noteRoutes.create('jobs.work', newJobNoteSchema, createJobNote);
   },
 };

@@ -1,4 +1,4 @@
-import { assertCan, COLLECTIONS, field, notFound, pathOf } from '@vanclerk/core';
+import { assertCan, COLLECTIONS, field, notFound, pathOf, PDF } from '@vanclerk/core';
 import * as z from 'zod';
 import { readAs, type BusinessContext, type MemberContext } from '../../records/context';
 import type { Feature } from '../../records/feature';
@@ -6,7 +6,6 @@ import type { Owned, Resource } from '../../records/resource';
 import { idParamsSchema } from '../../records/routes';
 import { getVisible } from '../../records/visibility';
 import { requireSignedLink, signedLink } from '../../services/signing';
-import { PDF } from '../attachments/storage';
 import { invoices } from '../invoices/model';
 import { members } from '../members/model';
 import { quotes } from '../quotes/model';

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { completeLines, invalid, type NewLine } from '@vanclerk/core';
-import { wasDeleted } from '../../records/changeLog';
+import { completeLines, type NewLine } from '@vanclerk/core';
 import type { BusinessContext } from '../../records/context';
-import { parts } from '../parts/model';
+import { findNamedParts } from '../parts/actions';
 
 /** Lines as they are stored. One whose part has been deleted keeps its words and its price. */
 export async function resolveLines<Given extends NewLine>(
@@ -10,13 +9,10 @@ export async function resolveLines<Given extends NewLine>(
   given: readonly Given[],
 ) {
   const lines = completeLines(given, randomUUID);
-  const named = lines.flatMap(({ partId }) => partId ?? []);
-  const found = await context.store.findAll(parts, { where: { id: named } });
-  const known = new Set(found.map(({ id }) => id));
-  for (const [index, { partId }] of lines.entries()) {
-    if (partId && !known.has(partId) && !(await wasDeleted(context, parts, partId))) {
-      throw invalid(`lines.${index}.partId`, 'validation.unknownRecord');
-    }
-  }
+  await findNamedParts(
+    context,
+    lines.map(({ partId }) => partId),
+    index => `lines.${index}.partId`,
+  );
   return lines;
 }

@@ -1,4 +1,10 @@
-import { invalid, LIMITS, MAX_UPLOAD_BYTES, type NewAttachment } from '@vanclerk/core';
+import {
+  invalid,
+  LIMITS,
+  MAX_UPLOAD_BYTES,
+  type AttachmentKind,
+  type NewAttachment,
+} from '@vanclerk/core';
 import { v4 as newId } from 'uuid';
 import { useDevice, type PickedFile } from '../../../services/device';
 import { useWrites } from '../../../services/workspace';
@@ -10,7 +16,7 @@ export function useUpload() {
 
   return async (
     picked: PickedFile[],
-    { id = newId(), ...target }: NewAttachment,
+    { id = newId(), ...target }: NewAttachment & { kind: AttachmentKind },
   ): Promise<string> => {
     const files: PickedFile[] = [];
     for (const file of picked) {
@@ -32,7 +38,7 @@ export function useUpload() {
     const pages = files.map(() => ({ width: 0, height: 0 }));
     return writes.create(
       'attachments',
-      { ...input, id },
+      { ...input, id, createdAt: new Date().toISOString() },
       {
         files,
         preview: { ...input, jobId, expenseId, pages, storageKey: '', uploadState: 'pending' },

@@ -32,7 +32,7 @@ export function PartsUsed({ job, lines }: { job: Job; lines: readonly JobLine[] 
     begin({
       kind: 'labour',
       description: t('jobs.labour', { lng: business.locale }),
-      unitPriceMinor: business.labourRateMinor,
+      unitPriceMinor: business.labourRateMinor || null,
     });
 
   return (

@@ -37,13 +37,12 @@ export function useJobWrites() {
   const place = usePlace();
   const actor = () => ({ role, now: new Date().toISOString() });
 
-  async function update(job: Job, patch: JobPatch, { ifUnchanged = false } = {}) {
+  async function update(job: Job, patch: JobPatch) {
     const { body, also } = place.preview(patch);
-    return writes.update('jobs', job, body, {
-      preview: effectsOnJob(job, patch, actor()),
-      also,
-      ifUnchanged,
-    });
+    const preview = effectsOnJob(job, patch, actor());
+    // Dated here, since the server may hear of it days later.
+    const completedAt = preview.completedAt ?? undefined;
+    return writes.update('jobs', job, { ...body, completedAt }, { preview, also });
   }
 
   return {
@@ -69,7 +68,7 @@ export function useJobWrites() {
     remove: (job: Job) => writes.remove('jobs', job),
 
     async addNote(jobId: string, text: string) {
-      const note = validate(newJobNoteSchema, { jobId, text });
+      const note = validate(newJobNoteSchema, { jobId, text, createdAt: new Date().toISOString() });
       return writes.create('jobNotes', note, { preview: note });
     },
   };
