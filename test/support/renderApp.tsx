@@ -1,9 +1,18 @@
+import { timeoutManager } from '@tanstack/react-query';
 import { configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '@vanclerk/app/App';
 import { useEffect, useImperativeHandle } from 'react';
 import { TextInput } from 'react-native';
 import { createFakeApi } from './fakeApi';
 import { createMemoryStorage } from './memoryStorage';
+
+// React Query's minutes-long clean-up timers would keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
 
 configure({ asyncUtilTimeout: 20_000 });
 

@@ -90,7 +90,7 @@ function JobBlockView({
       <Row gap="xs">
         {!isTall && icon}
         <Text {...line} variant="caption" grow>
-          {isTall || isDoubleBooked ? times : `${format.time(job.start)} · ${client}`}
+          {isTall ? times : client}
         </Text>
       </Row>
     </Touchable>

@@ -39,10 +39,10 @@ export function RowHead({
         ) : (
           <IconTile icon="help" tone="amber" round size={size} />
         )}
-        <Text variant="smallLabel" numberOfLines={1} grow={!isWide}>
+        <Text variant="smallLabel" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={!isWide && styles.load}>
           {row.jobs.length > 0
             ? t('schedule.load', { count: row.jobs.length, hours })
             : t('schedule.free')}
@@ -53,6 +53,9 @@ export function RowHead({
 }
 
 const styles = StyleSheet.create({
+  // The grid's lines pass behind the words.
+  name: { flexShrink: 1, backgroundColor: colors.card },
+  load: { marginLeft: 'auto', padding: 2, backgroundColor: colors.card },
   row: {
     position: 'absolute',
     left: 0,

@@ -32,7 +32,7 @@ export function Columns({ left, right, weights = [1, 1], bare }: ColumnsProps) {
       </View>
     ) : null;
   return (
-    <View style={isWide && styles.columns}>
+    <View style={isWide ? styles.columns : bare && styles.column}>
       {column(left, weights[0])}
       {column(right, weights[1])}
     </View>
