@@ -1,8 +1,9 @@
 const path = require('node:path');
+const CompressionPlugin = require('compression-webpack-plugin');
 const CopyPlugin = require('copy-webpack-plugin');
-const { EsbuildPlugin } = require('esbuild-loader');
 const HtmlPlugin = require('html-webpack-plugin');
 const CssPlugin = require('mini-css-extract-plugin');
+const MinimizerPlugin = require('minimizer-webpack-plugin');
 const { DefinePlugin, IgnorePlugin } = require('webpack');
 const { GenerateSW } = require('workbox-webpack-plugin');
 
@@ -12,6 +13,7 @@ const TARGET = 'es2022';
 const serviceWorker = () =>
   new GenerateSW({
     navigateFallback: `${PUBLIC_PATH}index.html`,
+    exclude: [/\.(gz|txt)$/],
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     inlineWorkboxRuntime: true,
     sourcemap: false,
@@ -63,9 +65,11 @@ module.exports = ({ outputPath = path.join(__dirname, 'dist') }, { mode }) => {
       new CssPlugin({ filename: 'assets/[name].[contenthash].css' }),
       new CopyPlugin({ patterns: [{ context: 'public', from: '*.{png,svg,webmanifest}' }] }),
       isRelease && serviceWorker(),
+      isRelease && new CompressionPlugin({ test: /^assets\/.*\.(js|css|ttf|wasm)$/ }),
     ],
     optimization: {
-      minimizer: [new EsbuildPlugin({ target: TARGET, css: true })],
+      // esbuild's minifier would keep much of what the libraries export and the app never calls.
+      minimizer: [new MinimizerPlugin({ minify: MinimizerPlugin.swcMinify })],
       runtimeChunk: 'single',
       splitChunks: {
         cacheGroups: { libraries: { name: 'libraries', test: /node_modules/, chunks: 'initial' } },
