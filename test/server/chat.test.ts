@@ -152,6 +152,29 @@ test('a job that is taken from a technician leaves their history and their assis
   }
 });
 
+test('questions back, refusals and answers about a job leave the history with it', async () => {
+  const { admin, technician, job } = await chattingTeam(server);
+  const assign = assigneeIds => admin.patch(`/jobs/${job.id}`, { assigneeIds });
+  for (const text of [
+    'add labour to lee',
+    'add a note to the lee job',
+    'log a request for lee',
+    'cancel the lee job',
+    'what is the address of lee?',
+    'what is the phone number of lee?',
+    'what’s on today?',
+    'help',
+  ]) {
+    await assign([technician.member.id]);
+    await say(technician, text);
+    await assign([]);
+    expect
+      .soft(JSON.stringify(await historyOf(technician)))
+      .not.toMatch(/Grace|Water heater|J-0001|Alder|555-0148/);
+    await technician.delete('/chat');
+  }
+});
+
 test('what was said under another role doesn’t come back', async () => {
   const { admin } = await chattingTeam(server);
   const partner: any = await server.join(admin, 'admin', 'Tess Okafor');

@@ -9,7 +9,7 @@ const server = await serverForFile();
 const ZONE = 'America/New_York';
 const day = days => addDays(dateIn(Date.now(), ZONE), days);
 const tomorrow = time => fromWallClock({ date: day(1), time }, ZONE);
-const like = expect.stringMatching;
+const like = pattern => expect.stringMatching(pattern);
 
 async function start() {
   const team = await chattingTeam(server);

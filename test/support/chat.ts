@@ -1,4 +1,4 @@
-import { keyOfAction, pathOf } from '@vanclerk/core';
+import { keyOfAction, pathOf, shift } from '@vanclerk/core';
 import { addJob, today } from './jobs';
 
 export const say = (member, text, more = {}) => member.post('/chat', { text, ...more });
@@ -16,12 +16,17 @@ export async function applyAll(member, { id, proposedActions }) {
   return answers;
 }
 
-/** A team with a job of the technician's, for Grace Lee, and an invoiced one of nobody's. */
+/** A team with a technician's job for Grace Lee that starts now, and an invoiced one of nobody's. */
 export async function chattingTeam(server) {
   const team = await server.team();
   const { admin, technician } = team;
   await admin.patch(`/businesses/${admin.member.businessId}`, { labourRateMinor: 12000 });
-  const job = await addJob(admin, { assigneeIds: [technician.member.id] });
+  const start = new Date().toISOString();
+  const job = await addJob(admin, {
+    assigneeIds: [technician.member.id],
+    start,
+    end: shift(start, 210, 'minute'),
+  });
   const otherJob = await addJob(admin, {
     title: 'Sewer survey',
     client: { name: 'Omar Haddad', phone: '(503) 555-0177' },

@@ -3,6 +3,7 @@ import {
   LINKED_ENTITIES,
   notFound,
   pick,
+  reachOf,
   type ChatMessage,
   type LinkedEntity,
 } from '@vanclerk/core';
@@ -37,9 +38,15 @@ async function outOfSight(context: MemberContext, ids: string[]): Promise<Set<st
   return hidden;
 }
 
+/** Examples name a client without an id, so nothing tells whether that client is still in sight. */
+const withoutExamples = (row: ExchangeRow): ExchangeRow =>
+  row.memory.question || row.proposedActions.length > 0 ? row : { ...row, choices: [] };
+
 async function stillVisible(context: MemberContext, rows: ExchangeRow[]) {
   const hidden = await outOfSight(context, rows.flatMap(idsIn));
-  return rows.filter(row => !idsIn(row).some(id => hidden.has(id)));
+  const visible = rows.filter(row => !idsIn(row).some(id => hidden.has(id)));
+  const seesAllClients = reachOf(context.member.role, 'clients.read') === 'all';
+  return seesAllClients ? visible : visible.map(withoutExamples);
 }
 
 const inPresentRole = ({ member }: MemberContext) => ({
