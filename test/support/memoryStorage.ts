@@ -57,6 +57,8 @@ export function createMemoryStorage({ readFile = async (file): Promise<any> => f
           keep: async (key, file) => write(name, { [key]: await readFile(file) }),
           download: (key, url) => write(name, { [key]: url }),
           uriOf: key => (area(name).has(key) ? `memory://${name}/${key}` : null),
+          open: ({ key, ...file }) =>
+            area(name).has(key) ? { ...file, uri: `memory://${name}/${key}`, size: 1 } : null,
           appendTo: (form, field, file) =>
             form.append(field, new Blob([area(name).get(file.key)]), file.name),
           remove: key => area(name).delete(key),

@@ -22,6 +22,9 @@ export const nextJobStatus = ({ status }: Standing) => NEXT_STATUS[status];
 /** There is still work to do on it. */
 export const isOpenJob = ({ status }: Standing) => status !== 'completed' && status !== 'cancelled';
 
+/** Of the jobs made from one request or quote. Without one, it can be converted again. */
+export const standingJobOf = (jobs: readonly Job[]) => jobs.find(job => job.status !== 'cancelled');
+
 /** Why an invoice holds a job as it is. Only those who may see invoices are told of it. */
 export const heldByInvoice = (role: Role, field: string) =>
   invalid(field, can(role, 'invoices.manage') ? 'jobs.rules.invoiced' : 'jobs.rules.held');

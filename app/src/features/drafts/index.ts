@@ -1,3 +1,3 @@
 export * from './components/DraftsCard';
-export * from './hooks/useDroppedFiles';
+export * from './hooks/useHeldPages';
 export * from './hooks/useNewDrafts';

@@ -8,9 +8,10 @@ import {
   type NewInvoice,
 } from '@vanclerk/core';
 import { v4 as newId } from 'uuid';
+import { changing } from '../../services/sync/entry';
 import type { Writes } from '../../services/workspace';
 import type { Books } from './books';
-import { changing, issuedWith, markingBilled, now, todayIn, voidedWith } from './previews';
+import { issuedWith, markingBilled, now, todayIn, voidedWith } from './previews';
 
 /** Nobody sends, or writes over, an invoice whose total they haven't seen. */
 const ifUnchanged = ['lines', 'taxRate'] as const;

@@ -10,9 +10,10 @@ import {
   type Payment,
 } from '@vanclerk/core';
 import { v4 as newId } from 'uuid';
+import { changing } from '../../services/sync/entry';
 import type { Writes } from '../../services/workspace';
 import type { Books } from './books';
-import { changing, issuedWith, markingBilled, now } from './previews';
+import { issuedWith, markingBilled, now } from './previews';
 
 /** The money that comes in and goes back on one job's invoices. */
 export function paymentWrites(writes: Writes, books: Books, memberId: string) {

@@ -3,23 +3,16 @@ import {
   dateIn,
   datesOnIssue,
   settlementOf,
-  type CollectionName,
   type CountedPayment,
   type Invoice,
   type JobBooks,
-  type Records,
 } from '@vanclerk/core';
+import { changing } from '../../services/sync/entry';
 import type { Effect } from '../../services/workspace';
 
 export const now = () => new Date().toISOString();
 
 export const todayIn = ({ business }: JobBooks) => dateIn(now(), business.timeZone);
-
-export const changing = <Name extends CollectionName>(
-  collection: Name,
-  id: string,
-  values: Partial<Records[Name]>,
-) => ({ collection, id, kind: 'update', values }) as Effect;
 
 /** What becomes of an invoice that is issued, if it wasn't yet, and has these payments. */
 export function issuedWith(invoice: Invoice, payments: readonly CountedPayment[], books: JobBooks) {

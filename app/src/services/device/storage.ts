@@ -40,6 +40,8 @@ export interface FileFolder {
   download(key: string, url: string): Promise<void>;
   /** An address that an `Image` can show, or null if the folder has no such file. */
   uriOf(key: string): Promise<string | null>;
+  /** The file as if it had just been picked, or null if the folder doesn't have it. */
+  open(file: KeptFile): Promise<PickedFile | null>;
   appendTo(form: FormData, field: string, file: KeptFile): Promise<void>;
   remove(key: string): Promise<void>;
   clear(): Promise<void>;

@@ -10,6 +10,16 @@ export type Effect<Name extends CollectionName = CollectionName> = {
   );
 }[Name];
 
+export const changing = <Name extends CollectionName>(
+  collection: Name,
+  id: string,
+  values: Partial<Records[Name]>,
+) => ({ collection, id, kind: 'update', values }) as Effect;
+
+/** What a new record does to the draft that it is confirmed from, if any. */
+export const confirmingDraft = (id: string | undefined) =>
+  id ? [changing('drafts', id, { status: 'confirmed' })] : [];
+
 export interface Write {
   method: 'POST' | 'PATCH' | 'DELETE';
   path: string;

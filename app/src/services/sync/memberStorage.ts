@@ -12,6 +12,7 @@ export function memberStorage(device: DeviceStorage, memberId: string) {
     instances,
     /** Unsent work, of which there is no other copy. */
     queue: device.openStore(own('queue')),
+    heldPages: device.openStore(own('pages')),
     unsentFiles: device.openFolder(own('unsent')),
     /** Copies of what the server has. */
     cache: device.openStore(own('cache')),

@@ -1,5 +1,5 @@
 export type { Collection } from '../sync/collection';
-export type { Effect, Entry } from '../sync/entry';
+export { changing, confirmingDraft, type Effect, type Entry } from '../sync/entry';
 export type { Preview, Writes } from '../sync/writes';
 export * from './context';
 export * from './useCollection';

@@ -28,6 +28,7 @@ export {
   type ConfirmOptions,
   type ToastOptions,
 } from './overlays/OverlayContext';
+export { ModalOutlet } from './overlays/OverlayOutlet';
 export * from './overlays/OverlayProvider';
 export * from './overlays/Sheet';
 export * from './overlays/useCloseThen';

@@ -26,8 +26,13 @@ export function useAskToLeave(form: Changeable) {
 }
 
 /** Leaving the screen of a changed form asks first. */
-export function useLeaveGuard(form: Changeable): void {
+export function useLeaveGuard(form: Changeable, onLeave?: () => unknown): void {
   const navigation = useNavigation();
   const askToLeave = useAskToLeave(form);
-  usePreventRemove(form.isDirty, ({ data }) => askToLeave(() => navigation.dispatch(data.action)));
+  usePreventRemove(form.isDirty, ({ data }) =>
+    askToLeave(() => {
+      onLeave?.();
+      navigation.dispatch(data.action);
+    }),
+  );
 }

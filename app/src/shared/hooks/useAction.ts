@@ -1,13 +1,11 @@
 import { useRef, useState } from 'react';
-import { useToast } from '../components';
-import { reasonIn, useErrorText } from './useErrorText';
+import { useShowError } from './useShowError';
 
 /** What a button does outside a form. A second tap while it runs is ignored, and a failure is shown. */
 export function useAction<Arguments extends unknown[]>(
   action: (...given: Arguments) => Promise<unknown>,
 ) {
-  const toast = useToast();
-  const textOf = useErrorText();
+  const showError = useShowError();
   const isRunning = useRef(false);
   const [busy, setBusy] = useState(false);
 
@@ -20,7 +18,7 @@ export function useAction<Arguments extends unknown[]>(
     try {
       await action(...given);
     } catch (error) {
-      toast(reasonIn(textOf(error)), { tone: 'error' });
+      showError(error);
     } finally {
       isRunning.current = false;
       setBusy(false);

@@ -27,7 +27,7 @@ export type StackRoutes = {
 
   ExpenseList: Optional<'month' | 'filter' | 'category'>;
   Expense: ById;
-  ExpenseForm: Optional<'id' | 'jobId' | 'draftId'>;
+  ExpenseForm: Optional<'id' | 'jobId'>;
 
   Clients: undefined;
   Client: ById;
@@ -43,7 +43,7 @@ export type StackRoutes = {
 
   Jobs: Optional<'filter'>;
   Job: ById & { tab?: string };
-  JobForm: Optional<'id' | 'clientId' | 'requestId' | 'quoteId' | 'start' | 'assigneeId'>;
+  JobForm: Optional<'id' | 'clientId' | 'requestId' | 'quoteId' | 'start'>;
 
   Invoices: Optional<'filter' | 'sheet'>;
   Invoice: ById & { sheet?: 'send' | 'payment' | 'refund' };
@@ -61,7 +61,8 @@ export type StackRoutes = {
   Rates: undefined;
   CardPayments: undefined;
   ExpenseCategories: undefined;
-  Import: { kind: 'clients' | 'parts' };
+  ImportClients: undefined;
+  ImportParts: undefined;
 };
 
 export type Routes = StackRoutes & TabRoutes;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ModalOutlet } from '../../../shared/components';
 
 interface CameraModalProps {
   label: string;
@@ -17,7 +18,10 @@ export function CameraModal({ label, onClose, children }: CameraModalProps) {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <SafeAreaProvider>{children}</SafeAreaProvider>
+      <SafeAreaProvider>
+        {children}
+        <ModalOutlet />
+      </SafeAreaProvider>
     </Modal>
   );
 }

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice, type PickedFile } from '../../../services/device';
-import { Button, Notice, Row, Text, useToast, type Action } from '../../../shared/components';
-import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { Button, Row, Text, type Action } from '../../../shared/components';
+import { useShowError } from '../../../shared/hooks/useShowError';
 import { CameraModal } from '../components/CameraModal';
 import { CameraView } from '../components/CameraView';
 
@@ -17,9 +17,8 @@ interface FilePickerOptions {
 export function useFilePicker({ onPicked, multiple = false }: FilePickerOptions) {
   const { t } = useTranslation();
   const device = useDevice();
-  const toast = useToast();
-  const textOf = useErrorText();
-  const [shooting, setShooting] = useState<{ count: number; error?: string }>();
+  const showError = useShowError();
+  const [shooting, setShooting] = useState<{ count: number }>();
   const close = () => setShooting(undefined);
 
   async function pickWith(picking: Promise<PickedFile[]>) {
@@ -30,19 +29,13 @@ export function useFilePicker({ onPicked, multiple = false }: FilePickerOptions)
         await onPicked(files);
       }
     } catch (error) {
-      close();
-      toast(textOf(error).message, { tone: 'error' });
+      showError(error);
     }
   }
 
   async function keep(photo: PickedFile) {
-    try {
-      await onPicked([photo]);
-      setShooting(open => (open && multiple ? { count: open.count + 1 } : undefined));
-    } catch (error) {
-      // A toast would lie under the camera.
-      setShooting(open => open && { ...open, error: textOf(error).message });
-    }
+    await onPicked([photo]);
+    setShooting(open => (open && multiple ? { count: open.count + 1 } : undefined));
   }
 
   const takePhoto = () => setShooting({ count: 0 });
@@ -63,7 +56,6 @@ export function useFilePicker({ onPicked, multiple = false }: FilePickerOptions)
         onPhoto={keep}
         onClose={close}
       >
-        {shooting.error ? <Notice tone="red" message={shooting.error} /> : null}
         {shooting.count > 0 && (
           <Row>
             <Text role="status" variant="label" tone="inverse" grow>

@@ -7,7 +7,7 @@ import {
 } from '@vanclerk/core';
 import { v4 as newId } from 'uuid';
 import { useDevice, type PickedFile } from '../../../services/device';
-import { useWrites } from '../../../services/workspace';
+import { changing, useWrites } from '../../../services/workspace';
 
 /** Queues one document, a file a page, and resolves with its attachment's id once the device has it safe. */
 export function useUpload() {
@@ -42,16 +42,7 @@ export function useUpload() {
       {
         files,
         preview: { ...input, jobId, expenseId, pages, storageKey: '', uploadState: 'pending' },
-        also: expenseId
-          ? [
-              {
-                collection: 'expenses',
-                id: expenseId,
-                kind: 'update',
-                values: { attachmentId: id },
-              },
-            ]
-          : [],
+        also: expenseId ? [changing('expenses', expenseId, { attachmentId: id })] : [],
       },
     );
   };

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useCollection } from '../../../services/workspace';
 import { Header, Notice, Screen } from '../../../shared/components';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { DeleteFileAction } from '../components/DeleteFileAction';
 import { DocumentViewer } from '../components/DocumentViewer';
 import { UploadBadge } from '../components/UploadBadge';
 import { useOrigin } from '../hooks/useOrigin';
@@ -23,13 +24,18 @@ export function FileScreen({ navigation, route: { params } }: ScreenProps<'File'
     attachment.mime === 'application/pdf'
       ? attachment.name
       : t(`attachments.kinds.${attachment.kind}`);
-  const badge = <UploadBadge attachmentId={attachment.id} />;
+  const actions = (
+    <>
+      <UploadBadge attachmentId={attachment.id} />
+      <DeleteFileAction attachment={attachment} />
+    </>
+  );
 
   return (
     <Screen
       scroll={false}
       width="full"
-      header={<Header title={title} onBack={navigation.goBack} actions={badge} />}
+      header={<Header title={title} onBack={navigation.goBack} actions={actions} />}
     >
       {upload.isFailed && <Notice banner tone="red" message={upload.reason} />}
       <DocumentViewer

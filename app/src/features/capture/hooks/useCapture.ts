@@ -1,12 +1,11 @@
-import { LIMITS, type DocType } from '@vanclerk/core';
+import { invalid, LIMITS, type DocType } from '@vanclerk/core';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PickedFile } from '../../../services/device';
 import { useCollection, usePreference, useWrites } from '../../../services/workspace';
-import { useToast } from '../../../shared/components';
 import { useLeaveGuard } from '../../../shared/forms';
 import { useAction } from '../../../shared/hooks/useAction';
-import { useNewDrafts } from '../../drafts';
+import { useShowError } from '../../../shared/hooks/useShowError';
+import { useHeldPages, useNewDrafts } from '../../drafts';
 
 /** One document, several documents, or the several pages of one. */
 export const CAPTURE_MODES = ['one', 'several', 'pages'] as const;
@@ -15,23 +14,25 @@ type CaptureMode = (typeof CAPTURE_MODES)[number];
 
 /**
  * A visit to the camera. Each document is queued as soon as it is whole, so that it is safe, and is
- * read while the next is shot. Only the pages of an unfinished one are held here.
+ * read while the next is shot. The pages of an unfinished one are held on the device.
  */
 export function useCapture(jobId: string | undefined, review: (draftIds: string[]) => void) {
-  const { t } = useTranslation();
-  const toast = useToast();
+  const showError = useShowError();
   const writes = useWrites();
   const drafts = useCollection('drafts');
   const addDrafts = useNewDrafts();
   const [docType = 'receipt', setDocType] = usePreference<DocType>('docType');
-  const [mode, setMode] = useState<CaptureMode>('one');
-  const [pages, setPages] = useState<PickedFile[]>([]);
+  const { pages, hold, release } = useHeldPages();
+  const [chosenMode, setMode] = useState<CaptureMode>('one');
+  const mode = pages.length > 0 ? 'pages' : chosenMode;
   const [draftIds, setDraftIds] = useState<string[]>([]);
   const isFinished = useRef(false);
-  useLeaveGuard({ isDirty: pages.length > 0, isSaved: () => isFinished.current });
+  useLeaveGuard({ isDirty: pages.length > 0, isSaved: () => isFinished.current }, () =>
+    release(pages).catch(showError),
+  );
 
-  async function keep(documents: PickedFile[][]) {
-    const target = { docType, jobId: docType === 'work_order' ? undefined : jobId };
+  async function keep(documents: PickedFile[][], forJob = jobId) {
+    const target = { docType, jobId: docType === 'work_order' ? undefined : forJob };
     const added = await addDrafts(documents.map(files => ({ files, ...target })));
     setDraftIds(ids => [...ids, ...added]);
     return added;
@@ -39,11 +40,15 @@ export function useCapture(jobId: string | undefined, review: (draftIds: string[
 
   /** Null if the pages couldn't be kept, and so are still here. */
   async function closeDocument() {
-    const added = await keep(pages.length > 0 ? [pages] : []);
-    if (pages.length > 0 && added.length === 0) {
+    const [first] = pages;
+    if (!first) {
+      return [];
+    }
+    const added = await keep([pages.map(page => page.file)], first.jobId);
+    if (added.length === 0) {
       return null;
     }
-    setPages([]);
+    await release(pages);
     return added;
   }
 
@@ -54,18 +59,19 @@ export function useCapture(jobId: string | undefined, review: (draftIds: string[
     }
   }
 
-  function addPages(photos: PickedFile[]) {
+  async function addPages(photos: PickedFile[]) {
     if (pages.length + photos.length > LIMITS.pagesRead) {
-      toast(t('attachments.rejected.too_many_files', LIMITS), { tone: 'error' });
-    } else {
-      setPages(held => [...held, ...photos]);
+      throw invalid('file', { key: 'attachments.rejected.too_many_files', values: LIMITS });
     }
+    await hold(photos, jobId);
   }
 
   /** From the shutter, a picker, a drop or a paste. A PDF is always a document of its own. */
   async function take(files: PickedFile[]) {
     const isPage = (file: PickedFile) => mode === 'pages' && file.mime.startsWith('image/');
-    addPages(files.filter(isPage));
+    if (files.some(isPage)) {
+      await addPages(files.filter(isPage)).catch(showError);
+    }
     const added = await keep(files.filter(file => !isPage(file)).map(file => [file]));
     if (mode === 'one' && added.length > 0) {
       finish(added);
@@ -88,8 +94,8 @@ export function useCapture(jobId: string | undefined, review: (draftIds: string[
     setDocType,
     mode,
     setMode: switchMode.run,
-    pages,
-    removePage: (index: number) => setPages(held => held.filter((_page, at) => at !== index)),
+    pages: pages.map(page => page.file),
+    removePage: (index: number) => release(pages.slice(index, index + 1)).catch(showError),
     documents: draftIds.flatMap(id => drafts.get(id) ?? []),
     removeDocument: removeDocument.run,
     take,

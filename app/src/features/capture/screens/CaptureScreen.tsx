@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../../services/device';
 import { Segmented, Text } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDroppedFiles } from '../../../shared/hooks/useDroppedFiles';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import type { ScreenProps } from '../../../shared/navigation';
 import { colors, sizes, spacing } from '../../../theme';
 import { CameraView, DarkNotice } from '../../attachments';
-import { useDroppedFiles } from '../../drafts';
 import { Tray } from '../components/Tray';
 import { CAPTURE_MODES, useCapture } from '../hooks/useCapture';
 

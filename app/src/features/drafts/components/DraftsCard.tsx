@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline, useQueue } from '../../../services/workspace';
 import { Badge, Button, IconTile, ListRow, Stack } from '../../../shared/components';
 import { sizes } from '../../../theme';
+import { useHeldPages } from '../hooks/useHeldPages';
 import { useInbox } from '../hooks/useInbox';
 
 /** For Today: the drafts that need a person, and the photos that wait for a connection. */
@@ -15,12 +16,13 @@ export function DraftsCard() {
     entries => entries.filter(({ files, state }) => files.length > 0 && state === 'waiting').length,
   );
 
+  const { pages } = useHeldPages();
   const [first] = toReview;
   const ready = inState('ready').length;
   const reading = first ? 0 : inState('uploading', 'reading').length;
   const waiting = isOnline ? 0 : unsent;
   const openInbox = () => navigation.navigate('Drafts');
-  if (!first && reading + waiting === 0) {
+  if (!first && reading + waiting + pages.length === 0) {
     return null;
   }
 
@@ -40,6 +42,14 @@ export function DraftsCard() {
               onPress={() => navigation.navigate('Review', { id: first.id })}
             />
           }
+        />
+      )}
+      {pages.length > 0 && (
+        <ListRow
+          leading={<IconTile icon="documents-outline" tone="orange" size={sizes.touch} />}
+          title={t('drafts.card.unfinished')}
+          subtitle={t('drafts.pages', { count: pages.length })}
+          onPress={() => navigation.navigate('Capture')}
         />
       )}
       {reading > 0 && (

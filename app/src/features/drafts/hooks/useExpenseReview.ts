@@ -1,19 +1,12 @@
 import { foreignCurrencyOf, invalid, partUpdatesOf, type PartUpdate } from '@vanclerk/core';
 import { useMemo } from 'react';
-import { useBusiness, useCan, useCollection, type Effect } from '../../../services/workspace';
+import { changing, useBusiness, useCan, useCollection } from '../../../services/workspace';
 import { useExpenseForm, type ExpenseValues } from '../../expenses';
 import { useConfirmed } from './useConfirmed';
 import { useKeptInEdits } from './useEdits';
 import type { Review } from './useReview';
 
 type Edited = Partial<ExpenseValues> & { updatePartIds?: string[] };
-
-const effectOf = ({ part, changes }: PartUpdate): Effect => ({
-  collection: 'parts',
-  id: part.id,
-  kind: 'update',
-  values: changes,
-});
 
 /** What the document's lines could change in the price list, and which of that the member wants. */
 function usePartUpdates({ draft, edits }: Review) {
@@ -61,7 +54,7 @@ export function useExpenseReview(review: Review) {
       }
     },
     extra: { updatePartIds: partUpdates.chosen.map(({ part }) => part.id) },
-    also: partUpdates.chosen.map(effectOf),
+    also: partUpdates.chosen.map(({ part, changes }) => changing('parts', part.id, changes)),
     onSaved: useConfirmed(review),
   });
   useKeptInEdits(edits, form.values);

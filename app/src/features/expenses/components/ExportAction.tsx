@@ -2,7 +2,7 @@ import { monthOf, type DateRange } from '@vanclerk/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useIsOnline, useToday } from '../../../services/workspace';
+import { useCan, useIsOnline, useToday } from '../../../services/workspace';
 import {
   Button,
   Footer,
@@ -48,13 +48,14 @@ function ExportSheet({ range, onClose }: { range: DateRange; onClose(): void }) 
   const { t } = useTranslation();
   const format = useFormat();
   const isOnline = useIsOnline();
+  const seesInvoices = useCan('invoices.manage');
   const { form, totals, hasUnsent } = useExport(range, onClose);
   const { by } = form.values;
 
   return (
     <Sheet
       title={t('exports.title')}
-      subtitle={t('exports.subtitle')}
+      subtitle={t(seesInvoices ? 'exports.subtitleWithInvoices' : 'exports.subtitle')}
       onClose={onClose}
       footer={
         <Footer above={<FormError form={form} />}>

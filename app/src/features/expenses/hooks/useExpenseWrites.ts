@@ -10,7 +10,13 @@ import {
   type Member,
   type NewExpense,
 } from '@vanclerk/core';
-import { useMember, useWrites, type Effect } from '../../../services/workspace';
+import {
+  changing,
+  confirmingDraft,
+  useMember,
+  useWrites,
+  type Effect,
+} from '../../../services/workspace';
 
 /** Every change to an expense, with what the screens show until the server has it. */
 export function useExpenseWrites() {
@@ -32,10 +38,7 @@ export function useExpenseWrites() {
         { ...input, draftId },
         {
           preview: { ...preview, draftId, attachmentId, createdBy, confirmedBy: memberId },
-          also: [
-            { collection: 'drafts', id: draftId, kind: 'update', values: { status: 'confirmed' } },
-            ...also,
-          ],
+          also: [...confirmingDraft(draftId), ...also],
         },
       );
     },
@@ -47,12 +50,9 @@ export function useExpenseWrites() {
       const patch = { repaidAt: new Date().toISOString() };
       return writes.act('members', member, 'repay', {
         body: { expenseIds: owed.map(({ id }) => id), totalMinor: sumOf(owed, signedAmountOf) },
-        also: owed.map(expense => ({
-          collection: 'expenses',
-          id: expense.id,
-          kind: 'update',
-          values: { ...patch, ...historyWith(expense, patch) },
-        })),
+        also: owed.map(expense =>
+          changing('expenses', expense.id, { ...patch, ...historyWith(expense, patch) }),
+        ),
       });
     },
 

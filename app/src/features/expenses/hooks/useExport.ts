@@ -6,6 +6,7 @@ import {
   instantsOfPeriod,
   isCalendarDate,
   validate,
+  type CollectionName,
   type DateRange,
   type ExportPeriod,
 } from '@vanclerk/core';
@@ -19,6 +20,8 @@ import {
 } from '../../../services/workspace';
 import { useForm } from '../../../shared/forms';
 
+const EXPORTED: CollectionName[] = ['expenses', 'invoices', 'payments'];
+
 /** The choice of the accountant's period, what it will hold, and the download. */
 export function useExport({ from: first, to: last }: DateRange, onDone: () => void) {
   const send = useSend();
@@ -28,7 +31,7 @@ export function useExport({ from: first, to: last }: DateRange, onDone: () => vo
   const hasUnsent = useQueue(entries =>
     entries.some(
       ({ state, effects }) =>
-        state !== 'sent' && effects.some(one => one.collection === 'expenses'),
+        state !== 'sent' && effects.some(one => EXPORTED.includes(one.collection)),
     ),
   );
 

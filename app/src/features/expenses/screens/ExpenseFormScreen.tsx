@@ -2,9 +2,9 @@ import { expenseLockOf } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { Header, Notice, Section, Segmented, useToast } from '../../../shared/components';
-import { FormFooter, useAsOpened, useLeaveGuard } from '../../../shared/forms';
+import { FormFooter, useLeaveGuard } from '../../../shared/forms';
+import { useDroppedFiles } from '../../../shared/hooks/useDroppedFiles';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
-import { useDroppedFiles } from '../../drafts';
 import { BesideReceipt } from '../components/BesideReceipt';
 import { ExpenseDetailFields } from '../components/form/ExpenseDetailFields';
 import { ExpenseFields } from '../components/form/ExpenseFields';
@@ -18,24 +18,20 @@ import { usePickedReceipt } from '../hooks/usePickedReceipt';
 
 const TYPES = ['receipt', 'supplier_invoice'] as const;
 
-/** A new expense, a change to one, or a draft that is entered by hand. */
 export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps<'ExpenseForm'>) {
   const { t } = useTranslation();
   const toast = useToast();
   const expense = useCollection('expenses').get(params?.id);
-  // Kept, since a confirmed draft leaves the device.
-  const draft = useAsOpened(useCollection('drafts').get(params?.draftId));
-  const attachmentId = draft?.sourceAttachmentId ?? expense?.attachmentId;
+  const attachmentId = expense?.attachmentId;
   const picked = usePickedReceipt();
   useDroppedFiles(files => attachmentId || picked.take(files));
   const form = useExpenseForm({
     expense,
-    draft,
     initial: params?.jobId && !expense ? { jobId: params.jobId } : {},
     keepReceipt: picked.keep,
     onSaved(id) {
       toast(t('common.saved'));
-      if (expense || draft) {
+      if (expense) {
         navigation.goBack();
       } else {
         navigation.replace('Expense', { id });
@@ -45,7 +41,7 @@ export function ExpenseFormScreen({ navigation, route: { params } }: ScreenProps
   useLeaveGuard({ ...form, isDirty: form.isDirty || Boolean(picked.file) });
 
   const title = t(params?.id ? 'expenses.edit' : 'expenses.new');
-  if ((params?.id && !expense) || (params?.draftId && !draft)) {
+  if (params?.id && !expense) {
     return <MissingRecord title={title} />;
   }
 

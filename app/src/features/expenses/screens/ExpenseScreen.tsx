@@ -14,9 +14,9 @@ import {
   Section,
   Stack,
 } from '../../../shared/components';
+import { useDroppedFiles } from '../../../shared/hooks/useDroppedFiles';
 import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
 import { UploadBadge, useOrigin, useShareAttachment } from '../../attachments';
-import { useDroppedFiles } from '../../drafts';
 import { BesideReceipt } from '../components/BesideReceipt';
 import { ExpenseFacts } from '../components/detail/ExpenseFacts';
 import { HistorySection } from '../components/detail/HistorySection';

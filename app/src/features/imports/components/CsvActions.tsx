@@ -6,6 +6,7 @@ import { useCan, useSend, useShareFile } from '../../../services/workspace';
 import { ActionMenu, HeaderAction, type Action } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
+import { IMPORT_SCREENS } from '../screenNames';
 
 /** Import and Export for a list's header: a menu on a phone, two buttons on a desktop. */
 export function CsvActions({ kind }: { kind: ImportKind }) {
@@ -25,7 +26,7 @@ export function CsvActions({ kind }: { kind: ImportKind }) {
     {
       label: t('imports.menu.import'),
       icon: 'cloud-upload-outline',
-      onPress: () => navigation.navigate('Import', { kind }),
+      onPress: () => navigation.navigate(IMPORT_SCREENS[kind]),
     },
     { label: t('imports.menu.export'), icon: 'download-outline', onPress: exporting.run },
   ];

@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { LIMITS, type ImportKind } from '@vanclerk/core';
-import { useCallback, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDevice } from '../../../services/device';
@@ -18,6 +17,7 @@ import {
   type IconName,
 } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDroppedFiles } from '../../../shared/hooks/useDroppedFiles';
 import { useErrorText } from '../../../shared/hooks/useErrorText';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { colors } from '../../../theme';
@@ -35,22 +35,12 @@ export function FileStep({ header, kind, upload: { mutate, error, isPending } }:
   const isOnline = useIsOnline();
   const isWide = useIsWide();
   const textOf = useErrorText();
-  const [isHovering, setIsHovering] = useState(false);
+  const isHovering = useDroppedFiles(([file]) => file && mutate(file));
 
   const choose = useAction(async () => {
     const [file] = await device.pickSpreadsheet();
     return file && mutate(file);
   });
-  useFocusEffect(
-    useCallback(
-      () =>
-        device.listenForFiles({
-          onHover: setIsHovering,
-          onFiles: ([file]) => file && mutate(file),
-        }),
-      [device, mutate],
-    ),
-  );
 
   const promises: [IconName, string, string][] = [
     ['grid-outline', t('imports.file.anyLayout'), t(`imports.${kind}.needs`)],

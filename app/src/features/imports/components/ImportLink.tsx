@@ -3,6 +3,7 @@ import { IMPORT_PERMISSIONS, type ImportKind } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCan } from '../../../services/workspace';
 import { Button } from '../../../shared/components';
+import { IMPORT_SCREENS } from '../screenNames';
 
 /** For a list that is still empty. */
 export function ImportLink({ kind }: { kind: ImportKind }) {
@@ -13,7 +14,7 @@ export function ImportLink({ kind }: { kind: ImportKind }) {
       <Button
         variant="link"
         label={t(`imports.${kind}.title`)}
-        onPress={() => navigation.navigate('Import', { kind })}
+        onPress={() => navigation.navigate(IMPORT_SCREENS[kind])}
       />
     )
   );

@@ -1,6 +1,4 @@
-import { IMPORT_KINDS } from '@vanclerk/core';
-import { useTranslation } from 'react-i18next';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import type { ImportKind } from '@vanclerk/core';
 import { ColumnsStep } from '../components/ColumnsStep';
 import { FileStep } from '../components/FileStep';
 import { ImportHeader } from '../components/ImportHeader';
@@ -8,14 +6,8 @@ import { PreviewStep } from '../components/PreviewStep';
 import { ProgressStep } from '../components/ProgressStep';
 import { useImport } from '../hooks/useImport';
 
-export function ImportScreen({ route }: ScreenProps<'Import'>) {
-  const { kind } = route.params;
-  const { t } = useTranslation();
+function ImportScreen({ kind }: { kind: ImportKind }) {
   const importing = useImport(kind);
-  if (!IMPORT_KINDS.includes(kind)) {
-    return <MissingRecord title={t('imports.menu.import')} />;
-  }
-
   const { stage } = importing;
   const header = <ImportHeader kind={kind} stage={stage} />;
   switch (stage.step) {
@@ -29,3 +21,6 @@ export function ImportScreen({ route }: ScreenProps<'Import'>) {
       return <ProgressStep header={header} started={stage.started} importing={importing} />;
   }
 }
+
+export const ImportClientsScreen = () => <ImportScreen kind="clients" />;
+export const ImportPartsScreen = () => <ImportScreen kind="parts" />;

@@ -1,6 +1,18 @@
+import { IMPORT_PERMISSIONS } from '@vanclerk/core';
 import type { ScreenSpec } from '../../../shared/navigation';
-import { ImportScreen } from './ImportScreen';
+import { ImportClientsScreen, ImportPartsScreen } from './ImportScreen';
 
 export const importScreens: ScreenSpec[] = [
-  { name: 'Import', path: 'import/:kind', component: ImportScreen, permission: 'parts.write' },
+  {
+    name: 'ImportClients',
+    path: 'clients/import',
+    component: ImportClientsScreen,
+    permission: IMPORT_PERMISSIONS.clients,
+  },
+  {
+    name: 'ImportParts',
+    path: 'parts/import',
+    component: ImportPartsScreen,
+    permission: IMPORT_PERMISSIONS.parts,
+  },
 ];

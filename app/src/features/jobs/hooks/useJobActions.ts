@@ -135,13 +135,15 @@ export function useJobActions(job: Job) {
       destructive: true,
       onPress: () => run(cancel),
     },
-    isOffice &&
-      !job.isInvoiced && {
-        icon: 'trash-outline',
-        label: t('jobs.ask.delete.yes'),
-        destructive: true,
-        onPress: () => run(remove),
-      },
   ];
-  return { next, menu, busy };
+  const deletion: MenuAction | false = isOffice && {
+    icon: 'trash-outline',
+    label: t('jobs.ask.delete.yes'),
+    destructive: true,
+    onPress: () => run(remove),
+  };
+
+  return { next, menu, deletion, busy };
 }
+
+export type JobActions = ReturnType<typeof useJobActions>;

@@ -79,7 +79,7 @@ export function useJobForm(
   const known = job ?? {
     ...JOB_DEFAULTS,
     ...jobFromSources(request, quote),
-    assigneeIds: params?.assigneeId ? [params.assigneeId] : defaultAssigneeIds(members.all),
+    assigneeIds: defaultAssigneeIds(members.all),
   };
   const { requestId, quoteId } = known;
   const start =

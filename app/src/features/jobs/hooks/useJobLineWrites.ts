@@ -40,7 +40,7 @@ export function useJobLineWrites() {
     addLine,
     addPart: (jobId: string, part: UsedPart, qty = 1) =>
       addLine({ jobId, partId: part.id, qty }, part),
-    addLabour: (jobId: string, hours: number) => addLine({ jobId, kind: 'labour', qty: hours }),
+
     changeLine: (line: JobLine, patch: JobLinePatch) =>
       writes.update('jobLines', line, patch, {
         ifUnchanged: true,

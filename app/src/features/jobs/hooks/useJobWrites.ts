@@ -10,24 +10,22 @@ import {
   type JobStatus,
   type NewJob,
 } from '@vanclerk/core';
-import { useCollection, useMember, useWrites, type Effect } from '../../../services/workspace';
+import {
+  changing,
+  confirmingDraft,
+  useCollection,
+  useMember,
+  useWrites,
+} from '../../../services/workspace';
 import { usePlace } from '../../clients';
 import { useJobLineWrites } from './useJobLineWrites';
 
 /** What a new job does to whatever it was made from. */
-function conversionsOf({ requestId, quoteId, draftId }: NewJob): Effect[] {
-  const effects: Effect[] = [
-    {
-      collection: 'requests',
-      id: requestId ?? '',
-      kind: 'update',
-      values: { status: 'converted' },
-    },
-    { collection: 'quotes', id: quoteId ?? '', kind: 'update', values: { status: 'accepted' } },
-    { collection: 'drafts', id: draftId ?? '', kind: 'update', values: { status: 'confirmed' } },
-  ];
-  return effects.filter(effect => effect.id);
-}
+const conversionsOf = ({ requestId, quoteId, draftId }: NewJob) => [
+  ...(requestId ? [changing('requests', requestId, { status: 'converted' })] : []),
+  ...(quoteId ? [changing('quotes', quoteId, { status: 'accepted' })] : []),
+  ...confirmingDraft(draftId),
+];
 
 /** Every change to a job, its parts used and its notes. Each is checked first, and works offline. */
 export function useJobWrites() {
@@ -49,13 +47,13 @@ export function useJobWrites() {
     ...useJobLineWrites(),
 
     /** A new client or site comes with its id, as `PlaceFields` gives it. */
-    async create(input: NewJob, also: Effect[] = []) {
+    async create(input: NewJob) {
       const placed = place.preview(input);
       const values = changeOfJob(JOB_DEFAULTS, placed.values, actor());
       const assigneeIds = input.assigneeIds ?? defaultAssigneeIds(members.all);
       return writes.create('jobs', placed.body, {
         preview: { ...JOB_DEFAULTS, title: '', ...values, assigneeIds },
-        also: [...placed.also, ...conversionsOf(input), ...also],
+        also: [...placed.also, ...conversionsOf(input)],
       });
     },
     update,
@@ -64,7 +62,7 @@ export function useJobWrites() {
       update(job, booking),
     /** Back to the schedule's tray, with its team. */
     unbook: (job: Job) => update(job, { start: null, end: null }),
-    assign: (job: Job, assigneeIds: string[]) => update(job, { assigneeIds }),
+
     remove: (job: Job) => writes.remove('jobs', job),
 
     async addNote(jobId: string, text: string) {

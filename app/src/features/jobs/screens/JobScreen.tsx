@@ -3,7 +3,6 @@ import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCollection } from '../../../services/workspace';
 import {
-  ActionMenu,
   Button,
   Columns,
   Footer,
@@ -16,6 +15,7 @@ import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
 import { useReachOut } from '../../clients';
 import { JobBilling, JobInvoiceButton } from '../../invoices';
 import { JobDetails } from '../components/JobDetails';
+import { JobMenu } from '../components/JobMenu';
 import { JobStatusBadge } from '../components/JobStatusBadge';
 import { JobSummary } from '../components/JobSummary';
 import { JobTabs } from '../components/JobTabs';
@@ -28,7 +28,8 @@ function JobView({ job, navigation, route }: ScreenProps<'Job'> & { job: Job }) 
   const mayBill = useCan('invoices.manage');
   const { call } = useReachOut();
   const { numberOf, clientOf } = useJobWords();
-  const { next, menu, busy } = useJobActions(job);
+  const actions = useJobActions(job);
+  const { next, busy } = actions;
   const site = useCollection('sites').get(job.siteId);
   const client = useCollection('clients').get(job.clientId);
   const phone = site?.contactPhone ?? client?.phone;
@@ -68,7 +69,9 @@ function JobView({ job, navigation, route }: ScreenProps<'Job'> & { job: Job }) 
           actions={
             <>
               {isWide ? buttons : badge}
-              <ActionMenu title={job.title} actions={menu} />
+              <Suspense>
+                <JobMenu job={job} actions={actions} />
+              </Suspense>
             </>
           }
         />

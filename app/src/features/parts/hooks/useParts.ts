@@ -1,6 +1,6 @@
 import { barcodeSpellings, fold, sortBy, stockAfter, type Part } from '@vanclerk/core';
 import { useMemo } from 'react';
-import { useCollection, type Collection, type Effect } from '../../../services/workspace';
+import { changing, useCollection, type Collection, type Effect } from '../../../services/workspace';
 
 const sortKeys = new WeakMap<Part, string>();
 
@@ -28,6 +28,5 @@ export function stockEffects(
   if (!part || part.stockQty === null) {
     return [];
   }
-  const values = { stockQty: stockAfter(part, change) };
-  return [{ collection: 'parts', id: part.id, kind: 'update', values }];
+  return [changing('parts', part.id, { stockQty: stockAfter(part, change) })];
 }

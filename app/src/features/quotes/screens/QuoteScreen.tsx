@@ -1,4 +1,4 @@
-import { isOpenQuote, type Quote } from '@vanclerk/core';
+import { isOpenQuote, standingJobOf, type Quote } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import {
@@ -40,7 +40,7 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
   const actions = useQuoteActions(quote);
   const pdf = usePdf(quote);
   const request = useCollection('requests').get(quote.requestId);
-  const [job] = useCollection('jobs').where('quoteId', quote.id);
+  const jobs = useCollection('jobs').where('quoteId', quote.id);
   const send = () => navigation.setParams({ sheet: 'send' });
 
   const headerActions = (
@@ -64,7 +64,7 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
             label: t('quotes.decline.action'),
             onPress: actions.decline.run,
           },
-          !job && {
+          jobs.length === 0 && {
             icon: 'trash-outline',
             label: t('quotes.delete.action'),
             destructive: true,
@@ -87,7 +87,9 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
           actions={headerActions}
         />
       }
-      footer={<QuoteFooter quote={quote} job={job} actions={actions} onSend={send} />}
+      footer={
+        <QuoteFooter quote={quote} job={standingJobOf(jobs)} actions={actions} onSend={send} />
+      }
     >
       <Columns
         weights={[3, 2]}
@@ -106,9 +108,11 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
           <>
             <QuoteTerms quote={quote} />
             <PlaceSection clientId={quote.clientId} siteId={quote.siteId} />
-            {(request ?? job) && (
+            {(request || jobs.length > 0) && (
               <Section icon="albums-outline" title={t('clients.work.title')}>
-                {job && <JobRow job={job} subtitle={windowOf(job)} />}
+                {jobs.map(job => (
+                  <JobRow key={job.id} job={job} subtitle={windowOf(job)} />
+                ))}
                 {request && <RequestRow request={request} />}
               </Section>
             )}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { RequestStatus } from '@vanclerk/core';
+import { standingJobOf, type RequestStatus } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { Button, Footer } from '../../../shared/components';
 import type { RequestActions } from '../hooks/useRequestActions';
@@ -13,7 +13,8 @@ export function RequestFooter({
 }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { job, reopen } = actions;
+  const { jobs, reopen } = actions;
+  const job = standingJobOf(jobs);
 
   if (job) {
     return (

@@ -1,5 +1,5 @@
 import { REQUEST_DEFAULTS, type NewRequest } from '@vanclerk/core';
-import { useCollection, useWrites, type Effect } from '../../../services/workspace';
+import { confirmingDraft, useCollection, useWrites } from '../../../services/workspace';
 import { usePlace } from '../../clients';
 
 /** Saves a new request, with the client and site that it may bring. */
@@ -9,7 +9,7 @@ export function useCreateRequest() {
   const clients = useCollection('clients');
   const sites = useCollection('sites');
 
-  return (input: NewRequest, more: Effect[] = []) => {
+  return (input: NewRequest) => {
     const { body, values, also } = place.preview(input);
     const preview = {
       ...REQUEST_DEFAULTS,
@@ -17,6 +17,9 @@ export function useCreateRequest() {
       enteredName: (input.client ?? clients.get(values.clientId))?.name ?? '',
       enteredAddress: (input.site ?? sites.get(values.siteId))?.address ?? '',
     };
-    return writes.create('requests', body, { preview, also: [...also, ...more] });
+    return writes.create('requests', body, {
+      preview,
+      also: [...also, ...confirmingDraft(input.draftId)],
+    });
   };
 }

@@ -18,11 +18,11 @@ export function useRequestActions(request: ServiceRequest) {
     quote => quote.createdAt,
     'descending',
   );
-  const [job] = useCollection('jobs').where('requestId', requestId);
+  const jobs = useCollection('jobs').where('requestId', requestId);
   const accepted = quotes.find(({ status }) => status === 'accepted');
 
   function setStatus(wanted: 'new' | 'closed') {
-    const outcome = { hasQuote: quotes.length > 0, hasJob: Boolean(job) };
+    const outcome = { hasQuote: quotes.length > 0, hasJob: jobs.length > 0 };
     return writes.update(
       'requests',
       request,
@@ -33,7 +33,7 @@ export function useRequestActions(request: ServiceRequest) {
 
   return {
     quotes,
-    job,
+    jobs,
     close: useAction(async () => setStatus('closed')),
     reopen: useAction(async () => setStatus('new')),
     remove: useAction(async () => {

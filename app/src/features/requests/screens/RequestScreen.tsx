@@ -37,7 +37,7 @@ function RequestDetail({ request }: { request: ServiceRequest }) {
   const { clientOf } = useRequestWords();
   const { windowOf } = useJobWords();
   const actions = useRequestActions(request);
-  const { quotes, job } = actions;
+  const { quotes, jobs } = actions;
 
   const headerActions = isOffice && (
     <>
@@ -87,11 +87,13 @@ function RequestDetail({ request }: { request: ServiceRequest }) {
               entered={{ name: request.enteredName, address: request.enteredAddress }}
             />
             <Section icon="albums-outline" title={t('clients.work.title')}>
-              {job && <JobRow job={job} subtitle={windowOf(job)} />}
+              {jobs.map(job => (
+                <JobRow key={job.id} job={job} subtitle={windowOf(job)} />
+              ))}
               {quotes.map(quote => (
                 <QuoteRow key={quote.id} quote={quote} />
               ))}
-              {!job && quotes.length === 0 && (
+              {jobs.length + quotes.length === 0 && (
                 <Text tone="muted">
                   {t(isOffice ? 'requests.noWork' : 'requests.withTheOffice')}
                 </Text>

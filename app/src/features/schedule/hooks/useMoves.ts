@@ -5,7 +5,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { useToast } from '../../../shared/components';
-import { useErrorText } from '../../../shared/hooks/useErrorText';
+import { useShowError } from '../../../shared/hooks/useShowError';
 import { useJobWrites } from '../../jobs';
 import type { Dragged, Slot, Target } from '../drag/drag';
 
@@ -16,12 +16,11 @@ export function useMoves() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const toast = useToast();
-  const textOf = useErrorText();
+  const showError = useShowError();
   const writes = useJobWrites();
   const jobs = useCollection('jobs');
   const latest = useRef(jobs);
   useEffect(() => void (latest.current = jobs), [jobs]);
-  const showError = (error: unknown) => toast(textOf(error).message, { tone: 'error' });
 
   function offerUndo(before: Job) {
     const undo = () =>

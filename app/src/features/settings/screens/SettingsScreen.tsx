@@ -33,12 +33,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         {
           label: t('navigation.sections.Clients'),
           icon: 'people-outline',
-          onPress: () => navigation.navigate('Import', { kind: 'clients' }),
+          onPress: () => navigation.navigate('ImportClients'),
         },
         {
           label: t('settings.import.priceList'),
           icon: 'cube-outline',
-          onPress: () => navigation.navigate('Import', { kind: 'parts' }),
+          onPress: () => navigation.navigate('ImportParts'),
         },
       ]}
       renderTrigger={open => (

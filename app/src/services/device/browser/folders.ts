@@ -1,6 +1,6 @@
 import { clear, createStore, del, get, set } from 'idb-keyval';
 import type { FileFolder } from '../storage';
-import { bytesOf } from './pickedFiles';
+import { bytesOf, toPickedFile } from './pickedFiles';
 
 /** Bytes and no Blob, which Safari can't store in a private window. */
 interface StoredFile {
@@ -46,6 +46,11 @@ function createFolder(folderName: string): FileFolder {
       const uri = uris.get(key) ?? URL.createObjectURL(new Blob([file.bytes], { type: file.type }));
       uris.set(key, uri);
       return uri;
+    },
+
+    async open({ key, name, mime }) {
+      const file = await get<StoredFile>(key, store);
+      return file ? toPickedFile(new File([file.bytes], name, { type: mime })) : null;
     },
 
     async appendTo(form, field, { key, name, mime }) {

@@ -1,6 +1,6 @@
 import { DocumentDirectoryPath, exists } from '@dr.pogodin/react-native-fs';
 import type { FileFolder } from '../storage';
-import { uriOfPath } from './paths';
+import { locate, uriOfPath } from './paths';
 import { copyWhole, downloadWhole, removeIfThere } from './wholeFiles';
 
 declare global {
@@ -21,6 +21,10 @@ export function openFolder(folderName: string): FileFolder {
     keep: (key, file) => copyWhole(file.uri, pathOfKey(key)),
     download: (key, url) => downloadWhole(url, pathOfKey(key)),
     uriOf,
+    async open({ key, name, mime }) {
+      const uri = await uriOf(key);
+      return uri ? { ...(await locate(uri)), name, mime } : null;
+    },
     async appendTo(form, field, { key, name, mime }) {
       const uri = await uriOf(key);
       // `fetch` would report a missing file as a network failure, which the queue retries for ever.

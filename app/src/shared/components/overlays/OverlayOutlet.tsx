@@ -1,9 +1,10 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useId } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '../../../theme';
 import { useProvided } from '../../hooks/useProvided';
 import { ConfirmDialog } from './ConfirmDialog';
-import { OverlayStateContext } from './OverlayContext';
+import { OverlayActionsContext, OverlayStateContext } from './OverlayContext';
 import { Toast } from './Toast';
 
 const TAB_BAR_ROOM = 72;
@@ -19,18 +20,28 @@ export function OverlayOutlet({ sheet }: { sheet?: string }) {
   if (sheet !== topSheet) {
     return null;
   }
+  // iOS lays its keyboard over the foot of the app.
+  const isAtTop = sheet || Keyboard.isVisible();
   const bottom = Math.max(clearance, insets.bottom + TAB_BAR_ROOM) + spacing.md;
   return (
     <>
       <View
         aria-live="polite"
-        style={[styles.toasts, sheet ? { top: insets.top + spacing.md } : { bottom }]}
+        style={[styles.toasts, isAtTop ? { top: insets.top + spacing.md } : { bottom }]}
       >
         {toast && <Toast key={toast.id} {...toast} />}
       </View>
       {question && <ConfirmDialog key={question.id} {...question} />}
     </>
   );
+}
+
+/** Goes last inside every modal. */
+export function ModalOutlet() {
+  const id = useId();
+  const { addSheet } = useProvided(OverlayActionsContext);
+  useEffect(() => addSheet(id), [addSheet, id]);
+  return <OverlayOutlet sheet={id} />;
 }
 
 const styles = StyleSheet.create({

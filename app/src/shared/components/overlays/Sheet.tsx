@@ -1,18 +1,16 @@
-import { useEffect, useId, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, spacing } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useEased } from '../../hooks/useMotion';
-import { useProvided } from '../../hooks/useProvided';
 import { useFrameStyle } from '../layout/frame';
 import { IconButton } from '../ui/IconButton';
 import { Row, Stack } from '../ui/Stack';
 import { Text, TextSlot } from '../ui/Text';
 import { Layer } from './Layer';
-import { OverlayActionsContext } from './OverlayContext';
-import { OverlayOutlet } from './OverlayOutlet';
+import { ModalOutlet } from './OverlayOutlet';
 import { usePullDown } from './usePullDown';
 
 export interface SheetProps {
@@ -60,9 +58,6 @@ function SheetPanel({
   const frame = useFrameStyle();
   const rise = useEased(0, isWide ? spacing.md : 160);
   const pull = usePullDown(onClose);
-  const id = useId();
-  const { addSheet } = useProvided(OverlayActionsContext);
-  useEffect(() => addSheet(id), [addSheet, id]);
 
   return (
     <>
@@ -115,7 +110,7 @@ function SheetPanel({
           {footer}
         </Animated.View>
       </View>
-      <OverlayOutlet sheet={id} />
+      <ModalOutlet />
     </>
   );
 }

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { useDevice, type PickedFile } from '../../../../services/device';
 import { Icon, Text, Touchable } from '../../../../shared/components';
 import { useAction } from '../../../../shared/hooks/useAction';
+import { useDroppedFiles } from '../../../../shared/hooks/useDroppedFiles';
 import { colors, radii, spacing } from '../../../../theme';
-import { useDroppedFiles } from '../../hooks/useDroppedFiles';
 import { useNewDrafts } from '../../hooks/useNewDrafts';
 
 /** Files dropped or pasted anywhere on its screen become drafts. */

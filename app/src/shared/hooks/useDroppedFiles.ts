@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { useDevice, type PickedFile } from '../../../services/device';
+import { useDevice, type PickedFile } from '../../services/device';
 
 /** Takes the files that are dropped or pasted on the screen in view. True while some hover over it. */
 export function useDroppedFiles(take: (files: PickedFile[]) => unknown): boolean {

@@ -1,0 +1,1 @@
+export const IMPORT_SCREENS = { clients: 'ImportClients', parts: 'ImportParts' } as const;
