@@ -60,7 +60,9 @@ export function createMemoryStorage({ readFile = async (file): Promise<any> => f
           open: ({ key, ...file }) =>
             area(name).has(key) ? { ...file, uri: `memory://${name}/${key}`, size: 1 } : null,
           appendTo: (form, field, file) =>
-            form.append(field, new Blob([area(name).get(file.key)]), file.name),
+            area(name).has(file.key)
+              ? form.append(field, new Blob([area(name).get(file.key)]), file.name)
+              : Promise.reject(new Error('No such file')),
           remove: key => area(name).delete(key),
           clear: () => area(name).clear(),
         }),

@@ -124,3 +124,36 @@ test('a job deleted while a phone edits it stays deleted; the member is told, an
   expect((await admin.get('/jobs')).items).toEqual([]);
   expect(await app.shows('expenses')).toMatchObject([{ jobId: null }]);
 });
+
+test('a whole visit made while unassigned keeps its note and expense, however many steps are refused', async () => {
+  const { admin, jobId, phone, app } = await start();
+  phone.isOffline = true;
+  await admin.patch(`/jobs/${jobId}`, { assigneeIds: [] });
+  await change(app, { status: 'en_route' });
+  await change(app, { status: 'in_progress' });
+  await add(app, 'jobNotes', { jobId, text: 'From the van' });
+  await app.addExpense({ jobId });
+
+  phone.isOffline = false;
+  await app.settle(2);
+  await app.sync.drop(app.sync.queue.entries[0]);
+
+  expect(app.sync.queue.entries).toEqual([]);
+  expect(await notesOn(admin)).toEqual(['Earlier', 'From the van']);
+  expect((await admin.get('/expenses')).items).toMatchObject([{ jobId }]);
+});
+
+test('removing a line that is gone is done, and removing one that is only out of sight is refused', async () => {
+  const { admin, technician, jobId, partId, phone, app } = await start();
+  const gone = await technician.post('/job-lines', { jobId, partId });
+  const kept = await technician.post('/job-lines', { jobId, description: 'Sealant' });
+  phone.isOffline = true;
+  await app.writes.remove('jobLines', gone);
+  await app.writes.remove('jobLines', kept);
+  await admin.delete(`/job-lines/${gone.id}`);
+  await admin.patch(`/jobs/${jobId}`, { assigneeIds: [] });
+
+  phone.isOffline = false;
+
+  expect(await refusalsOn(app)).toEqual([['Sealant', 'not_found']]);
+});

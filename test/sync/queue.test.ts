@@ -178,3 +178,21 @@ test('two tabs share one queue, and nothing is lost or sent twice', async () => 
     expect(vendors).toEqual(['A', 'B', 'C', 'D']);
   }
 });
+
+test.each([401, 403, 404])(
+  'a proxy’s %i page neither settles a write nor ends the session',
+  async status => {
+    const { admin, phone, app } = await start();
+    await app.addExpense();
+    let tries = 0;
+    phone.network = async (request, pass) => {
+      tries += Number(request.startsWith('DELETE'));
+      return tries < 9 ? new Response('<h1>Sorry</h1>', { status }) : pass();
+    };
+
+    await app.writes.remove('expenses', (await app.shows('expenses'))[0]);
+    await app.settle();
+
+    expect(await vendorsOnServer(admin)).toEqual([]);
+  },
+);

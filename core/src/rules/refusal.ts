@@ -18,6 +18,7 @@ export const REFUSAL_STATUS = {
   forbidden: 403,
   not_a_member: 403,
   not_found: 404,
+  already_deleted: 404,
   conflict: 409,
   too_large: 413,
   invalid: 422,

@@ -1,5 +1,5 @@
 import { errorBodySchema, i18n } from '@vanclerk/core';
-import { ApiError, Unreachable } from './errors';
+import { ApiError, unexplained, Unreachable } from './errors';
 
 const TIMEOUT_MS = 20_000;
 const UPLOAD_TIMEOUT_MS = 300_000;
@@ -27,10 +27,9 @@ async function errorIn(response: Response): Promise<ApiError> {
   if (!body && GATEWAY_STATUSES.includes(response.status)) {
     throw new Unreachable();
   }
-  return new ApiError(
-    response.status,
-    body?.error ?? { code: 'unknown', message: i18n.t('errors.server') },
-  );
+  return body
+    ? new ApiError(response.status, body.error)
+    : unexplained(response.status, i18n.t('errors.server'));
 }
 
 export function createHttp({ serverUrl, fetch, onContact }: HttpOptions): Send {

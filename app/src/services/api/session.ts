@@ -1,7 +1,7 @@
 import { i18n, type Account, type SignedIn, type Tokens, type Verification } from '@vanclerk/core';
 import { createStore } from 'zustand/vanilla';
 import type { DeviceStorage } from '../device/storage';
-import { ApiError, hasStatus } from './errors';
+import { ApiError, hasStatus, isVerdict } from './errors';
 import type { ApiRequest, Send } from './http';
 
 /** A signed-in person, and the business that they last had open. */
@@ -97,7 +97,7 @@ export class Session {
       const body = { refreshToken: current.refreshToken };
       return this.http<Tokens>({ method: 'POST', path: '/auth/refresh', body }).then(
         tokens => ({ ...current, ...tokens }),
-        error => (hasStatus(error, 401) ? null : Promise.reject(error)),
+        error => (hasStatus(error, 401) && isVerdict(error) ? null : Promise.reject(error)),
       );
     });
   }

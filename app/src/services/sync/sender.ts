@@ -1,7 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
-import { ApiError } from '../api/errors';
+import { i18n } from '@vanclerk/core';
+import { ApiError, isVerdict, unexplained } from '../api/errors';
 import type { Send } from '../api/http';
-import { firstSendable, waitsFor } from './dependencies';
+import { firstSendable, follows } from './dependencies';
 import { inState, isUpload, withIdReplaced, type Entry } from './entry';
 import type { MemberStorage } from './memberStorage';
 import type { Queue } from './queue';
@@ -79,7 +80,7 @@ export class Sender {
     for (let entry = nextDue(); entry && !this.isStopped; entry = nextDue()) {
       await this.deliver(entry);
       // It may have been what an entry in the other lane was waiting for.
-      if (firstSendable(queue.entries, other => !LANES[lane](other) && waitsFor(other, entry))) {
+      if (firstSendable(queue.entries, other => !LANES[lane](other) && follows(other, entry))) {
         void this.wake();
       }
     }
@@ -98,7 +99,7 @@ export class Sender {
       if (!(error instanceof ApiError) || isPassing(error)) {
         throw error;
       }
-      return error.status >= 500 ? this.countFailure(entry, error) : this.refuse(entry, error);
+      return isVerdict(error) ? this.refuse(entry, error) : this.countFailure(entry, error);
     }
     return this.accept(entry, saved?.id);
   }
@@ -107,7 +108,10 @@ export class Sender {
     const form = new FormData();
     Object.entries(body).forEach(([name, value]) => form.append(name, String(value ?? '')));
     for (const file of files) {
-      await this.options.storage.unsentFiles.appendTo(form, 'file', file);
+      // Counted as a failure, or a file that is gone would hold up every later upload for good.
+      await this.options.storage.unsentFiles
+        .appendTo(form, 'file', file)
+        .catch(() => Promise.reject(unexplained(500, i18n.t('errors.fileGone'))));
     }
     return form;
   }
@@ -126,7 +130,7 @@ export class Sender {
 
   private refuse(entry: Entry, error: ApiError): Promise<void> {
     const { queue, offerRefusal } = this.options;
-    if (entry.method === 'DELETE' && error.status === 404) {
+    if (error.body.code === 'already_deleted') {
       return this.accept(entry);
     }
     if (offerRefusal(entry, error)) {
