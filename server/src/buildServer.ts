@@ -5,6 +5,7 @@ import { Store } from './database/store';
 import { features } from './features';
 import { requireMember, requireSession } from './plugins/authentication';
 import { browserApp } from './plugins/browserApp';
+import { closing } from './plugins/closing';
 import { BODY_MEGABYTES, errors } from './plugins/errors';
 import { protection } from './plugins/protection';
 import { schemas } from './plugins/schemas';
@@ -30,7 +31,7 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
   app.decorate('services', { ...parts, database: new Store(sequelize), log: app.log });
   app.addHook('onClose', () => sequelize.close());
 
-  await app.register(errors).register(protection).register(schemas);
+  await app.register(errors).register(protection).register(schemas).register(closing);
   await app.register(browserApp, { prefix: '/app' });
   app.get('/', { schema: { hide: true } }, (_request, reply) => reply.redirect('/app/'));
   app.get(

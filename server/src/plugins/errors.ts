@@ -12,11 +12,14 @@ import {
 } from '@vanclerk/core';
 import type { FastifyError, FastifyRequest } from 'fastify';
 import plugin from 'fastify-plugin';
-import { ConnectionError, ForeignKeyConstraintError, UniqueConstraintError } from 'sequelize';
+import { ForeignKeyConstraintError, UniqueConstraintError } from 'sequelize';
+import { isOutage } from '../database/connect';
 import { openBusiness } from '../records/context';
 
 /** Room for 500 lines, twice over for a write that also carries what was shown. */
 export const BODY_MEGABYTES = 4;
+
+const MOST_FIELDS_NAMED = 1000;
 
 function refusalFor(error: FastifyError): Refusal | null {
   if (error instanceof Refusal) {
@@ -28,7 +31,7 @@ function refusalFor(error: FastifyError): Refusal | null {
   if (error instanceof ForeignKeyConstraintError) {
     return invalid('id', 'validation.inUse');
   }
-  if (error instanceof ConnectionError) {
+  if (isOutage(error)) {
     return new Refusal('unavailable', 'errors.unavailable');
   }
   if (error.code === 'ENOSPC' || error.code === 'EDQUOT') {
@@ -60,10 +63,9 @@ async function bodyFor(
   { code, problem, details }: Refusal,
 ): Promise<ErrorBody> {
   const fields = await Promise.all(
-    Object.entries(details.fields ?? {}).map(async ([name, one]) => [
-      name,
-      await wordsFor(request, one),
-    ]),
+    Object.entries(details.fields ?? {})
+      .slice(0, MOST_FIELDS_NAMED)
+      .map(async ([name, one]) => [name, await wordsFor(request, one)]),
   );
   return {
     error: {

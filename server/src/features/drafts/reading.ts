@@ -69,7 +69,7 @@ export const readDraft: Task<{ businessId: string; draftId: string }> = {
   },
 };
 
-/** The queue keeps a killed worker's task locked for hours. Its draft must not wait that long. */
+/** For a reading that hangs, or whose task has used up its tries. */
 export const failLostReadings: Task<unknown> = {
   name: 'fail_lost_readings',
   schedule: '* * * * *',
