@@ -15,7 +15,13 @@ const hasDecimals = (most: number) => (value: number) => Big(value).round(most).
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
 const storable = (typed: string) => typed.replace(/[\0\ud800-\udfff]/gu, '').normalize();
 
-export const text = (maxLength: number) => z.string().overwrite(storable).trim().max(maxLength);
+// Normalising megabytes of combining marks takes minutes, so what is far too long stays as it is.
+export const text = (maxLength: number) =>
+  z
+    .string()
+    .trim()
+    .overwrite(typed => (typed.length > 2 * maxLength ? typed : storable(typed).trim()))
+    .max(maxLength, { abort: true });
 
 /** A field that may be left empty. A form's empty string is stored as null. */
 export const orEmpty = <Schema extends z.ZodType<string, string>>(schema: Schema) =>

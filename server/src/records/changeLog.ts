@@ -1,4 +1,5 @@
-import { column, type Table } from '../database/table';
+import { COLLECTION_NAMES, invalid } from '@vanclerk/core';
+import { column, type Identified, type Table } from '../database/table';
 import type { BusinessContext } from './context';
 import { ownedColumns, type Owned, type Resource } from './resource';
 
@@ -68,4 +69,26 @@ export async function wasDeleted<Row extends Owned>(
     { collection, id },
   );
   return found.length > 0;
+}
+
+/**
+ * Refuses a field such as `jobId` that names a record which the business never had, also where
+ * nothing else looks at it. Beside a `client`, a `clientId` is the id that the new one is to get.
+ */
+export async function assertKnownIds({ store }: BusinessContext, input: Record<string, unknown>) {
+  const named = Object.entries(input)
+    .filter(([name, value]) => value && /Ids?$/.test(name) && !input[name.replace(/Ids?$/, '')])
+    .flatMap(([name, value]) => [value].flat().map(id => ({ name, id })));
+  if (named.length === 0) {
+    return;
+  }
+  const known = await store.query<Identified>(
+    `SELECT record_id AS id FROM changes
+     WHERE business_id = $businessId AND collection = ANY ($collections) AND record_id = ANY ($ids)`,
+    { collections: COLLECTION_NAMES, ids: named.map(({ id }) => id) },
+  );
+  const stranger = named.find(({ id }) => !known.some(record => record.id === id));
+  if (stranger) {
+    throw invalid(stranger.name, 'validation.unknownRecord');
+  }
 }

@@ -12,6 +12,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Where } from '../database/store';
 import type { Identified } from '../database/table';
+import { assertKnownIds, wasDeleted } from './changeLog';
 import { readAs, type MemberContext } from './context';
 import { listPage, pageQuerySchema } from './paging';
 import type { Owned, Resource } from './resource';
@@ -108,6 +109,7 @@ export function recordRoutes<Row extends Owned>(
         assertCan(request.member.role, read);
         const query = request.query as z.output<Query> & z.output<typeof pageQuerySchema>;
         const context = await readAs(app.services, request.member);
+        await assertKnownIds(context, query);
         const where = await filter?.where(query, context);
         const { rows, nextCursor } = await listPage(context, resource, query, where);
         return { items: await presentAll(context, rows), nextCursor };
@@ -134,9 +136,11 @@ export function recordRoutes<Row extends Owned>(
         { schema: { tags, body, response: { 201: record } } },
         async (request, reply) => {
           const input = request.body as z.output<Body>;
-          const id = await writeAsMember(request, permission, context => {
+          const id = await writeAsMember(request, permission, async context => {
             assertMaySet(context.member.role, collection, input);
-            return create(context, input);
+            const created = await create(context, input);
+            await assertKnownIds(context, input);
+            return created;
           });
           return answer(reply, id, 201);
         },
@@ -165,6 +169,10 @@ export function recordRoutes<Row extends Owned>(
       const one = { tags, params: idParamsSchema, response: { 204: z.undefined() } };
       app.delete(`${path}/:id`, { schema: one }, async (request, reply) => {
         await writeAsMember(request, permission, async context => {
+          // A device takes this for done, which a record that is only out of its sight is not.
+          if (await wasDeleted(context, resource, idOf(request))) {
+            throw new Refusal('already_deleted', 'errors.notFound');
+          }
           const row = await getVisible(context, resource, idOf(request));
           await remove(context, row);
           return row;
