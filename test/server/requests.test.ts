@@ -87,7 +87,10 @@ describe('a technician', () => {
       sites: { records: [], dropped: [siteId] },
     });
     await refusal(404, technician.request('GET', `/clients/${clientId}`));
+    await admin.patch(`/requests/${id}`, { description: 'Ask for a deposit' });
+    await admin.patch(`/requests/${id}`, { status: 'closed' });
     expect(await technician.get(`/requests/${id}`)).toMatchObject({
+      description: CALL.description,
       enteredName: 'Grace Lee',
       enteredAddress: '218 Alder Street',
     });

@@ -8,6 +8,7 @@ CREATE TABLE requests (
   description text NOT NULL,
   preferred_date date,
   order_reference text,
+  as_entered jsonb,
   attachment_id uuid,
   status text NOT NULL,
   created_by uuid NOT NULL,

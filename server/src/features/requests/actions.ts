@@ -1,6 +1,7 @@
 import {
   chosenRequestStatus,
   invalid,
+  pick,
   REQUEST_DEFAULTS,
   type NewRequest,
   type RequestPatch,
@@ -13,7 +14,7 @@ import { withPlace } from '../clients/place';
 import { confirmDraft } from '../drafts/confirm';
 import { jobs } from '../jobs/model';
 import { quotes } from '../quotes/model';
-import { requests, type RequestRow } from './model';
+import { ENTERED_FIELDS, requests, type RequestRow } from './model';
 import { outcomeOf } from './status';
 
 /** A technician sees the client and site that they entered only while their request names them. */
@@ -64,6 +65,7 @@ export async function updateRequest(
   }
   return context.store.update(requests, request.id, {
     ...changes,
+    asEntered: request.asEntered ?? pick(request, ENTERED_FIELDS),
     status: chosenRequestStatus(status, outcome),
   });
 }
