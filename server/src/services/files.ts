@@ -1,4 +1,4 @@
-import { mkdir, readdir, readFile, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, readFile, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 import writeFileAtomic from 'write-file-atomic';
 
@@ -16,12 +16,20 @@ export interface FileStore {
 const nullIfMissing = (error: NodeJS.ErrnoException) =>
   error.code === 'ENOENT' ? null : Promise.reject(error);
 
+/** Until its folder is flushed too, a power cut can take a new file's name away. */
+async function flushFolder(folder: string): Promise<void> {
+  const handle = await open(folder);
+  await handle.sync().finally(() => handle.close());
+}
+
 export function createDiskFiles(folder: string): FileStore {
   const pathOf = (key: string) => path.join(folder, key);
   return {
     async write(key, bytes) {
       await mkdir(path.dirname(pathOf(key)), { recursive: true });
       await writeFileAtomic(pathOf(key), Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length));
+      // Not every system can flush a folder.
+      await flushFolder(path.dirname(pathOf(key))).catch(() => {});
     },
     read: key => readFile(pathOf(key)).catch(nullIfMissing),
     async list(key, unchangedSince) {

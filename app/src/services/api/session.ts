@@ -105,7 +105,9 @@ export class Session {
   private change(next: (current: Identity | null) => Identity | null | Promise<Identity | null>) {
     const { secrets, instances } = this.device;
     return instances.exclusively('session', async () => {
-      const identity = await next(await this.load().catch(() => null));
+      // A keychain that can't be read just now is no reason to sign anyone out.
+      const current = await this.load().catch(() => this.state.getState().identity ?? null);
+      const identity = await next(current);
       await (identity ? secrets.write(JSON.stringify(identity)) : secrets.clear());
       this.state.setState({ identity });
       instances.announce('session');
