@@ -99,6 +99,8 @@ function buildFormat(region: Region) {
     /** 1250.00, for an input or a spreadsheet. */
     plainAmount: moneyFormat(currency => ({ useGrouping: false, ...decimalsOf(currency) })),
     quantity: (quantity: number) => plain.format(quantity),
+    /** 1.5 for 90 minutes. */
+    hours: (minutes: number) => plain.format(Number((minutes / 60).toFixed(2))),
     /** 14.975% for the rate 0.14975. */
     percent: (rate: number) => percent.format(rate),
     plainPercent: (rate: number) => plain.format(toPercent(rate)),

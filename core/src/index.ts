@@ -52,3 +52,4 @@ export * from './rules/validate';
 export * from './schedule';
 export * from './sortBy';
 export * from './text/fold';
+export * from './text/join';

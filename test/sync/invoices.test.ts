@@ -1,6 +1,7 @@
 import { booksOf } from '@vanclerk/app/src/features/invoices/books';
 import { invoiceWrites } from '@vanclerk/app/src/features/invoices/invoiceWrites';
 import { paymentWrites } from '@vanclerk/app/src/features/invoices/paymentWrites';
+import { issuedWith } from '@vanclerk/app/src/features/invoices/previews';
 import { effectsOn } from '@vanclerk/app/src/services/sync/collection';
 import { signInDirectly } from '@vanclerk/dev/caller';
 import { expect, test } from 'vitest';
@@ -53,7 +54,9 @@ test('offline, a job is invoiced, paid, corrected and refunded, and the server e
   const first = await on(null, ({ create }) => create());
   const discount = { description: 'Discount', qty: 1, unitPriceMinor: -870 };
   await on(first, ({ edit, invoice }) => edit(invoice, { lines: [...invoice.lines, discount] }));
-  await on(first, ({ markSent, invoice }) => markSent(invoice));
+  await on(first, ({ invoice, books }) =>
+    app.writes.act('invoices', invoice, 'mark-sent', { preview: issuedWith(invoice, [], books) }),
+  );
   await on(first, ({ pay, invoice }) => pay(invoice, CASH));
   await on(first, ({ reverse, invoice, books }) => reverse(invoice, books.paymentsOf(invoice)[0]));
   await on(first, ({ pay, invoice }) => pay(invoice, { ...CASH, amountMinor: 24200 }));

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import type { CalendarDate } from './calendar';
+import { addDays, type CalendarDate } from './calendar';
 
 // dayjs's timezone plugin is wrong on Hermes, so this module asks Intl directly.
 
@@ -60,6 +60,15 @@ export function fromWallClock(wall: WallClock, timeZone: string): Instant {
   const exact = [byEarlierOffset, byLaterOffset].find(at => at + offsetAt(at) === wanted);
   return new Date(exact ?? byEarlierOffset).toISOString();
 }
+
+/** From midnight to midnight in that zone, which isn't always whole days. The end is left out. */
+export const instantsOfPeriod = (
+  { from, to }: Record<'from' | 'to', CalendarDate>,
+  timeZone: string,
+) => ({
+  start: fromWallClock({ date: from, time: '00:00' }, timeZone),
+  end: fromWallClock({ date: addDays(to, 1), time: '00:00' }, timeZone),
+});
 
 export const shift = (
   instant: Instant | Date,

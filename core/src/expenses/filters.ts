@@ -1,5 +1,4 @@
-import { addDays, type CalendarDate } from '../dates/calendar';
-import { fromWallClock } from '../dates/zone';
+import type { CalendarDate } from '../dates/calendar';
 import type { Expense } from '../records/collections';
 import { invalid } from '../rules/refusal';
 import { isOwedToMember } from './rules';
@@ -16,12 +15,6 @@ export function checkDateRange({ from, to }: DateRange): void {
     throw invalid('to', 'expenses.rules.endBeforeStart');
   }
 }
-
-/** The instants between which a period's days lie for the business. The end is left out. */
-export const instantsOfPeriod = ({ from, to }: Required<DateRange>, timeZone: string) => ({
-  start: fromWallClock({ date: from, time: '00:00' }, timeZone),
-  end: fromWallClock({ date: addDays(to, 1), time: '00:00' }, timeZone),
-});
 
 /** What may still have to be done about an expense. */
 export const EXPENSE_STATES = {

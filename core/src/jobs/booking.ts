@@ -1,5 +1,12 @@
 import { addDays, type CalendarDate } from '../dates/calendar';
-import { fromWallClock, minutesBetween, shift, toWallClock, type Instant } from '../dates/zone';
+import {
+  fromWallClock,
+  instantsOfPeriod,
+  minutesBetween,
+  shift,
+  toWallClock,
+  type Instant,
+} from '../dates/zone';
 import type { Job } from '../records/collections';
 import { sortBy } from '../sortBy';
 import { isOpenJob } from './status';
@@ -56,11 +63,8 @@ export function suggestedStart(
   );
 }
 
-/** From midnight to midnight in that zone, which isn't always 24 hours. */
-export const dayWindow = (date: CalendarDate, timeZone: string): TimeWindow => ({
-  start: fromWallClock({ date, time: '00:00' }, timeZone),
-  end: fromWallClock({ date: addDays(date, 1), time: '00:00' }, timeZone),
-});
+export const dayWindow = (date: CalendarDate, timeZone: string): TimeWindow =>
+  instantsOfPeriod({ from: date, to: date }, timeZone);
 
 /** The jobs that take up some of that time, earliest first. A cancelled job takes up none. */
 export const jobsBetween = <Item extends Bookable>(

@@ -19,7 +19,6 @@ import { settingsScreens } from '../../features/settings/screens';
 import type { ScreenSpec } from '../../shared/navigation';
 
 const SCREENS: ScreenSpec[] = [
-  // One line a feature.
   ...attachmentScreens,
   ...attentionScreens,
   ...captureScreens,

@@ -1,6 +1,7 @@
 import {
   EXPENSE_DEFAULTS,
   fitTaxes,
+  foreignCurrencyOf,
   type Business,
   type Draft,
   type Expense,
@@ -69,13 +70,13 @@ export const valuesOfExpense = (expense: Expense) =>
 /** What was read. Amounts in another currency never pass for the business's own. */
 export function valuesOfDraft({ fields, docType }: Draft, business: Business): ExpenseValues {
   const isInvoice = docType === 'supplier_invoice';
-  const isForeign = fields.currency !== null && fields.currency !== business.currency;
+  const originalCurrency = foreignCurrencyOf({ fields, docType }, business.currency);
   return valuesOf({
     ...fields,
     docType: isInvoice ? docType : 'receipt',
     isPaid: isInvoice ? (fields.isPaid ?? false) : true,
-    ...(isForeign && {
-      originalCurrency: fields.currency,
+    ...(originalCurrency && {
+      originalCurrency,
       originalAmountMinor: fields.amountMinor,
       amountMinor: null,
       taxMinor: null,

@@ -13,7 +13,7 @@ import type { Writes } from '../../services/workspace';
 import type { Books } from './books';
 import { issuedWith, markingBilled, now, todayIn, voidedWith } from './previews';
 
-/** Nobody sends, or writes over, an invoice whose total they haven't seen. */
+/** Nobody writes over an invoice whose total they haven't seen. */
 const ifUnchanged = ['lines', 'taxRate'] as const;
 
 /** The changes to one job's invoices. Each runs the rules first, and so also works offline. */
@@ -56,14 +56,6 @@ export function invoiceWrites(writes: Writes, books: Books, memberId: string) {
       const also = markingBilled(books, { ...draft, ...preview });
       const wanted = { ...terms, lines: preview.lines };
       return writes.update('invoices', draft, wanted, { preview, also, ifUnchanged });
-    },
-
-    markSent(draft: Invoice) {
-      checkInvoiceMove(draft, 'sent');
-      checkSendable(draft);
-      const preview = { ...issuedWith(draft, [], books), sentAt: now() };
-      const also = markingBilled(books);
-      return writes.update('invoices', draft, { status: 'sent' }, { preview, also, ifUnchanged });
     },
 
     void(invoice: Invoice) {

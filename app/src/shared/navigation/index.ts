@@ -1,2 +1,3 @@
 export * from './MissingRecord';
+export * from './RecordScreen';
 export type * from './routes';

@@ -10,6 +10,7 @@ import {
 import { Queue } from '../../../services/sync/queue';
 import { useConfirm } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 
 async function countUnsent(storage: MemberStorage): Promise<number> {
   const queue = new Queue(storage);
@@ -53,18 +54,16 @@ export function useDeleteAccount() {
   const { t } = useTranslation();
   const session = useSession();
   const storages = useStorages();
-  const confirm = useConfirm();
 
-  return useAction(async () => {
-    const warning = {
+  return useDestructiveAction(
+    {
       title: t('accounts.deletion.title'),
       message: t('accounts.deletion.message'),
       confirmLabel: t('accounts.deletion.confirm'),
-      destructive: true,
-    };
-    if (await confirm(warning)) {
+    },
+    async () => {
       await session.send({ method: 'DELETE', path: '/account' });
       await leaveDevice(session, storages());
-    }
-  });
+    },
+  );
 }

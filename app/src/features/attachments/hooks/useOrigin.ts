@@ -1,4 +1,4 @@
-import { dateIn, type Attachment } from '@vanclerk/core';
+import { dateIn, PDF, type Attachment } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection, useToday } from '../../../services/workspace';
 import { useFormat } from '../../../shared/hooks/useFormat';
@@ -15,5 +15,5 @@ export function useOrigin(attachment: Attachment | undefined): string | undefine
   const { mime, createdAt } = attachment;
   const day = dateIn(createdAt, format.timeZone);
   const when = `${day === today ? t('common.today') : format.date(day)} ${format.time(createdAt)}`;
-  return t(`attachments.origin.${mime === 'application/pdf' ? 'pdf' : 'photo'}`, { name, when });
+  return t(`attachments.origin.${mime === PDF ? 'pdf' : 'photo'}`, { name, when });
 }

@@ -1,14 +1,8 @@
-import type { Attachment, AttachmentLinks } from '@vanclerk/core';
+import { extensionOf, PDF, type Attachment, type AttachmentLinks } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useIsOnline, useSend, useShareFile } from '../../../services/workspace';
 import { useAction } from '../../../shared/hooks/useAction';
-
-const EXTENSIONS: Record<string, string> = {
-  'application/pdf': 'pdf',
-  'image/png': 'png',
-  'image/webp': 'webp',
-};
 
 /** The button that hands a file over: a whole PDF, or the photo in view. */
 export function useShareAttachment(attachment: Attachment | undefined, page = 1) {
@@ -23,11 +17,11 @@ export function useShareAttachment(attachment: Attachment | undefined, page = 1)
     });
     // The server may have converted the photo, so the name that it came with can mislead.
     const stem = name.replace(/\.\w{3,4}$/, '');
-    const laterPhoto = mime !== 'application/pdf' && page > 1 && pageUrls[page - 1];
+    const laterPhoto = mime !== PDF && page > 1 && pageUrls[page - 1];
     await shareFile(
       laterPhoto
         ? { url: laterPhoto, mime: 'image/jpeg', name: `${stem}-${page}.jpg` }
-        : { url, mime, name: `${stem}.${EXTENSIONS[mime] ?? 'jpg'}` },
+        : { url, mime, name: `${stem}.${extensionOf(mime)}` },
     );
   });
 

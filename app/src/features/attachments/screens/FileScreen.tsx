@@ -1,3 +1,4 @@
+import { PDF } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCollection } from '../../../services/workspace';
@@ -21,9 +22,7 @@ export function FileScreen({ navigation, route: { params } }: ScreenProps<'File'
   }
   // A camera's file names say nothing.
   const title =
-    attachment.mime === 'application/pdf'
-      ? attachment.name
-      : t(`attachments.kinds.${attachment.kind}`);
+    attachment.mime === PDF ? attachment.name : t(`attachments.kinds.${attachment.kind}`);
   const actions = (
     <>
       <UploadBadge attachmentId={attachment.id} />

@@ -1,18 +1,11 @@
+import { joinFacts } from '@vanclerk/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { dependentsOf } from '../../../services/sync/dependencies';
 import { useQueue, useWorkspace, type Entry } from '../../../services/workspace';
-import {
-  Button,
-  Card,
-  IconTile,
-  Notice,
-  Row,
-  Stack,
-  Text,
-  useConfirm,
-} from '../../../shared/components';
+import { Button, Card, IconTile, Notice, Row, Stack, Text } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { Thumbnail } from '../../attachments';
 import { correctionsFor } from '../corrections';
@@ -21,25 +14,23 @@ import { FixSheet } from './FixSheet';
 export function RefusedWriteCard({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const confirm = useConfirm();
   const { sync } = useWorkspace();
   const dependents = useQueue(entries => dependentsOf(entry, entries));
   const [isFixing, setIsFixing] = useState(false);
   const [subject] = entry.effects;
 
   const nameOf = ({ effects: [{ collection }], title }: Entry) =>
-    [t(`sync.records.${collection}`), title].filter(Boolean).join(' · ');
+    joinFacts([t(`sync.records.${collection}`), title]);
 
   const retry = useAction(() => sync.retry(entry));
-  const drop = useAction(async () => {
-    const question = {
+  const drop = useDestructiveAction(
+    {
       title: t('sync.attention.dropTitle', { count: dependents.length + 1 }),
       message: t('sync.attention.dropMessage'),
       confirmLabel: t('common.discard'),
-      destructive: true,
-    };
-    return (await confirm(question)) && sync.drop(entry);
-  });
+    },
+    () => sync.drop(entry),
+  );
 
   return (
     <Card gap="md">

@@ -1,15 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import {
-  Button,
-  CountBadge,
-  Row,
-  Stack,
-  Text,
-  Touchable,
-  useConfirm,
-} from '../../../shared/components';
+import { Button, CountBadge, Row, Stack, Text, Touchable } from '../../../shared/components';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { colors, radii, spacing } from '../../../theme';
 import { Thumbnail } from '../../attachments';
 import type { Capture } from '../hooks/useCapture';
@@ -82,13 +75,11 @@ interface ShotProps {
 
 function Shot({ kind, number, onRemove, children }: ShotProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const title = t(`capture.remove.${kind}`, { number });
-  const ask = async () =>
-    (await confirm({ title, confirmLabel: t('common.remove'), destructive: true })) && onRemove();
+  const remove = useDestructiveAction({ title, confirmLabel: t('common.remove') }, onRemove);
 
   return (
-    <Touchable aria-label={title} style={styles.shot} onPress={ask}>
+    <Touchable aria-label={title} style={styles.shot} onPress={() => remove.run()}>
       <View style={styles.picture}>{children}</View>
       <View style={styles.number}>
         <CountBadge count={number} variant="white" size={20} />

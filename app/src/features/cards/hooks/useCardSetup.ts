@@ -2,16 +2,15 @@ import { useQuery } from '@tanstack/react-query';
 import { cardKeySchema, validate, type CardSetup } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '../../../services/workspace';
-import { useConfirm, useToast } from '../../../shared/components';
+import { useToast } from '../../../shared/components';
 import { useForm } from '../../../shared/forms';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 
 const path = '/card-setup';
 
 /** The key goes straight to the server, and never into the queue, which is stored on the device. */
 export function useCardSetup() {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const toast = useToast();
   const { send, sync } = useWorkspace();
   const setup = useQuery({ queryKey: [path], queryFn: () => send<CardSetup>({ path }) });
@@ -27,18 +26,17 @@ export function useCardSetup() {
       toast(t('cards.setup.saved'));
     });
 
-  const turnOff = useAction(async () => {
-    const question = {
+  const turnOff = useDestructiveAction(
+    {
       title: t('cards.off.title'),
       message: t('cards.off.message'),
       confirmLabel: t('cards.off.confirm'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
+    },
+    async () => {
       await send({ method: 'DELETE', path });
       await sync.catchUp();
-    }
-  });
+    },
+  );
 
   return { form, save, turnOff, lacksGateway: setup.data?.hasGateway === false };
 }

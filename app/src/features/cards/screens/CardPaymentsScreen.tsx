@@ -1,24 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useIsOnline } from '../../../services/workspace';
-import { Button, Header, Notice, Screen, Section, TextField } from '../../../shared/components';
+import { Button, Notice, Section, TextField } from '../../../shared/components';
 import { FormError } from '../../../shared/forms';
-import type { ScreenProps } from '../../../shared/navigation';
+import { RecordScreen } from '../../../shared/navigation';
 import { HowItWorks } from '../components/HowItWorks';
 import { useCardSetup } from '../hooks/useCardSetup';
 
-export function CardPaymentsScreen({ navigation }: ScreenProps<'CardPayments'>) {
+export function CardPaymentsScreen() {
   const { t } = useTranslation();
   const { takesCards } = useBusiness();
   const isOnline = useIsOnline();
   const { form, save, turnOff, lacksGateway } = useCardSetup();
 
   return (
-    <Screen
-      ground="white"
-      width="narrow"
-      flush
-      header={<Header title={t('settings.cards.title')} onBack={navigation.goBack} />}
-    >
+    <RecordScreen width="narrow" title={t('settings.cards.title')}>
       <Section icon="key-outline" title={t('cards.setup.account')} gap="md">
         {lacksGateway ? (
           <Notice tone="amber" message={t('cards.rules.noGateway')} />
@@ -61,6 +56,6 @@ export function CardPaymentsScreen({ navigation }: ScreenProps<'CardPayments'>) 
         )}
       </Section>
       <HowItWorks />
-    </Screen>
+    </RecordScreen>
   );
 }

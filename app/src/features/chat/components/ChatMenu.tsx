@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../../services/workspace';
-import {
-  ActionMenu,
-  HeaderAction,
-  Sheet,
-  useCloseThen,
-  useConfirm,
-} from '../../../shared/components';
-import { useAction } from '../../../shared/hooks/useAction';
+import { ActionMenu, HeaderAction, Sheet, useCloseThen } from '../../../shared/components';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { useHistoryEdits } from '../hooks/useHistory';
 import { Examples, type ExamplesProps } from './Examples';
@@ -18,21 +12,19 @@ export function ChatMenu({ hasHistory, jobId, onPick }: ExamplesProps & { hasHis
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isWide = useIsWide();
-  const confirm = useConfirm();
   const history = useHistoryEdits();
   const [showsExamples, setShowsExamples] = useState(false);
   const close = () => setShowsExamples(false);
   const { closeThen, onDismiss } = useCloseThen(close);
 
-  const { run: askToClear } = useAction(async () => {
-    const question = {
+  const { run: askToClear } = useDestructiveAction(
+    {
       title: t('chat.clear.title'),
       message: t('chat.clear.message'),
       confirmLabel: t('chat.clear.action'),
-      destructive: true,
-    };
-    return (await confirm(question)) && history.clear();
-  });
+    },
+    () => history.clear(),
+  );
   const clear = {
     icon: 'trash-outline',
     label: t('chat.clear.action'),

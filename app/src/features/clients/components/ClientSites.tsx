@@ -1,4 +1,4 @@
-import type { Site } from '@vanclerk/core';
+import { joinFacts, type Site } from '@vanclerk/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -48,7 +48,7 @@ export function ClientSites({ clientId }: { clientId: string }) {
 function SiteContact({ site: { contactName, contactPhone } }: { site: Site }) {
   const { t } = useTranslation();
   const { call } = useReachOut();
-  const contact = [contactName, contactPhone].filter(Boolean).join(' · ');
+  const contact = joinFacts([contactName, contactPhone]);
   return contact ? (
     <Row style={styles.contact}>
       <Text variant="small" tone="secondary" grow>

@@ -1,4 +1,4 @@
-import { splitAddress, type Site } from '@vanclerk/core';
+import { joinFacts, splitAddress, type Site } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { Button, IconTile, ListRow, type ListRowProps } from '../../../shared/components';
 import { useReachOut } from '../hooks/useReachOut';
@@ -16,7 +16,7 @@ export function SiteRow({ site, ...row }: SiteRowProps) {
     <ListRow
       leading={<IconTile icon="location-outline" tone="brand" />}
       title={street}
-      subtitle={[rest, site.access].filter(Boolean).join(' · ')}
+      subtitle={joinFacts([rest, site.access])}
       action={
         <Button
           variant="tinted"

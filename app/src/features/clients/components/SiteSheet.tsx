@@ -1,9 +1,9 @@
 import type { Site } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useWrites } from '../../../services/workspace';
-import { Button, FieldRow, Sheet, TextField, useConfirm } from '../../../shared/components';
+import { Button, FieldRow, Sheet, TextField } from '../../../shared/components';
 import { FormFooter, useAskToLeave } from '../../../shared/forms';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { useSiteForm } from '../hooks/useSiteForm';
 import { useWorkOf } from '../hooks/useWorkOf';
 
@@ -15,7 +15,6 @@ interface SiteSheetProps {
 
 export function SiteSheet({ clientId, site, onClose }: SiteSheetProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const writes = useWrites();
   const form = useSiteForm(clientId, site, onClose);
   const askToLeave = useAskToLeave(form);
@@ -23,18 +22,17 @@ export function SiteSheet({ clientId, site, onClose }: SiteSheetProps) {
   const hasWork = [...requests, ...quotes, ...jobs].some(({ siteId }) => siteId === site?.id);
   const optional = (label: string) => t('common.optional', { label });
 
-  const remove = useAction(async (unused: Site) => {
-    const question = {
+  const remove = useDestructiveAction(
+    {
       title: t('clients.site.deleteTitle'),
-      message: unused.address,
+      message: site?.address,
       confirmLabel: t('common.delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
+    },
+    async (unused: Site) => {
       await writes.remove('sites', unused);
       onClose();
-    }
-  });
+    },
+  );
 
   return (
     <Sheet

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Client } from '@vanclerk/core';
+import { joinFilled, type Client } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useWrites, type Effect } from '../../../services/workspace';
-import { useConfirm, useToast } from '../../../shared/components';
+import { useToast } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { useWorkOf } from './useWorkOf';
 
 const DELETED_WITH_CLIENT = ['requests', 'quotes', 'jobs'] as const;
@@ -11,7 +12,6 @@ const DELETED_WITH_CLIENT = ['requests', 'quotes', 'jobs'] as const;
 export function useClientActions(client: Client) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const toast = useToast();
   const writes = useWrites();
   const work = useWorkOf(client.id);
@@ -25,28 +25,27 @@ export function useClientActions(client: Client) {
       work.jobs.length > 0 && t('clients.delete.withJobs'),
       t('clients.delete.forGood'),
     ];
-    return sentences.filter(Boolean).join(' ');
+    return joinFilled(sentences, ' ');
   }
 
   return {
     hasInvoices: work.invoices.length > 0,
     archive: useAction(() => writes.update('clients', client, { archived: true })),
     restore: useAction(() => writes.update('clients', client, { archived: false })),
-    remove: useAction(async () => {
-      const question = {
+    remove: useDestructiveAction(
+      {
         title: t('clients.delete.title', { name: client.name }),
         message: whatGoesToo(),
         confirmLabel: t('clients.delete.action'),
-        destructive: true,
-      };
-      if (await confirm(question)) {
+      },
+      async () => {
         const also = DELETED_WITH_CLIENT.flatMap(collection =>
           work[collection].map(({ id }): Effect => ({ collection, id, kind: 'delete' })),
         );
         await writes.remove('clients', client, { also });
         toast(t('clients.delete.done'));
         navigation.goBack();
-      }
-    }),
+      },
+    ),
   };
 }

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { summaryOf, type Instant } from '@vanclerk/core';
+import { joinFacts, summaryOf, type Instant } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import type { ListRowProps } from '../../../shared/components';
+import { useDayWords } from '../../../shared/hooks/useDayWords';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { useShortDay } from '../../../shared/hooks/useShortDay';
-import { InvoiceBadge, useInvoices } from '../../invoices';
+import { InvoiceBadge } from '../../invoices';
 import { JobStatusBadge } from '../../jobs';
 import { QuoteBadge } from '../../quotes';
 import { RequestBadge } from '../../requests';
@@ -28,9 +28,8 @@ export function useWorkEntries(clientId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { money } = useFormat();
-  const dayOf = useShortDay();
-  const { requests, quotes, jobs } = useWorkOf(clientId);
-  const invoices = useInvoices().filter(invoice => invoice.clientId === clientId);
+  const { shortDayOf } = useDayWords();
+  const { requests, quotes, jobs, invoices } = useWorkOf(clientId);
 
   const entries = <Item extends Work>(
     kind: WorkKind,
@@ -44,7 +43,7 @@ export function useWorkEntries(clientId: string) {
       createdAt: item.createdAt,
       describe: () => ({
         title: `${t(`sync.records.${kind}`)} ${item.number ?? ''}`.trim(),
-        subtitle: [dayOf(item.start ?? item.createdAt), detailOf(item)].filter(Boolean).join(' · '),
+        subtitle: joinFacts([shortDayOf(item.start ?? item.createdAt), detailOf(item)]),
         titleTrailing: badgeOf(item),
         onPress: () => navigation.navigate(SCREENS[kind], { id: item.id }),
       }),

@@ -1,22 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
-import { LANGUAGE_NAMES, LANGUAGES, type Client } from '@vanclerk/core';
+import { LANGUAGE_NAMES, type Client } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useCollection } from '../../../services/workspace';
-import {
-  FieldRow,
-  Header,
-  Screen,
-  Section,
-  SelectField,
-  TextField,
-  useToast,
-} from '../../../shared/components';
+import { FieldRow, Section, SelectField, TextField, useToast } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
+import { LANGUAGE_OPTIONS } from '../../accounts';
 import { useClientForm } from '../hooks/useClientForm';
 import { useNamesakeHint } from '../hooks/useNamesakeHint';
-
-const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
 export function ClientFormScreen({ navigation, route: { params } }: ScreenProps<'ClientForm'>) {
   const { t } = useTranslation();
@@ -37,7 +27,6 @@ export function ClientFormScreen({ navigation, route: { params } }: ScreenProps<
 
 function ClientForm({ client, onSaved }: { client?: Client; onSaved(id: string): void }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { locale } = useBusiness();
   const form = useClientForm(client, onSaved);
   const namesakeHint = useNamesakeHint(client ? undefined : form.values.name);
@@ -45,13 +34,9 @@ function ClientForm({ client, onSaved }: { client?: Client; onSaved(id: string):
   useLeaveGuard(form);
 
   return (
-    <Screen
-      ground="white"
+    <RecordScreen
       width="narrow"
-      flush
-      header={
-        <Header title={t(client ? 'clients.edit' : 'clients.new')} onBack={navigation.goBack} />
-      }
+      title={t(client ? 'clients.edit' : 'clients.new')}
       footer={<FormFooter form={form} label={t('clients.save')} />}
     >
       <Section icon="person-outline" title={t('clients.contact')} gap="md">
@@ -133,6 +118,6 @@ function ClientForm({ client, onSaved }: { client?: Client; onSaved(id: string):
           hint={t('clients.fields.notesHint')}
         />
       </Section>
-    </Screen>
+    </RecordScreen>
   );
 }

@@ -7,13 +7,11 @@ import {
   Button,
   Columns,
   Footer,
-  Header,
   HeaderAction,
   Notice,
-  Screen,
 } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { ClientContact } from '../components/ClientContact';
 import { ClientDetails } from '../components/ClientDetails';
 import { ClientFigures } from '../components/ClientFigures';
@@ -80,10 +78,9 @@ function ClientDetail({ client }: { client: Client }) {
   );
 
   return (
-    <Screen
-      ground="white"
-      flush
-      header={<Header title={t('clients.client')} onBack={navigation.goBack} actions={actions} />}
+    <RecordScreen
+      title={t('clients.client')}
+      actions={actions}
       footer={
         <Footer>
           {isWide && isOffice && <Button {...newQuote} variant="secondary" />}
@@ -118,6 +115,6 @@ function ClientDetail({ client }: { client: Client }) {
         }
         right={<ClientWork clientId={clientId} />}
       />
-    </Screen>
+    </RecordScreen>
   );
 }

@@ -2,9 +2,9 @@ import { isUnderWay, type Mailing } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline, useQueue } from '../../../services/workspace';
 import { Notice } from '../../../shared/components';
+import { useDayWords } from '../../../shared/hooks/useDayWords';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useNow } from '../../../shared/hooks/useNow';
-import { useShortDay } from '../../../shared/hooks/useShortDay';
 
 interface MailingNoticeProps {
   recordId: string;
@@ -16,7 +16,7 @@ interface MailingNoticeProps {
 export function MailingNotice({ recordId, mailing, onRetry }: MailingNoticeProps) {
   const { t } = useTranslation();
   const { time } = useFormat();
-  const shortDay = useShortDay();
+  const { shortDayOf } = useDayWords();
   const isOnline = useIsOnline();
   const now = new Date(useNow(30_000)).toISOString();
   const onDevice = useQueue(entries =>
@@ -30,7 +30,7 @@ export function MailingNotice({ recordId, mailing, onRetry }: MailingNoticeProps
     );
   }
   if (state === 'sent') {
-    const when = `${shortDay(at)}, ${time(at)}`;
+    const when = `${shortDayOf(at)}, ${time(at)}`;
     return <Notice tone="green" title={t('delivery.state.sent', { to })} message={when} />;
   }
   if (onDevice?.state === 'waiting' && !isOnline) {

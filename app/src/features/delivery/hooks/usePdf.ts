@@ -1,4 +1,4 @@
-import { pathOf } from '@vanclerk/core';
+import { pathOf, PDF } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/device';
 import { onServer } from '../../../services/sync/images';
@@ -20,7 +20,7 @@ export function usePdf(record: Sendable) {
     const path = `${pathOf(collectionOf(record))}/${record.id}/pdf`;
     return send<{ url: string; name: string }>({ path });
   }
-  const handOver = async () => shareFile({ ...(await link()), mime: 'application/pdf' });
+  const handOver = async () => shareFile({ ...(await link()), mime: PDF });
   const sharing = useAction(handOver);
   const previewing = useAction(() =>
     device.openInBrowser(link().then(({ url }) => onServer(device.serverUrl, url))),

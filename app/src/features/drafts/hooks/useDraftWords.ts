@@ -1,4 +1,4 @@
-import { concernsOf, type Draft } from '@vanclerk/core';
+import { concernsOf, joinFacts, PDF, type Draft } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection, useMember } from '../../../services/workspace';
 import { useFormat } from '../../../shared/hooks/useFormat';
@@ -17,7 +17,7 @@ export function useDraftWords(draft: Draft, state: DraftState) {
   const job = useCollection('jobs').get(draft.fields.jobId);
   const { fields, docType, duplicate, failure } = draft;
   const isWorkOrder = docType === 'work_order';
-  const isPdf = source?.mime === 'application/pdf';
+  const isPdf = source?.mime === PDF;
   const pageCount = source?.pages.length ?? 1;
 
   function noteOf() {
@@ -56,7 +56,7 @@ export function useDraftWords(draft: Draft, state: DraftState) {
 
   return {
     title,
-    details: details.filter(Boolean).join(' · '),
+    details: joinFacts(details),
     amount: amount
       ? format.money(fields.isRefund ? -amount : amount, fields.currency ?? undefined)
       : undefined,

@@ -1,5 +1,6 @@
 import {
   field,
+  joinFilled,
   newJobSchema,
   newRequestSchema,
   placeOfWorkOrder,
@@ -19,9 +20,6 @@ import { useOutcome } from './useOutcome';
 import type { Review } from './useReview';
 
 const workOrderSchema = newJobSchema.required({ title: true });
-
-const joined = (separator: string, ...parts: (string | null | undefined)[]) =>
-  parts.filter(Boolean).join(separator);
 
 /** The known client and site that the work order names, and new ones where it names none. */
 function useFoundPlace(fields: DraftFields): PlaceValues {
@@ -56,17 +54,16 @@ export function useWorkOrderReview(review: Review) {
   const jobWrites = useJobWrites();
   const createRequest = useCreateRequest();
   const found = useFoundPlace(fields);
-  const contact = joined(', ', fields.contactName, fields.phone);
+  const contact = joinFilled([fields.contactName, fields.phone], ', ');
 
   const form = useForm({
     initial: {
       ...found,
       title: fields.title ?? '',
       // A known site keeps its own contact, so this order's goes with the instructions.
-      notes: joined(
+      notes: joinFilled(
+        [fields.description, contact && !found.site && t('drafts.order.contact', { contact })],
         '\n',
-        fields.description,
-        contact && !found.site ? t('drafts.order.contact', { contact }) : '',
       ),
       date: fields.date,
       number: fields.number,
@@ -83,7 +80,7 @@ export function useWorkOrderReview(review: Review) {
       return outcome === 'job'
         ? jobWrites.create({ ...input, title, notes })
         : createRequest(
-            validate(newRequestSchema, { ...input, description: joined('\n', title, notes) }),
+            validate(newRequestSchema, { ...input, description: joinFilled([title, notes], '\n') }),
           );
     },
     onSaved: useConfirmed(review),

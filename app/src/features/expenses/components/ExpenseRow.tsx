@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { shareOfJob, signedAmountOf, type Expense } from '@vanclerk/core';
+import { joinFacts, shareOfJob, signedAmountOf, type Expense } from '@vanclerk/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
@@ -56,7 +56,7 @@ export const ExpenseRow = memo(({ expense, position, jobId }: ExpenseRowProps) =
       position={position}
       leading={<ReceiptThumbnail attachmentId={expense.attachmentId} />}
       title={expense.vendor}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinFacts(facts)}
       {...(isCramped ? { titleTrailing: amount } : { trailing: amount })}
       onPress={() => navigation.navigate('Expense', { id: expense.id })}
     >

@@ -1,6 +1,7 @@
 import {
   identifiesRows,
   IMPORT_FIELDS,
+  joinFacts,
   type ImportField,
   type ImportPreview,
 } from '@vanclerk/core';
@@ -98,7 +99,7 @@ export function ColumnsStep({ header, preview, importing }: ColumnsStepProps) {
               )
             }
             title={(hasHeadings && title) || t('imports.columns.numbered', { number: index + 1 })}
-            subtitle={(hasHeadings ? examples : [title, ...examples]).filter(Boolean).join(' · ')}
+            subtitle={joinFacts(hasHeadings ? examples : [title, ...examples])}
             action={
               <View style={[styles.choice, isWide && styles.wideChoice]}>
                 <SelectField<ImportField>

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconTile, ListRow, Section, Text } from '../../../shared/components';
+import { useDayWords } from '../../../shared/hooks/useDayWords';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { useShortDay } from '../../../shared/hooks/useShortDay';
 import { useTeam } from '../../team';
 import type { OpenInvoice } from '../hooks/useInvoices';
 import { METHOD_ICONS } from '../methods';
@@ -13,7 +13,7 @@ import { PaymentDetailSheet } from './PaymentDetailSheet';
 function PaymentRow({ payment, onPress }: { payment: Payment; onPress(): void }) {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const dayOf = useShortDay();
+  const { shortDayOf } = useDayWords();
   const { firstNameOf } = useTeam();
   const { method, isRefund, reversedBy } = payment;
   const isIncome = !isRefund && !reversedBy;
@@ -32,7 +32,7 @@ function PaymentRow({ payment, onPress }: { payment: Payment; onPress(): void })
         <IconTile icon={METHOD_ICONS[method]} tone={isIncome ? 'green' : 'slate'} size={40} />
       }
       title={isRefund ? `${t('payments.refund.name')} · ${how}` : how}
-      subtitle={`${dayOf(payment.receivedAt)} · ${origin}`}
+      subtitle={`${shortDayOf(payment.receivedAt)} · ${origin}`}
       trailing={
         <Text
           variant="amount"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsPayment, balanceOf, type Invoice } from '@vanclerk/core';
+import { awaitsPayment, balanceOf, joinFacts, type Invoice } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, Text, type ListRowProps } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
@@ -25,7 +25,7 @@ export function InvoiceRow({ invoice, byNumber, ...row }: InvoiceRowProps) {
     <ListRow
       leading={<IconTile icon="document-text-outline" />}
       title={byNumber ? titleOf(invoice) : clientOf(invoice)}
-      subtitle={[!byNumber && numberOf(invoice), when].filter(Boolean).join(' · ')}
+      subtitle={joinFacts([!byNumber && numberOf(invoice), when])}
       trailing={
         <>
           <Text variant="amount">{money(invoice.totalMinor)}</Text>

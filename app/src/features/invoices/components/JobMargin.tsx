@@ -1,4 +1,4 @@
-import { marginOf, standingInvoices, type JobBooks } from '@vanclerk/core';
+import { joinFacts, marginOf, standingInvoices, type JobBooks } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { KeyValue, Section, Text, TotalBar } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
@@ -50,7 +50,7 @@ export function JobMargin({ books }: { books: JobBooks }) {
       <TotalBar
         tone={marginMinor < 0 ? 'red' : 'green'}
         label={t('invoices.margin.margin')}
-        detail={[rate, t('invoices.margin.beforeWages')].filter(Boolean).join(' · ')}
+        detail={joinFacts([rate, t('invoices.margin.beforeWages')])}
         value={money(marginMinor)}
       />
       {sums.partsWithoutCost > 0 && (

@@ -1,7 +1,7 @@
 import { signedAmountOf, type Payment } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
-import { Button, Footer, KeyValue, Sheet, useConfirm } from '../../../shared/components';
-import { useAction } from '../../../shared/hooks/useAction';
+import { Button, Footer, KeyValue, Sheet } from '../../../shared/components';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useTeam } from '../../team';
 
@@ -13,26 +13,24 @@ interface PaymentDetailSheetProps {
 
 export function PaymentDetailSheet({ payment, reverse, onClose }: PaymentDetailSheetProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const { money, dayOf } = useFormat();
   const { nameOf } = useTeam();
   const { method, reversedAt, reversedBy } = payment;
   const kind = payment.isRefund ? 'refund' : 'payment';
   const label = t(`payments.${kind}.reverse`);
 
-  const reversing = useAction(async () => {
-    const question = {
+  const reversing = useDestructiveAction(
+    {
       title: t(`payments.${kind}.reverseTitle`),
       message: t(method === 'card' ? 'payments.reversal.card' : 'payments.reversal.message'),
       confirmLabel: label,
       cancelLabel: t('payments.reversal.keep'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
+    },
+    async () => {
       await reverse();
       onClose();
-    }
-  });
+    },
+  );
 
   const facts = [
     ['payments.fields.amount', money(signedAmountOf(payment))],

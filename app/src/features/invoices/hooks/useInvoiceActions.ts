@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { checkSendable } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useToast, type MenuAction } from '../../../shared/components';
+import { useToast, type MenuAction } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import type { ScreenProps } from '../../../shared/navigation';
 import { useCardPayment } from '../../cards';
 import { usePdf } from '../../delivery';
@@ -12,7 +13,6 @@ import type { OpenInvoice } from './useInvoices';
 export function useInvoiceActions({ invoice, billing }: OpenInvoice) {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Invoice'>['navigation']>();
-  const confirm = useConfirm();
   const toast = useToast();
   const pdf = usePdf(invoice);
   const takeCard = useCardPayment(invoice);
@@ -22,19 +22,18 @@ export function useInvoiceActions({ invoice, billing }: OpenInvoice) {
     checkSendable(invoice);
     navigation.setParams({ sheet });
   });
-  const voiding = useAction(async () => {
-    const question = {
+  const voiding = useDestructiveAction(
+    {
       title: t('invoices.void.title'),
       message: t('invoices.void.message'),
       confirmLabel: t('invoices.void.action'),
       cancelLabel: t('invoices.void.keep'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
+    },
+    async () => {
       await billing.void(invoice);
       toast(t('invoices.void.done'));
-    }
-  });
+    },
+  );
 
   const edit = () => navigation.navigate('InvoiceForm', { id });
   const send: MenuAction = {

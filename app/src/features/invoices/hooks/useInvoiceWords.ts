@@ -1,15 +1,14 @@
-import type { CalendarDate, Invoice, InvoiceLine } from '@vanclerk/core';
+import { joinFacts, type Invoice, type InvoiceLine } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCollection, useToday } from '../../../services/workspace';
-import { useFormat } from '../../../shared/hooks/useFormat';
+import { useCollection } from '../../../services/workspace';
+import { useDayWords } from '../../../shared/hooks/useDayWords';
 import type { Books } from '../books';
 
 /** How an invoice is named wherever it shows. The functions keep their identity between draws. */
 export function useInvoiceWords() {
   const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
+  const { shortDate } = useDayWords();
   const clients = useCollection('clients');
   const jobs = useCollection('jobs');
 
@@ -23,16 +22,12 @@ export function useInvoiceWords() {
       titleOf: ({ number }: Invoice) =>
         number ? t('invoices.numbered', { number }) : t('invoices.unnumbered'),
       /** Grace Lee · J-0042 */
-      subjectOf: (invoice: Invoice) =>
-        [clientOf(invoice), jobOf(invoice)?.number].filter(Boolean).join(' · '),
-      shortDate: (date: CalendarDate) =>
-        format.date(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'medium'),
+      subjectOf: (invoice: Invoice) => joinFacts([clientOf(invoice), jobOf(invoice)?.number]),
+      shortDate,
       sourceOf({ source }: InvoiceLine, { expenses }: Books) {
         const vendor = expenses.find(({ id }) => id === source?.id)?.vendor;
-        return source
-          ? [t(`invoices.sources.${source.kind}`), vendor].filter(Boolean).join(' · ')
-          : undefined;
+        return source ? joinFacts([t(`invoices.sources.${source.kind}`), vendor]) : undefined;
       },
     };
-  }, [t, format, today, clients, jobs]);
+  }, [t, shortDate, clients, jobs]);
 }

@@ -3,14 +3,12 @@ import {
   Columns,
   DateField,
   FieldRow,
-  Header,
   Notice,
-  Screen,
   Section,
   useToast,
 } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { LineEditor, TaxRateField } from '../../lines';
 import { UnbilledNotice } from '../components/UnbilledNotice';
 import { useInvoiceForm } from '../hooks/useInvoiceForm';
@@ -40,16 +38,9 @@ function InvoiceEditor({ open, navigation }: ScreenProps<'InvoiceForm'> & { open
   useLeaveGuard(form);
 
   return (
-    <Screen
-      ground="white"
-      flush
-      header={
-        <Header
-          title={isCorrection ? t('invoices.correct.action') : titleOf(invoice)}
-          subtitle={subjectOf(invoice)}
-          onBack={navigation.goBack}
-        />
-      }
+    <RecordScreen
+      title={isCorrection ? t('invoices.correct.action') : titleOf(invoice)}
+      subtitle={subjectOf(invoice)}
       footer={
         <FormFooter
           form={form}
@@ -87,6 +78,6 @@ function InvoiceEditor({ open, navigation }: ScreenProps<'InvoiceForm'> & { open
           </Section>
         }
       />
-    </Screen>
+    </RecordScreen>
   );
 }

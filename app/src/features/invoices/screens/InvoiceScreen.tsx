@@ -1,13 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import {
-  ActionMenu,
-  Columns,
-  Header,
-  HeaderAction,
-  Screen,
-  Stack,
-} from '../../../shared/components';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { ActionMenu, Columns, HeaderAction, Stack } from '../../../shared/components';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { CheckoutNotice } from '../../cards';
 import { PlaceSection } from '../../clients';
 import { MailingNotice } from '../../delivery';
@@ -55,17 +48,10 @@ function InvoiceView({ open, navigation, route }: ScreenProps<'Invoice'> & { ope
   );
 
   return (
-    <Screen
-      ground="white"
-      flush
-      header={
-        <Header
-          title={titleOf(invoice)}
-          subtitle={subjectOf(invoice)}
-          onBack={navigation.goBack}
-          actions={headerActions}
-        />
-      }
+    <RecordScreen
+      title={titleOf(invoice)}
+      subtitle={subjectOf(invoice)}
+      actions={headerActions}
       footer={<InvoiceFooter invoice={invoice} actions={actions} />}
     >
       <Columns
@@ -103,6 +89,6 @@ function InvoiceView({ open, navigation, route }: ScreenProps<'Invoice'> & { ope
       {(sheet === 'payment' || sheet === 'refund') && (
         <RecordPaymentSheet {...open} kind={sheet} onClose={closeSheet} />
       )}
-    </Screen>
+    </RecordScreen>
   );
 }

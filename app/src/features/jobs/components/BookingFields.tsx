@@ -71,7 +71,7 @@ export function BookingFields({ form, job }: { form: Form<JobValues>; job: Job |
   );
   const lengths = sortBy([...minuteChoices], Number).map(value => ({
     value,
-    label: t('jobs.parts.hours', { hours: format.quantity(Number((value / 60).toFixed(2))) }),
+    label: t('jobs.parts.hours', { hours: format.hours(value) }),
   }));
   // Someone who has left the team can still be taken off the job.
   const memberIds = new Set([...active.map(({ id }) => id), ...(job?.assigneeIds ?? [])]);

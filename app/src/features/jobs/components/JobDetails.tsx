@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsBooking, type Job } from '@vanclerk/core';
+import { awaitsBooking, joinFilled, type Job } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { Avatar, IconTile, KeyValue, ListRow, Section, Stack } from '../../../shared/components';
@@ -18,7 +18,7 @@ export function JobDetails({ job }: { job: Job }) {
   const quote = useCollection('quotes').get(job.quoteId);
 
   const facts = {
-    siteContact: [site?.contactName, site?.contactPhone].filter(Boolean).join('\n'),
+    siteContact: joinFilled([site?.contactName, site?.contactPhone], '\n'),
     orderReference: job.orderReference,
     preferredDate:
       awaitsBooking(job) && job.preferredDate && format.date(job.preferredDate, 'weekdayAndDate'),

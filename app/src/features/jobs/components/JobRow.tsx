@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { dateIn, isOpenJob, type Job } from '@vanclerk/core';
+import { dateIn, isOpenJob, joinFacts, type Job } from '@vanclerk/core';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../services/workspace';
 import { ListRow, Row, type RowPosition } from '../../../shared/components';
@@ -44,7 +44,7 @@ export function JobRow({ job, position, subtitle, withTeam }: JobRowProps) {
           </Row>
         )
       }
-      subtitle={subtitle ?? [time, clientOf(job), streetOf(job)].filter(Boolean).join(' · ')}
+      subtitle={subtitle ?? joinFacts([time, clientOf(job), streetOf(job)])}
       onPress={() => navigation.navigate('Job', { id: job.id })}
     />
   );

@@ -1,4 +1,4 @@
-import { overlapsWith, type Job } from '@vanclerk/core';
+import { joinFilled, overlapsWith, type Job } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
@@ -37,9 +37,10 @@ export function OverlapWarning({
       tone="amber"
       icon="warning"
       title={t('jobs.doubleBooked', { count: names.length, names: names.join(', ') })}
-      message={[...others.map(other => `${other.title} · ${windowOf(other)}`), advice]
-        .filter(Boolean)
-        .join('\n')}
+      message={joinFilled(
+        [...others.map(other => `${other.title} · ${windowOf(other)}`), advice],
+        '\n',
+      )}
     />
   );
 }

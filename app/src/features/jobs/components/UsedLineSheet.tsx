@@ -15,10 +15,9 @@ import {
   SelectField,
   Sheet,
   TextField,
-  useConfirm,
 } from '../../../shared/components';
 import { FormFooter, useAskToLeave, useForm } from '../../../shared/forms';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { useJobLineWrites } from '../hooks/useJobLineWrites';
 
 /** A line to correct, or what is known of a new one. */
@@ -32,7 +31,6 @@ interface UsedLineSheetProps {
 
 export function UsedLineSheet({ edited, hasQuote, onClose }: UsedLineSheetProps) {
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const isOffice = useCan('jobs.write');
   const writes = useJobLineWrites();
   const { jobId, kind, partId, description, qty, unitPriceMinor, billing } =
@@ -59,18 +57,17 @@ export function UsedLineSheet({ edited, hasQuote, onClose }: UsedLineSheetProps)
   });
   const askToLeave = useAskToLeave(form);
 
-  const remove = useAction(async (line: JobLine) => {
-    const question = {
-      title: t('jobs.parts.removeTitle', { name: line.description }),
+  const remove = useDestructiveAction(
+    {
+      title: t('jobs.parts.removeTitle', { name: description }),
       message: partId ? t('jobs.parts.removeMessage') : undefined,
       confirmLabel: t('common.remove'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
+    },
+    async (line: JobLine) => {
       await writes.removeLine(line);
       onClose();
-    }
-  });
+    },
+  );
 
   const billings = LINE_BILLINGS.filter(
     value => hasQuote || value !== 'extra' || value === billing,

@@ -68,7 +68,7 @@ export function useJobActions(job: Job) {
     await writes.unbook(job);
     const actor = { role, now: new Date().toISOString() };
     const unbooked = { ...job, ...changeOfJob(job, { start: null, end: null }, actor) };
-    const undo = () => run(() => writes.reschedule(unbooked, { start: job.start, end: job.end }));
+    const undo = () => run(() => writes.update(unbooked, { start: job.start, end: job.end }));
     toast(t('jobs.done.unbooked'), { action: { label: t('common.undo'), onPress: undo } });
   }
 

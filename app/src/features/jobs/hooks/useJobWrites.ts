@@ -58,8 +58,6 @@ export function useJobWrites() {
     },
     update,
     setStatus: (job: Job, status: JobStatus) => update(job, { status }),
-    reschedule: (job: Job, booking: Pick<JobPatch, 'start' | 'end' | 'assigneeIds'>) =>
-      update(job, booking),
     /** Back to the schedule's tray, with its team. */
     unbook: (job: Job) => update(job, { start: null, end: null }),
 

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
-import { Header, Screen, Section, TextField, useToast } from '../../../shared/components';
+import { Section, TextField, useToast } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { PlaceFields } from '../../clients';
 import { BookingFields } from '../components/BookingFields';
 import { useJobForm } from '../hooks/useJobForm';
@@ -23,13 +23,10 @@ export function JobFormScreen({ navigation, route: { params } }: ScreenProps<'Jo
   }
   const optional = (label: string) => t('common.optional', { label });
   return (
-    <Screen
-      ground="white"
+    <RecordScreen
       width="narrow"
-      flush
-      header={
-        <Header title={title} subtitle={job?.number ?? undefined} onBack={navigation.goBack} />
-      }
+      title={title}
+      subtitle={job?.number ?? undefined}
       footer={<FormFooter form={form} />}
     >
       <Section icon="construct-outline" title={t('jobs.form.work')} gap="md">
@@ -55,6 +52,6 @@ export function JobFormScreen({ navigation, route: { params } }: ScreenProps<'Jo
           label={optional(t('jobs.fields.orderReference'))}
         />
       </Section>
-    </Screen>
+    </RecordScreen>
   );
 }

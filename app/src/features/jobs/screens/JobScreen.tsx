@@ -2,16 +2,9 @@ import type { Job } from '@vanclerk/core';
 import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCollection } from '../../../services/workspace';
-import {
-  Button,
-  Columns,
-  Footer,
-  Header,
-  Screen,
-  ScreenSkeleton,
-} from '../../../shared/components';
+import { Button, Columns, Footer, ScreenSkeleton } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { useReachOut } from '../../clients';
 import { JobBilling, JobInvoiceButton } from '../../invoices';
 import { JobDetails } from '../components/JobDetails';
@@ -57,24 +50,17 @@ function JobView({ job, navigation, route }: ScreenProps<'Job'> & { job: Job }) 
   );
 
   return (
-    <Screen
-      ground="white"
-      flush
-      header={
-        <Header
-          title={job.title}
-          subtitle={`${numberOf(job)} · ${clientOf(job)}`}
-          onBack={navigation.goBack}
-          beside={isWide && badge}
-          actions={
-            <>
-              {isWide ? buttons : badge}
-              <Suspense>
-                <JobMenu job={job} actions={actions} />
-              </Suspense>
-            </>
-          }
-        />
+    <RecordScreen
+      title={job.title}
+      subtitle={`${numberOf(job)} · ${clientOf(job)}`}
+      beside={isWide && badge}
+      actions={
+        <>
+          {isWide ? buttons : badge}
+          <Suspense>
+            <JobMenu job={job} actions={actions} />
+          </Suspense>
+        </>
       }
       footer={!isWide && buttons ? <Footer>{buttons}</Footer> : undefined}
     >
@@ -98,7 +84,7 @@ function JobView({ job, navigation, route }: ScreenProps<'Job'> & { job: Job }) 
           </Suspense>
         }
       />
-    </Screen>
+    </RecordScreen>
   );
 }
 

@@ -1,4 +1,4 @@
-import { needsPrice, type Part } from '@vanclerk/core';
+import { joinFacts, needsPrice, type Part } from '@vanclerk/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile, KeyValue, Notice, Row, Section, Stack, Text } from '../../../shared/components';
@@ -31,7 +31,7 @@ export function PartFacts({ part, onPrice, children }: PartFactsProps) {
               {price === null ? t('parts.noPrice') : format.money(price)}
             </Text>
             <Text variant="small" tone="muted">
-              {[price !== null && t('parts.beforeTax'), costText].filter(Boolean).join(' · ')}
+              {joinFacts([price !== null && t('parts.beforeTax'), costText])}
             </Text>
           </Stack>
         </Row>

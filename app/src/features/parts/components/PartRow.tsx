@@ -1,4 +1,4 @@
-import type { Part } from '@vanclerk/core';
+import { joinFacts, type Part } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, type ListRowProps } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
@@ -20,7 +20,7 @@ export function PartRow({ part, ...row }: PartRowProps) {
       {...row}
       leading={<IconTile icon="cube-outline" size={40} />}
       title={part.name}
-      subtitle={[part.sku ?? part.barcode, cost].filter(Boolean).join(' · ')}
+      subtitle={joinFacts([part.sku ?? part.barcode, cost])}
       trailing={
         <>
           <PartPrice part={part} />

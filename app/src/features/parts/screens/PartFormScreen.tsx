@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useCan, useCollection } from '../../../services/workspace';
-import { Header, Notice, Screen, Stack, TextField, useToast } from '../../../shared/components';
+import { Notice, Stack, TextField, useToast } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
 import { useAction } from '../../../shared/hooks/useAction';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { useJobWrites } from '../../jobs';
 import { BarcodeField } from '../components/BarcodeField';
 import { OfficeFields } from '../components/OfficeFields';
@@ -34,11 +34,9 @@ export function PartFormScreen({ navigation, route }: ScreenProps<'PartForm'>) {
     return <MissingRecord title={title} />;
   }
   return (
-    <Screen
-      flush
-      ground="white"
+    <RecordScreen
       width="narrow"
-      header={<Header title={title} onBack={navigation.goBack} />}
+      title={title}
       footer={
         <FormFooter
           form={{ ...form, busy: form.busy || goOn.busy }}
@@ -59,6 +57,6 @@ export function PartFormScreen({ navigation, route }: ScreenProps<'PartForm'>) {
         {!isOffice && !barcode && <Notice tone="slate" message={t('parts.officePrices')} />}
       </Stack>
       {isOffice && <OfficeFields form={form} />}
-    </Screen>
+    </RecordScreen>
   );
 }

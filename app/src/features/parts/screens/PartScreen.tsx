@@ -1,17 +1,9 @@
 import type { Part } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCollection, useWrites } from '../../../services/workspace';
-import {
-  ActionMenu,
-  Columns,
-  Header,
-  HeaderAction,
-  Screen,
-  useConfirm,
-  useToast,
-} from '../../../shared/components';
-import { useAction } from '../../../shared/hooks/useAction';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { ActionMenu, Columns, HeaderAction, useToast } from '../../../shared/components';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { PartFacts } from '../components/PartFacts';
 import { PartUses } from '../components/PartUses';
 import { StockSection } from '../components/StockSection';
@@ -19,26 +11,24 @@ import { StockSection } from '../components/StockSection';
 export function PartScreen({ navigation, route }: ScreenProps<'Part'>) {
   const { id } = route.params;
   const { t } = useTranslation();
-  const confirm = useConfirm();
   const toast = useToast();
   const writes = useWrites();
   const mayChange = useCan('parts.write');
   const part = useCollection('parts').get(id);
 
   const edit = () => navigation.navigate('PartForm', { id });
-  const remove = useAction(async (doomed: Part) => {
-    const question = {
-      title: t('parts.delete.title', { name: doomed.name }),
+  const remove = useDestructiveAction(
+    {
+      title: t('parts.delete.title', { name: part?.name }),
       message: t('parts.delete.message'),
       confirmLabel: t('common.delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
+    },
+    async (doomed: Part) => {
       navigation.goBack();
       await writes.remove('parts', doomed);
       toast(t('parts.delete.done'));
-    }
-  });
+    },
+  );
 
   if (!part) {
     return <MissingRecord title={t('parts.one')} />;
@@ -59,18 +49,7 @@ export function PartScreen({ navigation, route }: ScreenProps<'Part'>) {
     </>
   );
   return (
-    <Screen
-      flush
-      ground="white"
-      header={
-        <Header
-          title={part.name}
-          subtitle={part.sku ?? undefined}
-          onBack={navigation.goBack}
-          actions={actions}
-        />
-      }
-    >
+    <RecordScreen title={part.name} subtitle={part.sku ?? undefined} actions={actions}>
       <Columns
         left={
           <PartFacts part={part} onPrice={mayChange ? edit : undefined}>
@@ -79,6 +58,6 @@ export function PartScreen({ navigation, route }: ScreenProps<'Part'>) {
         }
         right={<PartUses partId={id} />}
       />
-    </Screen>
+    </RecordScreen>
   );
 }

@@ -1,37 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Quote } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
-import { useConfirm, useToast } from '../../../shared/components';
+import { useToast } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { useQuoteWrites } from './useQuoteWrites';
 
 /** What the buttons of a quote's screen do. Those that end the quote ask first. */
 export function useQuoteActions(quote: Quote) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const toast = useToast();
   const quoteWrites = useQuoteWrites();
 
-  const isSure = (step: 'decline' | 'delete') =>
-    confirm({
-      title: t(`quotes.${step}.title`),
-      message: t(`quotes.${step}.message`),
-      confirmLabel: t(`quotes.${step}.action`),
-      destructive: true,
-    });
+  const question = (step: 'decline' | 'delete') => ({
+    title: t(`quotes.${step}.title`),
+    message: t(`quotes.${step}.message`),
+    confirmLabel: t(`quotes.${step}.action`),
+  });
 
   return {
     accept: useAction(() => quoteWrites.setStatus(quote, 'accepted')),
-    decline: useAction(
-      async () => (await isSure('decline')) && quoteWrites.setStatus(quote, 'declined'),
+    decline: useDestructiveAction(question('decline'), () =>
+      quoteWrites.setStatus(quote, 'declined'),
     ),
-    remove: useAction(async () => {
-      if (await isSure('delete')) {
-        await quoteWrites.remove(quote);
-        toast(t('quotes.delete.done'));
-        navigation.goBack();
-      }
+    remove: useDestructiveAction(question('delete'), async () => {
+      await quoteWrites.remove(quote);
+      toast(t('quotes.delete.done'));
+      navigation.goBack();
     }),
     edit: () => navigation.navigate('QuoteForm', { id: quote.id }),
     copy: () => navigation.navigate('QuoteForm', { copyOf: quote.id }),

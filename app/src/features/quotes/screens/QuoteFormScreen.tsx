@@ -6,14 +6,12 @@ import {
   Columns,
   DateField,
   FieldRow,
-  Header,
-  Screen,
   Section,
   useToast,
 } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { PlaceFields } from '../../clients';
 import { LineEditor, TaxRateField } from '../../lines';
 import { QuoteSteps } from '../components/QuoteSteps';
@@ -72,16 +70,9 @@ function QuoteEditor({ navigation, quote, source, keepsClient }: QuoteEditorProp
   );
 
   return (
-    <Screen
-      ground="white"
-      flush
-      header={
-        <Header
-          title={quote ? titleOf(quote) : t('quotes.new')}
-          subtitle={clientId ? placeOf({ clientId, siteId }) : undefined}
-          onBack={navigation.goBack}
-        />
-      }
+    <RecordScreen
+      title={quote ? titleOf(quote) : t('quotes.new')}
+      subtitle={clientId ? placeOf({ clientId, siteId }) : undefined}
       footer={
         <FormFooter
           form={{ ...form, submit: form.submitToSend }}
@@ -118,6 +109,6 @@ function QuoteEditor({ navigation, quote, source, keepsClient }: QuoteEditorProp
           </>
         }
       />
-    </Screen>
+    </RecordScreen>
   );
 }

@@ -1,16 +1,8 @@
 import { isOpenQuote, standingJobOf, type Quote } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
-import {
-  ActionMenu,
-  Columns,
-  Header,
-  HeaderAction,
-  Screen,
-  Section,
-  Stack,
-} from '../../../shared/components';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { ActionMenu, Columns, HeaderAction, Section, Stack } from '../../../shared/components';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { PlaceSection } from '../../clients';
 import { MailingNotice, usePdf } from '../../delivery';
 import { JobRow, useJobWords } from '../../jobs';
@@ -76,17 +68,10 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
   );
 
   return (
-    <Screen
-      ground="white"
-      flush
-      header={
-        <Header
-          title={titleOf(quote)}
-          subtitle={placeOf(quote)}
-          onBack={navigation.goBack}
-          actions={headerActions}
-        />
-      }
+    <RecordScreen
+      title={titleOf(quote)}
+      subtitle={placeOf(quote)}
+      actions={headerActions}
       footer={
         <QuoteFooter quote={quote} job={standingJobOf(jobs)} actions={actions} onSend={send} />
       }
@@ -122,6 +107,6 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
       {route.params.sheet === 'send' && (
         <SendQuoteSheet quote={quote} onClose={() => navigation.setParams({ sheet: undefined })} />
       )}
-    </Screen>
+    </RecordScreen>
   );
 }

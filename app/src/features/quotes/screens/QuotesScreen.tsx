@@ -1,4 +1,4 @@
-import { QUOTE_STATUSES, sortBy, sumOf, type Quote } from '@vanclerk/core';
+import { joinFacts, QUOTE_STATUSES, sortBy, sumOf, type Quote } from '@vanclerk/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
@@ -76,7 +76,7 @@ export function QuotesScreen({ navigation }: ScreenProps<'Quotes'>) {
           title={clientOf(quote)}
           subtitle={
             <Text variant="small" tone="muted" numberOfLines={1}>
-              {[numberOf(quote), subjectOf(quote)].filter(Boolean).join(' · ')}
+              {joinFacts([numberOf(quote), subjectOf(quote)])}
             </Text>
           }
           trailing={

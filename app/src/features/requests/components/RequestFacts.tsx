@@ -3,8 +3,8 @@ import { summaryOf, type ServiceRequest } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { KeyValue, ListRow, Section, Stack, Text } from '../../../shared/components';
+import { useDayWords } from '../../../shared/hooks/useDayWords';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { useShortDay } from '../../../shared/hooks/useShortDay';
 import { Thumbnail } from '../../attachments';
 import { useTeam } from '../../team';
 import { useRequestWords } from '../hooks/useRequestWords';
@@ -17,7 +17,7 @@ export function RequestFacts({ request }: { request: ServiceRequest }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { time } = useFormat();
-  const dayOf = useShortDay();
+  const { shortDayOf } = useDayWords();
   const { nameOf } = useTeam();
   const { dayWantedOf } = useRequestWords();
   const workOrder = useCollection('attachments').get(request.attachmentId);
@@ -43,7 +43,7 @@ export function RequestFacts({ request }: { request: ServiceRequest }) {
         )}
         <KeyValue
           label={t('requests.fields.received')}
-          value={`${dayOf(createdAt)}, ${time(createdAt)}`}
+          value={`${shortDayOf(createdAt)}, ${time(createdAt)}`}
         />
         <KeyValue label={t('requests.fields.takenBy')} value={nameOf(request.createdBy)} />
         {workOrder && (

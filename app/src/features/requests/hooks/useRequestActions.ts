@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { chosenRequestStatus, sortBy, type ServiceRequest } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection, useWrites } from '../../../services/workspace';
-import { useConfirm, useToast } from '../../../shared/components';
+import { useToast } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 
 /** What has come of a request, and what the office can do with it. */
 export function useRequestActions(request: ServiceRequest) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const toast = useToast();
   const writes = useWrites();
   const requestId = request.id;
@@ -36,19 +36,18 @@ export function useRequestActions(request: ServiceRequest) {
     jobs,
     close: useAction(async () => setStatus('closed')),
     reopen: useAction(async () => setStatus('new')),
-    remove: useAction(async () => {
-      const question = {
+    remove: useDestructiveAction(
+      {
         title: t('requests.delete.title'),
         message: t('requests.delete.message'),
         confirmLabel: t('requests.delete.action'),
-        destructive: true,
-      };
-      if (await confirm(question)) {
+      },
+      async () => {
         await writes.remove('requests', request);
         toast(t('requests.delete.done'));
         navigation.goBack();
-      }
-    }),
+      },
+    ),
     edit: () => navigation.navigate('RequestForm', { id: requestId }),
     createQuote: () => navigation.navigate('QuoteForm', { requestId }),
     // From the accepted quote, so that the job is billed at the agreed price.

@@ -1,17 +1,9 @@
 import type { ServiceRequest } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCollection } from '../../../services/workspace';
-import {
-  DateField,
-  FieldRow,
-  Header,
-  Screen,
-  Section,
-  TextField,
-  useToast,
-} from '../../../shared/components';
+import { DateField, FieldRow, Section, TextField, useToast } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { PlaceFields } from '../../clients';
 import { useRequestForm } from '../hooks/useRequestForm';
 
@@ -41,13 +33,9 @@ function RequestForm({
   useLeaveGuard(form);
 
   return (
-    <Screen
-      ground="white"
+    <RecordScreen
       width="narrow"
-      flush
-      header={
-        <Header title={t(request ? 'requests.edit' : 'requests.new')} onBack={navigation.goBack} />
-      }
+      title={t(request ? 'requests.edit' : 'requests.new')}
       footer={<FormFooter form={form} label={t('requests.save')} />}
     >
       <Section icon="person-outline" title={t('clients.client')}>
@@ -77,6 +65,6 @@ function RequestForm({
           />
         </FieldRow>
       </Section>
-    </Screen>
+    </RecordScreen>
   );
 }

@@ -1,17 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { isOpenRequest, type ServiceRequest } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCollection } from '../../../services/workspace';
-import {
-  ActionMenu,
-  Columns,
-  Header,
-  HeaderAction,
-  Screen,
-  Section,
-  Text,
-} from '../../../shared/components';
-import { MissingRecord, type ScreenProps } from '../../../shared/navigation';
+import { ActionMenu, Columns, HeaderAction, Section, Text } from '../../../shared/components';
+import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { PlaceSection } from '../../clients';
 import { JobRow, useJobWords } from '../../jobs';
 import { QuoteRow } from '../../quotes';
@@ -32,7 +23,6 @@ export function RequestScreen({ route }: ScreenProps<'Request'>) {
 
 function RequestDetail({ request }: { request: ServiceRequest }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const isOffice = useCan('requests.write');
   const { clientOf } = useRequestWords();
   const { windowOf } = useJobWords();
@@ -63,17 +53,10 @@ function RequestDetail({ request }: { request: ServiceRequest }) {
   );
 
   return (
-    <Screen
-      ground="white"
-      flush
-      header={
-        <Header
-          title={t('requests.request')}
-          subtitle={clientOf(request)}
-          onBack={navigation.goBack}
-          actions={headerActions}
-        />
-      }
+    <RecordScreen
+      title={t('requests.request')}
+      subtitle={clientOf(request)}
+      actions={headerActions}
       footer={isOffice && <RequestFooter status={request.status} actions={actions} />}
     >
       <Columns
@@ -102,6 +85,6 @@ function RequestDetail({ request }: { request: ServiceRequest }) {
           </>
         }
       />
-    </Screen>
+    </RecordScreen>
   );
 }

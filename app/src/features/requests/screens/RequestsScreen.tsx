@@ -9,7 +9,7 @@ import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import type { Column } from '../../../shared/components';
-import { useShortDay } from '../../../shared/hooks/useShortDay';
+import { useDayWords } from '../../../shared/hooks/useDayWords';
 import { ListScreen } from '../../../shared/lists';
 import type { ScreenProps } from '../../../shared/navigation';
 import { ClientCell } from '../../clients';
@@ -23,7 +23,7 @@ const urgencyOf = ({ status, createdAt }: ServiceRequest) =>
 
 export function RequestsScreen({ navigation }: ScreenProps<'Requests'>) {
   const { t } = useTranslation();
-  const dayOf = useShortDay();
+  const { shortDayOf } = useDayWords();
   const requests = useCollection('requests');
   const { clientOf, addressOf, dayWantedOf } = useRequestWords();
   const items = useMemo(() => sortBy(requests.all, urgencyOf, 'descending'), [requests]);
@@ -52,7 +52,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>) {
     { title: t('clients.client'), render: one => <ClientCell name={clientOf(one)} />, flex: 4 },
     { title: t('clients.site.label'), render: one => splitAddress(addressOf(one)).street, flex: 3 },
     { title: t('requests.fields.preferredDate'), render: dayWantedOf, width: 124 },
-    { title: t('requests.fields.received'), render: one => dayOf(one.createdAt), width: 110 },
+    { title: t('requests.fields.received'), render: one => shortDayOf(one.createdAt), width: 110 },
     {
       title: t('requests.fields.status'),
       render: one => <RequestBadge status={one.status} />,

@@ -1,3 +1,4 @@
+import { joinFilled } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { Notice, Text } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
@@ -34,7 +35,7 @@ export function ConflictNotice({
           <Text weight="semibold">
             {t('jobs.doubleBooked', { count: 1, names: firstNameOf(first.memberId) })}
           </Text>{' '}
-          {when.filter(Boolean).join(' ')}
+          {joinFilled(when, ' ')}
         </Text>
       }
       action={

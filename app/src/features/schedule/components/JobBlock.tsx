@@ -1,4 +1,4 @@
-import type { JobStatus } from '@vanclerk/core';
+import { joinFilled, type JobStatus } from '@vanclerk/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -60,7 +60,7 @@ function JobBlockView({
 
   return (
     <Touchable
-      aria-label={name.filter(Boolean).join(', ')}
+      aria-label={joinFilled(name, ', ')}
       activeColor={border}
       style={[
         styles.block,

@@ -29,7 +29,7 @@ export function RowHead({
       end > period.end ? period.end : end,
     ),
   );
-  const hours = format.quantity(Math.round(minutes / 15) / 4);
+  const hours = format.hours(minutes);
 
   return (
     <View style={[styles.row, { top: row.top, height: row.height }]}>

@@ -1,4 +1,4 @@
-import { summaryOf, type Job, type ServiceRequest } from '@vanclerk/core';
+import { joinFacts, summaryOf, type Job, type ServiceRequest } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { Card, Icon, Row, Stack, Text } from '../../../shared/components';
@@ -15,8 +15,7 @@ export function TrayCard({ job, request, onPress }: Waiting & { onPress?(): void
   const client = useCollection('clients').get(clientId);
   const details = [
     request && t('sync.records.requests'),
-    job?.plannedMinutes &&
-      t('jobs.parts.hours', { hours: format.quantity(Math.round(job.plannedMinutes / 15) / 4) }),
+    job?.plannedMinutes && t('jobs.parts.hours', { hours: format.hours(job.plannedMinutes) }),
     preferredDate ? format.date(preferredDate, 'short') : t('schedule.anyDay'),
   ];
 
@@ -32,7 +31,7 @@ export function TrayCard({ job, request, onPress }: Waiting & { onPress?(): void
           </Text>
           {onPress && (
             <Text variant="caption" tone="muted" numberOfLines={1}>
-              {details.filter(Boolean).join(' · ')}
+              {joinFacts(details)}
             </Text>
           )}
         </Stack>

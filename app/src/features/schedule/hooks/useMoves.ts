@@ -24,9 +24,7 @@ export function useMoves() {
 
   function offerUndo(before: Job) {
     const undo = () =>
-      writes
-        .reschedule(latest.current.get(before.id) ?? before, bookingOf(before))
-        .catch(showError);
+      writes.update(latest.current.get(before.id) ?? before, bookingOf(before)).catch(showError);
     toast(t('schedule.moved', { title: before.title }), {
       action: { label: t('common.undo'), onPress: undo },
     });
@@ -43,7 +41,7 @@ export function useMoves() {
             assigneeIds: teamAfterMove(job.assigneeIds, fromMemberId, target.memberId),
           };
     if (!isEqual(after, before)) {
-      await writes.reschedule(job, after);
+      await writes.update(job, after);
       offerUndo(job);
     }
   }

@@ -1,7 +1,7 @@
 import {
   addDays,
-  dayWindow,
   findOverlaps,
+  instantsOfPeriod,
   jobsBetween,
   startOfWeek,
   type CalendarDate,
@@ -20,11 +20,8 @@ export function useSchedule(date: CalendarDate, view: BoardLayout['view']) {
   const { all } = useCollection('jobs');
 
   return useMemo(() => {
-    const first = view === 'day' ? date : startOfWeek(date);
-    const period = {
-      start: dayWindow(first, timeZone).start,
-      end: dayWindow(addDays(first, view === 'day' ? 0 : 6), timeZone).end,
-    };
+    const from = view === 'day' ? date : startOfWeek(date);
+    const period = instantsOfPeriod({ from, to: addDays(from, view === 'day' ? 0 : 6) }, timeZone);
     const jobs = jobsBetween(all, period.start, period.end);
 
     const technicians = active.filter(member => member.role === 'technician');

@@ -9,17 +9,15 @@ import {
   Sheet,
   SwitchRow,
   TextField,
-  useConfirm,
 } from '../../../shared/components';
 import { FormFooter, useAskToLeave, useForm } from '../../../shared/forms';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 
 /** Edits a tax rate, or adds one. */
 export function TaxRateSheet({ taxRate, onClose }: { taxRate?: TaxRate; onClose(): void }) {
   const { t } = useTranslation();
   const business = useBusiness();
   const writes = useWrites();
-  const confirm = useConfirm();
   const rates = business.taxRates ?? [];
   const isFirst = rates.length === 0;
   const store = (...given: Parameters<typeof withOneDefault>) =>
@@ -43,18 +41,17 @@ export function TaxRateSheet({ taxRate, onClose }: { taxRate?: TaxRate; onClose(
   });
   const askToLeave = useAskToLeave(form);
 
-  const remove = useAction(async ({ id, name }: TaxRate) => {
-    const question = {
-      title: t('settings.taxRates.deleteTitle', { name }),
+  const remove = useDestructiveAction(
+    {
+      title: t('settings.taxRates.deleteTitle', { name: taxRate?.name }),
       message: t('settings.taxRates.deleteMessage'),
       confirmLabel: t('common.delete'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
+    },
+    async ({ id }: TaxRate) => {
       await store(rates.filter(rate => rate.id !== id));
       onClose();
-    }
-  });
+    },
+  );
 
   return (
     <Sheet

@@ -4,16 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../services/device';
 import {
   FieldRow,
-  Header,
   QuantityField,
-  Screen,
   Section,
   SelectField,
   TextField,
 } from '../../../shared/components';
 import { FormFooter } from '../../../shared/forms';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { ScreenProps } from '../../../shared/navigation';
+import { RecordScreen } from '../../../shared/navigation';
 import { NEXT_NUMBERS } from '@vanclerk/core';
 import { countryOptions, CURRENCY_OPTIONS, LANGUAGE_OPTIONS } from '../../accounts';
 import { LogoRow } from '../components/LogoRow';
@@ -28,7 +26,7 @@ const zoneOptions = (country: string, ...others: string[]) =>
       .replaceAll('/', ', '),
   }));
 
-export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetails'>) {
+export function BusinessDetailsScreen() {
   const { t } = useTranslation();
   const { language } = useFormat();
   const device = useDevice();
@@ -50,11 +48,9 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
   const zones = zoneOptions(form.values.country, form.values.timeZone, device.timeZone);
 
   return (
-    <Screen
-      ground="white"
+    <RecordScreen
       width="narrow"
-      flush
-      header={<Header title={t('settings.details.title')} onBack={navigation.goBack} />}
+      title={t('settings.details.title')}
       footer={<FormFooter form={form} />}
     >
       <Section icon="business-outline" title={t('settings.details.business')}>
@@ -120,6 +116,6 @@ export function BusinessDetailsScreen({ navigation }: ScreenProps<'BusinessDetai
           ))}
         </FieldRow>
       </Section>
-    </Screen>
+    </RecordScreen>
   );
 }

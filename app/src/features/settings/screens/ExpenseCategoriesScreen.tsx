@@ -5,22 +5,20 @@ import { useBusiness, useCollection, useWrites } from '../../../services/workspa
 import {
   Badge,
   Button,
-  Header,
   IconButton,
   ListRow,
   Row,
-  Screen,
   Section,
   Stack,
   TextField,
 } from '../../../shared/components';
 import { FormError, useForm } from '../../../shared/forms';
 import { useAction } from '../../../shared/hooks/useAction';
-import type { ScreenProps } from '../../../shared/navigation';
+import { RecordScreen } from '../../../shared/navigation';
 
 const categorySchema = z.object({ name: field.name });
 
-export function ExpenseCategoriesScreen({ navigation }: ScreenProps<'ExpenseCategories'>) {
+export function ExpenseCategoriesScreen() {
   const { t } = useTranslation();
   const business = useBusiness();
   const writes = useWrites();
@@ -40,12 +38,7 @@ export function ExpenseCategoriesScreen({ navigation }: ScreenProps<'ExpenseCate
   const add = () => form.submitThen(() => form.set('name', ''));
 
   return (
-    <Screen
-      ground="white"
-      width="narrow"
-      flush
-      header={<Header title={t('settings.categories.title')} onBack={navigation.goBack} />}
-    >
+    <RecordScreen width="narrow" title={t('settings.categories.title')}>
       <Section icon="pricetags-outline" title={t('settings.categories.own')} gap="sm">
         {own.map(name => {
           const count = expenses.where('category', name).length;
@@ -86,6 +79,6 @@ export function ExpenseCategoriesScreen({ navigation }: ScreenProps<'ExpenseCate
           ))}
         </Row>
       </Section>
-    </Screen>
+    </RecordScreen>
   );
 }

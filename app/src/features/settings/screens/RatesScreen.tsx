@@ -6,20 +6,18 @@ import {
   AmountField,
   Badge,
   EmptyState,
-  Header,
   ListRow,
   PercentField,
-  Screen,
   Section,
   SwitchRow,
 } from '../../../shared/components';
 import { FormFooter } from '../../../shared/forms';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import type { ScreenProps } from '../../../shared/navigation';
+import { RecordScreen } from '../../../shared/navigation';
 import { TaxRateSheet } from '../components/TaxRateSheet';
 import { useBusinessForm } from '../hooks/useBusinessForm';
 
-export function RatesScreen({ navigation }: ScreenProps<'Rates'>) {
+export function RatesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const { taxRates = [] } = useBusiness();
@@ -27,11 +25,9 @@ export function RatesScreen({ navigation }: ScreenProps<'Rates'>) {
   const [editing, setEditing] = useState<{ taxRate?: TaxRate } | null>(null);
 
   return (
-    <Screen
-      ground="white"
+    <RecordScreen
       width="narrow"
-      flush
-      header={<Header title={t('settings.rates.title')} onBack={navigation.goBack} />}
+      title={t('settings.rates.title')}
       footer={<FormFooter form={form} />}
     >
       <Section
@@ -80,6 +76,6 @@ export function RatesScreen({ navigation }: ScreenProps<'Rates'>) {
         />
       </Section>
       {editing && <TaxRateSheet {...editing} onClose={() => setEditing(null)} />}
-    </Screen>
+    </RecordScreen>
   );
 }

@@ -1,16 +1,15 @@
 import { memberPatchSchema, validate, type Member } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCan, useWrites } from '../../../services/workspace';
-import { Button, SelectField, Sheet, TextField, useConfirm } from '../../../shared/components';
+import { Button, SelectField, Sheet, TextField } from '../../../shared/components';
 import { FormFooter, useAskToLeave, useForm } from '../../../shared/forms';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useDestructiveAction } from '../../../shared/hooks/useDestructiveAction';
 import { useRoleOptions } from '../hooks/useRoleOptions';
 
 /** A member's name, and for an admin also their role and their removal. */
 export function MemberSheet({ member, onClose }: { member: Member; onClose(): void }) {
   const { t } = useTranslation();
   const writes = useWrites();
-  const confirm = useConfirm();
   const roles = useRoleOptions();
   const managesTeam = useCan('team.manage');
   const { name, role } = member;
@@ -22,18 +21,17 @@ export function MemberSheet({ member, onClose }: { member: Member; onClose(): vo
   });
   const askToLeave = useAskToLeave(form);
 
-  const remove = useAction(async () => {
-    const question = {
+  const remove = useDestructiveAction(
+    {
       title: t('team.removeTitle', { name }),
       message: t('team.removeMessage'),
       confirmLabel: t('common.remove'),
-      destructive: true,
-    };
-    if (await confirm(question)) {
+    },
+    async () => {
       await writes.remove('members', member);
       onClose();
-    }
-  });
+    },
+  );
 
   return (
     <Sheet

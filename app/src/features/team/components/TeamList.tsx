@@ -1,4 +1,4 @@
-import { ROLES, sortBy, type Member } from '@vanclerk/core';
+import { joinFacts, ROLES, sortBy, type Member } from '@vanclerk/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -36,7 +36,7 @@ export function TeamList() {
     <Stack>
       <SectionHeading
         title={t('team.title')}
-        detail={counts.filter(Boolean).join(' · ')}
+        detail={joinFacts(counts)}
         trailing={
           managesTeam && (
             <Button

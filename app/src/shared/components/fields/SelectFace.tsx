@@ -1,3 +1,4 @@
+import { joinFilled } from '@vanclerk/core';
 import { StyleSheet, type View } from 'react-native';
 import { radii } from '../../../theme';
 import { Icon } from '../ui/Icon';
@@ -22,7 +23,7 @@ export function SelectFace({ ref, text, placeholder, note, onPress, ...props }: 
         {...described}
         {...focusEvents}
         ref={button}
-        aria-label={[label, text || placeholder].filter(Boolean).join(', ')}
+        aria-label={joinFilled([label, text || placeholder], ', ')}
         aria-haspopup="dialog"
         disabled={disabled}
         onPress={() => onPress()}

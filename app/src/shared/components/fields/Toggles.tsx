@@ -1,3 +1,4 @@
+import { joinFilled } from '@vanclerk/core';
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
@@ -25,7 +26,7 @@ function ToggleRow({ ref, role, mark, value, onChange, hint, ...props }: ToggleR
         {...focusEvents}
         ref={row}
         role={role}
-        aria-label={[props.label, hint].filter(Boolean).join(', ')}
+        aria-label={joinFilled([props.label, hint], ', ')}
         aria-checked={Boolean(value)}
         disabled={props.disabled}
         activeColor={colors.transparent}

@@ -1,3 +1,4 @@
+import { PDF } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDevice, type PickedFile } from '../../../../services/device';
@@ -18,7 +19,7 @@ export function DropZone() {
     addDrafts(
       files.map(file => ({
         files: [file],
-        docType: file.mime === 'application/pdf' ? 'supplier_invoice' : 'receipt',
+        docType: file.mime === PDF ? 'supplier_invoice' : 'receipt',
       })),
     );
   const isOver = useDroppedFiles(add);

@@ -33,7 +33,7 @@ export function JobSection({ review, form }: { review: Review; form: ExpenseForm
   const thatDay = useMemo(
     () =>
       (date ? jobsOnDay(jobs.all, date, timeZone) : [])
-        .filter(job => job.assigneeIds.includes(createdBy) && job.status !== 'cancelled')
+        .filter(job => job.assigneeIds.includes(createdBy))
         .slice(0, MOST_OFFERED),
     [jobs, date, timeZone, createdBy],
   );

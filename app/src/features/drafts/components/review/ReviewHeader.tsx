@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { DOC_TYPES } from '@vanclerk/core';
+import { DOC_TYPES, joinFacts } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useMember } from '../../../../services/workspace';
 import {
@@ -31,12 +31,10 @@ export function ReviewHeader({ review: { draft, pile, readAs } }: { review: Revi
   const outcome = useOutcome(draft);
 
   const title = t(`drafts.review.title.${draft.docType}`);
-  const subtitle = [
-    ...(pile.total > 1
-      ? [t('drafts.review.position', { position: pile.position, total: pile.total })]
-      : []),
+  const subtitle = joinFacts([
+    pile.total > 1 && t('drafts.review.position', { position: pile.position, total: pile.total }),
     isWide || isOwn ? t(`drafts.outcome.${outcome}.becomes`) : t('drafts.review.from', { name }),
-  ].join(' · ');
+  ]);
 
   const readings = DOC_TYPES.filter(type => type !== draft.docType).map(type => ({
     icon: TYPE_ICONS[type],

@@ -1,4 +1,4 @@
-import { signedAmountOf, signedFor, signedTaxOf, type Expense } from '@vanclerk/core';
+import { joinFacts, signedAmountOf, signedFor, signedTaxOf, type Expense } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Row, Stack, Text } from '../../../../shared/components';
@@ -49,7 +49,7 @@ export function ExpenseFacts({ expense }: { expense: Expense }) {
             {expense.vendor}
           </Text>
           <Text variant="small" tone="muted">
-            {about.filter(Boolean).join(' · ')}
+            {joinFacts(about)}
           </Text>
         </Stack>
         <Text variant="figure" tone={isRefund ? 'success' : 'default'}>

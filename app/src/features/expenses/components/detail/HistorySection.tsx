@@ -1,4 +1,4 @@
-import { dateIn, sortBy, type Attachment, type Expense } from '@vanclerk/core';
+import { dateIn, PDF, sortBy, type Attachment, type Expense } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../../services/workspace';
 import { Avatar, Row, Section, Text } from '../../../../shared/components';
@@ -20,7 +20,7 @@ export function HistorySection({ expense, receipt }: { expense: Expense; receipt
     aspects: [],
   } as const;
   const added = (receipt ? [receipt] : []).map(({ mime, createdBy, createdAt }) => ({
-    kind: mime === 'application/pdf' ? ('addedPdf' as const) : ('addedPhoto' as const),
+    kind: mime === PDF ? ('addedPdf' as const) : ('addedPhoto' as const),
     memberId: createdBy,
     at: createdAt,
     aspects: [],
