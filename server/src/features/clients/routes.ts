@@ -1,6 +1,5 @@
 import {
   clientPatchSchema,
-  field,
   newClientSchema,
   newSiteSchema,
   sitePatchSchema,
@@ -8,6 +7,7 @@ import {
 } from '@vanclerk/core';
 import * as z from 'zod';
 import type { Feature } from '../../records/feature';
+import { filterBy } from '../../records/filter';
 import { recordRoutes, type Details } from '../../records/routes';
 import { listVisible, present } from '../../records/visibility';
 import { createClient, createSite, updateClient, updateSite } from './actions';
@@ -35,10 +35,7 @@ export const clientFeature: Feature = {
     clientRoutes.remove('clients.write', deleteClient);
 
     const siteRoutes = recordRoutes(app, sites);
-    siteRoutes.read({
-      query: z.object({ clientId: field.id.optional() }),
-      where: ({ clientId }) => (clientId ? { clientId } : {}),
-    });
+    siteRoutes.read(filterBy(siteSchema, 'clientId'));
     siteRoutes.create('clients.write', newSiteSchema, createSite);
     siteRoutes.update('clients.write', sitePatchSchema, updateSite);
     siteRoutes.remove('clients.write', deleteSite);

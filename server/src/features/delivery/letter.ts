@@ -1,4 +1,4 @@
-import { PDF, type Mailing } from '@vanclerk/core';
+import { joinFilled, PDF, type Mailing } from '@vanclerk/core';
 import type { Mail } from '../../services/mailer';
 import { oneLine, pdfNameOf, titleOf, type Paper } from '../pdf/paper';
 
@@ -17,13 +17,13 @@ export function letterOf(
     `${opening} ${summary}`,
     message,
     closing?.text,
-    signature.filter(Boolean).join('\n'),
+    joinFilled(signature, '\n'),
   ];
   return {
     to,
     senderName: sender,
     subject: t('delivery.mail.subject', { title: titleOf(paper), business: sender }),
-    text: paragraphs.filter(Boolean).join('\n\n'),
+    text: joinFilled(paragraphs, '\n\n'),
     attachments: [{ filename: pdfNameOf(paper), content: pdf, contentType: PDF }],
   };
 }

@@ -1,11 +1,10 @@
 import { UnreadableDocument } from '@vanclerk/assistant/documents';
 import { doubtsOf, readingSchema, shift, type ReadingFailure } from '@vanclerk/core';
 import { Op } from 'sequelize';
-import { openBusiness, todayOf, type BusinessContext } from '../../records/context';
+import { openBusiness, type BusinessContext } from '../../records/context';
 import { writeAsServer } from '../../records/write';
 import type { Task } from '../../services/tasks';
-import { attachments } from '../attachments/model';
-import { readFiles } from '../attachments/storage';
+import { readDocument } from '../attachments/readDocument';
 import { suggestJob } from './jobSuggestion';
 import { drafts, type DraftRow } from './model';
 import { recallVendor } from './vendorMemory';
@@ -16,18 +15,8 @@ const READING_MINUTES = 5;
 const failed = (failure: ReadingFailure): Partial<DraftRow> => ({ status: 'failed', failure });
 
 async function outcomeOf(context: BusinessContext, draft: DraftRow): Promise<Partial<DraftRow>> {
-  const { services, store, business } = context;
-  const { name, address, country, currency, locale } = business;
   try {
-    const files = await readFiles(services, await store.get(attachments, draft.sourceAttachmentId));
-    const read = await services.reader.read(
-      files.map(file => file.bytes),
-      {
-        docType: draft.docType,
-        today: todayOf(context),
-        business: { name, address, country, currency, language: locale },
-      },
-    );
+    const read = await readDocument(context, draft.sourceAttachmentId, draft.docType);
     // No negative amount and no impossible date gets into a draft, whatever the reader says.
     const asRead = readingSchema.parse(read);
     const reading = await recallVendor(context, asRead);
@@ -44,7 +33,7 @@ async function outcomeOf(context: BusinessContext, draft: DraftRow): Promise<Par
     if (error instanceof UnreadableDocument) {
       return failed(error.reason);
     }
-    services.log.error({ draftId: draft.id }, `A reading failed: ${String(error)}`);
+    context.services.log.error({ draftId: draft.id }, `A reading failed: ${String(error)}`);
     return failed('reader_error');
   }
 }

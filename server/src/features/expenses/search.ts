@@ -1,10 +1,9 @@
 import { fold, type DateRange } from '@vanclerk/core';
 import { literal, Op, where } from 'sequelize';
 import type { Store, Where } from '../../database/store';
-import { openBusiness, todayOf, type BusinessContext } from '../../records/context';
+import { openBusiness, type BusinessContext } from '../../records/context';
 import { enqueue, type Task } from '../../services/tasks';
-import { attachments } from '../attachments/model';
-import { readFiles } from '../attachments/storage';
+import { readDocument } from '../attachments/readDocument';
 import { drafts } from '../drafts/model';
 import { expenses, namingJob, type ExpenseRow } from './model';
 
@@ -63,19 +62,8 @@ export async function keepWords({ store }: BusinessContext, expense: ExpenseRow)
   return expense;
 }
 
-async function textOfReceipt(context: BusinessContext, { attachmentId, docType }: ExpenseRow) {
-  const { services, store, business } = context;
-  const { name, address, country, currency, locale: language } = business;
-  if (!attachmentId) {
-    return '';
-  }
-  const files = await readFiles(services, await store.get(attachments, attachmentId));
-  const { text } = await services.reader.read(
-    files.map(file => file.bytes),
-    { docType, today: todayOf(context), business: { name, address, country, currency, language } },
-  );
-  return text;
-}
+const textOfReceipt = async (context: BusinessContext, { attachmentId, docType }: ExpenseRow) =>
+  attachmentId ? (await readDocument(context, attachmentId, docType)).text : '';
 
 /** Reads the receipts that were added by hand, one at a time and only while no draft waits. */
 export const readReceiptWords: Task<object> = {

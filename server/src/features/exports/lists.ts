@@ -1,11 +1,9 @@
 import {
   assertCan,
-  createFormat,
   field,
   IMPORT_FIELDS,
   IMPORT_KINDS,
   IMPORT_PERMISSIONS,
-  notFound,
   translator,
   type ImportField,
   type ImportKind,
@@ -17,9 +15,9 @@ import type { Routes } from '../../records/feature';
 import type { Owned, Resource } from '../../records/resource';
 import { requireSignedLink, signedLink } from '../../services/signing';
 import { clients, sites } from '../clients/model';
-import { csvStream, moneyCell, type CsvCell } from '../exports/csv';
-import { members } from '../members/model';
+import { csvStream, moneyCell, type CsvCell } from './csv';
 import { parts } from '../parts/model';
+import { readAsLinkedMember } from './linkedMember';
 
 type Listed = Partial<Record<ImportField, CsvCell>>;
 
@@ -109,14 +107,8 @@ export const listFileRoutes: Routes = async app => {
   for (const kind of IMPORT_KINDS) {
     const route = { onRequest: requireSignedLink, schema };
     app.get(`/exports/${kind}.csv`, route, async ({ query }, reply) => {
-      const member = await services.database.findOne(members, { id: query.memberId, active: true });
-      if (!member) {
-        throw notFound();
-      }
-      assertCan(member.role, IMPORT_PERMISSIONS[kind]);
-      const context = await readAs(services, member);
-      const { language } = member;
-      const t = translator(language);
+      const { t, format, ...context } = await readAsLinkedMember(services, query.memberId);
+      assertCan(context.member.role, IMPORT_PERMISSIONS[kind]);
       const { fields, listed } = LISTS[kind];
 
       async function* rows() {
@@ -129,7 +121,7 @@ export const listFileRoutes: Routes = async app => {
       return reply
         .type('text/csv; charset=utf-8')
         .header('content-disposition', `attachment; filename="${fileName}"`)
-        .send(csvStream(createFormat({ ...context.business, language }), rows()));
+        .send(csvStream(format, rows()));
     });
   }
 };

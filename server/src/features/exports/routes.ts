@@ -1,20 +1,11 @@
-import {
-  can,
-  checkDateRange,
-  createFormat,
-  exportPeriodSchema,
-  field,
-  notFound,
-  translator,
-  type ExportPeriod,
-} from '@vanclerk/core';
+import { can, checkDateRange, exportPeriodSchema, field, type ExportPeriod } from '@vanclerk/core';
 import * as z from 'zod';
-import { readAs } from '../../records/context';
 import type { Feature } from '../../records/feature';
 import { requireSignedLink, signedLink } from '../../services/signing';
-import { members } from '../members/model';
 import { expensesPart } from './expenses';
 import { invoicesPart } from './invoices';
+import { readAsLinkedMember } from './linkedMember';
+import { listFileRoutes, listLinkRoutes } from './lists';
 import type { ExportContext, ExportPart } from './part';
 import { paymentsPart } from './payments';
 import { zipStream } from './zip';
@@ -34,6 +25,8 @@ async function* entriesOf(context: ExportContext) {
 
 export const exportFeature: Feature = {
   async memberRoutes(app) {
+    await app.register(listLinkRoutes);
+
     const schema = {
       tags,
       description: 'A short-lived link to the ZIP of all that the member may see in the period.',
@@ -48,6 +41,8 @@ export const exportFeature: Feature = {
   },
 
   async openRoutes(app) {
+    await app.register(listFileRoutes);
+
     const { services } = app;
     const querystring = exportPeriodSchema.extend({ memberId: field.id });
     app.get(
@@ -58,19 +53,11 @@ export const exportFeature: Feature = {
         schema: { tags, security: [], querystring },
       },
       async ({ query: { memberId, ...period } }, reply) => {
-        // Judged now, since the member may have been demoted or removed since the link was made.
-        const member = await services.database.findOne(members, { id: memberId, active: true });
-        if (!member) {
-          throw notFound();
-        }
-        const context = await readAs(services, member);
-        const format = createFormat({ ...context.business, language: member.language });
+        const context = await readAsLinkedMember(services, memberId);
         return reply
           .type('application/zip')
           .header('Content-Disposition', `attachment; filename="${nameOf(period)}"`)
-          .send(
-            zipStream(entriesOf({ ...context, period, format, t: translator(member.language) })),
-          );
+          .send(zipStream(entriesOf({ ...context, period })));
       },
     );
   },

@@ -1,6 +1,7 @@
 import {
   clientPatchSchema,
   fold,
+  joinFilled,
   LANGUAGE_NAMES,
   LANGUAGES,
   sitePatchSchema,
@@ -39,7 +40,7 @@ const LANGUAGES_BY_NAME = new Map(
 );
 
 const joined = (separator: string, ...pieces: (string | null | undefined)[]) =>
-  pieces.filter(Boolean).join(separator) || undefined;
+  joinFilled(pieces, separator) || undefined;
 
 /** Beside "Vorname", "Name" is the surname; beside "Apellidos", "Nombre" is the first name. */
 function personIn({ name, firstName, lastName }: Cells) {

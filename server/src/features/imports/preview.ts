@@ -1,6 +1,7 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import {
   identifiesRows,
+  joinFacts,
   sortBy,
   translator,
   type BadImportRow,
@@ -47,7 +48,7 @@ function describe({ source, cells, refusal }: BadRow, t: Translate): BadImportRo
   });
   return {
     row: source.number,
-    excerpt: shortened(source.cells.filter(Boolean).join(' · ')),
+    excerpt: shortened(joinFacts(source.cells)),
     message: causes.reverse().join(' ') || t(problem.key, problem.values),
   };
 }

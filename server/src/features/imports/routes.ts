@@ -13,7 +13,6 @@ import { idParamsSchema as params } from '../../records/routes';
 import { writeAsMember } from '../../records/write';
 import { receiveFile, UPLOAD_LIMITS } from '../attachments/upload';
 import { changeImport, confirmImport, createImport, getOwnImport } from './actions';
-import { listFileRoutes, listLinkRoutes } from './export';
 import { sheetKey } from './model';
 import { previewOf } from './preview';
 import { readSheet } from './sheet';
@@ -22,12 +21,9 @@ import { forgetImport, runImport } from './tasks';
 const tags = ['imports'];
 
 export const importFeature: Feature = {
-  openRoutes: listFileRoutes,
-
   async memberRoutes(app) {
     const { services } = app;
     await app.register(multipart, { limits: UPLOAD_LIMITS });
-    await app.register(listLinkRoutes);
 
     async function open(request: FastifyRequest, id: string) {
       const context = await readAs(services, request.member);

@@ -1,22 +1,18 @@
 import {
+  enteredPaymentSchema,
   invalid,
   invoicePatchSchema,
   invoiceSchema,
   newInvoiceSchema,
   particularsSchema,
-  enteredPaymentSchema,
 } from '@vanclerk/core';
 import * as z from 'zod';
 import type { Feature } from '../../records/feature';
+import { filterBy } from '../../records/filter';
 import { recordRoutes } from '../../records/routes';
 import { recordRefund } from '../payments/actions';
 import { createInvoice, updateInvoice } from './actions';
 import { invoices } from './model';
-
-const filterSchema = z
-  .object(invoiceSchema.shape)
-  .pick({ jobId: true, clientId: true, status: true })
-  .partial();
 
 export const invoiceFeature: Feature = {
   async memberRoutes(app) {
@@ -24,7 +20,7 @@ export const invoiceFeature: Feature = {
       schema: z.object({ particulars: particularsSchema.nullable() }),
       load: (_context, rows) => rows.map(({ particulars }) => ({ particulars })),
     });
-    routes.read({ query: filterSchema, where: query => filterSchema.parse(query) });
+    routes.read(filterBy(invoiceSchema, 'jobId', 'clientId', 'status'));
     routes.create('invoices.manage', newInvoiceSchema, createInvoice);
     routes.update('invoices.manage', invoicePatchSchema, updateInvoice);
     routes.action('refund', 'invoices.manage', enteredPaymentSchema, recordRefund);

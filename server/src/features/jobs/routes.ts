@@ -2,13 +2,13 @@ import {
   jobLinePatchSchema,
   jobLineSchema,
   jobPatchSchema,
-  field,
   newJobLineSchema,
   newJobNoteSchema,
   newJobSchema,
 } from '@vanclerk/core';
 import * as z from 'zod';
 import type { Feature } from '../../records/feature';
+import { filterBy } from '../../records/filter';
 import { recordRoutes, type Details } from '../../records/routes';
 import { present } from '../../records/visibility';
 import { createJob } from './create';
@@ -30,10 +30,7 @@ const partsUsed: Details<JobRow> = {
   },
 };
 
-const ofOneJob = {
-  query: z.object({ jobId: field.id.optional() }),
-  where: ({ jobId }: { jobId?: string }) => (jobId ? { jobId } : {}),
-};
+const ofOneJob = filterBy(jobLineSchema, 'jobId');
 
 export const jobFeature: Feature = {
   async memberRoutes(app) {

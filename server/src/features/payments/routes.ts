@@ -1,16 +1,15 @@
-import { field, newPaymentSchema, paymentPatchSchema } from '@vanclerk/core';
+import { newPaymentSchema, paymentPatchSchema, paymentSchema } from '@vanclerk/core';
 import * as z from 'zod';
 import type { Feature } from '../../records/feature';
+import { filterBy } from '../../records/filter';
 import { recordRoutes } from '../../records/routes';
 import { recordPayment, reversePayment, updatePayment } from './actions';
 import { payments } from './model';
 
-const filterSchema = z.object({ invoiceId: field.id.optional() });
-
 export const paymentFeature: Feature = {
   async memberRoutes(app) {
     const routes = recordRoutes(app, payments);
-    routes.read({ query: filterSchema, where: query => filterSchema.parse(query) });
+    routes.read(filterBy(paymentSchema, 'invoiceId'));
     routes.create('invoices.manage', newPaymentSchema, recordPayment);
     routes.update('invoices.manage', paymentPatchSchema, updatePayment);
     routes.action('reverse', 'invoices.manage', z.strictObject({}), reversePayment);

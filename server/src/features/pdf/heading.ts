@@ -1,4 +1,4 @@
-import { splitAddress } from '@vanclerk/core';
+import { joinFacts, splitAddress } from '@vanclerk/core';
 import { CAPTION, INK, paragraphsOf, type Pages, type Span } from './pages';
 import type { Paper } from './paper';
 
@@ -47,7 +47,7 @@ function drawSender(pages: Pages, paper: Paper, logo: Buffer | null): void {
   }
   pages.write({ ...span, text: business.name, size: logo ? 12 : 17, bold: true });
   pages.y += 2;
-  const contact = [business.phone, business.email].filter(Boolean).join(' · ');
+  const contact = joinFacts([business.phone, business.email]);
   const lines = [...addressLines(business.address), contact, taxNumberOf(paper, business)];
   writeLines(pages, span, lines, INK.muted);
 }

@@ -1,4 +1,4 @@
-import { balanceOf, type InvoiceStatus } from '@vanclerk/core';
+import { balanceOf, joinFilled, type InvoiceStatus } from '@vanclerk/core';
 import { todayOf, type BusinessContext } from '../../records/context';
 import { detailsOnIssue } from '../invoices/issue';
 import { invoices, type InvoiceRow } from '../invoices/model';
@@ -58,8 +58,6 @@ export async function invoicePaper(context: BusinessContext, invoice: InvoiceRow
         ? t('pdf.summary.due', { amount: format.money(balance), date: format.date(dueDate) })
         : t('pdf.summary.settled'),
     closing:
-      balance > 0
-        ? { title: t('pdf.payment.title'), text: howToPay.filter(Boolean).join('\n') }
-        : null,
+      balance > 0 ? { title: t('pdf.payment.title'), text: joinFilled(howToPay, '\n') } : null,
   };
 }

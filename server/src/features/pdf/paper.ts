@@ -1,5 +1,6 @@
 import {
   createFormat,
+  joinFilled,
   translator,
   type CalendarDate,
   type Particulars,
@@ -44,7 +45,7 @@ export const oneLine = (text: string) => text.replace(/\s*[\p{Cc}\u2028\u2029]\s
 export const titleOf = ({ kind, number }: Paper) => `${kind} ${number}`;
 
 export const pdfNameOf = (paper: Paper) =>
-  `${[titleOf(paper), paper.business.name].map(fileNameOf).filter(Boolean).join('_')}.pdf`;
+  `${joinFilled([titleOf(paper), paper.business.name].map(fileNameOf), '_')}.pdf`;
 
 export const knownFacts = (facts: [label: string, value: string | null][]) =>
   facts.filter((fact): fact is Fact => Boolean(fact[1]));
