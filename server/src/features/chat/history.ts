@@ -79,7 +79,7 @@ async function appliedKeys({ store, member }: MemberContext, rows: ExchangeRow[]
   return new Set(done.map(write => write.idempotencyKey));
 }
 
-const replyOf = (row: ExchangeRow, applied: Set<unknown>): ChatMessage => ({
+export const replyOf = (row: ExchangeRow, applied = new Set<unknown>()): ChatMessage => ({
   ...pick(row, ['id', 'memberId', 'text', 'closedAs', 'choices', 'chosen', 'links', 'createdAt']),
   role: 'assistant',
   proposedActions: row.proposedActions.map((action, at) => ({

@@ -14,7 +14,7 @@ import { idParamsSchema } from '../../records/routes';
 import { idempotencyKeyOf } from '../../records/write';
 import { interpret, keepExchange, situationOf } from './actions';
 import { closeIfOutdated } from './basis';
-import { getExchange, listExchanges, presentMessages, presentReply } from './history';
+import { getExchange, listExchanges, presentMessages, presentReply, replyOf } from './history';
 import { exchanges } from './model';
 import { createWorlds } from './worlds';
 
@@ -70,7 +70,7 @@ export const chatFeature: Feature = {
         return presentReply(context, await getExchange(context, earlier.id));
       }
       const turn = await withWorld(member, (snapshot, world) => interpret(snapshot, world, body));
-      return presentReply(context, await keepExchange(context, turn, idempotencyKey));
+      return replyOf(await keepExchange(context, turn, idempotencyKey));
     });
 
     app.get('/chat', { schema: SCHEMAS.history }, async ({ member, query, log }) => {
