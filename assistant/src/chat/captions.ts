@@ -34,7 +34,7 @@ const CAPTIONS: { [Name in WorldCollection]: (talk: Talk, record: Known[Name]) =
   sites: (_, site) => [site.address],
   clients: ({ world }, client) => [client.name, world.sites.ofClients([client])[0]?.address],
   requests: (talk, request) => [clientNameOf(talk, request.clientId), summaryOf(request)],
-  jobs: (talk, job) => [clientNameOf(talk, job.clientId), titleOf(job), timesOf(talk, job)],
+  jobs: (talk, job) => [clientNameOf(talk, job.clientId), `${titleOf(job)}\n${timesOf(talk, job)}`],
   quotes: (talk, quote) => [
     clientNameOf(talk, quote.clientId),
     quote.number,

@@ -2,7 +2,6 @@ import type { Span } from './scan/span';
 import { is, isGlue } from './scan/token';
 import type { Talk } from './talk';
 import type { OpenQuestion } from './turn';
-import { understand } from './understand';
 import { VERBS } from './understand/command';
 import { isQuestion } from './understand/mood';
 
@@ -19,7 +18,7 @@ function choiceByPosition({ choices }: OpenQuestion, reply: Span): string | unde
 }
 
 /** A new order or question, rather than the answer that was waited for. */
-function changesSubject(talk: Talk, reply: Span): boolean {
+function changesSubject(reply: Span): boolean {
   const isPointed =
     reply.names('clients', 'quotes', 'invoices') || reply.has('new', 'note', 'spent', 'expense');
   const hasVerb = reply.has(
@@ -33,12 +32,7 @@ function changesSubject(talk: Talk, reply: Span): boolean {
     'enRoute',
     'started',
   );
-  return (
-    isQuestion(reply) ||
-    (isPointed &&
-      (hasVerb || reply.some(token => token.minutes)) &&
-      understand(talk, reply).commands.length > 0)
-  );
+  return isQuestion(reply) || (isPointed && (hasVerb || reply.some(token => token.minutes)));
 }
 
 /** What a message gives as the answer to the open question, if it is one. */
@@ -46,7 +40,7 @@ export function answerTo(talk: Talk, question: OpenQuestion, reply: Span): strin
   if (talk.choice) {
     return question.choices.includes(talk.choice) ? talk.choice : undefined;
   }
-  if (isWithdrawal(reply) || (!question.takesText && changesSubject(talk, reply))) {
+  if (isWithdrawal(reply) || (!question.takesText && changesSubject(reply))) {
     return undefined;
   }
   return choiceByPosition(question, reply) ?? talk.text;

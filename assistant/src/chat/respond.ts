@@ -10,6 +10,7 @@ import { isUnknown } from './scan/token';
 import { startTalk, type Talk } from './talk';
 import type { ChatReply, ChatTurn } from './turn';
 import { understand } from './understand';
+import { refuseOverlong } from './understand/clauses';
 import { isQuestion } from './understand/mood';
 
 type Said = Partial<ChatReply> & { text: string };
@@ -27,6 +28,7 @@ async function interpret(talk: Talk, message: Span): Promise<Said> {
     return { text: talk.t('replies.leftAlone') };
   }
   if (isQuestion(message)) {
+    refuseOverlong(message);
     return (await answer(talk, message)) ?? smallTalk(talk, message);
   }
   const { commands, isDenied } = understand(talk, message);

@@ -1,4 +1,5 @@
 import { createFormat, dateIn, translator, type Format, type Region } from '@vanclerk/core';
+import { remember } from './remember';
 import { scan } from './scan';
 import type { ChatMemory, ChatTurn } from './turn';
 import type { Known } from './world/records';
@@ -7,9 +8,7 @@ const formats = new Map<string, Format>();
 
 function formatFor({ language, country, currency, timeZone }: Region): Format {
   const key = [language, country, currency, timeZone].join();
-  const format = formats.get(key) ?? createFormat({ language, country, currency, timeZone });
-  formats.set(key, format);
-  return format;
+  return remember(formats, key, () => createFormat({ language, country, currency, timeZone }));
 }
 
 interface Progress {

@@ -65,7 +65,9 @@ export async function knownVendorIn(talk: Talk, span: Span) {
     const keys = keysOf(one.vendor);
     const words = span.tokens.filter(({ key }) =>
       keys.some(
-        own => own === key || (key.length >= SHORTEST_MISSPELT && isWithinSlips(key, own, 1)),
+        own =>
+          own === key ||
+          (key.length >= SHORTEST_MISSPELT && key[0] === own[0] && isWithinSlips(key, own, 1)),
       ),
     );
     // A first word alone, such as "Elektro", is the start of many names.

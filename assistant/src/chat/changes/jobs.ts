@@ -1,7 +1,7 @@
 import { awaitsBooking, isOpenJob, isOpenRequest, JOB_DEFAULTS, summaryOf } from '@vanclerk/core';
 import { clientNameOf } from '../captions';
 import { pickJob } from '../find/jobs';
-import { bestNamed, prefer, preferNamed } from '../find/mentions';
+import { bestAmong, bestNamed, prefer, preferNamed } from '../find/mentions';
 import { clientsNamed } from '../find/people';
 import { pickOne } from '../find/pick';
 import { askForText } from '../question';
@@ -41,7 +41,7 @@ function namesRequest(talk: Talk, span: Span): boolean {
   return (
     words.length > 0 &&
     !span.has('new') &&
-    words.every(word => bestNamed(talk.world, 'requests', [word], one => open.includes(one))[0])
+    words.every(word => bestAmong(talk.world, 'requests', open, [word])[0])
   );
 }
 
@@ -105,7 +105,7 @@ export function booksOtherWork(talk: Talk, span: Span): boolean {
   }
   const open = jobs.filter(isOpenJob);
   const described = describedIn(span);
-  const isKnown = bestNamed(talk.world, 'jobs', described, job => open.includes(job)).length > 0;
+  const isKnown = bestAmong(talk.world, 'jobs', open, described).length > 0;
   const isDefinite = span.some(
     token => is(token, 'job') && is(span.previous(token, isUnlisted), 'the'),
   );

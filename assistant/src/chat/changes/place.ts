@@ -1,5 +1,5 @@
 import { sortBy, type Place } from '@vanclerk/core';
-import { bestNamed, isPlainly } from '../find/mentions';
+import { bestAmong, isPlainly } from '../find/mentions';
 import { clientMentions, pickClient, possibleClients } from '../find/people';
 import { askForText } from '../question';
 import type { Span } from '../scan/span';
@@ -41,9 +41,7 @@ export function placeOf(talk: Talk, client: Pick<Known['clients'], 'id' | 'name'
   const sites =
     client.id === newClient?.client.id ? newClient.sites : world.sites.ofClients([client]);
   const words = span.tokens.filter(token => isPlainly(token, 'sites'));
-  const [named, another] = sites[1]
-    ? bestNamed(world, 'sites', words, site => sites.includes(site))
-    : sites;
+  const [named, another] = sites[1] ? bestAmong(world, 'sites', sites, words) : sites;
   const [latest] = sortBy(world.jobs.ofClients([client]), job => job.start ?? '', 'descending');
   const siteId = named?.id ?? latest?.siteId ?? sites[0]?.id;
   const place: Place = siteId

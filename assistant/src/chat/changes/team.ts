@@ -57,14 +57,7 @@ function teamAfter(talk: Talk, span: Span, current: readonly string[]): string[]
   if (isSwap && (staying[0] || span.has('remove'))) {
     const marked = staying.filter(member => isMarked(member, 'remove') || isMarked(member, 'away'));
     const isOneOfThem =
-      marked[0] &&
-      !(
-        staying[1] &&
-        is(
-          span.previous(staying[1].word, token => is(token, 'to')),
-          'and',
-        )
-      );
+      marked[0] && !(staying[1] && is(span.previous(staying[1].word, ['to']), 'and'));
     const leaving = idsOf(isOneOfThem ? marked : staying);
     return [...current.filter(id => !leaving.includes(id)), ...(staying[0] ? joining : [])];
   }

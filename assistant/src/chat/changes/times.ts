@@ -50,7 +50,7 @@ export function shiftIn(span: Span): { minutes: number; days: number } | undefin
 /** The days and times that say which job it is, or what it changes from: "from Wednesday to Friday". */
 export function formerTimes(span: Span): Token[] {
   const whens = span.tokens.filter(isWhen);
-  const before = (token: Token) => span.previous(token, other => is(other, 'the', 'on', 'next'));
+  const before = (token: Token) => span.previous(token, ['the', 'on', 'next']);
   const replaced = whens.filter(token => is(before(token), 'swap'));
   return whens.filter(token => {
     const later = whens.filter(other => other.from > token.from && !replaced.includes(other));
@@ -68,11 +68,7 @@ export function formerTimes(span: Span): Token[] {
 function wishIn(span: Span) {
   refuseImpossibleTime(span);
   const isEnd = (token: Token) =>
-    is(
-      span.previous(token, other => is(other, 'at', 'to', 'the')),
-      'until',
-      'ends',
-    ) ||
+    is(span.previous(token, ['at', 'to', 'the']), 'until', 'ends') ||
     (span.has('longer', 'ends') &&
       span.tokens.filter(other => other.clock).length === 1 &&
       !token.untilClock);

@@ -52,13 +52,7 @@ export function workedMinutes(span: Span): number | undefined {
   const isWorked = (token: Token) =>
     !is(span.previous(token), 'ago') &&
     !(is(span.previous(token), 'in') && !span.has('put', 'add', 'done')) &&
-    !is(
-      span.next(token, other => is(other, 'of')),
-      'ago',
-      'later',
-      'earlier',
-      'overdue',
-    );
+    !is(span.next(token, ['of']), 'ago', 'later', 'earlier', 'overdue');
   const lengths = span.tokens.filter(token => token.minutes !== undefined && isWorked(token));
   const [length] = prefer(lengths, token => span.before(token).has('put', 'add'));
   const { clock = 0, untilClock } = span.tokens.find(token => token.untilClock) ?? {};
@@ -102,11 +96,7 @@ export const addLabour: Reader = (talk, { span, about }) => {
     number =>
       number.isMoney ||
       is(span.next(number), 'each') ||
-      is(
-        span.previous(number, token => is(token, 'of')),
-        'rate',
-        'each',
-      ) ||
+      is(span.previous(number, ['of']), 'rate', 'each') ||
       (is(span.previous(number), 'at', 'to') && number.clock === undefined),
   );
   const hoursIn = (words: Span) => workedHours(words) ?? words.without([rate]).numbers[0]?.value;

@@ -1,6 +1,8 @@
+import { sumOf } from '@vanclerk/core';
+import { remember } from '../remember';
 import type { Span } from '../scan/span';
 import { is, isUnlisted, type Token } from '../scan/token';
-import { LIKENESS } from '../world/nameIndex';
+import { LIKENESS, type Term } from '../world/nameIndex';
 import type { Known, WorldCollection } from '../world/records';
 import type { Shelves } from '../world/world';
 
@@ -17,41 +19,53 @@ export const likenessOf = (token: Token, name: WorldCollection) =>
 export const isPlainly = (token: Token, name: WorldCollection) =>
   isUnlisted(token) && likenessOf(token, name) >= LIKENESS.inflected;
 
+// Every stage asks about the same few words. These live no longer than their message.
+const scoresByTerms = new WeakMap<Term[], ReadonlyMap<string, number>>();
+
 function scoresOf(world: Shelves, name: WorldCollection, token: Token) {
-  const scores = new Map<string, number>();
-  for (const { term, likeness } of token.names?.[name] ?? []) {
-    for (const id of world[name].names.idsWith(term)) {
+  const terms = token.names?.[name] ?? [];
+  return remember(scoresByTerms, terms, () => {
+    const scores = new Map<string, number>();
+    for (const { term, likeness } of terms) {
       // The terms come best first. More of them, as in a compound, break a tie.
-      scores.set(id, (scores.get(id) ?? likeness) + (term.startsWith('=') ? 0.01 : 0));
+      const bonus = term.startsWith('=') ? 0.01 : 0;
+      for (const id of world[name].names.idsWith(term)) {
+        scores.set(id, (scores.get(id) ?? likeness) + bonus);
+      }
     }
-  }
-  return scores;
+    return scores;
+  });
 }
 
-/** The records whose names these words fit best. */
+/** Those of the records whose names the words fit best, if they fit any. */
+export function bestAmong<Name extends WorldCollection>(
+  world: Shelves,
+  name: Name,
+  records: readonly Known[Name][],
+  tokens: readonly Token[],
+): Known[Name][] {
+  const words = new Map(tokens.filter(token => token.names?.[name]).map(one => [one.key, one]));
+  const scores = [...words.values()].map(token => scoresOf(world, name, token));
+  const totals = records.map(({ id }) => sumOf(scores, byId => byId.get(id) ?? 0));
+  const highest = totals.reduce((most, total) => Math.max(most, total), 0);
+  return records.filter((_, at) => highest > 0 && totals[at] === highest);
+}
+
+const recordsWith = <Name extends WorldCollection>(
+  world: Shelves,
+  name: Name,
+  ids: Iterable<string>,
+) => Array.from(ids, id => world[name].get(id)).filter(record => record !== undefined);
+
 export function bestNamed<Name extends WorldCollection>(
   world: Shelves,
   name: Name,
   tokens: readonly Token[],
   isEligible: (record: Known[Name]) => boolean = () => true,
 ): Known[Name][] {
-  const totals = new Map<string, number>();
-  for (const token of new Map(tokens.map(one => [one.key, one])).values()) {
-    scoresOf(world, name, token).forEach((score, id) =>
-      totals.set(id, (totals.get(id) ?? 0) + score),
-    );
-  }
-  let best: Known[Name][] = [];
-  let highest = 0;
-  for (const [id, total] of totals) {
-    const record = world[name].get(id);
-    if (record && total >= highest && isEligible(record)) {
-      best = total > highest ? [] : best;
-      highest = total;
-      best.push(record);
-    }
-  }
-  return best;
+  const ids = new Set<string>();
+  tokens.forEach(token => scoresOf(world, name, token).forEach((_, id) => ids.add(id)));
+  return bestAmong(world, name, recordsWith(world, name, ids).filter(isEligible), tokens);
 }
 
 /** Those that pass the test, unless none does. */
@@ -67,8 +81,7 @@ export function preferNamed<Name extends WorldCollection>(
   records: Known[Name][],
   tokens: readonly Token[],
 ): Known[Name][] {
-  const eligible = new Set(records);
-  const named = records.length > 1 ? bestNamed(world, name, tokens, one => eligible.has(one)) : [];
+  const named = bestAmong(world, name, records, tokens);
   return named.length > 0 ? named : records;
 }
 
@@ -77,24 +90,45 @@ const isInsideName = (token: Token) =>
   token.size !== undefined ||
   (token.kind === 'word' && token.key.length === 1 && !is(token, 'and'));
 
-export function mentionsIn<Name extends WorldCollection>(world: Shelves, name: Name, span: Span) {
+function findMentions<Name extends WorldCollection>(
+  world: Shelves,
+  name: Name,
+  run: readonly Token[],
+) {
   const groups: { tokens: Mention<Name>['tokens']; ids: string[] }[] = [];
-  let open: (typeof groups)[number] | undefined;
-  for (const token of span.tokens) {
-    const scores = scoresOf(world, name, token);
-    const shared = scores.size > 0 ? (open?.ids.filter(id => scores.has(id)) ?? []) : [];
+  for (const token of run) {
+    const [open, scores] = [groups.at(-1), scoresOf(world, name, token)];
+    const shared = open?.ids.filter(id => scores.has(id)) ?? [];
     if (open && shared.length > 0) {
       open.tokens.push(token);
       open.ids = shared;
     } else if (scores.size > 0) {
-      open = { tokens: [token], ids: [...scores.keys()] };
-      groups.push(open);
-    } else if (!isInsideName(token)) {
-      open = undefined;
+      groups.push({ tokens: [token], ids: [...scores.keys()] });
     }
   }
-  return groups.map(({ tokens }): Mention<Name> => ({
+  return groups.map(({ tokens, ids }) => ({
     tokens,
-    records: bestNamed(world, name, tokens),
+    records: bestAmong(world, name, recordsWith(world, name, ids), tokens),
   }));
+}
+
+const mentionsByRun = new WeakMap<Token, Map<string, unknown>>();
+
+export function mentionsIn<Name extends WorldCollection>(
+  world: Shelves,
+  name: Name,
+  span: Span,
+): Mention<Name>[] {
+  const runs = span.names(name)
+    ? span.between(token => !token.names?.[name] && !isInsideName(token))
+    : [];
+  return runs.flatMap(({ tokens }) => {
+    const words = tokens.filter(token => token.names?.[name]);
+    if (!words[0]) {
+      return [];
+    }
+    const known = remember(mentionsByRun, words[0], () => new Map<string, unknown>());
+    const key = [name, ...words.map(({ from }) => from)].join();
+    return remember(known, key, () => findMentions(world, name, words)) as Mention<Name>[];
+  });
 }

@@ -24,19 +24,14 @@ const isBetweenCountAndPart = (token: Token) =>
 function sizeOf(talk: Talk, { tokens, records }: Mention<'parts'>, span: Span) {
   const [first, last = first] = [tokens[0], tokens.at(-1)];
   const inside = span.after(first).before(last).tokens;
-  const before = span.previous(first, token => is(token, 'of'));
+  const before = span.previous(first, ['of']);
   const after = span.next(last, token => is(token, 'of', 'in') || isMark(token, '('));
   const isBareSize = isNumber(after) && !after.isMoney && !is(span.next(after), 'unit', 'times');
   return (
     [...inside, before, after].find(token => token?.size) ??
     [
       isBareSize ? after : undefined,
-      isNumber(before) &&
-      is(
-        span.previous(before, token => is(token, 'of', 'the')),
-        'unit',
-        'times',
-      )
+      isNumber(before) && is(span.previous(before, ['of', 'the']), 'unit', 'times')
         ? before
         : undefined,
     ].find(token => token && records.some(part => hasSize(talk, part, token)))
@@ -87,7 +82,7 @@ function withoutRepeats(mentions: PartMention[]): PartMention[] {
         !(isNumber(other.count) && isNumber(mention.count)),
     );
     if (same) {
-      same.tokens.push(...mention.tokens);
+      same.tokens = [...same.tokens, ...mention.tokens];
       same.records = same.records.filter(part => own.has(part));
       same.count = isNumber(mention.count) ? mention.count : (same.count ?? mention.count);
     } else {

@@ -1,5 +1,5 @@
 import type { Span } from '../scan/span';
-import { isGlue, isMark, isUnknown, isUnlisted, names } from '../scan/token';
+import { is, isGlue, isMark, isUnknown, isUnlisted, names } from '../scan/token';
 import type { Talk } from '../talk';
 import { keyOf, keysOf } from '../words/spelling';
 import { LIKENESS } from '../world/nameIndex';
@@ -30,22 +30,31 @@ function joinAgreeing(mentions: ClientMention[]): ClientMention[] {
       earlier.tokens.push(...tokens);
       earlier.records = earlier.records.filter(record => own.has(record));
     } else {
-      joined.push({ tokens, records });
+      joined.push({ tokens: [...tokens], records });
     }
   }
   return joined;
 }
 
+/** Among thousands of clients, almost any word is one letter off some name. */
+function isChanceLikeness({ jobId }: Talk, { tokens }: ClientMention, span: Span): boolean {
+  if (tokens.some(token => likenessOf(token, 'clients') >= LIKENESS.inflected)) {
+    return false;
+  }
+  const isIntroduced =
+    is(span.previous(tokens[0], ['the']), 'title', 'place', 'to', 'on', 'job') ||
+    is(span.next(tokens[0]), 'job');
+  return (
+    tokens.every(token => names(token, 'parts', 'members')) ||
+    (Boolean(jobId) && (span.has('this') || !isIntroduced))
+  );
+}
+
 /** Every word that may be a client's name, without weighing one against another. */
-export const possibleClients = ({ world }: Talk, span: Span) =>
+export const possibleClients = (talk: Talk, span: Span) =>
   joinAgreeing(
-    mentionsIn(world, 'clients', span).filter(
-      mention =>
-        !isNamesake(mention, span) &&
-        mention.tokens.some(
-          token =>
-            likenessOf(token, 'clients') >= LIKENESS.inflected || !names(token, 'parts', 'members'),
-        ),
+    mentionsIn(talk.world, 'clients', span).filter(
+      mention => !isNamesake(mention, span) && !isChanceLikeness(talk, mention, span),
     ),
   );
 

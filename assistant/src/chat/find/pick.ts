@@ -2,7 +2,7 @@ import { LINKED_ENTITIES, type ChatChoice } from '@vanclerk/core';
 import { captionOf } from '../captions';
 import { Question, slotOf } from '../question';
 import type { Span } from '../scan/span';
-import { is, isUnknown, isUnlisted } from '../scan/token';
+import { is, isUnknown, isUnlisted, names } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known, WorldCollection } from '../world/records';
 import type { Shelves } from '../world/world';
@@ -79,8 +79,12 @@ export function pickOne<Name extends WorldCollection>(
     discuss(talk, name, record);
     return record;
   }
+  const typed = about.tokens
+    .filter(token => names(token, name, 'clients'))
+    .map(({ text }) => text)
+    .join(' ');
   const reason = another
-    ? talk.t('replies.severalMatch', { count: found.length })
+    ? typed && talk.t('replies.severalMatch', { count: found.length, typed })
     : isStranger && talk.t('replies.noMatch');
   const text = [reason, talk.t(`replies.which.${name as WorldCollection}`)]
     .filter(Boolean)

@@ -85,9 +85,10 @@ function pieceOf(token: Token, entries: Entry[], isGuess = false): Piece | undef
 export function addSenses(typed: Token[], own: Language, world: World): Token[] {
   const named = [world.clients.names, world.members.names, world.parts.names];
   const isName = (key: string) => key.length > 2 && named.some(index => index.termsFor(key)[0]);
-  const [{ lexicon } = { lexicon: LEXICONS[own] }] = readingsOf(typed, own, isName);
+  const asTyped = readingsOf(typed, own, isName);
+  const lexicon = asTyped[0]?.lexicon ?? LEXICONS[own];
   const tokens = typed.flatMap(token => withoutPrefix(token, lexicon, isName));
-  const readings = readingsOf(tokens, own, isName);
+  const readings = tokens.length === typed.length ? asTyped : readingsOf(tokens, own, isName);
   const keys = (readings.find(reading => reading.lexicon === lexicon)?.keys ?? []).map((key, at) =>
     isName(key) || isThing(key) || (at > 0 && /^\p{Lu}\p{Ll}/u.test(tokens[at]?.text ?? ''))
       ? key

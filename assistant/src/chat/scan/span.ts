@@ -3,6 +3,7 @@ import type { WorldCollection } from '../world/records';
 import { is, isGlue, isNumber, names, type Token } from './token';
 
 type Test = (token: Token) => boolean;
+type Skip = Test | Sense[];
 
 /** Some of a message's tokens, in their order. */
 export class Span {
@@ -49,25 +50,43 @@ export class Span {
     return this.some(token => names(token, ...collections));
   }
 
-  /** The token before that one, leaving out those to `skip`. */
-  previous(token: Token, skip?: Test): Token | undefined {
-    return this.tokens.findLast(other => other.to <= token.from && !skip?.(other));
+  /** How many of its tokens start before that place in the message. */
+  private countBefore(place: number): number {
+    let [low, high] = [0, this.tokens.length];
+    while (low < high) {
+      const middle = Math.floor((low + high) / 2);
+      [low, high] =
+        (this.tokens[middle]?.from ?? place) < place ? [middle + 1, high] : [low, middle];
+    }
+    return low;
   }
 
-  next(token: Token, skip?: Test): Token | undefined {
-    return this.tokens.find(other => other.from >= token.to && !skip?.(other));
+  private walk(start: number, step: 1 | -1, skip: Skip = []): Token | undefined {
+    const token = this.tokens[start];
+    return token && (Array.isArray(skip) ? is(token, ...skip) : skip(token))
+      ? this.walk(start + step, step, skip)
+      : token;
+  }
+
+  /** The token before that one, leaving out those to `skip`. */
+  previous(token: Token, skip: Skip = []): Token | undefined {
+    return this.walk(this.countBefore(token.from) - 1, -1, skip);
+  }
+
+  next(token: Token, skip: Skip = []): Token | undefined {
+    return this.walk(this.countBefore(token.to), 1, skip);
   }
 
   before(token: Token | undefined): Span {
-    return token ? this.only(other => other.to <= token.from) : this;
+    return token ? this.of(this.tokens.slice(0, this.countBefore(token.from))) : this;
   }
 
   after(token: Token | undefined): Span {
-    return this.only(other => other.from >= (token?.to ?? 0));
+    return token ? this.of(this.tokens.slice(this.countBefore(token.to))) : this;
   }
 
   startingAt(token: Token | undefined): Span {
-    return this.only(other => other.from >= (token?.from ?? Infinity));
+    return this.of(token ? this.tokens.slice(this.countBefore(token.from)) : []);
   }
 
   only(test: Test): Span {

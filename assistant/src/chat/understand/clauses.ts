@@ -1,8 +1,18 @@
+import { invalid } from '@vanclerk/core';
 import { possibleClients } from '../find/people';
 import type { Span } from '../scan/span';
 import { is, isGlue, isMark, isWhen, names, touches, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import { VERBS } from './command';
+
+const MOST_WORDS = 150;
+
+/** The work grows faster than the text, and no order needs so many words. A note's text isn't counted. */
+export function refuseOverlong({ tokens }: Span): void {
+  if (tokens.length > MOST_WORDS) {
+    throw invalid('text', { key: 'replies.tooMuch', values: { max: MOST_WORDS } });
+  }
+}
 
 export const isSeparator = (token: Token, span: Span) =>
   is(token, 'and') ||
@@ -19,7 +29,7 @@ const isAbbreviation = (token: Token | undefined) =>
 /** "Tom and Inés" and "Lee and Price" are lists, not two clauses. */
 function joinsNames(token: Token, message: Span): boolean {
   const before = message.previous(token);
-  const after = message.next(token, other => is(other, 'the', 'to', 'for', 'title', 'of'));
+  const after = message.next(token, ['the', 'to', 'for', 'title', 'of']);
   return is(token, 'and') && names(before, 'members') && names(after, 'members');
 }
 

@@ -1,131 +1,12 @@
-import { booksOtherWork } from '../changes/jobs';
 import { namesSubject } from '../find/jobs';
-import { partsUsedIn } from '../find/parts';
 import type { Span } from '../scan/span';
-import { isMark, isUnknown } from '../scan/token';
 import type { Talk } from '../talk';
-import { clausesOf, forEachSubject } from './clauses';
-import { VERBS, type Command, type Intent, type OpenIntent } from './command';
-import { intentsOf, isForecast } from './intents';
-import { isDenied, isOpeningDenied, isTakenBack, withCorrection, withoutContrasts } from './mood';
+import { forEachSubject, refuseOverlong } from './clauses';
+import type { Command } from './command';
+import { isTakenBack, withCorrection, withoutContrasts } from './mood';
 import { findNote } from './note';
-import { introduced, openIntentOf, reportsCall } from './openIntents';
-
-/** One or more clauses that belong together. */
-interface Passage {
-  span: Span;
-  intents: Intent[];
-  open?: OpenIntent;
-  isDenied: boolean;
-}
-
-/** What would be a command by itself, but only adds a detail to a new record. */
-const DETAILS: Record<OpenIntent, Intent[]> = {
-  newClient: ['updateClient'],
-  newPart: ['updatePart', 'addPart', 'updateClient', 'newExpense', 'newPayment', 'newPart'],
-  newJob: ['reschedule', 'assign', 'addLabour'],
-  newRequest: ['reschedule', 'newRequest'],
-  newQuote: ['addLabour', 'addPart', 'updatePart', 'newExpense', 'newPart'],
-  newExpense: ['newPayment', 'reschedule', 'updatePart'],
-};
-
-const REPEATABLE: Intent[] = ['addLabour', 'addPart'];
-
-function passageOf(talk: Talk, span: Span): Passage {
-  const colon = span.tokens.find(token => isMark(token, ':'));
-  const opening = openIntentOf(talk, span.before(colon)) ?? (colon && openIntentOf(talk, span));
-  if (opening) {
-    const { intent, sign } = opening;
-    return { span, intents: [intent], open: intent, isDenied: isOpeningDenied(span, sign) };
-  }
-  const intents = intentsOf(talk, span);
-  return intents.includes('reschedule') && booksOtherWork(talk, span)
-    ? { span, intents: ['newJob'], open: 'newJob', isDenied: isDenied(span) }
-    : { span, intents, isDenied: isDenied(span) || isForecast(span, intents) };
-}
-
-/** Beside free text, only a clear order counts as one. */
-function standsApart(talk: Talk, { span, intents, open }: Passage, from: Passage): boolean {
-  if (open === 'newExpense' && from.open === open) {
-    return Boolean(span.numbers[0] && from.span.numbers[0]);
-  }
-  if (intents.every(intent => from.open && DETAILS[from.open].includes(intent))) {
-    return false;
-  }
-  if (open) {
-    const isIntroduced = (['job', 'request', 'quote', 'client', 'part', 'expense'] as const).some(
-      noun => introduced(span, noun),
-    );
-    return open === from.open
-      ? isIntroduced && span.names('clients')
-      : isIntroduced || span.has('spent', 'expense');
-  }
-  if (from.open === 'newQuote' && span.numbers[0] && !span.names('clients')) {
-    return false;
-  }
-  const isPointed =
-    span.has(...VERBS, 'this', 'it', 'job', 'bill') || span.names('clients', 'quotes', 'invoices');
-  return (
-    !span.some(isUnknown) &&
-    (isPointed || (from.open === 'newExpense' && !intents.includes('addPart')))
-  );
-}
-
-function belongTogether(talk: Talk, first: Passage, second: Passage): boolean {
-  if (first.open || second.open) {
-    return first.open ? !standsApart(talk, second, first) : !standsApart(talk, first, second);
-  }
-  if (!first.intents[0] || !second.intents[0]) {
-    return true;
-  }
-  const partsIn = (span: Span) => partsUsedIn(talk, span).length;
-  if (
-    partsIn(first.span.plus(second.span)) < partsIn(first.span) + partsIn(second.span) &&
-    !namesSubject(talk, second.span)
-  ) {
-    return first.isDenied === second.isDenied && first.intents[0] === second.intents[0];
-  }
-  const isRepeat = second.intents.every(
-    intent => first.intents.includes(intent) && !REPEATABLE.includes(intent),
-  );
-  const haveOwnSubjects = [first, second].every(
-    ({ span }) =>
-      namesSubject(talk, span) || (span.names('parts') && first.intents.includes('updatePart')),
-  );
-  return isRepeat && !haveOwnSubjects && first.isDenied === second.isDenied;
-}
-
-function join(talk: Talk, first: Passage, second: Passage): Passage {
-  const span = first.span.plus(second.span);
-  const lead =
-    [first, second].find(({ open }) => open) ?? [first, second].find(({ intents }) => intents[0]);
-  if (!lead) {
-    const order = [second, first].find(passage => passage.span.has(...VERBS));
-    return { ...passageOf(talk, span), ...(order && { isDenied: order.isDenied }) };
-  }
-  const intents = lead.open ? [] : intentsOf(talk, span);
-  if (intents.includes('reschedule') && booksOtherWork(talk, span)) {
-    return { ...lead, span, intents: ['newJob'], open: 'newJob' };
-  }
-  return {
-    ...lead,
-    span,
-    intents: lead.intents.every(intent => intents.includes(intent)) ? intents : lead.intents,
-  };
-}
-
-function passagesOf(talk: Talk, message: Span): Passage[] {
-  const passages: Passage[] = [];
-  for (const clause of clausesOf(message)) {
-    const [last, next] = [passages.at(-1), passageOf(talk, clause)];
-    if (last && belongTogether(talk, last, next)) {
-      passages[passages.length - 1] = join(talk, last, next);
-    } else {
-      passages.push(next);
-    }
-  }
-  return passages;
-}
+import { reportsCall } from './openIntents';
+import { passagesOf } from './passages';
 
 /** In "20 minutes here and 10 there, so put half an hour" the first figures only explain the order. */
 function isExplanation({ intent, span, about }: Command, later: Command): boolean {
@@ -140,6 +21,7 @@ function isExplanation({ intent, span, about }: Command, later: Command): boolea
 /** The commands in a message, in its own order. */
 export function understand(talk: Talk, message: Span): { commands: Command[]; isDenied: boolean } {
   const { note, earlier = message } = findNote(talk, message) ?? {};
+  refuseOverlong(earlier);
   if (isTakenBack(earlier)) {
     return { commands: [], isDenied: true };
   }

@@ -45,11 +45,7 @@ export function isQuestion(message: Span): boolean {
       !(
         hasFigure ||
         message.has('create', 'put', 'add', 'mark', 'move') ||
-        is(
-          message.next(opener, token => is(token, 'filler', 'now')),
-          'done',
-          'cancel',
-        )
+        is(message.next(opener, ['filler', 'now']), 'done', 'cancel')
       )
     );
   }

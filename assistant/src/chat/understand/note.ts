@@ -1,5 +1,5 @@
 import { namesSubject } from '../find/jobs';
-import { bestNamed, isPlainly } from '../find/mentions';
+import { bestAmong, isPlainly } from '../find/mentions';
 import { clientsNamed } from '../find/people';
 import type { Span } from '../scan/span';
 import {
@@ -18,6 +18,7 @@ import type { Talk } from '../talk';
 import type { Sense } from '../words/senses';
 import { METHODS, type Command } from './command';
 
+const LONGEST_HEAD = 16;
 const OPENERS = ':"“«„–—\n';
 const OTHER_RECORDS: Sense[] = ['request', 'expense', 'payment', 'spent', 'new', ...METHODS];
 
@@ -31,18 +32,18 @@ const opensText = (token: Token, span: Span) =>
 
 /** Where the words that name the job end and the note begins, when no sign or "that" shows it. */
 function firstWordOfText(talk: Talk, head: Span, rest: Span): Token | undefined {
+  const { world } = talk;
   let named = head;
   let start: Token | undefined;
-  for (const token of rest.tokens) {
+  for (const [at, token] of rest.tokens.entries()) {
     const clients = clientsNamed(talk, named);
-    const isOwn = (record: { id: string; clientId?: string }) =>
-      clients.some(({ id }) => id === (record.clientId ?? record.id));
     const isIntroduced = rest.before(token).has('on', 'to', 'for', 'place', 'in', 'job');
     const isName = clients[0]
-      ? (['clients', 'jobs'] as const).some(name => bestNamed(talk.world, name, [token], isOwn)[0])
+      ? (bestAmong(world, 'clients', clients, [token])[0] ??
+        bestAmong(world, 'jobs', world.jobs.ofClients(clients), [token])[0])
       : names(token, 'clients') ||
         (names(token, 'jobs') && (isIntroduced || token.kind === 'code' || !talk.jobId));
-    if (!isName && !isFrame(token)) {
+    if ((!isName && !isFrame(token)) || at === LONGEST_HEAD) {
       return start ?? token;
     }
     named = isName ? named.plus(rest.of([token])) : named;
@@ -133,7 +134,7 @@ export function findNote(talk: Talk, message: Span): { note: Command; earlier: S
   const clause = message.after(boundary);
   const rest = clause.after(trigger);
   const plainStart = firstWordOfText(talk, clause.before(trigger), rest);
-  const opener = rest.tokens.find(token => {
+  const opener = rest.tokens.slice(0, LONGEST_HEAD).find(token => {
     const skipped = rest
       .startingAt(plainStart)
       .before(token)

@@ -1,5 +1,4 @@
 import { isOpenQuote } from '@vanclerk/core';
-import { isPlainly } from '../find/mentions';
 import { papersNamed } from '../find/papers';
 import { clientsNamed } from '../find/people';
 import type { Span } from '../scan/span';
@@ -7,72 +6,60 @@ import { is, isGlue, isMark, isNumber, isUnknown, isUnlisted, type Token } from 
 import type { Talk } from '../talk';
 import type { Sense } from '../words/senses';
 import { METHODS, type OpenIntent } from './command';
+import { hasContact, hasDuration, namesClient } from './signs/sign';
+
+const DETAILS: Sense[] = ['phone', 'email', 'number'];
 
 /** Gives the word that shows the intent. */
 type Sign = (clause: Span, talk: Talk) => Token | undefined | false;
 
-export const hasContact = (span: Span) =>
-  span.some(({ kind, names }) => kind === 'email' || (kind === 'digits' && !names));
-
-const namesClient = (span: Span) => span.some(token => isPlainly(token, 'clients'));
+function isIntroduced(clause: Span, noun: Token): boolean {
+  const [before, after] = [clause.previous(noun), clause.next(noun)];
+  const lead = clause.previous(
+    noun,
+    other => is(other, 'the', 'a', 'me', 'polite') || other.key === 'al',
+  );
+  const isJob = is(noun, 'job');
+  const isBare = !is(before, 'the', 'this', 'to', 'for', 'on', 'of', 'place', 'in', 'me');
+  const isNewAfter =
+    after &&
+    is(after, 'new') &&
+    !is(clause.next(after), ...DETAILS, 'price', 'name', 'book', 'assign');
+  const isMade =
+    is(lead, 'new', 'create') ||
+    (isBare && is(clause.next(noun, ['to', 'polite']), 'create') && !is(after, 'put', 'mark'));
+  const isEntered =
+    isBare &&
+    (is(after, 'put', 'add') || is(before, 'put', 'add', 'book')) &&
+    !clause.has('note', ...DETAILS);
+  const isMadeAtEnd =
+    (isBare || !isJob) &&
+    is(clause.trim().tokens.at(-1), 'create') &&
+    !clause.has('bill', 'quote', 'request', 'expense');
+  const isOtherwiseUnused =
+    isJob && !clause.has('move', 'cancel', 'assign', 'done', 'bill', 'change');
+  const isIndefinite =
+    is(before, 'a', 'as') &&
+    (clause.has('create', 'add', 'put', 'book', 'polite') || isOtherwiseUnused);
+  return (
+    is(noun, 'new') ||
+    isNewAfter ||
+    isMade ||
+    isIndefinite ||
+    ((isEntered || isMadeAtEnd) && !hasDuration(clause))
+  );
+}
 
 /** The noun of "new job", "add a client", "Auftrag anlegen" or "… as a customer". */
-export function introduced(clause: Span, noun: Sense): Token | undefined {
-  return clause.tokens.find(token => {
-    if (!is(token, noun)) {
-      return false;
-    }
-    const [before, after] = [clause.previous(token), clause.next(token)];
-    const verb = clause.previous(
-      token,
-      other => is(other, 'the', 'a', 'me', 'polite') || other.key === 'al',
-    );
-    const isNewAfter =
-      after &&
-      is(after, 'new') &&
-      !is(clause.next(after), 'phone', 'email', 'number', 'price', 'name', 'book', 'assign');
-    const isBare = !is(before, 'the', 'this', 'to', 'for', 'on', 'of', 'place', 'in', 'me');
-    return (
-      is(token, 'new') ||
-      is(verb, 'new', 'create') ||
-      isNewAfter ||
-      (isBare &&
-        (is(after, 'put', 'add') || is(before, 'put', 'add', 'book')) &&
-        !clause.has('note', 'phone', 'email', 'number') &&
-        !clause.some(other => other.minutes)) ||
-      (isBare &&
-        is(
-          clause.next(token, other => is(other, 'to', 'polite')),
-          'create',
-        ) &&
-        !is(after, 'put', 'mark')) ||
-      (is(before, 'a', 'as') &&
-        (clause.has('create', 'add', 'put', 'book', 'polite') ||
-          (noun === 'job' && !clause.has('move', 'cancel', 'assign', 'done', 'bill', 'change')))) ||
-      ((isBare || noun !== 'job') &&
-        is(clause.trim().tokens.at(-1), 'create') &&
-        !clause.has('bill', 'quote', 'request', 'expense') &&
-        !clause.some(other => other.minutes))
-    );
-  });
-}
+export const introduced = (clause: Span, noun: Sense) =>
+  clause.tokens.find(token => is(token, noun) && isIntroduced(clause, token));
 
 const newClient: Sign = clause => {
   const noun = clause.find('client');
   const isAdded =
     clause.has('add', 'put', 'create', 'new') && clause.some(isUnknown) && !namesClient(clause);
-  const isListed =
-    noun &&
-    is(
-      clause.previous(noun, token => is(token, 'the', 'me', 'we')),
-      'add',
-      'put',
-      'to',
-      'in',
-    );
-  const isForContact = clause.some(
-    token => is(token, 'new') && is(clause.next(token), 'phone', 'email', 'number'),
-  );
+  const isListed = noun && is(clause.previous(noun, ['the', 'me', 'we']), 'add', 'put', 'to', 'in');
+  const isForContact = clause.some(token => is(token, 'new') && is(clause.next(token), ...DETAILS));
   return (
     introduced(clause, 'client') ??
     (isAdded &&
@@ -157,12 +144,7 @@ const newExpense: Sign = (clause, talk) => {
   const hasMoney = clause.numbers.some(number => number.isMoney || !Number.isInteger(number.value));
   const hasVendor = clause.some(
     token =>
-      (isUnknown(token) || is(token, 'shop')) &&
-      is(
-        clause.previous(token, other => is(other, 'the')),
-        'place',
-        'to',
-      ),
+      (isUnknown(token) || is(token, 'shop')) && is(clause.previous(token, ['the']), 'place', 'to'),
   );
   const isAboutPart =
     clause.names('parts') && !hasVendor && !(hasMoney && !clause.has('cost', 'price'));
@@ -187,10 +169,7 @@ const newExpense: Sign = (clause, talk) => {
         !clause.names('clients') &&
         !clause.has(...METHODS));
   const isOther =
-    isFromClient ||
-    isAboutPart ||
-    clause.has('price', 'stock') ||
-    clause.some(token => token.minutes);
+    isFromClient || isAboutPart || clause.has('price', 'stock') || hasDuration(clause);
   return (
     clause.numbers.length > 0 &&
     isPurchase &&

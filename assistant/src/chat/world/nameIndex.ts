@@ -1,5 +1,6 @@
 import { MultiMap } from '../multiMap';
-import { isWithinSlips, keyOf, keysOf, singularsOf } from '../words/spelling';
+import { remember } from '../remember';
+import { isWithinSlips, keysOf, singularsOf } from '../words/spelling';
 import { isThing, thingsIn } from '../words/trade';
 
 /** How surely a typed word stands for a word of a record's name. */
@@ -14,16 +15,17 @@ const SHORTEST_PARTIAL = 5;
 
 /** One spelling for "BV-12", "bv 12" and "BV12", and for "INV-0005" and "inv5". */
 export const codeOf = (text: string) =>
-  `#${keysOf(text)
-    .filter(key => /[\p{L}\d]/u.test(key))
-    .map(key => key.replace(/^0+(?=\d)/, ''))
-    .join('')}`;
+  `#${text.toLowerCase().replace(/[^\p{L}\d]|(?<!\d)0+(?=\d)/gu, '')}`;
 
-export function termsOf(name: string): string[] {
-  const joined = keyOf(name).match(/\p{L}+(?:['’-]\p{L}+)+/gu) ?? [];
-  const words = [...keysOf(name), ...joined.map(word => word.replace(/\P{L}/gu, ''))];
-  const things = words.flatMap(singularsOf).flatMap(thingsIn);
-  return [...words.filter(word => /\p{L}{2}|\d/u.test(word)), ...things];
+/** What a name can be found by. `known` spares the work for words that many names share. */
+export const termsOf = (name: string, known = new Map<string, string[]>()) =>
+  name.split(' ').flatMap(word => remember(known, word, () => termsOfWord(word)));
+
+function termsOfWord(word: string): string[] {
+  const parts = keysOf(word).filter(key => /[\p{L}\d]/u.test(key));
+  // "O'Connor" is typed as one word too.
+  const keys = [...new Set([...parts, parts.join('')])].filter(key => /\p{L}{2}|\d/u.test(key));
+  return [...keys, ...new Set(keys.flatMap(singularsOf).flatMap(thingsIn))];
 }
 
 const slipsAllowed = ({ length }: string) => (length >= 8 ? 2 : length >= 4 ? 1 : 0);

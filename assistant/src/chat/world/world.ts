@@ -9,6 +9,7 @@ export class Shelf<Item extends { id: string; clientId?: string }> {
   readonly names = new NameIndex();
   private readonly byId = new Map<string, Item>();
   private readonly byClient = new MultiMap<Item>();
+  private listed: Item[] | undefined;
 
   constructor(private readonly termsOf: (item: Item) => string[]) {}
 
@@ -23,6 +24,7 @@ export class Shelf<Item extends { id: string; clientId?: string }> {
 
   drop(id: string): void {
     const item = this.byId.get(id);
+    this.listed = undefined;
     if (item) {
       this.byId.delete(id);
       this.names.delete(id, this.termsOf(item));
@@ -34,8 +36,8 @@ export class Shelf<Item extends { id: string; clientId?: string }> {
     return this.byId.get(id ?? '');
   }
 
-  all(): Item[] {
-    return [...this.byId.values()];
+  all(): readonly Item[] {
+    return (this.listed ??= [...this.byId.values()]);
   }
 
   ofClients(clients: readonly { id: string }[]): Item[] {
@@ -49,15 +51,17 @@ const codes = (...given: (string | null)[]) => given.flatMap(code => (code ? cod
 
 /** The records that one member may see. Keep it between messages, and tell it what has changed. */
 export function createWorld() {
+  const known = new Map<string, string[]>();
+  const wordsOf = (name: string) => termsOf(name, known);
   const shelves: Shelves = {
-    members: new Shelf(({ name }) => termsOf(name)),
-    clients: new Shelf(({ name }) => termsOf(name)),
-    sites: new Shelf(({ address }) => termsOf(address)),
-    requests: new Shelf(({ description }) => termsOf(description.slice(0, REQUEST_OPENING))),
+    members: new Shelf(({ name }) => wordsOf(name)),
+    clients: new Shelf(({ name }) => wordsOf(name)),
+    sites: new Shelf(({ address }) => wordsOf(address)),
+    requests: new Shelf(({ description }) => wordsOf(description.slice(0, REQUEST_OPENING))),
     quotes: new Shelf(({ number }) => codes(number)),
-    jobs: new Shelf(({ title, number }) => [...termsOf(title), ...codes(number)]),
+    jobs: new Shelf(({ title, number }) => [...wordsOf(title), ...codes(number)]),
     invoices: new Shelf(({ number }) => codes(number)),
-    parts: new Shelf(({ name, sku, barcode }) => [...termsOf(name), ...codes(sku, barcode)]),
+    parts: new Shelf(({ name, sku, barcode }) => [...wordsOf(name), ...codes(sku, barcode)]),
   };
   return {
     ...shelves,

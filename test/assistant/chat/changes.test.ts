@@ -1,0 +1,130 @@
+import { describe, expect, test } from 'vitest';
+import { chatAs } from './business';
+
+const labour = hours => ({ do: 'add_labour', job: 'boiler', hours });
+const used = (part, qty) => ({ do: 'add_part', job: 'boiler', part, qty });
+const done = { do: 'set_job_status', job: 'boiler', status: 'completed' };
+const moved = (job, start, end?) => ({
+  do: 'reschedule_job',
+  job,
+  start: `2026-${start}`,
+  ...(end && { end: `2026-${end}` }),
+});
+const team = (job, ...assignees) => ({ do: 'assign_job', job, assignees });
+const paid = (amountMinor, method) => ({
+  do: 'record_payment',
+  invoice: 'invoice',
+  amountMinor,
+  method,
+});
+
+// prettier-ignore
+const ORDERS: [string, ...object[]][] = [
+  ['log an hour and a quarter at okafor', labour(1.25)],
+  ['add 2 hours to okafor, sorry, i mean 3', labour(3)],
+  ["j'ai bossé de 8h à 11h30 chez okafor", labour(3.5)],
+  ['zweieinhalb stunden bei okafor eintragen', labour(2.5)],
+  ['apunta tres cuartos de hora en lo de okafor', labour(0.75)],
+  ['okafro done, used 2 bottle traps and 1 BH-15', done, used('trap', 2), used('hose15', 1)],
+  ["j'ai posé trois siphons chez okafor", used('trap', 3)],
+  ['okafor isnt finished but put 2 hours on', labour(2)],
+  ['sag den termin bei anna novak ab', { do: 'set_job_status', job: 'shower', status: 'cancelled' }],
+  ['move the shower to friday half past 2', moved('shower', '10-16T14:30', '10-16T16:30')],
+  ['verschieb die dusche auf montag halb drei', moved('shower', '10-19T14:30')],
+  ['push the radiator back a week', moved('radiator', '10-30T09:00')],
+  ['planifie koehler le 3 novembre de 8h à midi avec ruben', moved('roof', '11-03T08:00', '11-03T12:00'), team('roof', 'ruben')],
+  ['que vaya ruben en vez de tess a lo de anna', team('shower', 'ruben')],
+  ['add ruben to the okafor job', team('boiler', 'tess', 'ruben')],
+  ['new job for okafor: cancel old alarm, friday 9am', { do: 'create_job', client: 'okafor', contains: 'Cancel old alarm', start: '2026-10-16T09:00' }],
+  ['turn the fenwick request into a job', { do: 'create_job', request: 'gutter' }],
+  ['add Bill Mark as a client, 07700 900123, 14 Mill Lane', { do: 'create_client', name: 'Bill Mark', phone: '07700 900123', contains: '14 Mill Lane' }],
+  ['köhler hat eine neue mail jk@example.org', { do: 'update_client', client: 'joerg', email: 'jk@example.org' }],
+  ['request from okafor: no hot water since monday, ideally friday', { do: 'create_request', contains: 'No hot water since monday', preferredDate: '2026-10-16' }],
+  ['quote okafor a cylinder 1,250 and 3 hours, vat 5%', { do: 'create_quote', taxRate: 0.05, lines: [{ description: 'Cylinder', unitPriceMinor: 125000 }, { kind: 'labour', qty: 3, unitPriceMinor: 6000 }] }],
+  ['fenwick a refusé le devis', { do: 'set_quote_status', quote: 'quote', status: 'declined' }],
+  ['invoice fenwick', { do: 'create_invoice', job: 'stopcock' }],
+  ['fenwick pagó sesenta euros en efectivo', paid(6000, 'cash')],
+  ['invoice 31 paid in full by bacs', paid(14400, 'transfer')],
+  ['58.40 diesel at moorside fuels on monday', { do: 'create_expense', amountMinor: 5840, vendor: 'Moorside Fuels', date: '2026-10-12' }],
+  ['neuer artikel Eckventil, ek 3,20 vk 7,90', { do: 'create_part', contains: 'Eckventil', unitCostMinor: 320, unitPriceMinor: 790 }],
+  ['12 bottle traps came in', { do: 'update_part', part: 'trap', stockQty: 22 }],
+];
+
+describe('whatever the language of the interface', () => {
+  test.each(ORDERS)('%s', async (text, ...deeds) => {
+    expect((await chatAs('dana').say(text)).deeds).toMatchObject(deeds);
+  });
+});
+
+test('a note is taken as text, whatever it says', async () => {
+  const text = 'cancel Friday, she paid 60 cash & wants 2 hours <b>free</b>';
+  const { deeds } = await chatAs('dana').say(`note for okafor: ${text}`);
+  expect(deeds).toEqual([{ do: 'add_note', job: 'boiler', contains: text }]);
+});
+
+test.each([
+  "don't cancel the shower",
+  'okafor ist noch nicht fertig',
+  'ne facture pas fenwick',
+  'is okafor done',
+  'fenwick will pay 50 cash tomorrow',
+  'okafor will take 2 more hours',
+  'cancel the shower, no wait',
+  'delete the okafor job',
+  'move the shower to 31 november 9am',
+])('"%s" proposes nothing', async text => {
+  expect((await chatAs('dana').say(text)).proposedActions).toEqual([]);
+});
+
+test('an update is the body of its route, with the values that it replaces', async () => {
+  const { proposedActions } = await chatAs('priya').say(
+    'move the shower to today 10.30 and add ruben',
+  );
+  expect(proposedActions).toMatchObject([
+    {
+      type: 'update',
+      entity: 'jobs',
+      recordId: 'shower',
+      applied: false,
+      patch: {
+        start: '2026-10-14T09:30:00.000Z',
+        assigneeIds: ['tess', 'ruben'],
+        shown: { start: '2026-10-15T08:00:00.000Z', assigneeIds: ['tess'] },
+      },
+      card: { warnings: [expect.stringMatching(/Tess Aldous is also booked on J-0003/)] },
+    },
+  ]);
+  expect(proposedActions[0].card.rows).toContainEqual({
+    label: 'Team',
+    before: 'Tess Aldous',
+    after: 'Tess Aldous, Rubén Soto',
+  });
+});
+
+test('a later action names the record that an earlier one makes', async () => {
+  const reply = await chatAs('priya').say(
+    'new client Ivo Brandt, 2 Mill Lane, and create a job for him: grease trap',
+  );
+  const [client, job] = reply.proposedActions;
+  expect(job.patch).toMatchObject({ clientId: client.patch.id, siteId: client.patch.sites[0].id });
+});
+
+test('a site that is named is taken, and one that is assumed is pointed out', async () => {
+  const [named] = (await chatAs('priya').say('new job for fenwick at orchard way: blocked drain'))
+    .proposedActions;
+  const [assumed] = (await chatAs('priya').say('new job for fenwick: blocked drain'))
+    .proposedActions;
+  expect(named).toMatchObject({ patch: { siteId: 'fenwick site 1' }, card: { warnings: [] } });
+  expect(assumed.card.warnings).toEqual([expect.stringContaining('several addresses')]);
+});
+
+test.each([
+  ['tess', 'move the shower to friday 9am', 'Your role doesn’t allow this.'],
+  ['tess', '2 hours at 90 an hour on okafor', 'Your role doesn’t allow this.'],
+  ['tess', 'cancel okafor', 'Only the office can cancel a job.'],
+  ['priya', 'invoice fenwick', 'Your role doesn’t allow this.'],
+  ['dana', 'fenwick paid 150 cash', 'That is £6.00 over the balance.'],
+  ['dana', 'cancel the cistern job', 'This job has an invoice, so it stays as it is.'],
+])('%s is told why not: %s', async (member, text, reason) => {
+  expect(await chatAs(member).say(text)).toMatchObject({ text: reason, proposedActions: [] });
+});

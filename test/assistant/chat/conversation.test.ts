@@ -1,0 +1,107 @@
+import { examplesFor } from '@vanclerk/assistant/chat';
+import { LANGUAGES, translator } from '@vanclerk/core';
+import { expect, test } from 'vitest';
+import { chatAs, idOf } from './business';
+
+test.each([
+  ['a tap', 'Pavel Novak', idOf('radiator')],
+  ['a name', 'pavel', undefined],
+  ['a title', 'the radiator', undefined],
+  ['a position', 'the second one', undefined],
+])('a name that fits two jobs is settled by %s', async (_, text, choice) => {
+  const { say } = chatAs('priya');
+  const asked = await say('cancel the novak job');
+  expect(asked).toMatchObject({
+    proposedActions: [],
+    choices: [{ value: 'shower' }, { value: 'radiator' }],
+  });
+  expect((await say(text, choice)).deeds).toEqual([
+    { do: 'set_job_status', job: 'radiator', status: 'cancelled' },
+  ]);
+});
+
+test.each(LANGUAGES)(
+  'missing values are asked for one by one, and every choice works (%s)',
+  async language => {
+    for (const [index, method] of ['cash', 'cheque', 'transfer'].entries()) {
+      const { say } = chatAs('dana', { language });
+      const [amount] = (await say('record a payment from fenwick')).choices;
+      const { label, value } = (await say(amount.label, amount.value)).choices[index];
+      expect((await say(label, value)).deeds).toMatchObject([{ amountMinor: 14400, method }]);
+    }
+  },
+);
+
+test('a new order, or "never mind", leaves the question behind', async () => {
+  const { say } = chatAs('priya');
+  await say('add labour to okafor');
+  expect((await say('cancel anna novak')).deeds).toMatchObject([
+    { job: 'shower', status: 'cancelled' },
+  ]);
+  await say('add a note to okafor');
+  expect(await say('never mind')).toMatchObject({ text: 'All right, nothing changes.', deeds: [] });
+});
+
+test('"this job" is on screen, and "it" was just discussed', async () => {
+  const { say } = chatAs('priya', { onScreen: 'boiler' });
+  await say('when is the radiator?');
+  expect((await say('give it to tess')).deeds).toMatchObject([{ job: 'radiator' }]);
+  expect((await say('add 1 hour to this job')).deeds).toMatchObject([{ job: 'boiler' }]);
+});
+
+test('a name that the member can’t see doesn’t fall to the job on screen', async () => {
+  const reply = await chatAs('tess', { onScreen: 'boiler' }).say('add 2 hours to fenwick');
+  expect(reply.proposedActions).toEqual([]);
+  expect(reply.choices.map(({ value }) => value)).toEqual(['boiler', 'shower']);
+});
+
+test.each([
+  ['tess', "what's on tomorrow", '1 job', ['shower']],
+  ['priya', 'welche aufträge haben keinen termin', '1 job', ['roof']],
+  ['dana', 'qui nous doit de l’argent ?', '£144.00', ['invoice']],
+  ['dana', 'fuel last month', '£95.50', []],
+  ['tess', 'fuel last month', '£70.00', []],
+  ['tess', 'cuántos sifones quedan', '10 in stock', ['trap']],
+  ['tess', "what's okafor's number", '0113 496 0100', ['okafor']],
+  ['tess', 'who owes us', 'Your role doesn’t allow this.', []],
+])('%s asks: %s', async (member, question, words, links) => {
+  const reply = await chatAs(member).say(question);
+  expect(reply.text).toContain(words);
+  expect(reply.links.map(({ recordId }) => recordId)).toEqual(links);
+});
+
+test('a technician isn’t told what a part costs', async () => {
+  const question = 'what does a bottle trap cost us?';
+  expect((await chatAs('dana').say(question)).text).toContain('3.33');
+  expect(JSON.stringify(await chatAs('tess').say(question))).not.toContain('3.33');
+});
+
+test('the world follows its records', async () => {
+  const { say, world } = chatAs('dana');
+  world.put('clients', [{ ...world.clients.get(idOf('okafor'))!, name: 'Ada Whitlock' }]);
+  expect((await say('2 hours at okafor')).deeds).toEqual([]);
+  expect((await say('add 2 hours at whitlock')).deeds).toMatchObject([{ job: 'boiler' }]);
+  world.drop('jobs', [idOf('boiler')]);
+  expect((await say('add 2 hours at whitlock')).deeds).toEqual([]);
+});
+
+test.each(LANGUAGES)('it understands each of its own examples (%s)', async language => {
+  const t = translator(language);
+  const failures = [
+    t('replies.notUnderstood'),
+    t('replies.leftAlone'),
+    t('errors.forbidden'),
+    t('replies.noMatch'),
+  ];
+  for (const member of ['dana', 'priya', 'tess']) {
+    for (const onScreen of [undefined, 'boiler']) {
+      const chat = () => chatAs(member, { language, onScreen });
+      const { text, choices } = await chat().say('zzyzx');
+      expect(text).toBe(t('replies.notUnderstood'));
+      expect(choices.map(({ label }) => label)).toEqual(examplesFor(chat()));
+      for (const { label, value } of choices) {
+        expect(failures, label).not.toContain((await chat().say(label, value)).text);
+      }
+    }
+  }
+});
