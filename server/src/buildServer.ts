@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import fastify, { type FastifyInstance } from 'fastify';
 import * as z from 'zod';
 import { connect } from './database/connect';
@@ -40,6 +41,12 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
     (_request, reply) => reply.code(204).send(),
   );
 
+  // The app's files, above, were compressed when they were built.
+  await app.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 3 },
+    globalDecompression: false,
+  });
   for (const [audience, guards] of GUARDS) {
     await app.register(async scope => {
       guards.forEach(guard => scope.addHook('onRequest', guard));

@@ -1,3 +1,4 @@
+import { gunzipSync } from 'node:zlib';
 import { EXPENSE_DEFAULTS } from '@vanclerk/core';
 import { expenses } from '@vanclerk/server/features/expenses/model';
 import { writeAsServer } from '@vanclerk/server/records/write';
@@ -101,4 +102,31 @@ test('one large write comes in pages', async () => {
 
   expect(pages.length).toBeGreaterThan(1);
   expect(pages.flatMap(vendorsIn).sort()).toEqual(vendors.sort());
+});
+
+test('a technician’s first sync passes over colleagues’ records, and still drops what goes meanwhile', async () => {
+  const { admin, technician } = await server.team();
+  const early = await technician.post('/expenses', { ...EXPENSE, vendor: 'Early' });
+  await writeAsServer(server.services, admin.member.businessId, ({ store }) =>
+    store.createMany(expenses, Array(3000).fill(rowFor(admin, 'Office'))),
+  );
+  await technician.post('/expenses', { ...EXPENSE, vendor: 'Late' });
+
+  const first = await sync(technician);
+  await admin.delete(`/expenses/${early.id}`);
+  const second = await sync(technician, first);
+
+  expect([vendorsIn(first), first.hasMore]).toEqual([['Early'], true]);
+  expect([vendorsIn(second), second.hasMore]).toEqual([['Late'], false]);
+  expect(second.changes.expenses.dropped).toEqual([early.id]);
+});
+
+test('a page is gzipped for a device that takes it', async () => {
+  const { admin } = await server.team();
+
+  const { rawPayload } = await admin.request('GET', '/sync', undefined, {
+    'accept-encoding': 'gzip',
+  });
+
+  expect(JSON.parse(gunzipSync(rawPayload).toString())).toEqual(await sync(admin));
 });

@@ -10,6 +10,8 @@ export const connect = (databaseUrl: string) =>
     pool: { max: 10, idle: 60_000 },
     dialectOptions: {
       keepAlive: true,
+      // Compiling a query that PostgreSQL expects to be long takes far longer than running it.
+      options: '-c jit=off',
       // A machine that vanishes in mid-write would otherwise keep its business locked for hours.
       idle_in_transaction_session_timeout: 60_000,
     },

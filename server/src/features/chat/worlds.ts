@@ -13,7 +13,8 @@ import { readAs, type MemberContext } from '../../records/context';
 import { cursorSchema } from '../../records/cursor';
 import type { Services } from '../../services';
 import type { MemberRow } from '../members/model';
-import { positionSchema, readFeed, type FeedScope, type Position } from '../sync/feed';
+import type { FeedScope } from '../sync/changes';
+import { positionSchema, readFeed, type Position } from '../sync/feed';
 
 /** In all worlds together: about what five office members of a large business see. */
 const MOST_RECORDS = 350_000;

@@ -1,23 +1,20 @@
 import {
-  can,
   COLLECTION_NAMES,
-  COLLECTIONS,
   field,
   ROLES,
+  visibleFields,
   type CollectionName,
   type FeedPage,
 } from '@vanclerk/core';
 import * as z from 'zod';
+import type { Store } from '../../database/store';
 import { writes } from '../../records/changeLog';
 import type { MemberContext } from '../../records/context';
 import { toCursor } from '../../records/cursor';
 import { listVisible, present } from '../../records/visibility';
+import type { MemberRow } from '../members/model';
+import { findChanges, type Change, type FeedScope } from './changes';
 import { RESOURCES } from './resources';
-
-export interface FeedScope {
-  collections: readonly CollectionName[];
-  pageSize: number;
-}
 
 const FOR_DEVICES: FeedScope = { collections: COLLECTION_NAMES, pageSize: 500 };
 
@@ -32,11 +29,20 @@ export const positionSchema = z.object({
 
 export type Position = z.output<typeof positionSchema>;
 
-interface Change {
-  collection: CollectionName;
-  id: string;
-  sequence: string;
-  mayBeHeld: boolean;
+/** The answer to most syncs, for one small query and no snapshot. Null if there is more to say. */
+export async function emptyPageAt(
+  database: Store,
+  member: MemberRow,
+  cursor: Position,
+): Promise<FeedPage | null> {
+  const [isLatest] = await database.query(
+    `SELECT 1 FROM businesses
+     WHERE id = $businessId AND sequence = $sequence AND last_write_id IS NOT DISTINCT FROM $epoch`,
+    { ...cursor, businessId: member.businessId },
+  );
+  return isLatest && cursor.role === member.role
+    ? { changes: {}, cursor: toCursor(cursor), hasMore: false, reset: false }
+    : null;
 }
 
 async function canResume({ store, business, member }: MemberContext, { role, epoch }: Position) {
@@ -49,7 +55,9 @@ async function canResume({ store, business, member }: MemberContext, { role, epo
 async function loadChanges(context: MemberContext, collection: CollectionName, changes: Change[]) {
   const resource = RESOURCES[collection];
   const where = { ...resource.inFeed, id: changes.map(({ id }) => id) };
-  const rows = await listVisible(context, resource, { where });
+  // `seenBy` may need any column.
+  const attributes = resource.seenBy ? undefined : visibleFields(context.member.role, collection);
+  const rows = await listVisible(context, resource, { attributes, where });
   const visible = new Set(rows.map(({ id }) => id));
   return {
     records: present(context, resource, rows),
@@ -63,27 +71,12 @@ async function loadChanges(context: MemberContext, collection: CollectionName, c
 export async function readFeed(
   context: MemberContext,
   cursor?: Position,
-  { collections, pageSize } = FOR_DEVICES,
+  scope = FOR_DEVICES,
 ): Promise<FeedPage> {
-  const { store, business, member } = context;
+  const { business, member } = context;
   const resumed = cursor && (await canResume(context, cursor)) ? cursor : undefined;
   const { sequence, firstSync } = resumed ?? { sequence: 0, firstSync: business.sequence };
-
-  const found =
-    sequence === business.sequence
-      ? []
-      : await store.query<Change>(
-          `SELECT collection, record_id AS id, sequence,
-                  first_sequence <= $sequence AND sequence > $firstSync AS "mayBeHeld"
-           FROM changes
-           WHERE business_id = $businessId AND sequence > $sequence AND collection = ANY ($collections)
-           ORDER BY sequence LIMIT ${pageSize}`,
-          {
-            sequence,
-            firstSync,
-            collections: collections.filter(name => can(member.role, COLLECTIONS[name].read)),
-          },
-        );
+  const { found, upTo } = await findChanges(context, { sequence, firstSync }, scope);
 
   const changes: Record<string, object> = {};
   for (const collection of new Set(found.map(change => change.collection))) {
@@ -94,12 +87,11 @@ export async function readFeed(
     }
   }
 
-  const hasMore = found.length === pageSize;
   const next: Position = {
-    sequence: hasMore ? Number(found.at(-1)?.sequence) : business.sequence,
+    sequence: upTo,
     firstSync,
     role: member.role,
     epoch: business.lastWriteId,
   };
-  return { changes, cursor: toCursor(next), hasMore, reset: !resumed };
+  return { changes, cursor: toCursor(next), hasMore: upTo < business.sequence, reset: !resumed };
 }

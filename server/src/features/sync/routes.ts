@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { readAs } from '../../records/context';
 import { cursorSchema } from '../../records/cursor';
 import type { Feature } from '../../records/feature';
-import { positionSchema, readFeed } from './feed';
+import { emptyPageAt, positionSchema, readFeed } from './feed';
 
 const schema = {
   tags: ['sync'],
@@ -24,10 +24,14 @@ const schema = {
 export const syncFeature: Feature = {
   async memberRoutes(app) {
     const { services } = app;
-    app.get('/sync', { schema, logLevel: 'warn' }, ({ member, query }) =>
-      services.database.inSnapshot(async snapshot =>
-        readFeed(await readAs(services, member, snapshot), query.cursor),
-      ),
-    );
+    app.get('/sync', { schema, logLevel: 'warn' }, async ({ member, query: { cursor } }) => {
+      const empty = cursor && (await emptyPageAt(services.database, member, cursor));
+      return (
+        empty ??
+        services.database.inSnapshot(async snapshot =>
+          readFeed(await readAs(services, member, snapshot), cursor),
+        )
+      );
+    });
   },
 };
