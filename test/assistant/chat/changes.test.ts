@@ -47,6 +47,9 @@ const ORDERS: [string, ...object[]][] = [
   ['invoice 31 paid in full by bacs', paid(14400, 'transfer')],
   ['58.40 diesel at moorside fuels on monday', { do: 'create_expense', amountMinor: 5840, vendor: 'Moorside Fuels', date: '2026-10-12' }],
   ['neuer artikel Eckventil, ek 3,20 vk 7,90', { do: 'create_part', contains: 'Eckventil', unitCostMinor: 320, unitPriceMinor: 790 }],
+  ['stock count: bottle trap 6, BH-10 20', { part: 'trap', stockQty: 6 }, { part: 'hose10', stockQty: 20 }],
+  ['please record that fenwick paid forty pounds by cheque', paid(4000, 'cheque')],
+  ['move the shower to thursday the twenty second at two', moved('shower', '10-22T14:00')],
   ['12 bottle traps came in', { do: 'update_part', part: 'trap', stockQty: 22 }],
 ];
 

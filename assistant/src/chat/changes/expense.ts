@@ -106,7 +106,7 @@ export const newExpense: Reader = async (talk, { span, about }) => {
     is(leadOf(rest, token), 'for', 'on', 'job') || is(rest.next(token, isGlue), 'job');
   const naming = rest.only(
     token =>
-      !token.day &&
+      (!token.day || isAddressed(token)) &&
       (!isUnlisted(token) ||
         isPlainly(token, 'clients') ||
         (rest.names('clients') && names(token, 'jobs')) ||

@@ -6,7 +6,7 @@ import { clientsNamed } from '../find/people';
 import { pickOne } from '../find/pick';
 import { askForText } from '../question';
 import type { Span } from '../scan/span';
-import { is, isGlue, isUnknown, isUnlisted, isWhen, names, type Token } from '../scan/token';
+import { is, isGlue, isUnlisted, isWhen, names, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known } from '../world/records';
 import type { Change, Reader } from './change';

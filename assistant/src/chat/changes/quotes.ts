@@ -33,7 +33,12 @@ function itemsIn(span: Span): Span[] {
     const isWhole = last && (hasFigure(last) || (last.names('parts') && last.has('a')));
     if (last && (!hasWords(piece) || (!isWhole && !isCounted))) {
       items[items.length - 1] = last.plus(piece);
-    } else if (last && !isWhole && isMark(piece.tokens[0], ':')) {
+    } else if (
+      last &&
+      !isWhole &&
+      isMark(piece.tokens[0], items[1] || last.names('parts') ? ':' : ':,-–')
+    ) {
+      // What comes before the first counted line is only a heading.
       items[items.length - 1] = piece;
     } else if (first) {
       items.push(piece);

@@ -35,6 +35,11 @@ export function jobStatusIn(span: Span): JobStatus | undefined {
       !(token === first && second?.minutes && span.next(first) === second) &&
       !(is(token, 'away') && span.names('members')) &&
       !(token.isGuess && span.some(isUnknown)) &&
+      !(
+        is(token, 'done') &&
+        (span.has('tomorrow', 'inTwoDays') ||
+          (span.some(other => other.weekday !== undefined) && span.some(other => other.clock)))
+      ) &&
       !(span.next(token, isGlue)?.untilClock && !span.has('labour')) &&
       !(is(span.previous(token), 'from') && span.has('to')),
   );

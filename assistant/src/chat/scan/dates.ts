@@ -63,7 +63,10 @@ function readDigitDate(at: Cursor, { today, isMonthFirst }: Calendar): Piece | u
 }
 
 function dayNumberAt(at: Cursor) {
-  const { kind, value = 0 } = at(0) ?? {};
+  const { kind, value = 0, ordinal } = at(0) ?? {};
+  if (ordinal) {
+    return { value: ordinal, length: 1 };
+  }
   const isOrdinal = touches(at(0), at(1)) && (is(at(1), 'nth') || isMark(at(1), '.'));
   return kind === 'number' && Number.isInteger(value) && value >= 1 && value <= 31
     ? { value, length: isOrdinal ? 2 : 1 }
@@ -92,6 +95,21 @@ function readSpeltDate(at: Cursor, { today }: Calendar): Piece | undefined {
     return withYear(monthAt + 1, day.value, month);
   }
   const meaning = dayFrom(today, day.value);
+  if (at(0)?.ordinal) {
+    // "The second" is a choice, and "the first job" no date.
+    const isDated =
+      at(-2)?.weekday !== undefined ||
+      at(-3)?.weekday !== undefined ||
+      is(at(-2), 'to', 'on', 'for') ||
+      is(at(-1), 'on');
+    return isDated &&
+      is(at(-1), 'the', 'onDay') &&
+      !isUnlisted(next) &&
+      !is(next, 'job') &&
+      next?.text !== 'one'
+      ? [1, meaning]
+      : undefined;
+  }
   const isCounted = day.length === 1 && is(next, 'hour', 'minute', 'oClock', 'unit', 'times');
   const isOnWeekday =
     meaning.day &&

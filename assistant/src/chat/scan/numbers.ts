@@ -84,8 +84,10 @@ function readFraction(at: Cursor): Piece | undefined {
   if (whole === undefined || !Number.isInteger(whole)) {
     return undefined;
   }
-  if (is(at(1), 'and') && is(at(2), 'half') && is(at(3), 'hour', 'unit')) {
-    return [3, { kind: 'number', value: whole + 0.5 }];
+  const partAt = decimals === 3 ? 3 : 2;
+  if (is(at(1), 'and') && is(at(partAt), 'half', 'quarter') && is(at(partAt + 1), 'hour', 'unit')) {
+    const part = is(at(partAt), 'half') ? 0.5 : 0.25 * (decimals ?? 1);
+    return [partAt + 1, { kind: 'number', value: whole + part }];
   }
   if (is(at(1), 'unit') && is(at(2), 'and') && is(at(3), 'half') && !is(at(4), 'hour')) {
     return [4, { kind: 'number', value: whole + 0.5 }];

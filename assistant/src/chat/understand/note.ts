@@ -72,7 +72,13 @@ function recordsSomethingElse(trigger: Token, head: Span, text: Span, opener?: T
       is(text.trim().tokens[0], ...OTHER_RECORDS)
     );
   }
-  if (head.has(...OTHER_RECORDS) || head.some(token => token.minutes)) {
+  // "Record that Lee paid" names no job for a note to go on.
+  const reportsChange =
+    !head.names('clients', 'jobs') &&
+    !head.has('this', 'job') &&
+    text.names('clients', 'quotes', 'invoices') &&
+    text.has('paid', 'accepted', 'declined', 'sent', 'done', 'cancel', 'use');
+  if (reportsChange || head.has(...OTHER_RECORDS) || head.some(token => token.minutes)) {
     return true;
   }
   if (!is(trigger, 'jot')) {

@@ -2,7 +2,7 @@ import { booksOtherWork } from '../changes/jobs';
 import { namesSubject } from '../find/jobs';
 import { partsUsedIn } from '../find/parts';
 import type { Span } from '../scan/span';
-import { isMark, isUnknown } from '../scan/token';
+import { is, isMark, isUnknown } from '../scan/token';
 import type { Talk } from '../talk';
 import { clausesOf } from './clauses';
 import { VERBS, type Intent, type OpenIntent } from './command';
@@ -77,12 +77,12 @@ function belongTogether(talk: Talk, first: Passage, second: Passage): boolean {
   if (!first.intents[0] || !second.intents[0]) {
     return true;
   }
-  const partsIn = (span: Span) => partsUsedIn(talk, span).length;
-  if (
-    partsIn(first.span.plus(second.span)) < partsIn(first.span) + partsIn(second.span) &&
-    !namesSubject(talk, second.span)
-  ) {
-    return first.isDenied === second.isDenied && first.intents[0] === second.intents[0];
+  // "Used a pump, UP-25" names one part twice.
+  if (first.intents[0] === 'addPart' && second.intents[0] === 'addPart') {
+    const partsIn = (span: Span) => partsUsedIn(talk, span).length;
+    const isSamePart =
+      partsIn(first.span.plus(second.span)) < partsIn(first.span) + partsIn(second.span);
+    return isSamePart && !namesSubject(talk, second.span) && first.isDenied === second.isDenied;
   }
   const isRepeat = second.intents.every(
     intent => first.intents.includes(intent) && !REPEATABLE.includes(intent),
@@ -113,10 +113,38 @@ function join(talk: Talk, first: Passage, second: Passage): Passage {
   };
 }
 
+/** A clause without a verb of its own may only carry on the one before it. */
+function inLightOf(last: Passage | undefined, next: Passage): Passage {
+  const { span } = next;
+  if (
+    !last?.intents[0] ||
+    last.open ||
+    span.has(...VERBS, 'use', 'expense', 'spent') ||
+    span.some(token => token.category)
+  ) {
+    return next;
+  }
+  // "Lee paid by cheque, namely 60 euros"
+  if (
+    next.open === 'newExpense' &&
+    last.intents[0] === 'newPayment' &&
+    last.span.names('clients', 'invoices')
+  ) {
+    return { span, intents: [], isDenied: false };
+  }
+  // "Stock count: valves 6, traps 20"
+  if (next.intents[0] === 'addPart' && last.intents[0] === 'updatePart' && !span.names('clients')) {
+    const wording = last.span.only(token => is(token, 'stock', 'price', 'cost', 'restock'));
+    return { ...next, span: span.trim().plus(wording), intents: ['updatePart'] };
+  }
+  return next;
+}
+
 export function passagesOf(talk: Talk, message: Span): Passage[] {
   const passages: Passage[] = [];
   for (const clause of clausesOf(message)) {
-    const [last, next] = [passages.at(-1), passageOf(talk, clause)];
+    const last = passages.at(-1);
+    const next = inLightOf(last, passageOf(talk, clause));
     if (last && belongTogether(talk, last, next)) {
       passages[passages.length - 1] = join(talk, last, next);
     } else {

@@ -55,7 +55,10 @@ export const newPayment: Test = clause => {
   const hasPayer =
     isAboutInvoice(clause) || (namesClient(clause) && !is(clause.trim().tokens[0], 'cheque'));
   const showsMethod =
-    clause.has(...METHODS) &&
+    clause.some(
+      token => is(token, ...METHODS) && (!token.isGuess || amount?.clock === undefined),
+    ) &&
+    !clause.has('stock', 'book') &&
     !clause.names('members') &&
     (amount || hasPayer || clause.has('received', 'full', 'partly', 'put'));
   const isBareSum = amount && !clause.names('parts') && !hasDuration(clause);

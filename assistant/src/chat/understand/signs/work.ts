@@ -1,6 +1,6 @@
 import { jobStatusIn, workedMinutes } from '../../changes/work';
 import { partsUsedIn } from '../../find/parts';
-import { is, isNumber, isUnknown } from '../../scan/token';
+import { isNumber, isUnknown } from '../../scan/token';
 import type { Test } from './sign';
 
 export const addLabour: Test = clause =>
