@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useMember } from '../../services/workspace';
 import type { StackRoutes } from '../../shared/navigation';
 import { colors } from '../../theme';
@@ -12,7 +13,7 @@ import { linkingFor } from './linking';
 import { MainTabs } from './MainTabs';
 import { ScreenBoundary } from './ScreenBoundary';
 import { screensFor } from './screens';
-import { isTab } from './sections';
+import { isTab, sectionOf } from './sections';
 import { Shell } from './Shell';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
@@ -27,6 +28,7 @@ const screenLayout = ({ children }: { children: ReactNode }) => (
 );
 
 export function RootNavigator() {
+  const { t } = useTranslation();
   const { role } = useMember();
   const container = useNavigationContainerRef<StackRoutes>();
   const [current, setCurrent] = useState<string>();
@@ -49,12 +51,24 @@ export function RootNavigator() {
     };
   }, [role]);
 
+  function titleOf(name: string | undefined) {
+    const section = name === 'More' ? name : sectionOf(screensFor(role), name);
+    const apart: Record<string, string> = {
+      Capture: t('navigation.capture'),
+      Chat: t('chat.title'),
+      Import: t('settings.import.title'),
+      NeedsAttention: t('sync.attention.title'),
+    };
+    const title = section ? t(`navigation.sections.${section}`) : name && apart[name];
+    return title ? `${title} · Vanclerk` : 'Vanclerk';
+  }
+
   return (
     <NavigationContainer
       ref={container}
       theme={theme}
       linking={linking}
-      documentTitle={{ enabled: false }}
+      documentTitle={{ formatter: (_options, route) => titleOf(route?.name) }}
       onReady={noteCurrent}
       onStateChange={noteCurrent}
     >

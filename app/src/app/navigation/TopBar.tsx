@@ -15,7 +15,7 @@ import {
 } from '../../shared/components';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { screensFor } from './screens';
-import { openSection, SECTIONS, type Section } from './sections';
+import { openSection, sectionOf, SECTIONS, type Section } from './sections';
 import { TopBarItem } from './TopBarItem';
 
 /** From this width the two buttons have their labels, and seven sections fit beside them. */
@@ -31,15 +31,13 @@ export function TopBar({ current }: { current: string | undefined }) {
   const draftCount = useCollection('drafts').all.filter(awaitsReview).length;
 
   const screens = screensFor(member.role);
-  const areaOf = (name?: string) =>
-    screens.find(screen => screen.name === name)?.path.split('/')[0];
   const itemFor = (name: Section) => ({
     label: t(`navigation.sections.${name}`),
-    isActive: areaOf(name) === areaOf(current),
+    isActive: name === sectionOf(screens, current),
     count: name === 'Drafts' ? draftCount : 0,
     onPress: () => openSection(navigation, name),
   });
-  const items = SECTIONS.filter(name => areaOf(name) !== undefined).map(itemFor);
+  const items = SECTIONS.filter(name => sectionOf(screens, name)).map(itemFor);
   const overflow = items.splice(width >= 1180 ? 7 : 4);
   const assistant = {
     icon: 'sparkles',

@@ -1,6 +1,6 @@
 import type { NavigationProp } from '@react-navigation/native';
 import type { IconName } from '../../shared/components';
-import type { StackRoutes, TabRoutes } from '../../shared/navigation';
+import type { ScreenSpec, StackRoutes, TabRoutes } from '../../shared/navigation';
 
 export const TABS = {
   Today: { icon: 'home-outline', activeIcon: 'home' },
@@ -29,6 +29,13 @@ export const SECTIONS = [
 ] as const;
 
 export type Section = (typeof SECTIONS)[number];
+
+/** The section that a screen belongs to: the one whose address starts as the screen's does. */
+export function sectionOf(screens: ScreenSpec[], name: string | undefined): Section | undefined {
+  const area = screens.find(screen => screen.name === name)?.path.split('/')[0];
+  const first = screens.find(screen => screen.path === area);
+  return SECTIONS.find(section => section === first?.name);
+}
 
 /** Goes back to a section that is already open, so that the stack doesn't grow all day. */
 export function openSection(

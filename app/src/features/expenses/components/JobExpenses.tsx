@@ -43,7 +43,7 @@ export function JobExpenses({ jobId }: { jobId: string }) {
           />
         </>
       )}
-      <Row wrap>
+      <Row wrap justify={expenses.length === 0 ? 'center' : 'start'}>
         <Button
           variant="tinted"
           size="pill"

@@ -21,8 +21,8 @@ export function useInvoiceWords() {
       numberOf: ({ number }: Invoice) => number ?? t('common.numberPending'),
       titleOf: ({ number }: Invoice) =>
         number ? t('invoices.numbered', { number }) : t('invoices.unnumbered'),
-      /** Grace Lee · J-0042 */
-      subjectOf: (invoice: Invoice) => joinFacts([clientOf(invoice), jobOf(invoice)?.number]),
+      /** J-0042 · Grace Lee */
+      subjectOf: (invoice: Invoice) => joinFacts([jobOf(invoice)?.number, clientOf(invoice)]),
       shortDate,
       sourceOf({ source }: InvoiceLine, { expenses }: Books) {
         const vendor = expenses.find(({ id }) => id === source?.id)?.vendor;

@@ -1,16 +1,25 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, positionIn, SectionHeading, Stack } from '../../../shared/components';
-import { useOfficeTasks } from '../hooks/useOfficeTasks';
+import { useFirstSteps } from '../hooks/useFirstSteps';
+import { useOfficeTasks, type OfficeTask } from '../hooks/useOfficeTasks';
 
 export function OfficeTasks() {
   const { t } = useTranslation();
-  const tasks = useOfficeTasks();
+  return (
+    <>
+      <TaskGroup heading={t('today.firstSteps.title')} tasks={useFirstSteps()} />
+      <TaskGroup heading={t('today.office.title')} tasks={useOfficeTasks()} />
+    </>
+  );
+}
+
+function TaskGroup({ heading, tasks }: { heading: string; tasks: OfficeTask[] }) {
   if (tasks.length === 0) {
     return null;
   }
   return (
     <Stack>
-      <SectionHeading title={t('today.office.title')} />
+      <SectionHeading title={heading} />
       <Stack gap="none">
         {tasks.map(({ icon, tone, title, subtitle, open }, index) => (
           <ListRow

@@ -10,7 +10,7 @@ import { useInvoices, useJobsToBill } from '../../invoices';
 import { useJobWords } from '../../jobs';
 import { useTeam } from '../../team';
 
-interface OfficeTask {
+export interface OfficeTask {
   icon: IconName;
   tone: Tone;
   title: string;

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xs,
     minHeight: sizes.touch,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: 2,
     borderColor: colors.transparent,
     outlineOffset: -2,
