@@ -1,7 +1,9 @@
 import { joinFilled } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
-import { Notice, Text } from '../../../shared/components';
+import { StyleSheet } from 'react-native';
+import { Notice, Row, Text } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
+import { spacing } from '../../../theme';
 import { useTeam } from '../../team';
 import type { Schedule } from '../hooks/useSchedule';
 
@@ -31,12 +33,13 @@ export function ConflictNotice({
       tone="red"
       icon="warning"
       message={
-        <Text variant="small">
-          <Text weight="semibold">
+        // Two texts, so that the time goes to the next line whole.
+        <Row wrap gap="none" style={styles.words}>
+          <Text variant="small" weight="semibold">
             {t('jobs.doubleBooked', { count: 1, names: firstNameOf(first.memberId) })}
-          </Text>{' '}
-          {joinFilled(when, ' ')}
-        </Text>
+          </Text>
+          <Text variant="small">{joinFilled(when, ' ')}</Text>
+        </Row>
       }
       action={
         mayPlan
@@ -46,3 +49,7 @@ export function ConflictNotice({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  words: { columnGap: spacing.xs },
+});

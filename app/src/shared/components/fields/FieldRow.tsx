@@ -40,6 +40,6 @@ export function FieldRow({ weights = [], minWidth, children }: FieldRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
   field: { flexShrink: 1 },
 });

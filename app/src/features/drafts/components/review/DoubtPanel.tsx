@@ -1,4 +1,4 @@
-import { sortBy, type ReviewedField } from '@vanclerk/core';
+import { sortBy, sumOf, type ReviewedField } from '@vanclerk/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -44,9 +44,10 @@ export function DoubtPanel({
   const write = (one: Value) =>
     typeof one === 'number' ? money(one) : isDate ? format.date(one) : one;
 
-  const { netMinor: net, taxMinor: tax, [field]: read } = fields;
+  const { taxMinor: tax, [field]: read } = fields;
   // A net that was worked out from this very total says nothing for it.
-  const addsUp = Boolean(review.evidence.netMinor?.box) && read === (net ?? 0) + (tax ?? 0);
+  const isNetRead = Boolean(review.evidence.netMinor?.box);
+  const addsUp = isNetRead && read === (fields.netMinor ?? 0) + (tax ?? 0);
   const { alternatives = [], page = null, box = null } = review.evidence[field] ?? {};
   const readings = [
     ...(read === null ? [] : [{ value: read, page, box, addsUp }]),
@@ -54,8 +55,9 @@ export function DoubtPanel({
   ];
   const choices = sortBy(readings, one => Number(!one.addsUp)).slice(0, MOST_CHOICES);
 
+  const net = isNetRead ? fields.netMinor : sumOf(fields.taxes, one => one.netMinor ?? 0);
   const showsSum =
-    doubt === 'sums_disagree' && field === 'amountMinor' && net !== null && tax !== null;
+    doubt === 'sums_disagree' && field === 'amountMinor' && !!net && tax !== null && net + tax !== read;
   const label = t(`drafts.fields.${field}`);
   const reason = t(`drafts.doubts.${doubt}`);
 
