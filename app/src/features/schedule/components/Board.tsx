@@ -2,7 +2,7 @@ import { JOB_DEFAULTS, visitFrom } from '@vanclerk/core';
 import { useEffect, useEffectEvent, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useBusiness } from '../../../services/workspace';
+import { useBusiness, useToday } from '../../../services/workspace';
 import { Row, Text } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { useNow } from '../../../shared/hooks/useNow';
@@ -18,6 +18,9 @@ import { layOutWeek } from '../layout/week';
 import { Canvas } from './Canvas';
 import { ColumnHeads } from './ColumnHeads';
 import { NAME_COLUMN_WIDTH, RowHead } from './RowHead';
+
+/** How far across the view the present may lie when the board opens. */
+const LATEST_NOW = 0.75;
 
 function useLayout({ workloads, date, view }: Schedule, width: number) {
   const { timeZone } = useBusiness();
@@ -51,6 +54,7 @@ export function Board({
   const { t } = useTranslation();
   const isWide = useIsWide();
   const { nameOf } = useTeam();
+  const today = useToday();
   const now = new Date(useNow(30_000)).toISOString();
   const [size, setSize] = useState({ width: 0, height: 0 });
   const layout = useLayout(schedule, size.width);
@@ -69,9 +73,12 @@ export function Board({
   }
 
   // Only for another day or view: a job that moves doesn't move the board.
-  const focus = useEffectEvent(() =>
-    scroll.across.ref.current?.scrollTo({ x: Math.max(0, layout.focusLeft), animated: false }),
-  );
+  const focus = useEffectEvent(() => {
+    // A phone shows half a working day, so today's afternoon would open out of sight.
+    const nowLeft = !isWide && schedule.date === today ? layout.leftOf?.(now) : undefined;
+    const x = Math.max(0, layout.focusLeft, (nowLeft ?? 0) - size.width * LATEST_NOW);
+    scroll.across.ref.current?.scrollTo({ x, animated: false });
+  });
   useEffect(() => void focus(), [schedule.date, schedule.view, size.width]);
 
   const rows = layout.rows.filter(

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { can } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useMember } from '../../../services/workspace';
 import { Card, IconTile, Row, Stack, Text } from '../../../shared/components';
 import { useWorkCounts } from '../hooks/useWorkCounts';
@@ -15,11 +15,20 @@ const TILES = [
   { name: 'Parts', icon: 'cube-outline', tone: 'slate', permission: 'parts.read' },
 ] as const;
 
+const LETTER_WIDTH = 9;
+/** A tile's icon, padding and share of the gutters. */
+const AROUND_NAME = 98;
+
 export function WorkTiles() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useMember();
   const counts = useWorkCounts();
+  const { width, fontScale } = useWindowDimensions();
+  const letters = Math.max(...TILES.map(({ name }) => t(`navigation.sections.${name}`).length));
+  // A name is one word, which can't wrap: a long one goes under its icon.
+  const isStacked = letters * LETTER_WIDTH * fontScale > width / 2 - AROUND_NAME;
+  const Face = isStacked ? Stack : Row;
 
   return (
     <Row wrap align="stretch">
@@ -31,15 +40,15 @@ export function WorkTiles() {
           style={styles.tile}
           onPress={() => navigation.navigate(name)}
         >
-          <Row>
-            <IconTile icon={icon} tone={tone} size={44} />
-            <Stack gap="none" grow>
+          <Face>
+            <IconTile icon={icon} tone={tone} size={isStacked ? 36 : 44} />
+            <Stack gap="none" grow={!isStacked}>
               <Text variant="label">{t(`navigation.sections.${name}`)}</Text>
               <Text variant="small" tone="muted">
                 {t(`settings.more.counts.${name}`, { count: counts[name] })}
               </Text>
             </Stack>
-          </Row>
+          </Face>
         </Card>
       ))}
     </Row>

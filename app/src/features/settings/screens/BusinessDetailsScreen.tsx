@@ -53,7 +53,7 @@ export function BusinessDetailsScreen() {
       title={t('settings.details.title')}
       footer={<FormFooter form={form} />}
     >
-      <Section icon="business-outline" title={t('settings.details.business')}>
+      <Section gap="md" icon="business-outline" title={t('settings.details.business')}>
         <LogoRow />
         <TextField {...form.field('name')} label={t('accounts.businessName')} />
         <TextField
@@ -71,8 +71,8 @@ export function BusinessDetailsScreen() {
           kind="code"
         />
       </Section>
-      <Section icon="globe-outline" title={t('settings.details.region')}>
-        <FieldRow>
+      <Section gap="md" icon="globe-outline" title={t('settings.details.region')}>
+        <FieldRow weights={[2, 1]} minWidth={96}>
           <SelectField
             {...form.field('country')}
             label={t('accounts.country')}
@@ -97,7 +97,7 @@ export function BusinessDetailsScreen() {
           />
         </FieldRow>
       </Section>
-      <Section icon="document-text-outline" title={t('settings.details.gettingPaid')}>
+      <Section gap="md" icon="document-text-outline" title={t('settings.details.gettingPaid')}>
         <QuantityField
           {...form.field('paymentTermsDays')}
           label={t('settings.details.paymentTerms')}
@@ -109,7 +109,7 @@ export function BusinessDetailsScreen() {
           kind="multiline"
         />
       </Section>
-      <Section icon="list-outline" title={t('settings.details.nextNumbers')}>
+      <Section gap="md" icon="list-outline" title={t('settings.details.nextNumbers')}>
         <FieldRow minWidth={96}>
           {NEXT_NUMBERS.map(name => (
             <QuantityField key={name} {...form.field(name)} label={t(`settings.details.${name}`)} />

@@ -56,14 +56,14 @@ export function RatesScreen() {
           />
         ))}
       </Section>
-      <Section icon="time-outline" title={t('settings.rates.labour')}>
+      <Section gap="md" icon="time-outline" title={t('settings.rates.labour')}>
         <AmountField
           {...form.field('labourRateMinor')}
           label={t('settings.rates.labourRate')}
           hint={t('settings.rates.labourRateHint')}
         />
       </Section>
-      <Section icon="receipt-outline" title={t('navigation.sections.Expenses')}>
+      <Section gap="md" icon="receipt-outline" title={t('navigation.sections.Expenses')}>
         <PercentField
           {...form.field('defaultMarkup')}
           label={t('settings.rates.markup')}

@@ -57,7 +57,11 @@ export function DoubtPanel({
 
   const net = isNetRead ? fields.netMinor : sumOf(fields.taxes, one => one.netMinor ?? 0);
   const showsSum =
-    doubt === 'sums_disagree' && field === 'amountMinor' && !!net && tax !== null && net + tax !== read;
+    doubt === 'sums_disagree' &&
+    field === 'amountMinor' &&
+    !!net &&
+    tax !== null &&
+    net + tax !== read;
   const label = t(`drafts.fields.${field}`);
   const reason = t(`drafts.doubts.${doubt}`);
 
