@@ -38,7 +38,7 @@ export function TopBar({ current }: { current: string | undefined }) {
     onPress: () => openSection(navigation, name),
   });
   const items = SECTIONS.filter(name => sectionOf(screens, name)).map(itemFor);
-  const overflow = items.splice(width >= 1180 ? 7 : 4);
+  const overflow = items.splice(width >= 1240 ? 7 : 4);
   const assistant = {
     icon: 'sparkles',
     label: t('navigation.askAssistant'),
@@ -77,7 +77,7 @@ export function TopBar({ current }: { current: string | undefined }) {
       {width >= ROOMY ? (
         <Button {...assistant} variant="secondary" />
       ) : (
-        <IconButton {...assistant} variant="outlined" />
+        <IconButton {...assistant} variant="quiet" />
       )}
       {width >= ROOMY ? (
         <Button {...capture} variant="tinted" />
