@@ -15,7 +15,7 @@ import type { ServerParts } from './services';
 const GUARDS = [
   ['openRoutes', []],
   ['userRoutes', [requireSession]],
-  ['memberRoutes', [requireSession, requireMember]],
+  ['memberRoutes', [requireMember]],
 ] as const;
 
 export async function buildServer(parts: ServerParts): Promise<FastifyInstance> {

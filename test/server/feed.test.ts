@@ -2,7 +2,7 @@ import { gunzipSync } from 'node:zlib';
 import { EXPENSE_DEFAULTS } from '@vanclerk/core';
 import { expenses } from '@vanclerk/server/features/expenses/model';
 import { writeAsServer } from '@vanclerk/server/records/write';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { EXPENSE, readDraft } from '../support/samples';
 import { serverForFile } from '../support/serverForFile';
 
@@ -129,4 +129,24 @@ test('a page is gzipped for a device that takes it', async () => {
   });
 
   expect(JSON.parse(gunzipSync(rawPayload).toString())).toEqual(await sync(admin));
+});
+
+test('a write that commits while a page is read is in it whole', async () => {
+  const { admin, technician } = await server.team();
+  const before = await sync(admin);
+  const { id } = await admin.post('/expenses', EXPENSE);
+  const { database } = server.services;
+  const findAll = database.findAll.bind(database);
+  const spy = vi.spyOn(database, 'findAll').mockImplementation(async (table: any, search: any) => {
+    if (table === expenses) {
+      spy.mockRestore();
+      await writeAsServer(server.services, admin.member.businessId, async ({ store }) => {
+        await store.update(expenses, id, { vendor: 'One half' });
+        await store.create(expenses, rowFor(technician, 'Other half'));
+      });
+    }
+    return findAll(table, search);
+  });
+
+  expect(vendorsIn(await sync(admin, before))).toEqual(['One half', 'Other half']);
 });

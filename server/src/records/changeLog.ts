@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { COLLECTION_NAMES, invalid } from '@vanclerk/core';
 import { column, type Identified, type Table } from '../database/table';
 import type { BusinessContext } from './context';
@@ -30,16 +31,18 @@ const BY_SERVER: WriteOrigin = {
 };
 
 /** Logs the write, and gives each record that it changed the business's next sequence number. */
-export async function logWrite({ store, business }: BusinessContext, origin = BY_SERVER) {
+export async function logWrite({ store, business, now }: BusinessContext, origin = BY_SERVER) {
   const changed = [...store.changed].flatMap(([collection, ids]) =>
     [...ids].map(id => ({ collection, id })),
   );
   if (changed.length === 0 && !origin.idempotencyKey) {
     return;
   }
-  const write = await store.create(writes, origin);
   await store.query(
-    `WITH advanced AS (
+    `WITH logged AS (
+       INSERT INTO writes (id, business_id, member_id, idempotency_key, route, record_id, created_at)
+       VALUES ($writeId, $businessId, $memberId, $idempotencyKey, $route, $recordId, $now)
+     ), advanced AS (
        UPDATE businesses SET sequence = $to, last_write_id = $writeId WHERE id = $businessId
      )
      INSERT INTO changes (business_id, collection, record_id, first_sequence, sequence)
@@ -47,9 +50,11 @@ export async function logWrite({ store, business }: BusinessContext, origin = BY
      FROM unnest($collections::text[], $ids::uuid[]) WITH ORDINALITY AS changed (collection, id, position)
      ON CONFLICT (business_id, collection, record_id) DO UPDATE SET sequence = excluded.sequence`,
     {
+      ...origin,
+      now,
       from: business.sequence,
       to: business.sequence + changed.length,
-      writeId: write.id,
+      writeId: randomUUID(),
       collections: changed.map(change => change.collection),
       ids: changed.map(change => change.id),
     },

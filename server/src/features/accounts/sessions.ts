@@ -1,7 +1,8 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { Refusal, shift, type Instant, type Tokens } from '@vanclerk/core';
-import { Op } from 'sequelize';
+import { literal, Op } from 'sequelize';
 import type { Services } from '../../services';
+import { members } from '../members/model';
 import { tokenPairs, type TokenPairRow } from './model';
 
 const TOKEN_HOURS = 1;
@@ -60,8 +61,26 @@ async function redeem(
 export const startSession = (services: Services, userId: string) =>
   issueTokens(services, { sessionId: randomUUID(), userId }, null);
 
+const oldestValidToken = ({ clock }: Services) => shift(clock(), -TOKEN_HOURS, 'hour');
+
 export const findSession = (services: Services, token: string): Promise<Session> =>
-  redeem(services, { tokenHash: hash(token) }, shift(services.clock(), -TOKEN_HOURS, 'hour'));
+  redeem(services, { tokenHash: hash(token) }, oldestValidToken(services));
+
+/** One query, unless the token is bad or has yet to retire its predecessor. */
+export async function findMemberships(services: Services, token: string) {
+  const search = {
+    where: literal(`active AND user_id = (
+      SELECT user_id FROM token_pairs
+      WHERE token_hash = :tokenHash AND created_at > :issuedAfter AND predecessor_id IS NULL)`),
+    replacements: { tokenHash: hash(token), issuedAfter: oldestValidToken(services) },
+  };
+  const found = await services.database.findAll(members, search);
+  if (found.length > 0) {
+    return found;
+  }
+  const { userId } = await findSession(services, token);
+  return services.database.findAll(members, { where: { userId, active: true } });
+}
 
 export async function refreshSession(services: Services, refreshToken: string): Promise<Tokens> {
   const issuedAfter = shift(services.clock(), -REFRESH_DAYS, 'day');

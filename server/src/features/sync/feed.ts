@@ -7,11 +7,10 @@ import {
   type FeedPage,
 } from '@vanclerk/core';
 import * as z from 'zod';
-import type { Store } from '../../database/store';
-import { writes } from '../../records/changeLog';
-import type { MemberContext } from '../../records/context';
+import { readAs, type MemberContext } from '../../records/context';
 import { toCursor } from '../../records/cursor';
 import { listVisible, present } from '../../records/visibility';
+import type { Services } from '../../services';
 import type { MemberRow } from '../members/model';
 import { findChanges, type Change, type FeedScope } from './changes';
 import { RESOURCES } from './resources';
@@ -29,27 +28,15 @@ export const positionSchema = z.object({
 
 export type Position = z.output<typeof positionSchema>;
 
-/** The answer to most syncs, for one small query and no snapshot. Null if there is more to say. */
-export async function emptyPageAt(
-  database: Store,
-  member: MemberRow,
-  cursor: Position,
-): Promise<FeedPage | null> {
-  const [isLatest] = await database.query(
-    `SELECT 1 FROM businesses
-     WHERE id = $businessId AND sequence = $sequence AND last_write_id IS NOT DISTINCT FROM $epoch`,
-    { ...cursor, businessId: member.businessId },
-  );
-  return isLatest && cursor.role === member.role
-    ? { changes: {}, cursor: toCursor(cursor), hasMore: false, reset: false }
-    : null;
-}
-
 async function canResume({ store, business, member }: MemberContext, { role, epoch }: Position) {
-  const isKnown = async () =>
-    epoch === business.lastWriteId ||
-    (epoch !== null && (await store.count(writes, { id: epoch })) > 0);
-  return role === member.role && isKnown();
+  if (role !== member.role || epoch === business.lastWriteId) {
+    return role === member.role;
+  }
+  const known = await store.query(
+    'SELECT 1 FROM writes WHERE business_id = $businessId AND id = $epoch',
+    { epoch },
+  );
+  return known.length > 0;
 }
 
 async function loadChanges(context: MemberContext, collection: CollectionName, changes: Change[]) {
@@ -94,4 +81,27 @@ export async function readFeed(
     epoch: business.lastWriteId,
   };
   return { changes, cursor: toCursor(next), hasMore: upTo < business.sequence, reset: !resumed };
+}
+
+async function hasMovedOn({ store, business: { sequence } }: MemberContext) {
+  const later = await store.query(
+    'SELECT 1 FROM businesses WHERE id = $businessId AND sequence <> $sequence',
+    { sequence },
+  );
+  return later.length > 0;
+}
+
+/**
+ * A page that was read while no write committed is as good as one from a snapshot. That is nearly
+ * every page, so the three statements of a transaction are spent only on a second try.
+ */
+export async function syncPage(services: Services, member: MemberRow, cursor?: Position) {
+  const context = await readAs(services, member);
+  const page = await readFeed(context, cursor);
+  if (Object.keys(page.changes).length === 0 || !(await hasMovedOn(context))) {
+    return page;
+  }
+  return services.database.inSnapshot(async snapshot =>
+    readFeed(await readAs(services, member, snapshot), cursor),
+  );
 }

@@ -1,9 +1,8 @@
 import { COLLECTION_NAMES } from '@vanclerk/core';
 import * as z from 'zod';
-import { readAs } from '../../records/context';
 import { cursorSchema } from '../../records/cursor';
 import type { Feature } from '../../records/feature';
-import { emptyPageAt, positionSchema, readFeed } from './feed';
+import { positionSchema, syncPage } from './feed';
 
 const schema = {
   tags: ['sync'],
@@ -23,15 +22,8 @@ const schema = {
 
 export const syncFeature: Feature = {
   async memberRoutes(app) {
-    const { services } = app;
-    app.get('/sync', { schema, logLevel: 'warn' }, async ({ member, query: { cursor } }) => {
-      const empty = cursor && (await emptyPageAt(services.database, member, cursor));
-      return (
-        empty ??
-        services.database.inSnapshot(async snapshot =>
-          readFeed(await readAs(services, member, snapshot), cursor),
-        )
-      );
-    });
+    app.get('/sync', { schema, logLevel: 'warn' }, ({ member, query }) =>
+      syncPage(app.services, member, query.cursor),
+    );
   },
 };
