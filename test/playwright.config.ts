@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { launchOptions, PHONE } from './browser/support/chromium';
+import { launchOptions, PHONE } from '@vanclerk/dev/chromium';
 
 export default defineConfig({
   testDir: 'browser',

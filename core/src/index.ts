@@ -21,6 +21,7 @@ export * from './messages';
 export * from './money/arithmetic';
 export * from './money/currency';
 export * from './money/parseDecimal';
+export * from './oncePer';
 export * from './parts';
 export * from './quotes';
 export * from './pick';

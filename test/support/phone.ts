@@ -1,6 +1,5 @@
 import { createHttp } from '@vanclerk/app/src/services/api/http';
 import { membershipOf, Session } from '@vanclerk/app/src/services/api/session';
-import { effectsOn } from '@vanclerk/app/src/services/sync/collection';
 import { openWorkspace } from '@vanclerk/app/src/services/workspace/workspace';
 import { EXPENSE_DEFAULTS } from '@vanclerk/core';
 import { signInDirectly } from '@vanclerk/dev/caller';
@@ -50,12 +49,10 @@ export function createPhone(server) {
         ...workspace,
         session,
         /** What a screen would show. */
-        shows: async name =>
-          sync.view(
-            name,
-            await queryClient.fetchQuery(sync.stored(name)),
-            effectsOn(name, sync.queue.entries),
-          ).all,
+        async shows(name) {
+          await queryClient.fetchQuery(sync.stored(name));
+          return sync.current(name).all;
+        },
         addExpense(values = {}) {
           const input = { ...EXPENSE, ...values };
           return writes.create('expenses', input, { preview: { ...EXPENSE_DEFAULTS, ...input } });

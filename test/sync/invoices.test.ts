@@ -2,7 +2,6 @@ import { booksOf } from '@vanclerk/app/src/features/invoices/books';
 import { invoiceWrites } from '@vanclerk/app/src/features/invoices/invoiceWrites';
 import { paymentWrites } from '@vanclerk/app/src/features/invoices/paymentWrites';
 import { issuedWith } from '@vanclerk/app/src/features/invoices/previews';
-import { effectsOn } from '@vanclerk/app/src/services/sync/collection';
 import { signInDirectly } from '@vanclerk/dev/caller';
 import { expect, test } from 'vitest';
 import { billableReceipt, cash, quotedJob, sentInvoice } from '../support/billing';
@@ -26,11 +25,8 @@ async function billingOn({ sync, queryClient, writes, memberId }, invoiceId?) {
     'invoices',
     'payments',
   ]) {
-    ledger[name] = sync.view(
-      name,
-      await queryClient.fetchQuery(sync.stored(name)),
-      effectsOn(name, sync.queue.entries),
-    );
+    await queryClient.fetchQuery(sync.stored(name));
+    ledger[name] = sync.current(name);
   }
   const books = booksOf(ledger.jobs.all[0], { ...ledger, business: ledger.businesses.all[0] });
   const invoice = books.invoices.find(({ id }) => id === invoiceId);

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates/calendar';
+import { oncePer } from '../oncePer';
 import type { Expense } from '../records/collections';
 import { invalid } from '../rules/refusal';
 import { isOwedToMember } from './rules';
@@ -60,7 +61,8 @@ export const filterExpenses = (
 
 const latestFirst = (a: string, b: string) => (a === b ? 0 : a < b ? 1 : -1);
 
-export const newestExpensesFirst = (expenses: readonly Expense[]) =>
+export const newestExpensesFirst = oncePer((expenses: readonly Expense[]): readonly Expense[] =>
   [...expenses].sort(
     (a, b) => latestFirst(a.date, b.date) || latestFirst(a.createdAt, b.createdAt),
-  );
+  ),
+);

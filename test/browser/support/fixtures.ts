@@ -3,9 +3,9 @@ import { createReader } from '@vanclerk/assistant/documents';
 import sharp from 'sharp';
 import { createStubReader } from '../../support/stubReader';
 import { startTestServer, type TestServer } from '../../support/testServer';
-import { launchOptions } from './chromium';
+import { launchOptions } from '@vanclerk/dev/chromium';
 
-export { DESKTOP, PHONE } from './chromium';
+export { DESKTOP, PHONE } from '@vanclerk/dev/chromium';
 export { expect };
 
 /** The real reader, started when first needed, unless a test has asked for the stubbed one. */

@@ -1,6 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useQueryErrorResetBoundary } from '@tanstack/react-query';
 import { Suspense, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { ScreenFocusContext } from '../../services/workspace';
 import { Screen, ScreenSkeleton } from '../../shared/components';
 import { CrashNotice } from '../CrashNotice';
 
@@ -10,12 +12,15 @@ const skeleton = (
   </Screen>
 );
 
-/** Gives every screen its loading and its error state. */
+/** Gives every screen its loading and its error state, and lets it rest while it is covered. */
 export function ScreenBoundary({ children }: { children: ReactNode }) {
+  const navigation = useNavigation();
   const { reset } = useQueryErrorResetBoundary();
   return (
-    <ErrorBoundary FallbackComponent={CrashNotice} onReset={reset}>
-      <Suspense fallback={skeleton}>{children}</Suspense>
-    </ErrorBoundary>
+    <ScreenFocusContext value={navigation}>
+      <ErrorBoundary FallbackComponent={CrashNotice} onReset={reset}>
+        <Suspense fallback={skeleton}>{children}</Suspense>
+      </ErrorBoundary>
+    </ScreenFocusContext>
   );
 }

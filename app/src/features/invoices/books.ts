@@ -1,5 +1,6 @@
 import {
   expensesByJob,
+  oncePer,
   settlementOf,
   type Business,
   type Expense,
@@ -29,13 +30,7 @@ export function settled(invoice: Invoice, payments: Collection<Payment>): Invoic
   return agrees ? invoice : { ...invoice, ...now };
 }
 
-const expenseIndexes = new WeakMap<Collection<Expense>, Map<string, Expense[]>>();
-
-function expensesOf(jobId: string, expenses: Collection<Expense>) {
-  const byJob = expenseIndexes.get(expenses) ?? expensesByJob(expenses.all);
-  expenseIndexes.set(expenses, byJob);
-  return byJob.get(jobId) ?? [];
-}
+const expenseIndexOf = oncePer(expensesByJob<Expense>);
 
 export const booksOf = (job: Job, ledger: Ledger): Books => ({
   business: ledger.business,
@@ -43,7 +38,7 @@ export const booksOf = (job: Job, ledger: Ledger): Books => ({
   client: ledger.clients.get(job.clientId),
   quote: ledger.quotes.get(job.quoteId),
   used: ledger.jobLines.where('jobId', job.id),
-  expenses: expensesOf(job.id, ledger.expenses),
+  expenses: expenseIndexOf(ledger.expenses.all).get(job.id) ?? [],
   invoices: ledger.invoices.where('jobId', job.id).map(one => settled(one, ledger.payments)),
   paymentsOf: ({ id }) => ledger.payments.where('invoiceId', id),
 });

@@ -1,4 +1,5 @@
 import { amountToBill, draftInvoiceOf, sortBy, type Job, type JobBooks } from '@vanclerk/core';
+import { mapInSlices } from '../../shared/mapInSlices';
 import { booksOf, type Ledger } from './books';
 
 export interface JobToBill {
@@ -32,10 +33,12 @@ function amountOf(books: JobBooks): number | null {
 }
 
 /** Those with something to bill and no draft for it yet, the one that has waited longest first. */
-export function jobsToBill(completed: readonly Job[], ledger: Ledger): JobToBill[] {
-  const found = completed.flatMap(job => {
-    const amountMinor = amountOf(booksOf(job, ledger));
-    return amountMinor === null ? [] : { job, amountMinor };
-  });
-  return sortBy(found, ({ job }) => job.completedAt ?? job.createdAt);
+export async function jobsToBill(completed: readonly Job[], ledger: Ledger, signal?: AbortSignal) {
+  const amounts = await mapInSlices(
+    completed,
+    job => ({ job, amountMinor: amountOf(booksOf(job, ledger)) }),
+    signal,
+  );
+  const found = amounts?.filter((one): one is JobToBill => one.amountMinor !== null);
+  return found && sortBy(found, ({ job }) => job.completedAt ?? job.createdAt);
 }

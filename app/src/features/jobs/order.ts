@@ -1,7 +1,7 @@
-import { isOpenJob, sortBy, type Job } from '@vanclerk/core';
+import { isOpenJob, oncePer, sortBy, type Job } from '@vanclerk/core';
 
 /** Open jobs by their start, then those that wait for a time, then finished ones, latest first. */
-export function openJobsFirst(jobs: readonly Job[]): Job[] {
+export const openJobsFirst = oncePer((jobs: readonly Job[]): readonly Job[] => {
   const open = jobs.filter(isOpenJob);
   return [
     ...sortBy(
@@ -18,4 +18,4 @@ export function openJobsFirst(jobs: readonly Job[]): Job[] {
       'descending',
     ),
   ];
-}
+});

@@ -6,6 +6,7 @@ import { parseChunk, serialiseChunk, withChanges, type Chunk } from './chunks';
 import type { MemberStorage } from './memberStorage';
 
 const MANIFEST = 'manifest';
+const CHUNKS_AT_ONCE = 16;
 
 const manifestSchema = z.object({
   /** A cache of another format is fetched again. */
@@ -118,9 +119,7 @@ export class Cache {
     for (const name of names) {
       const { chunks: length = 0, revision } = manifest.collections[name] ?? {};
       if (!this.loaded.has(name) || this.loaded.get(name)?.revision !== revision) {
-        const keys = Array.from({ length }, (_, index) => keyOf(name, index));
-        const texts = await this.storage.cache.getMany(keys);
-        const chunks = attempt(() => keys.map(key => parseChunk(texts[key])));
+        const chunks = await this.readChunks(name, length);
         if (!chunks) {
           return startOver();
         }
@@ -128,6 +127,22 @@ export class Cache {
       }
     }
     return manifest;
+  }
+
+  /** A few at a time, so that a tap never waits for a whole collection. Null if one is corrupt. */
+  private async readChunks(name: CollectionName, length: number): Promise<Chunk[] | null> {
+    const unread = Array.from({ length }, (_, index) => keyOf(name, index));
+    const chunks: Chunk[] = [];
+    while (unread.length > 0) {
+      const keys = unread.splice(0, CHUNKS_AT_ONCE);
+      const texts = await this.storage.cache.getMany(keys);
+      const parsed = attempt(() => keys.map(key => parseChunk(texts[key])));
+      if (!parsed) {
+        return null;
+      }
+      chunks.push(...parsed);
+    }
+    return chunks;
   }
 
   private async wipe(): Promise<Manifest> {

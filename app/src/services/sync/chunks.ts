@@ -1,3 +1,5 @@
+import { oncePer } from '@vanclerk/core';
+
 export interface Identified {
   id: string;
 }
@@ -46,16 +48,9 @@ export function withChanges(
   return next;
 }
 
-const wholes = new WeakMap<readonly Chunk[], Chunk>();
-
 /** All of a collection's records by id, put together once for each state of it. */
-export function joined(chunks: readonly Chunk[]): Chunk {
-  const known = wholes.get(chunks);
-  if (known) {
-    return known;
-  }
+export const joined = oncePer((chunks: readonly Chunk[]): Chunk => {
   const whole = new Map<string, Identified>();
   chunks.forEach(chunk => chunk.forEach((record, id) => whole.set(id, record)));
-  wholes.set(chunks, whole);
   return whole;
-}
+});

@@ -12,14 +12,14 @@ export const effectsOn = (name: CollectionName, entries: readonly Entry[]): Effe
 
 /** The server's records with the queued writes laid over them. It never changes, so it is safe to memoise on. */
 export class Collection<Item extends Identified> {
-  private readonly stored: Chunk;
+  private readonly chunks: readonly Chunk[];
   /** Null for a record that a queued write deletes. */
   private readonly overlay = new Map<string, Item | null>();
   private readonly indexes = new Map<keyof Item, Map<unknown, Item[]>>();
   private items: Item[] | undefined;
 
   constructor(chunks: readonly Chunk[], effects: readonly Effect[]) {
-    this.stored = joined(chunks);
+    this.chunks = chunks;
     for (const { id, kind, values } of effects) {
       const current = this.get(id);
       if (kind === 'delete') {
@@ -34,7 +34,9 @@ export class Collection<Item extends Identified> {
   get all(): readonly Item[] {
     if (!this.items) {
       const items = [...this.overlay.values()].filter(item => item !== null);
-      this.stored.forEach((item, id) => this.overlay.has(id) || items.push(item as Item));
+      for (const chunk of this.chunks) {
+        chunk.forEach((item, id) => this.overlay.has(id) || items.push(item as Item));
+      }
       this.items = items;
     }
     return this.items;
@@ -44,7 +46,7 @@ export class Collection<Item extends Identified> {
     if (!id || this.overlay.has(id)) {
       return this.overlay.get(id ?? '') ?? undefined;
     }
-    return this.stored.get(id) as Item | undefined;
+    return joined(this.chunks).get(id) as Item | undefined;
   }
 
   /** Those with this value in that field. The first call builds an index for the later ones. */

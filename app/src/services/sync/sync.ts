@@ -5,8 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiError } from '../api/errors';
 import type { Send } from '../api/http';
 import { Cache } from './cache';
-import type { Chunk } from './chunks';
-import { Collection } from './collection';
+import { Collection, effectsOn } from './collection';
 import { dependentsOf, firstSendable } from './dependencies';
 import { inState, isUpload, type Effect, type Entry, type Write } from './entry';
 import { Feed } from './feed';
@@ -109,15 +108,26 @@ export class Sync {
     return queryOptions({ queryKey: ['collection', name], queryFn: () => this.cache.load(name) });
   }
 
-  /** Every screen gets the same object for the same data, and so shares its indexes. */
-  view<Name extends CollectionName>(
-    name: Name,
-    chunks: readonly Chunk[],
-    effects: readonly Effect[],
-  ) {
+  /** Tells of what may have changed a collection, until the result is called. */
+  watch(name: CollectionName, onChange: () => void): () => void {
+    const stops = [
+      this.queue.state.subscribe(onChange),
+      this.options.queryClient
+        .getQueryCache()
+        .subscribe(
+          ({ type, query }) => type === 'updated' && query.queryKey[1] === name && onChange(),
+        ),
+    ];
+    return () => stops.forEach(stop => stop());
+  }
+
+  /** A loaded collection. Every screen gets the same object for the same data, and so shares its indexes. */
+  current<Name extends CollectionName>(name: Name) {
+    const chunks = this.options.queryClient.getQueryData(this.stored(name).queryKey);
+    const effects = effectsOn(name, this.queue.entries);
     const from = [chunks, ...effects];
     if (!shallow(this.views.get(name)?.from, from)) {
-      this.views.set(name, { from, view: new Collection(chunks, effects) });
+      this.views.set(name, { from, view: new Collection(chunks ?? [], effects) });
     }
     return this.views.get(name)?.view as Collection<Records[Name]>;
   }

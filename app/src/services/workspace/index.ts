@@ -7,5 +7,6 @@ export * from './useIsOnline';
 export * from './usePreference';
 export * from './useSendFile';
 export * from './useShareFile';
+export * from './useStoreInView';
 export * from './useWhenSent';
 export * from './workspace';

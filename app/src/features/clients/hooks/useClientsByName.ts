@@ -1,8 +1,6 @@
-import { fold, sortBy } from '@vanclerk/core';
-import { useMemo } from 'react';
+import { fold, oncePer, sortBy, type Client } from '@vanclerk/core';
 import { useCollection } from '../../../services/workspace';
 
-export function useClientsByName() {
-  const { all } = useCollection('clients');
-  return useMemo(() => sortBy(all, ({ name }) => fold(name)), [all]);
-}
+const byName = oncePer((clients: readonly Client[]) => sortBy(clients, ({ name }) => fold(name)));
+
+export const useClientsByName = () => byName(useCollection('clients').all);

@@ -1,7 +1,7 @@
 import { awaitsReview, sortBy, verdictOn, type Draft, type DraftVerdict } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBusiness, useCollection, useIsOnline } from '../../../services/workspace';
+import { useBusiness, useCollection, useIsOnline, useQueue } from '../../../services/workspace';
 
 /** Before the server can say anything, a draft waits on the device, or its upload has failed. */
 export type DraftState = DraftVerdict | 'waiting' | 'uploading' | 'upload_failed';
@@ -9,13 +9,20 @@ export type DraftState = DraftVerdict | 'waiting' | 'uploading' | 'upload_failed
 /** The open drafts, newest first, and where each stands. */
 export function useInbox() {
   const drafts = useCollection('drafts');
-  const attachments = useCollection('attachments');
+  // From the queue, so that Today needn't wait for all of the business's attachments.
+  const uploads = useQueue(entries =>
+    entries
+      .flatMap(({ effects }) => effects)
+      .flatMap(one =>
+        one.collection === 'attachments' && one.kind === 'create' ? one.values : [],
+      ),
+  );
   const { currency } = useBusiness();
   const isOnline = useIsOnline();
 
   return useMemo(() => {
     function stateOf(draft: Draft): DraftState {
-      const uploadState = attachments.get(draft.sourceAttachmentId)?.uploadState;
+      const uploadState = uploads.find(({ id }) => id === draft.sourceAttachmentId)?.uploadState;
       if (uploadState === 'failed') {
         return 'upload_failed';
       }
@@ -37,7 +44,7 @@ export function useInbox() {
       inState: (...states: DraftState[]) => open.filter(draft => states.includes(stateOf(draft))),
       toReview: open.filter(awaitsReview),
     };
-  }, [drafts, attachments, currency, isOnline]);
+  }, [drafts, uploads, currency, isOnline]);
 }
 
 /** "5 to review · 1 being read" */

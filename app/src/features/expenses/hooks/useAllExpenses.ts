@@ -4,13 +4,14 @@ import {
   expenseTotalsOf,
   filterExpenses,
   newestExpensesFirst,
+  oncePer,
   sortBy,
   type Expense,
 } from '@vanclerk/core';
 import { useCollection } from '../../../services/workspace';
 import { chartColors } from '../../../theme';
 
-function arrange(all: readonly Expense[]) {
+const arrange = oncePer((all: readonly Expense[]) => {
   const newestFirst = newestExpensesFirst(all);
   const ranked = sortBy([...expenseTotalsOf(all).byCategory], ([, sum]) => -sum.totalMinor);
   const colors = new Map(ranked.map(([category], rank) => [category, chartColors.series[rank]]));
@@ -24,14 +25,7 @@ function arrange(all: readonly Expense[]) {
     /** By its rank over all time, so that a category keeps its colour from month to month. */
     colorOf: (category: string): string => colors.get(category) ?? chartColors.rest,
   };
-}
-
-const arranged = new WeakMap<readonly Expense[], ReturnType<typeof arrange>>();
+});
 
 /** The member's expenses, sorted and summed once after each change, however many screens show them. */
-export function useAllExpenses() {
-  const { all } = useCollection('expenses');
-  const result = arranged.get(all) ?? arrange(all);
-  arranged.set(all, result);
-  return result;
-}
+export const useAllExpenses = () => arrange(useCollection('expenses').all);

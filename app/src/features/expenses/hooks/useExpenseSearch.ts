@@ -1,6 +1,6 @@
 import { onlineManager, useQuery } from '@tanstack/react-query';
 import { currencyExponent, jobIdsOf, toMajor, type Expense } from '@vanclerk/core';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useCollection, useSend } from '../../../services/workspace';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useSearch } from '../../../shared/hooks/useSearch';
@@ -57,18 +57,18 @@ export function useExpenseSearch(expenses: readonly Expense[]) {
   }, [format, jobs, options]);
 
   const { query, setQuery, found: foundHere } = useSearch(expenses, wordsOf);
-  const settled = useDeferredValue(query).trim();
-  const idsOnReceipts = useReceiptMatches(settled);
+  const wanted = query.trim();
+  const idsOnReceipts = useReceiptMatches(wanted);
 
   const found = useMemo(() => {
     // An amount may be typed with its sign or its thousands marks.
-    const amountMinor = Math.abs(format.parseAmount(settled) ?? 0);
+    const amountMinor = Math.abs(format.parseAmount(wanted) ?? 0);
     if (!amountMinor && !idsOnReceipts?.length) {
       return foundHere;
     }
     const ids = new Set([...foundHere.map(({ id }) => id), ...(idsOnReceipts ?? [])]);
     return expenses.filter(expense => expense.amountMinor === amountMinor || ids.has(expense.id));
-  }, [expenses, format, foundHere, idsOnReceipts, settled]);
+  }, [expenses, format, foundHere, idsOnReceipts, wanted]);
 
-  return { query, setQuery, found, isSearching: settled !== '' };
+  return { query, setQuery, found, isSearching: wanted !== '' };
 }

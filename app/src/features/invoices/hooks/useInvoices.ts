@@ -1,14 +1,15 @@
-import type { Invoice } from '@vanclerk/core';
-import { useMemo } from 'react';
-import { useCollection } from '../../../services/workspace';
+import { oncePer, type Invoice, type Payment } from '@vanclerk/core';
+import { useCollection, type Collection } from '../../../services/workspace';
 import { settled } from '../books';
 import { useBilling, type Billing } from './useBilling';
 
+const settlerFor = oncePer((payments: Collection<Payment>) =>
+  oncePer(({ all }: Collection<Invoice>) => all.map(invoice => settled(invoice, payments))),
+);
+
 /** All invoices, with balances and statuses worked out from the payments. */
 export function useInvoices(): readonly Invoice[] {
-  const { all } = useCollection('invoices');
-  const payments = useCollection('payments');
-  return useMemo(() => all.map(invoice => settled(invoice, payments)), [all, payments]);
+  return settlerFor(useCollection('payments'))(useCollection('invoices'));
 }
 
 export interface OpenInvoice {

@@ -55,7 +55,7 @@ export function InvoicesScreen({ navigation, route: { params } }: ScreenProps<'I
   const showSheet = (sheet?: string) => navigation.setParams({ sheet });
 
   const owed = list.items.length > 0 && <OwedCard invoices={list.items} />;
-  const ready = (owed || toBill.length > 0) && (
+  const ready = toBill && (owed || toBill.length > 0) && (
     <ToBillCard toBill={toBill} onShowAll={() => showSheet('toBill')} />
   );
   const header =
@@ -93,7 +93,7 @@ export function InvoicesScreen({ navigation, route: { params } }: ScreenProps<'I
           message: t('invoices.empty.message'),
         }}
       />
-      <JobSheets open={params?.sheet} toBill={toBill} onClose={() => showSheet()} />
+      {toBill && <JobSheets open={params?.sheet} toBill={toBill} onClose={() => showSheet()} />}
     </>
   );
 }

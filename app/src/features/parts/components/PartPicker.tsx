@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { IconTile, OptionSheet } from '../../../shared/components';
-import { usePartsByName } from '../hooks/useParts';
+import { partsByName } from '../hooks/useParts';
 import { PartPrice } from './PartPrice';
 import { StockBadge } from './StockBadge';
 
@@ -33,10 +33,9 @@ const optionFor = (part: Part) => ({
 export function PartPicker({ onPick, ...sheet }: PartPickerProps) {
   const { t } = useTranslation();
   const parts = useCollection('parts');
-  const byName = usePartsByName();
   const options = useMemo(
-    () => (sheet.visible ? byName.map(optionFor) : []),
-    [byName, sheet.visible],
+    () => (sheet.visible ? partsByName(parts).map(optionFor) : []),
+    [parts, sheet.visible],
   );
   return (
     <OptionSheet

@@ -1,21 +1,12 @@
-import { barcodeSpellings, fold, sortBy, stockAfter, type Part } from '@vanclerk/core';
-import { useMemo } from 'react';
-import { changing, useCollection, type Collection, type Effect } from '../../../services/workspace';
-
-const sortKeys = new WeakMap<Part, string>();
+import { barcodeSpellings, fold, oncePer, sortBy, stockAfter, type Part } from '@vanclerk/core';
+import { changing, type Collection, type Effect } from '../../../services/workspace';
 
 /** Sizes sort as numbers: "Pipe 8 mm" comes before "Pipe 15 mm". */
-function sortKeyOf(part: Part): string {
-  const key =
-    sortKeys.get(part) ?? fold(part.name).replace(/\d+/g, digits => digits.padStart(8, '0'));
-  sortKeys.set(part, key);
-  return key;
-}
+const sortKeyOf = oncePer(({ name }: Part) =>
+  fold(name).replace(/\d+/g, digits => digits.padStart(8, '0')),
+);
 
-export function usePartsByName(): readonly Part[] {
-  const { all } = useCollection('parts');
-  return useMemo(() => sortBy(all, sortKeyOf), [all]);
-}
+export const partsByName = oncePer(({ all }: Collection<Part>) => sortBy(all, sortKeyOf));
 
 export const partWithBarcode = (parts: Collection<Part>, code: string): Part | undefined =>
   barcodeSpellings(code).flatMap(spelling => parts.where('barcode', spelling))[0];

@@ -1,6 +1,7 @@
 import { canonicalBarcode, needsPrice, stockStateOf, type Part } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCollection } from '../../../services/workspace';
 import { Button, Footer, HeaderAction } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { ListScreen } from '../../../shared/lists';
@@ -8,7 +9,7 @@ import type { ScreenProps } from '../../../shared/navigation';
 import { CsvActions, ImportLink } from '../../imports';
 import { PartRow } from '../components/PartRow';
 import { usePartColumns } from '../hooks/usePartColumns';
-import { usePartsByName } from '../hooks/useParts';
+import { partsByName } from '../hooks/useParts';
 
 const FILTERS = [
   { value: 'low', test: (part: Part) => stockStateOf(part) === 'low' },
@@ -21,7 +22,7 @@ const wordsOf = ({ name, sku, barcode }: Part) => [name, sku, canonicalBarcode(b
 export function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const parts = usePartsByName();
+  const parts = partsByName(useCollection('parts'));
   const columns = usePartColumns();
   const filters = useMemo(
     () =>

@@ -30,7 +30,7 @@ export function useOfficeTasks(): OfficeTask[] {
   const requests = useCollection('requests').where('status', 'new');
   const { all: jobs } = useCollection('jobs');
   const overdue = useInvoices().filter(invoice => isInvoiceOverdue(invoice, today));
-  const toBill = useJobsToBill();
+  const toBill = useJobsToBill() ?? [];
 
   const { overlaps, unbooked } = useMemo(() => {
     const { start } = dayWindow(today, timeZone);

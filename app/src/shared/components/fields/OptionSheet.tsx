@@ -1,13 +1,13 @@
-import { fold, searchFor } from '@vanclerk/core';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { spacing } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useSearch } from '../../hooks/useSearch';
 import { Content } from '../layout/Content';
 import { Footer } from '../layout/Footer';
 import { useFrameStyle } from '../layout/frame';
-import { VIRTUALISED } from '../layout/List';
+import { drawnOnce, VIRTUALISED } from '../layout/List';
 import { Sheet } from '../overlays/Sheet';
 import { useCloseThen } from '../overlays/useCloseThen';
 import { Button } from '../ui/Button';
@@ -85,22 +85,7 @@ export function OptionSheet<Value>({
   );
 }
 
-function useMatches<Value>(options: readonly Option<Value>[], query: string) {
-  const isSearching = query.trim() !== '';
-  const texts = useMemo(
-    () =>
-      isSearching
-        ? options.map(({ label, subtitle, keywords }) =>
-            fold([label, subtitle, keywords].join(' ')),
-          )
-        : null,
-    [options, isSearching],
-  );
-  return useMemo(() => {
-    const matches = searchFor(query);
-    return texts ? options.filter((_, index) => matches(texts[index] ?? '')) : options;
-  }, [options, texts, query]);
-}
+const wordsOf = ({ label, subtitle, keywords }: Option<unknown>) => [label, subtitle, keywords];
 
 type OptionsProps<Value> = Omit<OptionSheetProps<Value>, 'visible' | 'title' | 'onClose'>;
 
@@ -116,8 +101,7 @@ function Options<Value>({
   const { t } = useTranslation();
   const isWide = useIsWide();
   const frame = useFrameStyle();
-  const [query, setQuery] = useState('');
-  const matches = useMatches(options, useDeferredValue(query));
+  const { query, setQuery, found: matches } = useSearch<Option<Value>>(options, wordsOf);
 
   const pickOnlyMatch = () => {
     if (matches.length === 1 && matches[0]) {
@@ -167,7 +151,7 @@ function Options<Value>({
         {...VIRTUALISED}
         data={matches}
         keyExtractor={option => String(option.value)}
-        renderItem={({ item }) => rowOf(item)}
+        renderItem={drawnOnce(rowOf)}
         contentContainerStyle={[frame, styles.options]}
         ListEmptyComponent={
           options.length > 0 ? (

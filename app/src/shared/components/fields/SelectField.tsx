@@ -11,13 +11,14 @@ type Choosing<Value> = Omit<FieldValueProps, 'text'> &
 
 /** With `noneLabel` it has a first option of that name, whose value is null. */
 export type SelectFieldProps<Value> = Choosing<Value> &
-  FieldProps<Value, Value | null> & { noneLabel?: string };
+  FieldProps<Value, Value | null> & { noneLabel?: string; onToggle?(isOpen: boolean): void };
 
 export function SelectField<Value>({
   value = null,
   onChange,
   options,
   noneLabel,
+  onToggle,
   searchable,
   addNew,
   emptyMessage,
@@ -30,13 +31,18 @@ export function SelectField<Value>({
     () => (noneLabel ? [{ value: null, label: noneLabel }, ...options] : options),
     [noneLabel, options],
   );
+
+  function toggle(opens: boolean) {
+    setIsOpen(opens);
+    onToggle?.(opens);
+  }
   return (
     <View>
       <SelectFace
         {...face}
         text={options.find(option => option.value === value)?.label}
         placeholder={placeholder ?? noneLabel ?? t('kit.choose')}
-        onPress={() => setIsOpen(true)}
+        onPress={() => toggle(true)}
       />
       <OptionSheet
         {...{ searchable, addNew, emptyMessage }}
@@ -45,7 +51,7 @@ export function SelectField<Value>({
         options={offered}
         selected={[value]}
         onSelect={onChange}
-        onClose={() => setIsOpen(false)}
+        onClose={() => toggle(false)}
       />
     </View>
   );

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
-import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
+import { memo, type ReactElement, type ReactNode, type Ref } from 'react';
+import { FlatList, StyleSheet, View, type FlatListProps, type ListRenderItem } from 'react-native';
+import { shallow } from 'zustand/vanilla/shallow';
 import { spacing } from '../../../theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { positionIn, type RowPosition } from '../ui/ListRow';
@@ -7,11 +8,21 @@ import { useFrameStyle } from './frame';
 
 /** Keeps a few screenfuls of rows mounted, however long the list is. */
 export const VIRTUALISED = {
-  initialNumToRender: 16,
-  maxToRenderPerBatch: 16,
+  initialNumToRender: 12,
+  maxToRenderPerBatch: 8,
   windowSize: 5,
   keyboardShouldPersistTaps: 'handled',
 } as const;
+
+const Drawn = memo(
+  ({ children }: { inputs: unknown[]; children(): ReactNode }) => children(),
+  (before, now) => shallow(before.inputs, now.inputs),
+);
+
+/** A `renderItem` whose rows rest while the list scrolls. A browser's list would draw them all again. */
+export const drawnOnce =
+  <Item,>(draw: (item: Item, index: number) => ReactNode): ListRenderItem<Item> =>
+  ({ item, index }) => <Drawn inputs={[draw, item, index]}>{() => draw(item, index)}</Drawn>;
 
 export interface ListProps<Item> extends Pick<
   FlatListProps<Item>,
@@ -48,9 +59,9 @@ export function List<Item>({
       {...rest}
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) =>
-        renderItem(item, grouped ? positionIn(index, items.length) : 'only', index)
-      }
+      renderItem={drawnOnce((item: Item, index) =>
+        renderItem(item, grouped ? positionIn(index, items.length) : 'only', index),
+      )}
       ItemSeparatorComponent={grouped ? undefined : Gap}
       ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : undefined}
       ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : undefined}

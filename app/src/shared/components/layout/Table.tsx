@@ -5,7 +5,7 @@ import { Icon } from '../ui/Icon';
 import { Text, TextSlot } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 import { useFrameStyle } from './frame';
-import { VIRTUALISED, type ListProps } from './List';
+import { drawnOnce, VIRTUALISED, type ListProps } from './List';
 
 export interface Column<Item> {
   title: string;
@@ -100,9 +100,9 @@ export function Table<Item>({
       {...VIRTUALISED}
       data={rows}
       keyExtractor={row => (row === TITLES ? 'titles' : keyOf(row))}
-      renderItem={({ item, index }) =>
-        item === TITLES ? titles : rowOf(item, index === items.length)
-      }
+      renderItem={drawnOnce((item: Item | typeof TITLES, index) =>
+        item === TITLES ? titles : rowOf(item, index === items.length),
+      )}
       stickyHeaderIndices={STICKY_ROWS}
       onEndReached={onEndReached}
       ListHeaderComponent={

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { Suspense, useEffect } from 'react';
+import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useWorkspace } from '../../../../services/workspace';
 import { EmptyState, Header, Screen, ScreenSkeleton } from '../../../../shared/components';
 import { useIsWide } from '../../../../shared/hooks/useIsWide';
 import { useShortcuts } from '../../../../shared/hooks/useShortcuts';
@@ -11,24 +10,16 @@ import { usePile, type PileOptions } from '../../hooks/usePile';
 import { InboxPane } from '../inbox/InboxPane';
 import { DraftReview } from './DraftReview';
 
-const NEEDED_BY_FORMS = ['jobs', 'jobLines', 'parts', 'clients', 'sites'] as const;
-
 /** One draft after another. A desktop has the inbox beside them. */
 export function ReviewDesk({ manually, ...options }: PileOptions & { manually: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isWide = useIsWide();
-  const { queryClient, sync } = useWorkspace();
   const pile = usePile(options);
   const { draft } = pile;
   // Fetched now, so that it is there the moment this one is confirmed.
   useImage(pile.next?.sourceAttachmentId, 1);
   useShortcuts({ 'Alt+ArrowDown': pile.skip, 'Alt+ArrowUp': pile.stepBack });
-
-  // Loaded together while the document is read, and not one by one once it is ready.
-  useEffect(() => {
-    NEEDED_BY_FORMS.forEach(name => void queryClient.prefetchQuery(sync.stored(name)));
-  }, [queryClient, sync]);
 
   return (
     // The header is the draft's own, and keeps clear of the status bar by itself.

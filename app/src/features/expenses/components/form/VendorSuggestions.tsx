@@ -1,25 +1,27 @@
-import { fold, searchFor, type Expense } from '@vanclerk/core';
-import { useMemo } from 'react';
+import { fold, newestExpensesFirst, searchFor, type Expense } from '@vanclerk/core';
+import { useState } from 'react';
+import { useCollection } from '../../../../services/workspace';
 import { Pill, Row } from '../../../../shared/components';
 import type { ExpenseFieldsProps } from '../../expenseValues';
-import { useAllExpenses } from '../../hooks/useAllExpenses';
 
 const MOST_OFFERED = 3;
 
+function vendorsOf(expenses: readonly Expense[]) {
+  const latest = new Map<string, Expense>();
+  for (const expense of newestExpensesFirst(expenses)) {
+    latest.set(expense.vendor, latest.get(expense.vendor) ?? expense);
+  }
+  return [...latest.values()].map(({ vendor, category }) => ({
+    vendor,
+    category,
+    text: fold(vendor),
+  }));
+}
+
 /** Earlier vendors that fit what is being typed. One tap takes the name and its last category. */
 export function VendorSuggestions({ form }: ExpenseFieldsProps) {
-  const { newestFirst } = useAllExpenses();
-  const vendors = useMemo(() => {
-    const latest = new Map<string, Expense>();
-    newestFirst.forEach(
-      expense => latest.has(expense.vendor) || latest.set(expense.vendor, expense),
-    );
-    return [...latest.values()].map(({ vendor, category }) => ({
-      vendor,
-      category,
-      text: fold(vendor),
-    }));
-  }, [newestFirst]);
+  const { all } = useCollection('expenses');
+  const [vendors] = useState(() => vendorsOf(all));
 
   const typed = form.values.vendor.trim();
   const matches = searchFor(typed);
