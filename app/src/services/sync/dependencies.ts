@@ -1,14 +1,11 @@
+import { oncePer } from '@vanclerk/core';
 import type { Entry } from './entry';
 
 const ID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 
-const named = new WeakMap<Entry, Set<string>>();
-
-function idsNamedBy(entry: Entry): Set<string> {
-  const ids = named.get(entry) ?? new Set(`${entry.path} ${JSON.stringify(entry.body)}`.match(ID));
-  named.set(entry, ids);
-  return ids;
-}
+const idsNamedBy = oncePer(
+  (entry: Entry) => new Set<string>(`${entry.path} ${JSON.stringify(entry.body)}`.match(ID)),
+);
 
 /** It makes no sense without the earlier one: it changes the same record, or names one made there. */
 const needs = (later: Entry, earlier: Entry) =>

@@ -10,7 +10,7 @@ import { useFrameStyle } from './frame';
 export const VIRTUALISED = {
   initialNumToRender: 12,
   maxToRenderPerBatch: 8,
-  windowSize: 5,
+  windowSize: 3,
   keyboardShouldPersistTaps: 'handled',
 } as const;
 
