@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { anyPhoto } from '../support/samples';
-import { button, field, itemsOf, pick, sample } from './support/capture';
 import { expect, test } from './support/fixtures';
+import { button, field, itemsOf, pick, sample } from './support/page';
 
 const HARLOW = { vendor: 'Harlow Hardware', date: '2026-10-15', amountMinor: 10530, taxMinor: 780 };
 const receipt = await sample('receipt.jpg');
@@ -75,6 +75,9 @@ test('a pile of five takes thirteen taps, and two pages make one document', asyn
   await button(page, 'Take photo').click();
   await button(page, 'Take photo').click();
   await expect(page.getByText('2 pages')).toBeVisible();
+  // The app is closed before Done.
+  await page.goto(`${server.url}/app/`);
+  await button(page, /^Unfinished document.*2 pages/).click();
   await button(page, 'Done').click();
   await button(page, 'Next page').click();
   await expect(field(page, 'Page 2 of 2')).toBeVisible();

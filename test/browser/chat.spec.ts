@@ -1,8 +1,8 @@
 import { chattingTeam, OFFICE_ONLY, PRYING } from '../support/chat';
 import { addJob, addPipe, today } from '../support/jobs';
 import { DESKTOP, expect, test } from './support/fixtures';
+import { button } from './support/page';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const field = page => page.getByRole('textbox', { name: 'Message' });
 const badge = (page, label) => page.getByRole('log').getByText(label, { exact: true });
 

@@ -1,11 +1,8 @@
 import { dateIn } from '@vanclerk/core';
 import { newEmail } from '../support/testServer';
 import { enterCode, expect, test } from './support/fixtures';
+import { button, tap, textbox, shown } from './support/page';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const tap = (page, name) => button(page, name).last().click();
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const shown = (page, text) => page.getByText(text, { exact: true }).filter({ visible: true });
 const totals = page => page.getByRole('group', { name: 'Totals' });
 
 const GRACE = { name: 'Grace Lee', sites: [{ address: '218 Alder Street, Millbrook' }] };
@@ -24,12 +21,12 @@ test('acceptance check 1: a new business adds a client with a site, and Today is
   await page.goto('clients');
   await expect(shown(page, 'No clients yet')).toBeVisible();
   await tap(page, 'New client');
-  await field(page, 'Email (optional)').fill('amelie@');
-  await field(page, 'Site address').fill('152 Chestnut Street, Millbrook');
+  await textbox(page, 'Email (optional)').fill('amelie@');
+  await textbox(page, 'Site address').fill('152 Chestnut Street, Millbrook');
   await tap(page, 'Save client');
   await expect(page.getByRole('alert')).toHaveText(['Fill this in.', /name@example.com/]);
-  await field(page, 'Name').fill('Amélie Roux');
-  await field(page, 'Email (optional)').fill('amelie@mail.example');
+  await textbox(page, 'Name').fill('Amélie Roux');
+  await textbox(page, 'Email (optional)').fill('amelie@mail.example');
   await tap(page, 'Save client');
   await expect(shown(page, '152 Chestnut Street')).toBeVisible();
 
@@ -54,15 +51,15 @@ test('acceptance check 2: a request becomes a quote of 110.00, and that a schedu
   await tap(page, 'New request');
   await tap(page, 'Client, Choose');
   await page.getByRole('radio', { name: 'Grace Lee' }).click();
-  await field(page, 'Description').fill('Heater leaking');
+  await textbox(page, 'Description').fill('Heater leaking');
   await tap(page, 'Save request');
 
   await tap(page, 'Create quote');
   await tap(page, 'Add line');
-  await field(page, 'Description').fill('Relief valve');
-  await field(page, 'Qty').pressSequentially('2');
-  await field(page, 'Unit price').pressSequentially('50.00');
-  await field(page, 'Tax rate').pressSequentially('10');
+  await textbox(page, 'Description').fill('Relief valve');
+  await textbox(page, 'Qty').pressSequentially('2');
+  await textbox(page, 'Unit price').pressSequentially('50.00');
+  await textbox(page, 'Tax rate').pressSequentially('10');
   await expect(totals(page)).toContainText('Total$110.00');
   await tap(page, 'Save draft');
   await expect(shown(page, 'Quote Q-0001')).toBeVisible();
@@ -97,14 +94,14 @@ test('offline, a call from a new client becomes a quote with a part, labour and 
   await context.setOffline(true);
 
   await tap(page, 'New client');
-  await field(page, 'New client’s name').fill('Grace Lee');
-  await field(page, 'Site address').fill('218 Alder Street');
-  await field(page, 'Description').fill('Heater leaking');
+  await textbox(page, 'New client’s name').fill('Grace Lee');
+  await textbox(page, 'Site address').fill('218 Alder Street');
+  await textbox(page, 'Description').fill('Heater leaking');
   await tap(page, 'Save request');
   await tap(page, 'Create quote');
 
   await tap(page, 'Discount');
-  await field(page, 'Amount off').pressSequentially('70');
+  await textbox(page, 'Amount off').pressSequentially('70');
   await tap(page, 'Save draft');
   await expect(page.getByText('A total can’t be negative.')).toBeVisible();
   await tap(page, 'Part');
@@ -119,7 +116,7 @@ test('offline, a call from a new client becomes a quote with a part, labour and 
   await expect(shown(page, 'Quote · Number pending')).toBeVisible();
   await expect(totals(page)).toContainText('Total$1,500.00');
   await tap(page, 'Edit');
-  await field(page, 'Hours').pressSequentially('4');
+  await textbox(page, 'Hours').pressSequentially('4');
   await tap(page, 'Save draft');
   await expect(shown(page, 'Quoted')).toBeVisible();
   await context.setOffline(false);
@@ -148,7 +145,7 @@ test('a client is archived and restored, and deleting them says what goes too', 
   await signIn(admin, `clients/${clientId}`);
 
   await tap(page, 'Add site');
-  await field(page, 'Site address').fill('9 Orchard Row');
+  await textbox(page, 'Site address').fill('9 Orchard Row');
   await tap(page, 'Save site');
   await expect(button(page, 'Maps')).toHaveCount(2);
 
@@ -180,7 +177,7 @@ test('a long quote opens folded, and saving it doesn’t overwrite a colleague�
   await signIn(admin, `quotes/form?id=${id}`);
 
   await tap(page, /Valve 12/);
-  await field(page, 'Qty').pressSequentially('5');
+  await textbox(page, 'Qty').pressSequentially('5');
   await admin.patch(`/quotes/${id}`, { lines: lines.slice(1) });
   await tap(page, 'Save draft');
 

@@ -5,8 +5,8 @@ import { QUOTED, quotedJob, sentInvoice } from '../support/billing';
 import { startGateway } from '../support/gateway';
 import { readPdf } from '../support/pdfText';
 import { newEmail } from '../support/testServer';
-import { button, field, sample } from './support/capture';
 import { test as base, expect } from './support/fixtures';
+import { button, field, sample, tap } from './support/page';
 
 const test = base.extend<{ gateway: Awaited<ReturnType<typeof startGateway>> }>({
   async gateway({ server: { services } }, use) {
@@ -18,7 +18,6 @@ const test = base.extend<{ gateway: Awaited<ReturnType<typeof startGateway>> }>(
   },
 });
 
-const tap = (page, name) => button(page, name).last().click();
 const balanceOn = page => page.getByRole('group', { name: 'Balance' });
 
 async function openCheckout(page) {

@@ -5,11 +5,10 @@ import { addJobFor, IN_COLOGNE, openExport } from '../support/expenses';
 import { anyPhoto, EXPENSE, readDraft } from '../support/samples';
 import { STUBBED_FIELDS } from '../support/stubReader';
 import { DESKTOP, expect, test } from './support/fixtures';
+import { textbox, shown } from './support/page';
 
 const button = (page, name) => page.getByRole('button', { name });
-const input = (page, name) => page.getByRole('textbox', { name, exact: true });
-const text = (page, words) =>
-  page.getByText(words, { exact: true }).filter({ visible: true }).first();
+const text = (page, words) => shown(page, words).first();
 
 async function choose(page, field, option) {
   await button(page, new RegExp(`^${field},`)).click();
@@ -34,32 +33,32 @@ test('an expense is entered with its receipt and a split, corrected, and deleted
   const [heater, leak] = [await addJobFor(admin), await addJobFor(admin, 'Leak repair')];
   const saved = async () => (await admin.get('/expenses')).items;
   async function isRefused(field, typed, message, corrected) {
-    await input(page, field).fill(typed);
+    await textbox(page, field).fill(typed);
     await button(page, 'Save').click();
-    await expect(input(page, field)).toHaveAccessibleDescription(message);
-    await input(page, field).fill(corrected);
+    await expect(textbox(page, field)).toHaveAccessibleDescription(message);
+    await textbox(page, field).fill(corrected);
   }
   await signIn(admin, 'expenses');
   await button(page, 'New expense').click();
   await pickSample(page, 'Add the receipt', 'receipt.jpg');
-  await input(page, 'Vendor').fill('<b>x</b> =1+1');
+  await textbox(page, 'Vendor').fill('<b>x</b> =1+1');
   await isRefused('Total', '-5', 'Enter more than zero.', '107.25');
   await isRefused('Tax', '200', 'Tax can’t be more than the total.', '7.25');
   await choose(page, 'Job', 'Water heater swap');
   await page.getByRole('switch', { name: 'Bill to client' }).click();
-  await input(page, 'Markup').fill('20');
+  await textbox(page, 'Markup').fill('20');
   await expect(text(page, '$107.25 + 20% = $128.70')).toBeVisible();
   await button(page, 'Split over jobs').click();
   await choose(page, 'Also for', 'Leak repair');
   await isRefused('Its share', '110', 'The splits are $2.75 more than the total.', '7.25');
   await button(page, 'Add an item').click();
-  await input(page, 'Item').fill('Ball valve');
-  await input(page, 'Quantity').fill('4');
-  await input(page, 'Unit price').fill('25');
+  await textbox(page, 'Item').fill('Ball valve');
+  await textbox(page, 'Quantity').fill('4');
+  await textbox(page, 'Unit price').fill('25');
   await button(page, 'Done').click();
   await button(page, /^Rates/).click();
-  await input(page, 'Rate').fill('7.25');
-  await input(page, 'Net').fill('100');
+  await textbox(page, 'Rate').fill('7.25');
+  await textbox(page, 'Net').fill('100');
   await button(page, 'Done').click();
   expect(await saved()).toEqual([]);
 
@@ -81,7 +80,7 @@ test('an expense is entered with its receipt and a split, corrected, and deleted
   await pickSample(page, 'Replace the receipt', 'supplier-invoice.pdf');
   await expect(text(page, 'Dana added the PDF')).toBeVisible();
   await button(page, 'Edit expense').click();
-  await input(page, 'Vendor').fill('Harlow Hardware');
+  await textbox(page, 'Vendor').fill('Harlow Hardware');
   await button(page, 'Remove this split').click();
   await button(page, 'Save').click();
   await expect(text(page, 'Dana changed the vendor, job')).toBeVisible();
@@ -156,10 +155,10 @@ test("a failed draft is entered by hand while offline, with no date made up and 
   stubReader.fails();
   const draft = await readDraft(marco);
   await signIn(marco, `expenses/form?draftId=${draft.id}`);
-  await input(page, 'Vendor').fill('harl');
+  await textbox(page, 'Vendor').fill('harl');
   await context.setOffline(true);
   await button(page, 'Harlow Hardware').click();
-  await input(page, 'Total').fill('12.50');
+  await textbox(page, 'Total').fill('12.50');
   await button(page, 'Save').click();
   await expect(text(page, 'Fill this in.')).toBeVisible();
   await page.getByLabel('Date', { exact: true }).fill('2026-10-16');

@@ -1,7 +1,7 @@
 import { billableReceipt, cash, quotedJob, sentInvoice } from '../support/billing';
 import { expect, test } from './support/fixtures';
+import { tap } from './support/page';
 
-const tap = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
 const balanceOn = page => page.getByRole('group', { name: 'Balance' });
 
 async function enterPayment(page, amount) {

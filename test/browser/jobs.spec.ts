@@ -1,23 +1,14 @@
 import { shift } from '@vanclerk/core';
+import { sentInvoice } from '../support/billing';
 import { addJob, addPipe, today } from '../support/jobs';
 import { anyPhoto } from '../support/samples';
 import { expect, test } from './support/fixtures';
+import { button, fromMenu, goOffline, pick, tap, itemsOf } from './support/page';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const todaysJobs = page =>
   page.getByRole('group', { name: 'Today’s jobs' }).getByRole('button', { name: /Alder Street/ });
 const step = (page, status) => page.getByRole('img', { name: new RegExp(`Step .*${status}`) });
 const shownPhotos = page => page.getByRole('button', { name: /^Photo,/ }).locator('img');
-
-async function fromMenu(page, name) {
-  await button(page, 'More actions').click();
-  await page.getByRole('dialog').getByRole('button', { name }).click();
-}
-
-async function goOffline(page) {
-  await page.context().setOffline(true);
-  await expect(page.getByText('Offline.')).toBeVisible();
-}
 
 test('acceptance check 9: a photo added offline is pending, then reaches the others', async ({
   page,
@@ -40,10 +31,7 @@ test('acceptance check 9: a photo added offline is pending, then reaches the oth
 
   await todaysJobs(page).click();
   await expect(shownPhotos(page), 'the office’s photo was fetched ahead').toHaveCount(1);
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose photos').click();
-  const { name, bytes } = await anyPhoto();
-  await (await chooser).setFiles({ name, mimeType: 'image/jpeg', buffer: bytes });
+  await pick(page, 'Choose photos', await anyPhoto());
   const pending = page.getByRole('tabpanel').getByText('Pending');
   await expect(pending).toBeVisible();
   await expect(shownPhotos(page)).toHaveCount(2);
@@ -217,4 +205,49 @@ test('someone who works alone starts a job for a new client, offline', async ({
         notes: 'Stopcock under the stairs.',
       },
     ]);
+});
+
+test('a job with a void invoice can only be cancelled, and its quote is then scheduled anew', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const admin = await server.business();
+  const invoice = await sentInvoice(admin);
+  await admin.patch(`/invoices/${invoice.id}`, { status: 'void' });
+  await signIn(admin, `jobs/${invoice.jobId}`);
+
+  await tap(page, 'More actions');
+  await expect(button(page, 'Cancel job')).toBeVisible();
+  await expect(button(page, 'Delete job')).toHaveCount(0);
+  await tap(page, 'Cancel job');
+  await expect(button(page, 'Edit job')).toHaveCount(0);
+  await tap(page, 'Cancel job');
+  await tap(page, /^Quote/);
+  await tap(page, 'Schedule job');
+  await tap(page, 'Save');
+
+  await expect
+    .poll(() => itemsOf(admin, '/jobs'))
+    .toMatchObject([{ status: 'scheduled' }, { status: 'cancelled' }]);
+});
+
+test('a technician deletes their own photo from a job, and not the office’s', async ({
+  page,
+  server,
+  signIn,
+}) => {
+  const { admin, technician } = await server.team();
+  const { id: jobId } = await addJob(admin, { assigneeIds: [technician.member.id] });
+  const { id } = await admin.upload({ jobId }, await anyPhoto());
+  const own = await technician.upload({ jobId }, await anyPhoto());
+
+  await signIn(technician, `files/${id}`);
+  await expect(page.getByRole('heading', { name: 'Photo' })).toBeVisible();
+  await expect(button(page, 'Delete')).toHaveCount(0);
+  await page.goto(`files/${own.id}`);
+  await tap(page, 'Delete');
+  await tap(page.getByRole('dialog'), 'Delete');
+
+  await expect.poll(() => itemsOf(admin, '/attachments')).toMatchObject([{ id }]);
 });

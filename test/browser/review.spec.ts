@@ -1,7 +1,7 @@
 import { FENWICK_ORDER, workOrderPdf } from '@vanclerk/dev/samples/index';
 import { anyPhoto, EXPENSE, readDraft } from '../support/samples';
-import { button, field, itemsOf, pick, sample } from './support/capture';
 import { DESKTOP, expect, test } from './support/fixtures';
+import { button, field, itemsOf, pick, sample } from './support/page';
 
 test('a corrected vendor and category survive a reload, and come back on the next receipt', async ({
   page,

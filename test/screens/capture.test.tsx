@@ -161,3 +161,16 @@ test('a technician’s work order becomes a request for the office', async () =>
     'requests',
   );
 });
+
+test('a work order that waits to be sent as a request has left the inbox', async () => {
+  const order = { clientName: 'Fenwick Lettings', address: '27 Alder Court', title: 'Leak' };
+  const { api, press } = await openCamera(ready(order), { role: 'technician' });
+  api.script('POST /requests', { status: 503, times: Infinity });
+
+  await press('Work order', 'radio');
+  await press('Take photo');
+  await press('Confirm');
+
+  expect(await screen.findByText('No jobs today')).toBeOnTheScreen();
+  expect(screen.queryByText('1 draft to review')).toBeNull();
+});

@@ -1,7 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
 /** Phones use their system font. */
-export const fontFamily = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
+const fontFamily = Platform.select({ web: '"Inter Variable", system-ui, sans-serif' });
 
 export const fontWeights = {
   regular: '400',

@@ -155,7 +155,6 @@ export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export type ExpenseBilling = (typeof EXPENSE_BILLINGS)[number];
 export type ExpenseLine = z.output<typeof expenseLineSchema>;
 export type TaxAtRate = z.output<typeof taxAtRateSchema>;
-export type ExpenseSplit = z.output<typeof expenseSplitSchema>;
 export type NewExpense = z.output<typeof newExpenseSchema>;
 export type ExpensePatch = z.output<typeof expensePatchSchema>;
 export type ExpenseAspect = (typeof EXPENSE_ASPECTS)[number];

@@ -24,6 +24,5 @@ export const newJobLineSchema = jobLineSchema
   .partial()
   .required({ jobId: true });
 
-export type LineBilling = (typeof LINE_BILLINGS)[number];
 export type NewJobLine = z.output<typeof newJobLineSchema>;
 export type JobLinePatch = z.output<typeof jobLinePatchSchema>;

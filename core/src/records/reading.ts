@@ -110,7 +110,6 @@ export type Doubt = (typeof DOUBTS)[number];
 export type ReadingFailure = (typeof READING_FAILURES)[number];
 export type DraftFields = z.output<typeof draftFieldsSchema>;
 export type Point = z.output<typeof point>;
-export type Alternative = z.output<typeof alternativeSchema>;
 export type FieldEvidence = z.output<typeof fieldEvidenceSchema>;
 export type Evidence = z.output<typeof evidenceSchema>;
 export type Reading = z.output<typeof readingSchema>;

@@ -1,4 +1,5 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
+import { CameraModal } from '../../../app/src/features/attachments/components/CameraModal';
 import { ActionMenu, Sheet, useConfirm, useToast } from '../../../app/src/shared/components';
 import { renderKit } from './renderKit';
 
@@ -37,4 +38,16 @@ test('a question is presented from inside the open sheet, as iOS needs', async (
   expect(within(screen.getByLabelText('Visit')).getByText('Delete this job?')).toBeOnTheScreen();
   await press('Cancel');
   expect(await screen.findByText('Kept')).toBeOnTheScreen();
+});
+
+test('a toast shows over the camera, not under it', async () => {
+  renderKit(
+    <CameraModal label="Camera" onClose={jest.fn()}>
+      <JobMenu />
+    </CameraModal>,
+  );
+  await press('More actions');
+  await press('Delete job');
+  await press('Cancel');
+  expect(await within(screen.getByLabelText('Camera')).findByText('Kept')).toBeOnTheScreen();
 });
