@@ -154,16 +154,16 @@ test("a failed draft is entered by hand while offline, with no date made up and 
   await marco.post('/expenses', { ...EXPENSE, category: 'tools', paidBy: 'member' });
   stubReader.fails();
   const draft = await readDraft(marco);
-  await signIn(marco, `expenses/form?draftId=${draft.id}`);
+  await signIn(marco, `drafts/${draft.id}?enter=manually`);
   await textbox(page, 'Vendor').fill('harl');
   await context.setOffline(true);
   await button(page, 'Harlow Hardware').click();
   await textbox(page, 'Total').fill('12.50');
-  await button(page, 'Save').click();
+  await button(page, /^Confirm/).click();
   await expect(text(page, 'Fill this in.')).toBeVisible();
   await page.getByLabel('Date', { exact: true }).fill('2026-10-16');
-  await button(page, 'Save').click();
-  await expect(text(page, 'Saved')).toBeVisible();
+  await button(page, /^Confirm/).click();
+  await expect(text(page, 'Expense saved')).toBeVisible();
 
   await context.setOffline(false);
 

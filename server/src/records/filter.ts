@@ -1,5 +1,5 @@
 import { pick } from '@vanclerk/core';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** A list's query by exact values of these fields, such as `?clientId=`. */
 export function filterBy<Shape extends z.ZodRawShape, Name extends keyof Shape & string>(

@@ -5,6 +5,7 @@ export * from './components/form/ExpenseFields';
 export * from './components/form/ExpenseJobFields';
 export * from './components/form/ExpenseLineFields';
 export * from './components/form/ExpensePaymentFields';
+export * from './components/form/VendorSuggestions';
 export * from './components/JobExpenses';
 export * from './expenseValues';
 export * from './hooks/useCategories';

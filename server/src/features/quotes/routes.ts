@@ -1,5 +1,4 @@
 import { newQuoteSchema, quotePatchSchema, quoteSchema } from '@vanclerk/core';
-import * as z from 'zod';
 import type { Feature } from '../../records/feature';
 import { filterBy } from '../../records/filter';
 import { recordRoutes } from '../../records/routes';

@@ -8,6 +8,7 @@ import {
   ExpenseFields,
   ExpenseLineFields,
   ExpensePaymentFields,
+  VendorSuggestions,
   type ExpenseValues,
 } from '../../../expenses';
 import { useExpenseReview } from '../../hooks/useExpenseReview';
@@ -86,6 +87,7 @@ export function ExpenseReview({ review }: { review: Review }) {
           propsOf={propsOf}
           belowVendor={
             <>
+              {edits.isManual && <VendorSuggestions form={form} />}
               {doubtAbout('vendor')}
               {doubtAbout('date')}
             </>
