@@ -91,7 +91,7 @@ export function Canvas({
         blocks.map(block => (
           <JobBlock
             key={memberId + block.date + block.job.id}
-            block={block}
+            {...block}
             memberName={nameOf(memberId)}
             isDoubleBooked={doubleBooked.has(memberId + block.job.id)}
             isTall={isWide}

@@ -15,8 +15,7 @@ const ICONS: Partial<Record<JobStatus, IconName>> = {
   completed: 'checkmark-circle',
 };
 
-interface JobBlockProps {
-  block: Block;
+interface JobBlockProps extends Block {
   memberName: string;
   isDoubleBooked: boolean;
   /** There is room for a third line. */
@@ -26,12 +25,12 @@ interface JobBlockProps {
 }
 
 function JobBlockView({
-  block,
   memberName,
   isDoubleBooked,
   isTall,
   words,
   onPress,
+  ...block
 }: JobBlockProps) {
   const { t } = useTranslation();
   const format = useFormat();

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { awaitsBooking, sortBy } from '@vanclerk/core';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, SectionList, StyleSheet, View } from 'react-native';
 import { useCollection } from '../../../services/workspace';
@@ -32,26 +32,36 @@ function useWaiting() {
   );
 }
 
-/** Unscheduled jobs and new requests. Dropping a job here takes it off the board. */
-export function Tray({ onBook }: { onBook(jobId: string): void }) {
-  const { t } = useTranslation();
+interface TrayProps {
+  onBook(jobId: string): void;
+}
+
+const DraggableCard = memo(({ onBook, ...waiting }: Waiting & TrayProps) => {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const drag = useDrag();
+  const open = ({ job, request }: Waiting) =>
+    job ? onBook(job.id) : navigation.navigate('JobForm', { requestId: request.id });
+
+  return (
+    <Draggable
+      pick={grip => ({ ...waiting, grip, width: CARD_WIDTH })}
+      style={isWide ? styles.wideCard : styles.card}
+    >
+      <TrayCard {...waiting} onPress={() => drag.unlessDragged(() => open(waiting))} />
+    </Draggable>
+  );
+});
+
+/** Unscheduled jobs and new requests. Dropping a job here takes it off the board. */
+export function Tray({ onBook }: TrayProps) {
+  const { t } = useTranslation();
+  const isWide = useIsWide();
   const { jobs, requests } = useWaiting();
   const { view } = useDropZone((_pointer, dragged) => dragged.from && 'tray');
   const isTarget = useDragState(state => state.target === 'tray');
 
-  const open = ({ job, request }: Waiting) =>
-    job ? onBook(job.id) : navigation.navigate('JobForm', { requestId: request.id });
-  const renderItem = ({ item }: { item: Waiting }) => (
-    <Draggable
-      pick={grip => ({ ...item, grip, width: CARD_WIDTH })}
-      style={isWide ? styles.wideCard : styles.card}
-    >
-      <TrayCard {...item} onPress={() => drag.unlessDragged(() => open(item))} />
-    </Draggable>
-  );
+  const renderItem = ({ item }: { item: Waiting }) => <DraggableCard {...item} onBook={onBook} />;
   const sections = [
     { icon: 'file-tray-outline', title: t('schedule.unscheduled'), data: jobs },
     { icon: 'chatbox-outline', title: t('navigation.sections.Requests'), data: requests },

@@ -9,7 +9,7 @@ import { useDrag, useDragState } from '../drag/drag';
 import { contains, type Rect } from '../layout/board';
 
 /** Rows are drawn around the scroll position, which is told in steps of this size. */
-export const SCROLL_STEP = 400;
+export const SCROLL_STEP = 100;
 const EDGE = 36;
 
 type Scrolled = NativeSyntheticEvent<NativeScrollEvent>;

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { jobFromSources, pick, teamAfterMove, type Job, type ServiceRequest } from '@vanclerk/core';
 import isEqual from 'fast-deep-equal';
-import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCollection } from '../../../services/workspace';
+import { useWorkspace } from '../../../services/workspace';
 import { useToast } from '../../../shared/components';
 import { useShowError } from '../../../shared/hooks/useShowError';
 import { useJobWrites } from '../../jobs';
@@ -18,13 +17,13 @@ export function useMoves() {
   const toast = useToast();
   const showError = useShowError();
   const writes = useJobWrites();
-  const jobs = useCollection('jobs');
-  const latest = useRef(jobs);
-  useEffect(() => void (latest.current = jobs), [jobs]);
+  const { sync } = useWorkspace();
 
   function offerUndo(before: Job) {
     const undo = () =>
-      writes.update(latest.current.get(before.id) ?? before, bookingOf(before)).catch(showError);
+      writes
+        .update(sync.current('jobs').get(before.id) ?? before, bookingOf(before))
+        .catch(showError);
     toast(t('schedule.moved', { title: before.title }), {
       action: { label: t('common.undo'), onPress: undo },
     });
