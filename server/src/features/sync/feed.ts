@@ -29,7 +29,7 @@ export const positionSchema = z.object({
 export type Position = z.output<typeof positionSchema>;
 
 async function canResume({ store, business, member }: MemberContext, { role, epoch }: Position) {
-  if (role !== member.role || epoch === business.lastWriteId) {
+  if (role !== member.role || !epoch || epoch === business.lastWriteId) {
     return role === member.role;
   }
   const known = await store.query(
