@@ -4,6 +4,7 @@ import { formatOf } from './fileFormat';
 import { hasTooManyPixels } from './imaging/photo';
 import { shadeRange, toGrey, type GreyImage } from './ocr/greyImage';
 import { readImage } from './ocr/readImage';
+import { THREADS } from './ocr/threads';
 import { pageSizes, withPage, withPdf } from './pdf/document';
 import { embeddedXml } from './pdf/embeddedXml';
 import { readPage } from './pdf/readPage';
@@ -19,6 +20,7 @@ const GLINT_SHARE = 0.05;
 
 // Each image is seen once, so a cache would only hold memory.
 sharp.cache(false);
+sharp.concurrency(THREADS);
 
 interface Contents {
   sheets: Sheet[];

@@ -3,8 +3,9 @@ import { bandAround, cornersOf, pointOn, typical, wholePage, zoomed, type Band }
 import { findBlobs, type TextMap } from './blobs';
 import { cutOut, shrink, withFullContrast, type GreyImage } from './greyImage';
 import { layOut, type Layout } from './lineBands';
+import { enlargeLast } from './models/enlargeLast';
 import { rewrittenModel } from './models/graph';
-import { fuseActivations, takeGrey } from './models/rewrites';
+import { fuseActivations, takeBytes, takeGrey } from './models/rewrites';
 import { startModel } from './models/session';
 import { THREADS } from './threads';
 
@@ -24,7 +25,7 @@ const LEVEL_ENOUGH = Math.PI / 18;
 const MARGIN_IN_LINES = 4;
 
 const detector = await startModel(
-  await rewrittenModel(models.detectionPath, [takeGrey, fuseActivations]),
+  await rewrittenModel(models.detectionPath, [takeGrey, takeBytes, fuseActivations, enlargeLast]),
   THREADS,
 );
 

@@ -22,17 +22,19 @@ export function gapsBefore(characters: Character[], strip: GreyImage): number[] 
   });
 }
 
-function inkedColumns({ pixels, width, height }: GreyImage): boolean[] {
+function inkedColumns({ pixels, width, height }: GreyImage): Uint8Array {
   const edge = Math.round(height * EDGE_SHARE);
-  const ranges = Array.from({ length: width }, (_, x) => {
-    let [darkest, lightest] = [255, 0];
+  const ranges = new Uint8Array(width);
+  for (let x = 0; x < width; x++) {
+    let darkest = 255;
+    let lightest = 0;
     for (let y = edge; y < height - edge; y++) {
       const shade = pixels[y * width + x] ?? 0;
       darkest = Math.min(darkest, shade);
       lightest = Math.max(lightest, shade);
     }
-    return lightest - darkest;
-  });
-  const fullStroke = Uint8Array.from(ranges).sort()[Math.floor(width * FULL_STROKE_QUANTILE)] ?? 0;
-  return ranges.map(range => range >= fullStroke * INK_FROM);
+    ranges[x] = lightest - darkest;
+  }
+  const fullStroke = ranges.toSorted()[Math.floor(width * FULL_STROKE_QUANTILE)] ?? 0;
+  return ranges.map(range => Number(range >= fullStroke * INK_FROM));
 }

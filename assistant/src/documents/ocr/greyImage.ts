@@ -7,7 +7,7 @@ export interface GreyImage extends PageSize {
 }
 
 export async function toGrey(picture: Sharp): Promise<GreyImage> {
-  const grey = picture.flatten({ background: 'white' }).greyscale().raw();
+  const grey = picture.flatten({ background: 'white' }).greyscale().toColourspace('b-w').raw();
   const { data, info } = await grey.toBuffer({ resolveWithObject: true });
   const pixels = new Uint8Array(data.buffer, data.byteOffset, data.length);
   return { pixels, width: info.width, height: info.height };
@@ -26,6 +26,9 @@ export async function shrink(image: GreyImage, zoom: number): Promise<GreyImage>
 }
 
 const MOST_SAMPLES_A_SIDE = 3;
+/** Places are counted in this many parts of a pixel, since whole numbers are much quicker. */
+const FINE = 256;
+const FINE_BITS = 8;
 
 /** Cuts a band out of an image, straightened and scaled to `size`. */
 export function cutOut(image: GreyImage, band: Band, { width, height }: PageSize): GreyImage {
@@ -35,39 +38,41 @@ export function cutOut(image: GreyImage, band: Band, { width, height }: PageSize
   const samplesAcross = samplesFor(band.thickness / height);
   const columns = width * samplesAlong;
   const rows = height * samplesAcross;
-  const spine = Array.from({ length: columns }, (_, column) =>
-    pointOn(band, ((column + 0.5) / columns - 0.5) * band.length, 0),
-  );
-  const spineX = Float32Array.from(spine, point => point.x);
-  const spineY = Float32Array.from(spine, point => point.y);
+  const downX = (-Math.sin(band.angle) * band.thickness) / rows;
+  const downY = (Math.cos(band.angle) * band.thickness) / rows;
 
-  const sums = new Float32Array(width * height);
-  const share = 1 / (samplesAlong * samplesAcross);
-  for (let row = 0; row < rows; row++) {
-    const across = ((row + 0.5) / rows - 0.5) * band.thickness;
-    const dx = -across * Math.sin(band.angle);
-    const dy = across * Math.cos(band.angle);
-    const rowStart = Math.floor(row / samplesAcross) * width;
-    for (let column = 0; column < columns; column++) {
-      const index = rowStart + Math.floor(column / samplesAlong);
-      const shade = shadeAt(image, (spineX[column] ?? 0) + dx, (spineY[column] ?? 0) + dy);
-      sums[index] = (sums[index] ?? 0) + shade * share;
+  const pixels = new Uint8Array(width * height);
+  const sums = new Int32Array(height);
+  const share = 1 / (samplesAlong * samplesAcross * FINE * FINE);
+  for (let x = 0; x < width; x++) {
+    for (let column = x * samplesAlong; column < (x + 1) * samplesAlong; column++) {
+      const along = ((column + 0.5) / columns - 0.5) * band.length;
+      const top = pointOn(band, along, (0.5 / rows - 0.5) * band.thickness);
+      for (let y = 0, row = 0; y < height; y++) {
+        for (; row < (y + 1) * samplesAcross; row++) {
+          sums[y] = (sums[y] ?? 0) + shadeAt(image, top.x + row * downX, top.y + row * downY);
+        }
+      }
+    }
+    for (let y = 0; y < height; y++) {
+      pixels[y * width + x] = (sums[y] ?? 0) * share;
+      sums[y] = 0;
     }
   }
-  return { pixels: new Uint8Array(sums), width, height };
+  return { pixels, width, height };
 }
 
-/** Interpolates between the four nearest pixels. The image's edge carries on beyond it. */
+/** Interpolates between the four nearest pixels, times `FINE²`. The edge carries on outwards. */
 function shadeAt({ pixels, width, height }: GreyImage, atX: number, atY: number): number {
-  const x = Math.max(0, Math.min(width - 1.001, atX - 0.5));
-  const y = Math.max(0, Math.min(height - 1.001, atY - 0.5));
-  const right = x - (x | 0);
-  const down = y - (y | 0);
-  const index = (y | 0) * width + (x | 0);
-  const above = (pixels[index] ?? 0) * (1 - right) + (pixels[index + 1] ?? 0) * right;
+  const x = Math.max(0, Math.min((width - 1) * FINE - 1, ((atX - 0.5) * FINE + 0.5) | 0));
+  const y = Math.max(0, Math.min((height - 1) * FINE - 1, ((atY - 0.5) * FINE + 0.5) | 0));
+  const right = x & (FINE - 1);
+  const down = y & (FINE - 1);
+  const index = (y >> FINE_BITS) * width + (x >> FINE_BITS);
+  const above = (pixels[index] ?? 0) * (FINE - right) + (pixels[index + 1] ?? 0) * right;
   const below =
-    (pixels[index + width] ?? 0) * (1 - right) + (pixels[index + width + 1] ?? 0) * right;
-  return above * (1 - down) + below * down;
+    (pixels[index + width] ?? 0) * (FINE - right) + (pixels[index + width + 1] ?? 0) * right;
+  return above * (FINE - down) + below * down;
 }
 
 /** The shades between which all but the darkest and lightest `outliers` of the pixels lie. */

@@ -1,3 +1,4 @@
+import { sumOf } from '@vanclerk/core';
 import { turnBetween, turnedOver, typical, type Band } from '../geometry';
 import type { PageText } from '../placeText';
 import { detectLines } from './detect';
@@ -12,6 +13,8 @@ import { withWords } from './words';
 
 const TRIAL_LINES = 4;
 const TRIAL_ASPECT = 5;
+/** Upside down, never so many kinds of character are read with so large a share of them sure. */
+const PLAIN = { kinds: 12, share: 0.85 };
 const LEAST_STRETCH = 0.8;
 const MOST_STRETCH = 1.6;
 /** Below this mean confidence a line is a barcode, a crease or the grain of a table. */
@@ -46,12 +49,16 @@ function fittedToLetters(line: ReadStrip): ReadStrip {
   return { ...line, band: { ...band, angle, thickness: band.thickness * LETTER_SHARE } };
 }
 
-/** Reads the middle of a few long lines both ways up, and keeps the way that reads better. */
+/** Reads the middle of a few long lines, and if they read poorly, also the other way up. */
 async function rightWayUp(image: GreyImage, layout: Layout) {
-  const [asFound, turned] = await Promise.all([
-    tryOut(image, layout),
-    tryOut(image, { angle: layout.angle + Math.PI, bands: layout.bands.map(turnedOver) }),
-  ]);
+  const asFound = await tryOut(image, layout);
+  if (asFound.isPlain) {
+    return asFound;
+  }
+  const turned = await tryOut(image, {
+    angle: layout.angle + Math.PI,
+    bands: layout.bands.map(turnedOver),
+  });
   return turned.legibility > asFound.legibility ? turned : asFound;
 }
 
@@ -66,9 +73,14 @@ async function tryOut(image: GreyImage, layout: Layout) {
       .map(band => readStrip(image, band, 1)),
   );
   const pitch = median(samples.flatMap(sample => pitchIn(sample) ?? [])) ?? BEST_PITCH;
+  const sure = sumOf(samples, legibility);
+  const kinds = new Set(samples.flatMap(sample => sample.characters.map(({ text }) => text)));
   return {
     ...layout,
-    legibility: samples.reduce((sum, sample) => sum + legibility(sample), 0),
+    legibility: sure,
+    isPlain:
+      kinds.size >= PLAIN.kinds &&
+      sure >= PLAIN.share * sumOf(samples, sample => sample.characters.length),
     stretch: Math.min(MOST_STRETCH, Math.max(LEAST_STRETCH, BEST_PITCH / pitch)),
   };
 }

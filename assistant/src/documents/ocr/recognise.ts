@@ -5,7 +5,7 @@ import type { Band } from '../geometry';
 import { cutOut, withFullContrast, type GreyImage } from './greyImage';
 import { ALPHABET, decodeCharacters, type Character } from './characters';
 import { rewrittenModel } from './models/graph';
-import { fuseActivations, keepClasses, takeGrey } from './models/rewrites';
+import { fuseActivations, keepClasses, takeBytes, takeGrey } from './models/rewrites';
 import { THREADS } from './threads';
 
 export interface ReadStrip {
@@ -23,6 +23,7 @@ const WIDEST_STRIP = 2400;
 
 const rewrites = [
   takeGrey,
+  takeBytes,
   fuseActivations,
   keepClasses(ALPHABET.map(symbol => symbol.modelClass)),
 ];
@@ -35,6 +36,8 @@ const threads = new Tinypool({
   resourceLimits: { maxYoungGenerationSizeMb: 2 },
   minThreads: THREADS,
   maxThreads: THREADS,
+  // With its next strip at hand, a thread never waits for this one.
+  concurrentTasksPerWorker: 2,
 });
 
 /** Reads a band on the next free thread, with its letters `stretch` times as wide. */

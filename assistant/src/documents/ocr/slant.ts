@@ -4,7 +4,8 @@ import type { GreyImage } from './greyImage';
 const SECTIONS = 12;
 /** From one end of a strip to the other, in its pixels. */
 const MOST_DROP = 10;
-const DROP_STEP = 0.25;
+const ROUGH_STEP = 1;
+const FINE_STEP = 0.25;
 
 /**
  * A band's direction by its baseline. The detector's outline also leans with the letters' shapes,
@@ -12,18 +13,24 @@ const DROP_STEP = 0.25;
  */
 export function baselineAngle(band: Band, strip: GreyImage): number {
   const sections = edgesBySection(strip);
-  let best = { drop: 0, sharpness: 0 };
-  for (let drop = -MOST_DROP; drop <= MOST_DROP; drop += DROP_STEP) {
-    const sharpness = sharpnessAt(drop, sections, strip.height);
+  const rough = sharpestDrop(sections, 0, MOST_DROP, ROUGH_STEP);
+  const drop = sharpestDrop(sections, rough, ROUGH_STEP - FINE_STEP, FINE_STEP);
+  return band.angle + Math.atan(((drop / strip.height) * band.thickness) / band.length);
+}
+
+function sharpestDrop(sections: number[][], around: number, reach: number, step: number): number {
+  let best = { drop: around, sharpness: 0 };
+  for (let drop = around - reach; drop <= around + reach; drop += step) {
+    const sharpness = sharpnessAt(drop, sections);
     best = sharpness > best.sharpness ? { drop, sharpness } : best;
   }
-  return band.angle + Math.atan(((best.drop / strip.height) * band.thickness) / band.length);
+  return best.drop;
 }
 
 /** For each part of the strip's length, how much its shade changes around each row. */
-function edgesBySection({ pixels, width, height }: GreyImage): Float32Array[] {
+function edgesBySection({ pixels, width, height }: GreyImage): number[][] {
   return Array.from({ length: SECTIONS }, (_, section) => {
-    const edges = new Float32Array(height);
+    const edges = Array<number>(height).fill(0);
     const [left, right] = [
       Math.round((section * width) / SECTIONS),
       Math.round(((section + 1) * width) / SECTIONS),
@@ -40,10 +47,11 @@ function edgesBySection({ pixels, width, height }: GreyImage): Float32Array[] {
 }
 
 /** Greatest when the letters' tops and feet line up through all sections. */
-function sharpnessAt(drop: number, sections: Float32Array[], height: number): number {
-  const sums = new Float32Array(height);
+function sharpnessAt(drop: number, sections: number[][]): number {
+  const height = sections[0]?.length ?? 0;
+  const sums = Array<number>(height).fill(0);
   let ownShare = 0;
-  sections.forEach((edges, section) => {
+  for (const [section, edges] of sections.entries()) {
     const shift = drop * ((section + 0.5) / SECTIONS - 0.5);
     const whole = Math.floor(shift);
     const part = shift - whole;
@@ -52,6 +60,6 @@ function sharpnessAt(drop: number, sections: Float32Array[], height: number): nu
       sums[y] = (sums[y] ?? 0) + edge;
       ownShare += edge * edge;
     }
-  });
+  }
   return sums.reduce((sum, edge) => sum + edge * edge, 0) - ownShare;
 }

@@ -3,7 +3,7 @@ import { dirname } from 'node:path';
 import type { Language } from '@vanclerk/core';
 import sharp from 'sharp';
 import Tesseract from 'tesseract.js';
-import type { GreyImage } from '../ocr/greyImage';
+import { shadeRange, type GreyImage } from '../ocr/greyImage';
 
 export interface SecondWord {
   text: string;
@@ -14,6 +14,8 @@ const CODES: Record<Language, string> = { en: 'eng', fr: 'fra', de: 'deu', es: '
 
 /** Tesseract overlooks an accent that touches the edge. */
 const MARGIN = { top: 10, bottom: 10, left: 10, right: 10, background: 'white' };
+/** Even the boldest print leaves this share of its strip bare. */
+const LEAST_PAPER = 0.35;
 
 // Each language takes about 50 MB, so only the last one used stays loaded.
 let loaded: { language: Language; worker: Promise<Tesseract.Worker> } | undefined;
@@ -25,7 +27,8 @@ export function tesseractFor(language: Language): (strip: GreyImage) => Promise<
     loaded = { language, worker: startWorker(CODES[language]) };
   }
   const { worker } = loaded;
-  return async ({ pixels, width, height }) => {
+  return async strip => {
+    const { pixels, width, height } = darkOnLight(strip);
     const picture = sharp(pixels, { raw: { width, height, channels: 1 } })
       .extend(MARGIN)
       .toColourspace('b-w');
@@ -39,6 +42,11 @@ export function tesseractFor(language: Language): (strip: GreyImage) => Promise<
   };
 }
 
+function darkOnLight(strip: GreyImage): GreyImage {
+  const isMostlyDark = shadeRange(strip, LEAST_PAPER).lightest < 128;
+  return isMostlyDark ? { ...strip, pixels: strip.pixels.map(shade => 255 - shade) } : strip;
+}
+
 async function startWorker(code: string): Promise<Tesseract.Worker> {
   const data = `@tesseract.js-data/${code}/4.0.0_best_int/${code}.traineddata.gz`;
   const worker = await Tesseract.createWorker(code, Tesseract.OEM.LSTM_ONLY, {
@@ -48,6 +56,8 @@ async function startWorker(code: string): Promise<Tesseract.Worker> {
   });
   await worker.setParameters({
     tessedit_pageseg_mode: Tesseract.PSM.SINGLE_LINE,
+    // It would read each unsure line twice, in case that is white on black.
+    tessedit_do_invert: '0',
     debug_file: '/dev/null',
   });
   return worker;

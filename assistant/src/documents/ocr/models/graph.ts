@@ -32,13 +32,13 @@ export function newNode(
   opType: string,
   input: string[],
   output: string[],
-  floats: Record<string, number> = {},
+  settings: Record<string, number | bigint> = {},
 ): NodeProto {
-  const attribute = Object.entries(floats).map(([name, f]) => ({
-    name,
-    f,
-    type: AttributeType.FLOAT,
-  }));
+  const attribute = Object.entries(settings).map(([name, value]) =>
+    typeof value === 'bigint'
+      ? { name, i: value, type: AttributeType.INT }
+      : { name, f: value, type: AttributeType.FLOAT },
+  );
   return create(NodeProtoSchema, { opType, input, output, attribute });
 }
 
@@ -55,15 +55,20 @@ export function valuesOf(weights: TensorProto): Float32Array {
   return new Float32Array(new Uint8Array(weights.rawData).buffer);
 }
 
+/** The values of an input that is known to be weights. */
+export function inputOf(graph: GraphProto, node: NodeProto | undefined, input: number) {
+  return valuesOf(present(weightsOf(graph, present(node), input)));
+}
+
 export function setValues(weights: TensorProto, values: number[], dims: number[]): void {
   weights.rawData = new Uint8Array(new Float32Array(values).buffer);
   weights.dims = dims.map(BigInt);
 }
 
-export function addWeights(graph: GraphProto, values: number[]): string {
+export function addWeights(graph: GraphProto, values: number[], dims = [values.length]): string {
   const name = `weights_${graph.initializer.length}`;
   const weights = create(TensorProtoSchema, { name, dataType: DataType.FLOAT });
-  setValues(weights, values, [values.length]);
+  setValues(weights, values, dims);
   graph.initializer.push(weights);
   return name;
 }

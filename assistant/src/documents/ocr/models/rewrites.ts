@@ -1,8 +1,9 @@
 // The published models spell out steps that the runtime can do at once, and work that Latin text
 // on grey paper never needs. These rewrites give the same readings in less time and memory.
-import type { GraphProto, NodeProto } from 'onnx-buf';
+import { TensorProto_DataType as DataType, type GraphProto, type NodeProto } from 'onnx-buf';
 import {
   addWeights,
+  inputOf,
   newNode,
   present,
   setSize,
@@ -45,8 +46,7 @@ function hardSwish(steps: NodeProto[]): NodeProto[] {
 
 function scaling(graph: GraphProto, steps: NodeProto[], channels: number): NodeProto {
   const [multiply, add] = [present(steps[0]), present(steps[1])];
-  const scalar = (node: NodeProto, input: number) =>
-    present(valuesOf(present(weightsOf(graph, node, input)))[0]);
+  const scalar = (node: NodeProto, input: number) => present(inputOf(graph, node, input)[0]);
   const [scale, shift, mean, variance] = [scalar(multiply, 0), scalar(add, 1), 0, 1];
   const weights = [scale, shift, mean, variance].map(value =>
     addWeights(graph, Array(channels).fill(value)),
@@ -69,6 +69,19 @@ export const takeGrey: Rewrite = graph => {
   });
   setValues(weights, sums, [filters, 1, height, width]);
   setSize(graph.input, 1, 1);
+};
+
+/** Takes shades from 0 to 255 as they are, in place of floats from -1 to 1. */
+export const takeBytes: Rewrite = graph => {
+  const input = present(graph.input[0]);
+  const type = input.type?.value;
+  graph.node.unshift(
+    newNode('Cast', ['shades'], ['floats'], { to: BigInt(DataType.FLOAT) }),
+    newNode('Div', ['floats', addWeights(graph, [127.5])], ['scaled']),
+    newNode('Sub', ['scaled', addWeights(graph, [1])], [input.name]),
+  );
+  input.name = 'shades';
+  present(type?.case === 'tensorType' ? type.value : undefined).elemType = DataType.UINT8;
 };
 
 /** Leaves the last layer only these of its outputs, in this order. */

@@ -12,16 +12,12 @@ export async function startModel(model: Uint8Array, threads: number): Promise<Mo
     logSeverityLevel: 3,
     // Every input has another size, so a memory plan would never be used twice.
     enableMemPattern: false,
-    // Threads that spin while they wait take the cores from those with work.
-    extra: { session: { intra_op: { allow_spinning: '0' } } },
+    // Its threads spin between layers. After a run they would take the cores from those with work.
+    extra: { session: { force_spinning_stop: '1' } },
   });
 
   return async ({ pixels, width, height }) => {
-    const shades = new Float32Array(pixels.length);
-    for (let index = 0; index < pixels.length; index++) {
-      shades[index] = (pixels[index] ?? 0) / 127.5 - 1;
-    }
-    const outputs = await session.run({ x: new Tensor(shades, [1, 1, height, width]) });
+    const outputs = await session.run({ shades: new Tensor(pixels, [1, 1, height, width]) });
     return Object.values(outputs)[0]?.data as Float32Array;
   };
 }
