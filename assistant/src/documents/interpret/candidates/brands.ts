@@ -36,6 +36,7 @@ const spellingDomain = (row: Row, domains: string[]) =>
     row.words
       .slice(index, index + 4)
       .filter(last => domains.includes(lettersAndDigits(row.text.slice(first.start, last.end))))
+      .slice(0, 1)
       .map(last => trimmed(spanOf(row, first.start, last.end)))
       .map((span): Name => ({ text: span.text, spans: [span] })),
   );

@@ -38,8 +38,9 @@ const DAY_BEFORE = new RegExp(
   String.raw`(?<!#|\d[:.,]?)(\d\d?)${ORDINAL}[ ./-]{0,2}(?:(?:de|of) ?)?$`,
   'i',
 );
+/** Spanish may write a year with a point, as it does other thousands. */
 const YEAR_AFTER = new RegExp(
-  String.raw`^[ .,/'’-]{0,3}(?:del? ?)?(${YEAR})(?! ?(?:h|uhr|[ap]m)\b)${END}`,
+  String.raw`^[ .,/'’-]{0,3}(?:del? ?)?(${YEAR}|2\.0\d\d)(?! ?(?:h|uhr|[ap]m)\b)${END}`,
   'i',
 );
 const DAY_AND_YEAR_AFTER = new RegExp(
@@ -86,7 +87,7 @@ function namedDates(row: Row, thisYear: string): PrintedDate[] {
     const rest = text.slice(term.end);
     const dayBefore = DAY_BEFORE.exec(text.slice(Math.max(0, term.start - 12), term.start));
     const printed = (lead: string, trail: string, day?: string, year?: string) => {
-      const date = dateOf(year ?? thisYear, month, day);
+      const date = dateOf(year?.replace('.', '') ?? thisYear, month, day);
       const span = spanOf(row, term.start - lead.length, term.end + trail.length);
       return {
         ...span,

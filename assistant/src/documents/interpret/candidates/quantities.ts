@@ -37,7 +37,12 @@ export function numeralsOf(row: Row, end = row.text.length): Numeral[] {
     const span = spanOfMatch(row, match);
     const digits = Number(match[0].replace(/\D/g, ''));
     const decimals = match[1]?.length ?? 0;
-    const numeral = { ...span, value: digits / 10 ** decimals, decimals };
+    const hasDashedCents = /^[.,]-/.test(text.slice(span.end));
+    const numeral = {
+      ...span,
+      value: digits / 10 ** decimals,
+      decimals: hasDashedCents ? 2 : decimals,
+    };
     // "1.000" is one in London and a thousand in Berlin.
     return decimals === 3 ? [numeral, { ...span, value: digits, decimals: 0 }] : [numeral];
   });

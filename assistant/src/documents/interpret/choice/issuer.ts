@@ -1,18 +1,30 @@
 import { LIMITS } from '@vanclerk/core';
 import { bareName } from '../candidates/names';
+import { readsAsSlogan } from '../evidence/nameWording';
+import { weighSpellings } from '../evidence/spellings';
+import { overlap, type Row } from '../layout/span';
 import { distinct, type Candidate } from '../weigh';
-
 import { CHAIN_CATEGORIES } from '../words/chains';
+import { findLegalForms } from '../words/parties';
 import { clipped, countWords, likeness } from '../words/spelling';
 import { asName, mended } from './casing';
-import { choose, type Bar, type Choice } from './choice';
+import {
+  choose,
+  firstDoubt,
+  MOST_ALTERNATIVES,
+  type Bar,
+  type Choice,
+  type Option,
+} from './choice';
 
 const NAME: Bar = { taken: 0.5, sure: 3.5 };
+/** On the spellings' scale, where one clear printing has 1. */
+const SPELLING = { legible: 0.65, repeated: 1.2, clearLead: 0.3 };
 
-const tidied = ({ value, spans }: Candidate<string>) =>
+const tidied = ({ value, spans }: Option<string>) =>
   clipped(asName(mended(value, spans).replace(/ [^\p{L}\d&+]$/u, '')), LIMITS.nameLength);
 
-/** A logo may spell out only one word of a name that is printed whole near it. */
+/** A logo or a web address may spell out only a part of a name that is printed whole. */
 function fullestFirst(candidates: Candidate<string>[]): Candidate<string>[] {
   const [best] = candidates;
   const part = bareName(best?.value ?? '');
@@ -24,13 +36,49 @@ function fullestFirst(candidates: Candidate<string>[]): Candidate<string>[] {
         bareName(value).includes(part) &&
         bareName(value).length < part.length + 12,
     );
-  return whole && !CHAIN_CATEGORIES.has(best?.value ?? '') && countWords(best?.value ?? '') === 1
+  const isCutFromIt =
+    whole?.spans.length === 1 &&
+    best?.spans.some(span => whole.spans.some(other => overlap(span, other)));
+  const isPart = isCutFromIt || countWords(best?.value ?? '') === 1;
+  return whole && isPart && !CHAIN_CATEGORIES.has(best?.value ?? '')
     ? [whole, ...candidates]
     : candidates;
 }
 
+/** Takes the spelling that a photographed document bears out best, and doubts a weak one. */
+function bestSpelled(name: Choice<string>, rows: Row[]): Choice<string> {
+  const [best, rival] = weighSpellings(bareName(name.value), rows);
+  const [printed] = best?.spans ?? [];
+  if (!best || !printed) {
+    return name;
+  }
+  const doubt = firstDoubt({
+    hard_to_read:
+      best.score < SPELLING.legible ||
+      best.score - (rival?.score ?? 0) < SPELLING.clearLead ||
+      (best.score < SPELLING.repeated && /^\p{Ll}/u.test(printed.text)),
+  });
+  if (best.value === bareName(name.value)) {
+    return { ...name, doubt: name.doubt ?? doubt };
+  }
+  const form = findLegalForms(name.value).find(({ start }) => start > 0);
+  const ending = form ? name.value.slice(form.start) : '';
+  return {
+    value: tidied({ value: `${printed.text.replace(/[.!]$/, '')} ${ending}`, spans: [printed] }),
+    spans: [printed],
+    doubt: name.doubt ?? doubt,
+    alternatives: [
+      name,
+      ...name.alternatives.filter(other => bareName(other.value) !== best.value),
+    ].slice(0, MOST_ALTERNATIVES),
+  };
+}
+
 /** Takes the likeliest name. Another spelling of it is offered, but is no cause for doubt. */
-export function chooseName(candidates: Candidate<string>[]): Choice<string> | undefined {
+export function chooseName(
+  candidates: Candidate<string>[],
+  rows: Row[],
+): Choice<string> | undefined {
   const names = distinct(
     fullestFirst(candidates)
       .slice(0, 12)
@@ -45,5 +93,14 @@ export function chooseName(candidates: Candidate<string>[]): Choice<string> | un
     names.filter((name, index) => index === 0 || !isVariant(bareName(name.value))),
     NAME,
   );
-  return choice && { ...choice, doubt: amongOthers?.doubt ?? null };
+  if (!choice) {
+    return undefined;
+  }
+  const name = {
+    ...choice,
+    doubt: amongOthers?.doubt ?? firstDoubt({ unconfirmed: readsAsSlogan(choice.value) }),
+  };
+  const mayBeMisread =
+    !CHAIN_CATEGORIES.has(name.value) && name.spans.some(span => span.row.isScanned);
+  return mayBeMisread ? bestSpelled(name, rows) : name;
 }

@@ -16,7 +16,7 @@ export function choosePurchase(findings: Findings): Choices {
   const currency = chooseCurrency(findings);
   const code = currency?.value ?? findings.context.business.currency;
   const { choices: money, total } = chooseMoney(findings, code);
-  const vendor = chooseName(weighIssuers(findings));
+  const vendor = chooseName(weighIssuers(findings), findings.rows);
   const days = settleDays(findings);
   const date = chooseIssueDate(days, findings);
   const dueDate = chooseDueDate(days, findings, date?.value);

@@ -18,7 +18,7 @@ const WANTED: Bar = { taken: 2, sure: 4 };
 
 export function chooseWorkOrder(findings: Findings): Choices {
   const sheet = sheetOf(findings);
-  const clientName = chooseName(weighClients(findings, sheet));
+  const clientName = chooseName(weighClients(findings, sheet), findings.rows);
   const sites = weighSites(findings, sheet, clientName?.value)
     .filter(
       (site, index, all) => !all.slice(0, index).some(better => isAmong(site.spans, better.spans)),

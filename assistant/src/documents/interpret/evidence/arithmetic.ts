@@ -73,6 +73,13 @@ function roundingsOf(column: Amount[]): Workings['roundings'] {
   );
 }
 
+/**
+ * After a subtotal a deposit is one on bottles or pallets, and part of the price.
+ * But where no tax is charged, it is the net that a payment leaves a rest of.
+ */
+const maySettle = (own: Amount, due: Amount) =>
+  own.role === 'net' ? due.role === 'due' && due.value < own.value : own.role !== 'subtotal';
+
 function settlementsOf(amounts: Amount[]): Workings['settlements'] {
   const dues = withRole(amounts, 'due', 'grandTotal', 'total').slice(-6);
   return withRole(amounts, 'account')
@@ -84,13 +91,7 @@ function settlementsOf(amounts: Amount[]): Workings['settlements'] {
         .flatMap(due =>
           amounts
             .filter(own => own !== entry && Math.abs(due.value - own.value) === entry.value)
-            // After a subtotal a deposit is one on bottles or pallets, and part of the price.
-            .filter(
-              own =>
-                own.role !== 'subtotal' &&
-                own.role !== 'net' &&
-                Math.abs(own.row.index - entry.row.index) <= 2,
-            )
+            .filter(own => maySettle(own, due) && Math.abs(own.row.index - entry.row.index) <= 2)
             .map(own => ({ from: own.value, to: due.value })),
         ),
     );

@@ -132,7 +132,7 @@ const WEIGHTS = {
 /** Ranks the dates as the day on which the document was made. */
 export function weighIssueDates(
   days: Day[],
-  { context, rows, titles, items }: Findings,
+  { context, rows, titles, items, tableHeading }: Findings,
 ): DayCandidate[] {
   const isCredit = titles[0]?.kind === 'creditNote';
   const dated = days
@@ -144,9 +144,11 @@ export function weighIssueDates(
       .map(day => {
         const { printed, value, label } = day;
         const gaps = dated.map(other => other.ahead - day.ahead);
+        const onItemRow = items.some(item => item.total.row === printed.row);
         const score = weigh(WEIGHTS, {
           calledIssueDate: label === 'issued',
-          calledDate: label === 'date',
+          // Over the items, "date" heads the days on which each was supplied.
+          calledDate: label === 'date' && !(onItemRow && tableHeading),
           calledOrderDate: label === 'ordered',
           calledOtherwise:
             label === 'other' ||
@@ -169,7 +171,7 @@ export function weighIssueDates(
           loose: printed.isLoose,
           ahead: day.ahead > 1,
           ancient: day.ahead < -OLDEST_DAYS,
-          onItemRow: items.some(item => item.total.row === printed.row),
+          onItemRow,
         });
         return { ...day, spans: [printed], score };
       }),

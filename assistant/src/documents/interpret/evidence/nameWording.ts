@@ -5,8 +5,9 @@ import { cellOf } from '../layout/neighbours';
 import { wordsOf } from '../layout/span';
 import { findAmountLabels } from '../words/amountLabels';
 import { findDateLabels } from '../words/calendar';
+import { CHAIN_CATEGORIES } from '../words/chains';
 import { hasKind, type Term } from '../words/lexicon';
-import { BANKS, findHeadingWords } from '../words/parties';
+import { BANKS, findHeadingWords, findPromises } from '../words/parties';
 import { findReferenceLabels } from '../words/references';
 import { countDigits, countLetters, countWords, coverageOf } from '../words/spelling';
 import { share, weigh } from '../weigh';
@@ -49,6 +50,16 @@ function boilerplateIn(text: string): number {
   return hasKind(stock, 'greeting') ? 1 : share((covered - 0.3) / 0.6);
 }
 
+/** A slogan stands where a name would, and is often all that can be read of a logo. */
+export function readsAsSlogan(text: string): boolean {
+  const isTrade = hasKind(findHeadingWords(text), 'trade');
+  const isLong = countWords(text) > 2;
+  const goesOnInLowerCase = /^\S+(?: \p{Ll}+)* \p{Ll}{4,}$/u.test(text);
+  const promises = isLong && findPromises(text).length > 0;
+  const isName = !!legalFormOf(text) || CHAIN_CATEGORIES.has(text);
+  return !isName && (promises || (goesOnInLowerCase && (!isTrade || isLong)));
+}
+
 /** How much the words themselves read like the name of a firm. */
 export function weighWording({ text, spans, isChain }: Name): number {
   const [first] = spans;
@@ -69,7 +80,6 @@ export function weighWording({ text, spans, isChain }: Name): number {
   const isSentence =
     countWords(text) > 7 ||
     /[!?:]|\p{Ll}{4}\.(?: |$)/u.test(text.slice(0, legalForm && legalForm.start - 2));
-  const goesOnInLowerCase = /^\S+(?: \p{Ll}+)* \p{Ll}{4,}$/u.test(text);
   return weigh(WEIGHTS, {
     legalForm: !!legalForm,
     tradeWord: isTrade && countWords(text) > 1,
@@ -82,7 +92,7 @@ export function weighWording({ text, spans, isChain }: Name): number {
     bank: BANKS.test(text),
     digits: share(countDigits(text) / 6),
     sentence: isSentence,
-    slogan: goesOnInLowerCase && !isSentence && !legalForm && (!isTrade || countWords(text) > 2),
+    slogan: !isSentence && readsAsSlogan(text),
     lowerCase: !/\p{Lu}/u.test(text),
     scrap: share((5 - countLetters(text)) / 2),
     hardToRead: share((0.8 - sumOf(words, word => word.confidence) / words.length) * 2),

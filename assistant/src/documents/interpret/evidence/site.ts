@@ -5,6 +5,7 @@ import { findAddresses, type PrintedAddress } from '../candidates/places';
 import { isAmong, isProse, linesOf, type Sheet } from '../candidates/sheet';
 import { blockOver } from '../layout/neighbours';
 import { hasKind } from '../words/lexicon';
+import { findAddressWords } from '../words/parties';
 import { countLetters, lettersAndDigits } from '../words/spelling';
 import { findFormLabels, findLetterWords } from '../words/workOrders';
 import { ranked, weigh, type Candidate } from '../weigh';
@@ -50,17 +51,27 @@ export function weighSites(
       .flatMap(line => blockOver(line, 3))
       .map(line => line.text);
     const calledSite = isCalledSite(address, sheet);
+    const calledAddress = !calledSite && isAmong(lines, linesOf(sheet, 'address'));
     const isInSentence = isProse(lead + trail);
     const isUnderClient =
       !over.some(namesStreet) && [lead, ...over].some(words => isSameParty(words, client));
     const isSenders = isAmong(lines, [...sheet.signature, ...linesOf(sheet, 'payer', 'sender')]);
+    const hasParts = lines.some(
+      line =>
+        /[\d,]/.test(line.text) ||
+        (lines.length > 1 && hasKind(findAddressWords(line.text), 'street')),
+    );
     return weigh(WEIGHTS, {
-      hasStreet: address.foundBy === 'street' || namesStreet(text) || addressesIn(text).length > 0,
+      hasStreet:
+        address.foundBy === 'street' ||
+        namesStreet(text) ||
+        addressesIn(text).length > 0 ||
+        (calledAddress && /^\d+\w?,? \p{L}/u.test(text)),
       hasTown: address.foundBy === 'town' && !namesStreet(text),
       hasNumber: /\d/.test(text),
       // "Location: kitchen" is no address.
-      calledSite: calledSite && (/[\d,]/.test(text) && countLetters(text) > 5 ? 1 : 0.1),
-      calledAddress: !calledSite && isAmong(lines, linesOf(sheet, 'address')),
+      calledSite: calledSite && (hasParts && countLetters(text) > 5 ? 1 : 0.1),
+      calledAddress,
       calledSomething: isAmong(lines, linesOf(sheet, 'unknown')),
       inSentence: isInSentence || isAmong(lines, linesOf(sheet, 'subject', 'work')),
       afterSiteWord:

@@ -5,7 +5,13 @@ import { isAmong, isProse, type Sheet } from '../candidates/sheet';
 import { cellOf } from '../layout/neighbours';
 import { sentencesOf } from '../layout/paragraphs';
 import { partOf } from '../layout/span';
-import { findDateLabels, findRelativeDays, findWeekdays } from '../words/calendar';
+import {
+  findDateLabels,
+  findRelativeDays,
+  findShortWeekdays,
+  findWeekdays,
+  findWeekWords,
+} from '../words/calendar';
 import { hasKind } from '../words/lexicon';
 import { countWords } from '../words/spelling';
 import { findLetterWords } from '../words/workOrders';
@@ -86,6 +92,40 @@ function relativeDays({ dates }: Findings, sheet: Sheet, issued: CalendarDate): 
     });
 }
 
+/** Work that is asked for in a numbered week is planned for its Monday. */
+function numberedWeeks({ rows }: Findings, issued: CalendarDate): DayCandidate[] {
+  const year = Number(issued.slice(0, 4));
+  // The first week is the one with 4 January.
+  const firstMondays = [`${year}-01-04`, `${year + 1}-01-04`].map(day =>
+    addDays(day, -weekdayOf(day)),
+  );
+  return rows
+    .flatMap(row => row.cells)
+    .flatMap(cell =>
+      findWeekWords(cell.text).flatMap(({ start, end }) => {
+        const [number] = /^\.? ?\d\d?(?![\d:h.,])/.exec(cell.text.slice(end)) ?? [];
+        if (!number) {
+          return [];
+        }
+        const span = partOf(cell, start, end + number.length);
+        const value = firstMondays
+          .map(monday => addDays(monday, 7 * (Number(number.replace('.', '')) - 1)))
+          .find(monday => monday > addDays(issued, -7));
+        return value && hasKind(labelOf(span, findDateLabels).terms, 'wanted', 'deadline')
+          ? [{ value, spans: [span], score: WEIGHTS.afterIssue, swapped: undefined }]
+          : [];
+      }),
+    );
+}
+
+function followsWeekday({ printed: { row, start }, value }: Day): boolean {
+  const lead = (length: number) => row.text.slice(Math.max(0, start - length), start);
+  return (
+    findWeekdays(lead(18)).length > 0 ||
+    hasKind(findShortWeekdays(lead(7)), String(weekdayOf(value)))
+  );
+}
+
 /** Ranks the dates as the day on which the work is wanted. */
 export function weighWantedDays(findings: Findings, sheet: Sheet): DayCandidate[] {
   const days = settleDays(findings);
@@ -108,9 +148,7 @@ export function weighWantedDays(findings: Findings, sheet: Sheet): DayCandidate[
         afterIssue: isAhead,
         beforeIssue: !!issued && value < issued,
         inSentence: sentence !== '',
-        withWeekday:
-          findWeekdays(span.row.text.slice(Math.max(0, span.start - 18), span.start)).length > 0 &&
-          value !== issued,
+        withWeekday: followsWeekday(day) && value !== issued,
         loose: span.isLoose && !span.hasYear,
         atHead: span.row.index < 2,
         aboutInvoicing: hasKind(findLetterWords(sentence), 'smallPrint'),
@@ -120,5 +158,8 @@ export function weighWantedDays(findings: Findings, sheet: Sheet): DayCandidate[
       });
       return { ...day, spans: [span], score };
     });
-  return ranked([...printed, ...(issued ? relativeDays(findings, sheet, issued) : [])]);
+  const counted = issued
+    ? [...relativeDays(findings, sheet, issued), ...numberedWeeks(findings, issued)]
+    : [];
+  return ranked([...printed, ...counted]);
 }

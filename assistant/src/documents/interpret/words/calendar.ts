@@ -30,6 +30,24 @@ export const findWeekdays = lexicon(
   }),
 );
 
+/** These are other words too, so they count only before a date that falls on them. */
+export const findShortWeekdays = lexicon(
+  numbered({
+    en: 'mon; tue, tues; wed, weds; thu, thur, thurs; fri; sat; sun',
+    fr: 'lun; mar; mer; jeu; ven; sam; dim',
+    de: 'mo; di; mi; do; fr; sa; so',
+    es: 'lun; mar; mié; jue; vie; sáb; dom',
+  }),
+);
+
+/** The number of a week of the year follows. */
+export const findWeekWords = lexicon({
+  en: { week: 'calendar week, cw' },
+  fr: { week: 'semaine' },
+  de: { week: 'kw, kalenderwoche' },
+  es: { week: 'semana' },
+});
+
 export type DateLabel =
   | 'issued'
   /** Says only that a date follows. */
@@ -48,7 +66,7 @@ export const findDateLabels = lexicon<DateLabel>(
       issued: `invoice date, inv date, date of invoice, invoiced, issue date, date of issue,
         date issued, issued, tax point, tax date, bill date, billing date, receipt date, sale date,
         date of sale, transaction date, purchase date, document date, doc date, credit date,
-        credit note date, credit memo date`,
+        credit note date, credit memo date, billed on, date billed`,
       date: 'date, dated, dt, date time',
       due: `due, due date, date due, payment due, due by, due on, pay by, payable by, payment by,
         net due, due for payment`,
@@ -68,7 +86,7 @@ export const findDateLabels = lexicon<DateLabel>(
       other: `expires, expiry, expire, exp, expiration, valid, until, thru, through, return,
         returns, returned by, policy, warranty, period, since, ends, offer, printed,
         original invoice, original, against, orig, last, previous, installed, birth, if paid by,
-        away, unavailable, not available, lease, move in, loss, incident`,
+        away, unavailable, not available, lease, move in, loss, incident, deposit`,
     },
     fr: {
       issued: `date de facture, date facture, date de la facture, date de facturation, facture du,
@@ -83,11 +101,11 @@ export const findDateLabels = lexicon<DateLabel>(
       wanted: `souhaité, souhaitée, souhaitons, souhaiterions, date d'intervention, intervention,
         intervenir, rendez vous, rdv, prévu, prévue, planifié, planifiée, à réaliser, à effectuer,
         exécution, début des travaux, date de début, passer, passage, venir, requise, demandée,
-        convenu`,
+        convenu, quand`,
       deadline: 'au plus tard, avant le, délai, date limite, date butoir, pour le, fin des travaux',
       delivery: 'livraison, livré, livrée, expédié, expédition',
       other: `valable, validité, jusqu'au, échange, garantie, période, depuis, imprimé,
-        facture d'origine, bl, dernier, dernière, absent, absente, sinistre`,
+        facture d'origine, bl, dernier, dernière, absent, absente, sinistre, acompte`,
     },
     de: {
       issued: `rechnungsdatum, belegdatum, ausstellungsdatum, rechnung vom, re datum, rg datum,
@@ -100,13 +118,15 @@ export const findDateLabels = lexicon<DateLabel>(
       wanted: `wunschtermin, termin, terminwunsch, ausführung, ausführungstermin, ausführungsdatum,
         auszuführen, ausführen, gewünscht, gewünschter, einsatztermin, einsatzdatum, einsatz,
         beginn, arbeitsbeginn, ausführungsbeginn, geplant, montagetermin, reparaturtermin, kommen,
-        vorbeikommen, durchführung, durchführen, möglichst, stattfinden, erfolgen`,
+        vorbeikommen, durchführung, durchführen, möglichst, stattfinden, erfolgen, wann,
+        ortstermin`,
       deadline: `spätestens, frist, erledigung, erledigen, zu erledigen bis, fertigstellung,
         bis zum, ausführungsfrist`,
       delivery: `lieferdatum, liefertermin, lieferung, lieferschein, geliefert, liefertag,
         leistungsdatum, leistungszeitraum`,
       other: `zeitraum, gültig, umtausch, garantie, seit, gedruckt, skonto, ursprungsrechnung,
-        zu rechnung, zur rechnung, letzte, letzten, urlaub, abwesend, schadentag, schadendatum`,
+        zu rechnung, zur rechnung, letzte, letzten, urlaub, abwesend, schadentag, schadendatum,
+        abschlag, abschlagsrechnung, abschlagszahlung, anzahlung`,
     },
     es: {
       issued: `fecha de factura, fecha factura, fecha de la factura, fecha de emisión,
@@ -120,12 +140,12 @@ export const findDateLabels = lexicon<DateLabel>(
       wanted: `deseada, deseado, solicitada, prevista, previsto, programada, programado, preferida,
         preferente, cita, visita, intervención, ejecución, realización, realizar, inicio, acudir,
         acudan, venir, pasar, pasen, requerida, fecha de servicio, fecha del servicio, actuación,
-        concertada`,
+        concertada, cuándo`,
       deadline: 'a más tardar, antes del, plazo, fecha límite, fecha tope, para el, finalización',
       delivery: 'entrega, entregado, albarán',
       other: `válido, validez, hasta, caduca, caducidad, devolución, devoluciones, garantía,
         periodo, desde, impreso, factura original, rectifica, siniestro, ocurrencia, última, último,
-        ausente`,
+        ausente, anticipo`,
     },
   },
   6,

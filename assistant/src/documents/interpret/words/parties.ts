@@ -62,7 +62,8 @@ export const findHeadingWords = lexicon<HeadingWord>(
         iban, sort code, call, visit, follow, save, cash, posted`,
     },
     fr: {
-      seller: "vendeur, fournisseur, émetteur, vendu par, à l'ordre de, bénéficiaire",
+      seller: `vendeur, fournisseur, émetteur, vendu par, à l'ordre de, bénéficiaire,
+        je soussigné, je soussignée`,
       greeting: `bienvenue chez, bienvenue à, bienvenue au, bienvenue dans votre, d'avoir choisi,
         votre visite chez, à bientôt chez, magasiné chez`,
       buyer: `facturé à, facturer à, livré à, livrer à, vendu à, expédié à, destinataire, acheteur,
@@ -119,6 +120,17 @@ export const findHeadingWords = lexicon<HeadingWord>(
   },
   7,
 );
+
+/** The words of slogans. */
+export const findPromises = lexicon({
+  en: {
+    promise: `you, your, we, our, every, everyday, everything, always, better, more, less, since,
+      lowest, trusted, serving`,
+  },
+  fr: { promise: 'vous, votre, vos, notre, tout, toujours, mieux, moins, depuis, meilleur' },
+  de: { promise: 'ihr, ihre, wir, alles, immer, besser, mehr, seit, günstig' },
+  es: { promise: 'tu, tus, nuestro, todo, siempre, mejor, menos, desde, contigo' },
+});
 
 /** Small words that stay in lower case inside a name. */
 export const PARTICLES = {
