@@ -9,14 +9,13 @@ import { readFiles } from './readFiles';
 // Tesseract's thread would keep this process alive after the server has gone.
 process.on('disconnect', () => process.kill(process.pid));
 
-export function read(input: { files: Uint8Array[]; context: ReadingContext }): Promise<Reading> {
-  // Its pixels are freed once the answer is on its way.
-  return readDocument(input.files, input.context).finally(() =>
-    setImmediate(() => globalThis.gc?.()),
-  );
-}
-
-async function readDocument(files: Uint8Array[], context: ReadingContext): Promise<Reading> {
+export async function read({
+  files,
+  context,
+}: {
+  files: Uint8Array[];
+  context: ReadingContext;
+}): Promise<Reading> {
   const proofread = startProofreader(context.business);
   const { sheets, embeddedXml } = await readFiles(files);
   const makeDraft = () => interpret({ pages: sheets.map(placeText), embeddedXml }, context);

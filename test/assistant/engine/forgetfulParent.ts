@@ -6,5 +6,6 @@ const pool = createProcessPool<any>({
   processes: 1,
   keepWarm: true,
   timeoutMs: 30_000,
+  mostMegabytes: 200,
 });
 process.stdout.write(String(await pool.run('pid', undefined)));

@@ -8,6 +8,8 @@ import type * as tasks from './tasks';
 
 const PROCESSES = 2;
 const TIMEOUT_MS = 30_000;
+/** WebAssembly never gives back what a huge picture once took. */
+const MOST_MEGABYTES_AT_REST = 400;
 
 export function createImaging(): Imaging {
   const decoders = createProcessPool<typeof tasks>({
@@ -15,6 +17,7 @@ export function createImaging(): Imaging {
     processes: PROCESSES,
     keepWarm: false,
     timeoutMs: TIMEOUT_MS,
+    mostMegabytes: MOST_MEGABYTES_AT_REST,
   });
 
   async function prepare(bytes: Uint8Array): Promise<PreparedFile> {
