@@ -18,13 +18,17 @@ const WEIGHTS = {
 const VARIES_FROM = 5;
 const MOST_WORDS = 6;
 
+/** Small print turns one of these into another, however sure the reading. */
+const withStrokesAlike = (text: string) => text.replace(/[l1]/g, 'i');
+
 /** The same but for one letter, unless that is an ending, as in "Wing" and "Wings". */
 const isSpellingOf = (name: string, other: string) =>
   other === name ||
   (name.length >= VARIES_FROM &&
     other.length >= name.length &&
     !other.startsWith(name) &&
-    distance(name, other) === 1);
+    distance(name, other) === 1 &&
+    withStrokesAlike(name) !== withStrokesAlike(other));
 
 function printingsIn(row: Row, name: string): Span[] {
   const plain = row.words.map(word => lettersAndDigits(word.text));
