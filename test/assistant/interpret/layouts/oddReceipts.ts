@@ -171,4 +171,23 @@ export const ODD_RECEIPTS: Layout[] = [
   TOTAL (Impuestos Incl.)  5,50`,
     fields: { amountMinor: 550, taxMinor: 50, vendor: 'Bar el Cruce' },
   },
+  {
+    name: 'a counter beside the time of sale',
+    text: `
+  ^Quillon Hardware
+  Store #10442
+  03/02/2027 16:05        #20977
+  Hose clamp                4.20
+  Total                     4.20`,
+    fields: { number: '20977' },
+  },
+  {
+    name: "only the shop's number beside the date",
+    text: `
+  ^Quillon Hardware
+  03/02/2027 16:05  Store #10442
+  Hose clamp                4.20
+  Total                     4.20`,
+    fields: { number: null },
+  },
 ];

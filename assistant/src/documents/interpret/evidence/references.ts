@@ -43,6 +43,8 @@ const WEIGHTS = {
   byTitle: 2.5,
   /** Letters or dashes set a document's number apart from a quantity or a postcode. */
   serial: 1.5,
+  /** A till stamps each sale with its time and a counter, which is longer than a shop's number. */
+  stampedWithDate: 3,
   repeated: 0.5,
   early: 1.5,
   largeType: 1,
@@ -90,6 +92,7 @@ export function weighNumbers({
   context,
   usualHeight,
   items,
+  dates,
 }: Findings): Candidate<string>[] {
   // A credit note also names the invoice that it corrects.
   const strengths = {
@@ -122,6 +125,10 @@ export function weighNumbers({
             (!strength || kind === 'number') &&
             titles.some(title => Math.abs(row.index - title.row.index - 0.5) < 2),
           serial: countDigits(text) > 2 && SERIAL.test(text) && !AMERICAN_PHONE.test(text),
+          stampedWithDate:
+            /^[^\p{L}]*(?:[AP]M )?# ?\d{5,}$/u.test(cell) &&
+            cell.endsWith(text) &&
+            dates.some(date => date.hasYear && date.row === row),
           repeated: references.some(other => other.text === text && other.row !== row),
           early: share(1 - row.index / 30),
           largeType: share(2 * (typeSizeOf([reference]) / usualHeight - 1)),

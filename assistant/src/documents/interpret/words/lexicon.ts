@@ -58,6 +58,21 @@ function lettersOf(text: string): Letter[] {
   return letters;
 }
 
+/** Many stages, and many lexicons, ask about the same few hundred lines. */
+function remembered<Result>(work: (text: string) => Result): (text: string) => Result {
+  const recent = new Map<string, Result>();
+  return text => {
+    const result = recent.get(text) ?? work(text);
+    if (recent.size === MOST_REMEMBERED) {
+      recent.clear();
+    }
+    recent.set(text, result);
+    return result;
+  };
+}
+
+const lettersOfLine = remembered(lettersOf);
+
 const spell = (letters: Letter[]) => letters.map(({ letter }) => letter).join('');
 
 function treeOf<Kind extends string>(lists: WordLists<Kind>): Branch<Kind> {
@@ -130,7 +145,7 @@ function longestAt<Kind>(root: Branch<Kind>, letters: Letter[], from: number, lo
 }
 
 function termsIn<Kind>(text: string, root: Branch<Kind>, looseFrom: number): Term<Kind>[] {
-  const letters = lettersOf(text);
+  const letters = lettersOfLine(text);
   const terms: Term<Kind>[] = [];
   let resumeAt = 0;
   letters.forEach(({ offset, startsWord, word }, at) => {
@@ -159,16 +174,8 @@ export function lexicon<Kind extends string>(
   looseFrom = Infinity,
 ): Lexicon<Kind> {
   const root = treeOf(lists);
-  // Many stages ask about the same few hundred lines.
-  const recent = new Map<string, Term<Kind>[]>();
-  return text => {
-    const terms = recent.get(text) ?? termsIn(text, root, looseFrom);
-    if (recent.size === MOST_REMEMBERED) {
-      recent.clear();
-    }
-    recent.set(text, terms);
-    return [...terms];
-  };
+  const find = remembered(text => termsIn(text, root, looseFrom));
+  return text => [...find(text)];
 }
 
 export const hasKind = <Kind>(terms: Term<Kind>[], ...kinds: Kind[]) =>
