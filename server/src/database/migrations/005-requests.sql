@@ -21,6 +21,7 @@ CREATE TABLE requests (
 );
 CREATE INDEX ON requests (business_id, created_at, id);
 CREATE INDEX ON requests (business_id, created_by, created_at, id);
+CREATE INDEX ON requests (business_id, status);
 CREATE INDEX ON requests (client_id);
 CREATE INDEX ON requests (site_id);
 CREATE INDEX ON requests (attachment_id);

@@ -23,6 +23,7 @@ CREATE TABLE quotes (
 );
 CREATE INDEX ON quotes (business_id, created_at, id);
 CREATE INDEX ON quotes (request_id);
+CREATE INDEX ON quotes (business_id, status);
 CREATE INDEX ON quotes (client_id);
 CREATE INDEX ON quotes (site_id);
 CREATE UNIQUE INDEX ON quotes (business_id, number);

@@ -38,7 +38,10 @@ CREATE TABLE expenses (
   FOREIGN KEY (business_id, attachment_id) REFERENCES attachments (business_id, id) INITIALLY DEFERRED,
   FOREIGN KEY (business_id, created_by) REFERENCES members (business_id, id) INITIALLY DEFERRED
 );
-CREATE INDEX ON expenses (business_id, created_at, id);
+-- With the date, so that a list of an old period passes over newer rows without reading them.
+CREATE INDEX ON expenses (business_id, created_at, id, date);
+-- Also holds all that the chat's list of vendors needs.
+CREATE INDEX ON expenses (business_id, category, vendor, date);
 CREATE INDEX ON expenses (business_id, created_by, created_at, id);
 CREATE INDEX ON expenses (job_id);
 CREATE INDEX ON expenses (attachment_id);

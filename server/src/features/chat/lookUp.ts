@@ -53,7 +53,7 @@ async function spending(
 async function vendors(context: MemberContext) {
   const oldestFirst = await listVisible(context, expenses, {
     attributes: ['vendor', 'category'],
-    group: ['vendor', 'category'],
+    group: ['category', 'vendor'],
     order: [literal('max(date)')],
   });
   return [...new Map(oldestFirst.map(row => [row.vendor, row])).values()];
