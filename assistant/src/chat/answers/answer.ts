@@ -2,7 +2,7 @@ import type { ChatLink, DateRange, LinkedEntity } from '@vanclerk/core';
 import { linkTo } from '../captions';
 import { discuss } from '../find/pick';
 import type { Span } from '../scan/span';
-import type { Day } from '../scan/token';
+import { is, type Day } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known, WorldCollection } from '../world/records';
 
@@ -42,7 +42,8 @@ export function periodIn(question: Span, side: keyof Day): Required<DateRange> |
     ({ day, period }) => period ?? (day ? { from: day[side], to: day[side] } : []),
   );
   const dates = periods.flatMap(({ from, to }) => [from, to]).sort();
-  const [from, to] = [dates[0], dates.at(-1)];
+  const start = question.tokens.find(token => token.day && is(question.previous(token), 'from'));
+  const [from, to] = [start?.day?.[side] ?? dates[0], dates.at(-1)];
   return from && to ? { from, to } : undefined;
 }
 

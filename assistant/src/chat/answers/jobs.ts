@@ -19,7 +19,7 @@ import { clientsNamed, memberMentions } from '../find/people';
 import { namesStranger } from '../find/pick';
 import type { Span } from '../scan/span';
 import { timeOf } from '../scan/times';
-import { isWhen } from '../scan/token';
+import { is, isUnlisted, isWhen } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known } from '../world/records';
 import { listing, periodIn, periodLabel, type Topic } from './answer';
@@ -102,9 +102,10 @@ export const requests: Topic = (talk, question) => {
 export const waitingJobs: Topic = (talk, question) => {
   const { t, world, member } = talk;
   const isLacking = question.has('not', 'open', 'unanswered', 'lacks');
+  const isOfJobs = question.has('job', 'done') || (isLacking && !question.has('invoice', 'paid'));
   if (
     question.has('unbilled') ||
-    (question.has('bill', 'invoice') && question.has('job', 'done') && !question.names('clients'))
+    (question.has('bill', 'invoice') && isOfJobs && !question.names('clients'))
   ) {
     assertCan(member.role, 'invoices.manage');
     return jobList(
@@ -148,7 +149,10 @@ export const oneJob: Topic = async (talk, question) => {
     !question.some(isWhen) &&
     !question.has('next') &&
     question.has('this', 'it', 'who', 'when', 'status', 'labour', 'hour');
-  if (!namesSubject(talk, question) && !isImplied) {
+  const isTitled = question.some(
+    token => token.names?.jobs && isUnlisted(token) && is(question.previous(token), 'the'),
+  );
+  if (!namesSubject(talk, question) && !isTitled && !isImplied) {
     return undefined;
   }
   const isOfClient =

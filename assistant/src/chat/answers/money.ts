@@ -79,7 +79,8 @@ export const invoices: Topic = (talk, question) => {
   const isAboutMoney =
     question.has('owed', 'invoice', 'bill', 'paid', 'payment') ||
     (question.has('overdue') && !question.has('job')) ||
-    (question.has('howMuch') &&
+    ((question.has('howMuch') ||
+      (question.has('howMany') && question.names('clients') && !question.has('job'))) &&
       (question.has('open', 'received', 'full', 'lacks') ||
         (question.has('we', 'stock') &&
           question.names('clients') &&

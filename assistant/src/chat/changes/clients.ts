@@ -2,7 +2,8 @@ import { invalid, type ClientPatch } from '@vanclerk/core';
 import { clientMentions, pickClient } from '../find/people';
 import { askFor, askForText } from '../question';
 import type { Span } from '../scan/span';
-import { is, isMark, isUnlisted, type Token } from '../scan/token';
+import { is, isMark, isUnknown, isUnlisted, type Token } from '../scan/token';
+import { isSeparator } from '../understand/clauses';
 import type { Reader } from './change';
 import { asName, fromNameOn, isWording } from './values';
 
@@ -21,7 +22,7 @@ const isCapitalised = (token: Token) => token.from > 0 && /^\p{Lu}/u.test(token.
 const trimName = (span: Span) =>
   span.trim(
     token =>
-      (isWording(token) || is(token, 'new', 'name', 'rename', 'change')) &&
+      (isWording(token) || is(token, 'new', 'name', 'rename', 'change', 'called')) &&
       !(isCapitalised(token) && !is(token, 'name', 'title', 'polite')),
   );
 
@@ -38,8 +39,12 @@ function clientIn(span: Span) {
       (is(token, 'phone', 'email', 'number', 'polite') && !token.isGuess),
   );
   const [first = span.of([]), ...others] = runs.map(trimName).filter(run => !run.isEmpty);
+  // Without a house number, the "Street" of "Maple Street Daycare" is part of the name.
   const end = first.tokens.find(
-    (token, at) => isMark(token, ',;:(\n-–') || (at > 0 && beginsAddress(token)),
+    (token, at) =>
+      isMark(token, ',;:(\n-–') ||
+      (isMark(token, '.') && isSeparator(token, span)) ||
+      (at > (span.numbers[0] ? 0 : 1) && beginsAddress(token)),
   );
   const name = asName(trimName(first.before(end)).text);
   const address = [first.startingAt(end), ...others]
@@ -63,7 +68,7 @@ export const newClient: Reader = (talk, { span }) => {
   return [{ kind: 'newClient', values: { id, ...details, ...(address && { sites }) } }];
 };
 
-/** What follows "to" or "is now called". */
+/** What follows "to" or "is now called", or else has capitals. */
 function newNameIn(span: Span, oldName: Token | undefined): Span {
   const rest = span.after(oldName);
   const link =
@@ -73,7 +78,16 @@ function newNameIn(span: Span, oldName: Token | undefined): Span {
         is(token, 'to', 'as', 'in', 'rename', 'now', 'by', 'for', 'isIt', 'change') ||
         isMark(token, ':=>'),
     );
-  return link ? trimName(rest.after(link)) : span.of([]);
+  const linked = link
+    ? rest
+        .after(link)
+        .between(token => isMark(token, ',;'))
+        .map(trimName)
+    : [];
+  const capitalised = rest
+    .between(token => !isCapitalised(token))
+    .filter(run => run.some(isUnknown));
+  return [...linked, ...capitalised].find(run => !run.isEmpty) ?? span.of([]);
 }
 
 export const updateClient: Reader = (talk, { span, about }) => {

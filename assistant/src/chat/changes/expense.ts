@@ -103,21 +103,21 @@ export const newExpense: Reader = async (talk, { span, about }) => {
   const vendor = shop?.vendor ?? asName(askForText(talk, 'vendor', span));
   const rest = span.without(shop?.words ?? []);
   const isAddressed = (token: Token) =>
-    is(leadOf(rest, token), 'for', 'on', 'job') || is(rest.next(token, isGlue), 'job');
+    is(leadOf(rest, token), 'for', 'on', 'to', 'job') || is(rest.next(token, isGlue), 'job');
   const naming = rest.only(
     token =>
       (!token.day || isAddressed(token)) &&
       (!isUnlisted(token) ||
         isPlainly(token, 'clients') ||
         (rest.names('clients') && names(token, 'jobs')) ||
-        (isAddressed(token) &&
-          (names(token, 'clients') || isPlainly(token, 'jobs') || rest.has('job')))),
+        (isAddressed(token) && (names(token, 'clients', 'jobs') || rest.has('job')))),
   );
   const isForJob =
     naming.names('clients') ||
     naming.has('job') ||
     naming.some(
-      token => names(token, 'jobs') && (token.kind === 'code' || is(rest.previous(token), 'the')),
+      token =>
+        names(token, 'jobs') && (token.kind === 'code' || is(rest.previous(token), 'the', 'to')),
     ) ||
     (talk.jobId && naming.has('this', 'it'));
   const job = isForJob

@@ -1,6 +1,6 @@
 import { awaitsBooking, isOpenJob, isOpenRequest, JOB_DEFAULTS, summaryOf } from '@vanclerk/core';
 import { clientNameOf } from '../captions';
-import { pickJob } from '../find/jobs';
+import { isUnderway, pickJob } from '../find/jobs';
 import { bestAmong, bestNamed, prefer, preferNamed } from '../find/mentions';
 import { clientsNamed } from '../find/people';
 import { pickOne } from '../find/pick';
@@ -109,7 +109,11 @@ export function booksOtherWork(talk: Talk, span: Span): boolean {
   const isDefinite = span.some(
     token => is(token, 'job') && is(span.previous(token, isUnlisted), 'the'),
   );
-  return described.length > (open[0] ? 1 : 0) && !isKnown && !isDefinite;
+  const isAnother =
+    described.some(token => is(span.previous(token), 'a')) &&
+    span.has('book') &&
+    open.every(isUnderway);
+  return isAnother || (described.length > (open[0] ? 1 : 0) && !isKnown && !isDefinite);
 }
 
 async function jobFromQuote(talk: Talk, quote: Known['quotes'], span: Span): Promise<Change[]> {
@@ -167,6 +171,7 @@ export const newRequest: Reader = (talk, command) => {
   const isTaken = (token: Token) =>
     token === noun ||
     token === wanted ||
+    (is(token, 'called') && words.some(word => span.next(word, isGlue) === token)) ||
     words.includes(token) ||
     (is(token, 'new') && [span.previous(token), span.next(token)].includes(noun)) ||
     (is(token, 'wants', 'next') &&

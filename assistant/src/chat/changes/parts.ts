@@ -7,7 +7,7 @@ import type { Talk } from '../talk';
 import { clausesOf } from '../understand/clauses';
 import type { Known } from '../world/records';
 import type { Reader } from './change';
-import { capitalised, fromNameOn, isWording, minorOf } from './values';
+import { capitalised, fromNameOn, isSum, isWording, minorOf } from './values';
 
 const FIELDS = { cost: 'unitCostMinor', price: 'unitPriceMinor', stock: 'stockQty' } as const;
 
@@ -63,7 +63,7 @@ const valueOf = (talk: Talk, label: Label, { value = 0 }: Token) =>
 export const newPart: Reader = (talk, { span }) => {
   const figures = labelledFigures(span);
   const spare = span.without([...figures.values()]).numbers;
-  const price = spare.find(number => number.isMoney || is(span.previous(number), 'at', 'for'));
+  const price = spare.find(number => isSum(number) || is(span.previous(number), 'at', 'for'));
   const count = spare.find(
     number =>
       number !== price &&
@@ -93,7 +93,7 @@ export const newPart: Reader = (talk, { span }) => {
         isMark(token, ',;:') ||
         (is(token, 'part', 'sku', 'barcode', ...LABELS) && !token.isGuess),
     )
-    .map(run => run.trim(token => isWording(token) || is(token, 'new', 'name', 'not')))
+    .map(run => run.trim(token => isWording(token) || is(token, 'new', 'name', 'not', 'lacks')))
     .filter(run => !run.isEmpty);
   const values = {
     name: capitalised(named?.text ?? askForText(talk, 'partName', span)),
@@ -125,8 +125,10 @@ function newValue(
   if (figure.percent !== undefined) {
     return current + sign * multiply(current, fromPercent(figure.percent));
   }
-  const isTarget = is(before, 'to', 'at', 'now') || is(span.next(figure), 'now');
   const value = valueOf(talk, label, figure);
+  const isTooBigForStep =
+    label !== 'stock' && value > current / 2 && !is(before, 'by') && !isMark(before, '+-');
+  const isTarget = is(before, 'to', 'at', 'now') || is(span.next(figure), 'now') || isTooBigForStep;
   return (isLess || isMore) && !isTarget ? addQuantities(current, sign * value) : value;
 }
 
@@ -141,7 +143,7 @@ export const updatePart: Reader = (talk, { span }) => {
     const choices = LABELS.map(label => plainChoice(talk.t(`replies.fields.${FIELDS[label]}`)));
     const implied = rest.has('restock')
       ? 'stock'
-      : figure?.isMoney || /[.,]\d\d$/.test(figure?.text ?? '') || rest.has('raise', 'lower')
+      : (figure && isSum(figure)) || rest.has('raise', 'lower')
         ? 'price'
         : undefined;
     figures.set(

@@ -23,6 +23,11 @@ const hasWords = (item: Span) =>
       (!isGlue(token) && !isNumber(token) && !is(token, 'each', 'unit', 'price', 'rate')),
   );
 
+/** "…, he wants it before Easter" is no line. */
+const isSentence = (item: Span) =>
+  !item.names('parts') &&
+  item.before(item.trim().tokens[0]).has('filler', 'it', 'me', 'we', 'that', 'isIt');
+
 /** "Supply and fit a boiler, 1200" is one line, though it has a comma and an "and". */
 function itemsIn(span: Span): Span[] {
   const items: Span[] = [];
@@ -44,7 +49,9 @@ function itemsIn(span: Span): Span[] {
       items.push(piece);
     }
   }
-  return items.filter(item => hasFigure(item) || freeText(item, () => false));
+  return items.filter(
+    (item, at) => hasFigure(item) || (freeText(item, () => false) && !(at > 0 && isSentence(item))),
+  );
 }
 
 function figuresOf(item: Span, sizes: readonly Token[]) {

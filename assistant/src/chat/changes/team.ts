@@ -4,8 +4,10 @@ import type { Mention } from '../find/mentions';
 import { memberMentions } from '../find/people';
 import { pickOne } from '../find/pick';
 import type { Span } from '../scan/span';
-import { is, isGlue, isWhen } from '../scan/token';
+import { is, isGlue, isUnknown, isWhen, type Token } from '../scan/token';
 import type { Talk } from '../talk';
+import { clausesOf } from '../understand/clauses';
+import { VERBS } from '../understand/command';
 import type { Known } from '../world/records';
 import type { Reader } from './change';
 import { formerTimes } from './times';
@@ -33,6 +35,17 @@ export function membersIn(talk: Talk, span: Span) {
   return me ? [...named, { id: talk.member.id, word: me }] : named;
 }
 
+/** In "Tom is on a course, send Inés" Tom is named only as the reason. */
+function isExcused(span: Span, word: Token): boolean {
+  const clause = clausesOf(span).find(({ tokens }) => tokens.includes(word)) ?? span;
+  return (
+    span.without(clause.tokens).names('members') &&
+    !span.has('add', 'joins', 'also', 'stays') &&
+    !clause.some(token => is(token, ...VERBS) && !token.isGuess) &&
+    clause.after(word).some(token => isUnknown(token) || is(token, 'isIt', 'away', 'not'))
+  );
+}
+
 function teamAfter(talk: Talk, span: Span, current: readonly string[]): string[] {
   const named = membersIn(talk, span);
   const idsOf = (members: typeof named) => members.map(({ id }) => id);
@@ -51,9 +64,15 @@ function teamAfter(talk: Talk, span: Span, current: readonly string[]): string[]
   if (span.has('only') && (alone[0] || !span.has('remove'))) {
     return idsOf(alone[0] ? alone : named);
   }
+  const excused = idsOf(staying.filter(({ word }) => isExcused(span, word)));
+  if (excused[0] && joining[0]) {
+    return [...current.filter(id => !excused.includes(id)), ...joining];
+  }
   const isSwap =
     span.has('swap', 'remove', 'away', 'not') ||
-    (span.has('from', 'change') && joining[0] && !span.has('add', 'joins', 'also', 'with'));
+    ((span.has('from', 'change') || staying.some(({ word }) => is(span.previous(word), 'for'))) &&
+      joining[0] &&
+      !span.has('add', 'joins', 'also', 'with'));
   if (isSwap && (staying[0] || span.has('remove'))) {
     const marked = staying.filter(member => isMarked(member, 'remove') || isMarked(member, 'away'));
     const isOneOfThem =

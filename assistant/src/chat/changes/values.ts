@@ -7,12 +7,15 @@ import type { Talk } from '../talk';
 export const minorOf = ({ business }: Talk, { value }: { value: number }) =>
   toMinor(value, business.currency);
 
+/** It has a currency, or two decimals. */
+export const isSum = ({ isMoney, text }: Token) => isMoney || /\d[.,'’]\d\d$/.test(text);
+
 /** The one number that is a sum of money. Of two that are as likely, neither. */
 export function amountIn(talk: Talk, span: Span): number | undefined {
   const tests: ((number: Token) => unknown)[] = [
     number => !is(span.next(number, isGlue), 'tax') && !is(span.previous(number), 'tax', 'number'),
     number => number.isMoney,
-    number => /[.,]\d\d$/.test(number.text),
+    isSum,
     number => !isUnlisted(span.next(number)) && !is(span.next(number), 'unit', 'times'),
   ];
   const [amount, another] = tests.reduce((left, test) => prefer(left, test), span.numbers);

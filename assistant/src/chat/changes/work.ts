@@ -11,7 +11,7 @@ import { likenessOf, prefer } from '../find/mentions';
 import { partsUsedIn, pickPart, type PartMention } from '../find/parts';
 import { askFor, askForText, plainChoice } from '../question';
 import type { Span } from '../scan/span';
-import { countOf, is, isGlue, isNumber, isUnknown, type Token } from '../scan/token';
+import { countOf, is, isGlue, isNumber, isUnknown, isUnlisted, type Token } from '../scan/token';
 import type { Sense } from '../words/senses';
 import { LIKENESS } from '../world/nameIndex';
 import type { Reader } from './change';
@@ -34,7 +34,7 @@ export function jobStatusIn(span: Span): JobStatus | undefined {
     token =>
       !(token === first && second?.minutes && span.next(first) === second) &&
       !(is(token, 'away') && span.names('members')) &&
-      !(token.isGuess && span.some(isUnknown)) &&
+      !(token.isGuess && (span.some(isUnknown) || is(span.previous(token), 'the', 'a', 'of'))) &&
       !(
         is(token, 'done') &&
         (span.has('tomorrow', 'inTwoDays') ||
@@ -125,26 +125,36 @@ export const addPart: Reader = (talk, { span, about }) => {
   refuseRemoval(span);
   const job = pickJob(talk, about, isOpenJob, isUnderway);
   const mentions = partsUsedIn(talk, span);
-  const price = span.numbers.find(
+  const spare = span.without(mentions.flatMap(({ count, tokens }) => [count, ...tokens])).numbers;
+  const price = spare.find(
     number =>
-      (number.isMoney ||
-        (is(span.previous(number), 'at', 'each') && number.clock === undefined) ||
-        is(span.next(number), 'each')) &&
-      mentions.every(({ count, tokens }) => count !== number && !tokens.includes(number)),
+      number.isMoney ||
+      (is(span.previous(number), 'at', 'each') && number.clock === undefined) ||
+      is(span.next(number), 'each'),
   );
+  // A number that belongs to no word may be the quantity that was meant.
+  const isDoubtful =
+    mentions[0] &&
+    spare.some(
+      number =>
+        number !== price &&
+        number.clock === undefined &&
+        ![span.previous(number), span.next(number)].some(isUnlisted),
+    );
   return (mentions[0] ? mentions : [undefined]).map(mention => {
     const { id: partId, name } = pickPart(talk, span, mention);
-    const qty =
+    const stated =
       countOf(mention ? mention.count : span.numbers[0]) ??
-      (mention && isOne(mention, span, name)
-        ? 1
-        : askFor(
-            talk,
-            'quantity',
-            span.of(mention?.tokens ?? []),
-            ({ numbers, tokens }) => countOf(numbers[0] ?? tokens[0]),
-            { name },
-          ));
+      (mention && isOne(mention, span, name) ? 1 : undefined);
+    const qty =
+      (isDoubtful ? undefined : stated) ??
+      askFor(
+        talk,
+        'quantity',
+        span.of(mention?.tokens ?? []),
+        ({ numbers, tokens }) => countOf(numbers[0] ?? tokens[0]),
+        { name },
+      );
     return {
       kind: 'line',
       job,

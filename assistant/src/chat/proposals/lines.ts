@@ -1,5 +1,7 @@
 import {
   addQuantities,
+  can,
+  countAgainstQuote,
   lineTotal,
   newJobLineSchema,
   quotedAs,
@@ -7,6 +9,7 @@ import {
   sumOf,
   translator,
   valuesOfJobLine,
+  type JobLine,
   type Line,
   type NewLine,
 } from '@vanclerk/core';
@@ -46,27 +49,34 @@ export const linesAddedBy = (talk: Talk, earlier: readonly Change[], jobId: stri
     change.kind === 'line' && change.job.id === jobId ? lineOf(talk, change) : [],
   );
 
+const usedTotal = (lines: readonly Line[]) => sumOf(lines, lineTotal);
+
+/** The quote, and whatever was used beyond it. */
+const jobTotal = (used: JobLine[], quoted: Line[]) =>
+  usedTotal([
+    ...quoted,
+    ...countAgainstQuote(used, quoted).map(({ line, extraQty }) => ({ ...line, qty: extraQty })),
+  ]);
+
 export const line: Proposer<'line'> = async (talk, change, earlier) => {
   const { t, format, world, lookUp } = talk;
   const { job, values } = change;
   const { write } = creating(talk, 'jobLines', newJobLineSchema, { ...values, jobId: job.id });
-  const before: Line[] = [
+  const before = [
     ...(await lookUp.lines('jobs', job.id)),
     ...linesAddedBy(talk, earlier, job.id),
-  ];
+  ] as JobLine[];
+  const quote = world.quotes.get(job.quoteId);
+  const quoted = quote ? await lookUp.lines('quotes', quote.id) : [];
   const added = lineOf(talk, change, before.length);
   const alike = before.filter(other => quotedAs(other) === quotedAs(added));
   const qty = addQuantities(...alike.map(other => other.qty));
   const isLabour = added.kind === 'labour';
   const part = world.parts.get(added.partId);
   const stock = part && stockAfter(part, -added.qty);
-  const charge = (label: string, lines: Line[]) =>
+  const charge = (label: string, lines: JobLine[], totalOf: (used: JobLine[]) => number) =>
     added.unitPriceMinor !== null &&
-    row(
-      label,
-      format.money(sumOf([...lines, added], lineTotal)),
-      format.money(sumOf(lines, lineTotal)),
-    );
+    row(label, format.money(totalOf([...lines, added])), format.money(totalOf(lines)));
   return {
     ...write,
     title: titleOf(job),
@@ -80,14 +90,16 @@ export const line: Proposer<'line'> = async (talk, change, earlier) => {
         amountOf(talk, { ...added, qty: addQuantities(qty, added.qty) }),
         amountOf(talk, { ...added, qty }),
       ),
-      isLabour && charge(t('replies.fields.labourCharge'), alike),
+      isLabour && charge(t('replies.fields.labourCharge'), alike, usedTotal),
       typeof stock === 'number' &&
         row(
           t('replies.fields.stockQty'),
           format.quantity(stock),
           format.quantity(part?.stockQty ?? 0),
         ),
-      charge(t('replies.fields.jobBeforeTax'), before),
+      can(talk.member.role, 'quotes.manage')
+        ? charge(t('replies.fields.jobBeforeTax'), before, used => jobTotal(used, quoted))
+        : charge(t('replies.fields.usedBeforeTax'), before, usedTotal),
     ],
     opens: opening('jobs', job),
   };

@@ -188,7 +188,8 @@ function readPeriod(at: Cursor, { today }: Calendar): Piece | undefined {
   const pair = [at(0), at(1)];
   const unit = pair.find(token => is(token, 'week', 'month', 'year'));
   const which = pair.find(token => is(token, 'this', 'next', 'last'));
-  if (!unit || !which) {
+  const isCurrent = is(at(-1), 'of', 'for') && is(at(0), 'the') && !is(at(2), 'next', 'last', 'of');
+  if (!unit || !(which || isCurrent)) {
     return undefined;
   }
   const step = Number(is(which, 'next')) - Number(is(which, 'last'));

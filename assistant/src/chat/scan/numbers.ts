@@ -60,7 +60,9 @@ function readDigits(at: Cursor, { decimalMark, currency }: Format): Piece | unde
     at(offset)?.kind === 'number' || [1, 2].some(ahead => is(at(offset + ahead), 'hour', 'unit'))
       ? FRACTIONS.get(at(offset)?.text ?? '')
       : undefined;
-  const { kind, text = '' } = at(0) ?? {};
+  const { kind, text: typed = '' } = at(0) ?? {};
+  // In Spain, 14'60 is 14,60.
+  const text = typed.replace(/['’]/, ',');
   // Only a quantity has three decimals, so as money "1,800" and "1.800" are both thousands.
   const mark =
     is(at(1), 'unit', 'hour') || currencyExponent(currency) > 2
@@ -143,6 +145,10 @@ function readMeasure(at: Cursor): Piece | undefined {
   }
   if (is(second, 'percent')) {
     return [2, { percent: value }];
+  }
+  // "9a-1p"
+  if (second.text === 'a' && touches(first, second) && isMark(third, '-–')) {
+    return [2, { kind: 'number', value }];
   }
   const isSize =
     is(second, 'size') ||

@@ -62,7 +62,7 @@ function readShorthand(at: Cursor): Piece | undefined {
     first?.kind === 'word' && first.key.length <= LONGEST_ABBREVIATION && isMark(second, '.');
   const isListed =
     (first?.weekday ?? first?.month) !== undefined ||
-    is(first, 'quote', 'invoice', 'hour', 'minute', 'price', 'cost');
+    is(first, 'quote', 'invoice', 'client', 'hour', 'minute', 'price', 'cost');
   return isShort && isListed && second ? [2, { ...first, to: second.to }] : undefined;
 }
 
@@ -141,6 +141,7 @@ export function addSenses(typed: Token[], own: Language, world: World): Token[] 
       return pieceOf(token, borrowed, kind === 'word');
     }
     const isLikeName =
+      isThing(key) ||
       world.jobs.names.has(key) ||
       named.some(names => names.termsLike(key)[0] ?? names.translationsOf(key)[0]);
     return isLikeName ? undefined : pieceOf(token, lexicon.entriesLike(key), true);

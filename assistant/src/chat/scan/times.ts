@@ -4,6 +4,7 @@ import type { Cursor, Piece, Token } from './token';
 
 const HOUR = 60;
 const NOON = 12 * HOUR;
+const WORKING_DAY = 8 * HOUR;
 /** "At three" is in the afternoon, since nobody books a visit for the night. */
 const EARLIEST_START = 6.5 * HOUR;
 
@@ -199,7 +200,13 @@ function settleHours(token: Token, at: number, tokens: Token[]): Token {
       (other.day && minutes > NOON) ||
       (other.day && !is(other, 'today', 'yesterday', 'twoDaysAgo')),
   );
+  // Nobody reports eleven hours without a word of work.
+  const isTooLong =
+    minutes > WORKING_DAY &&
+    !tokens.some(other => is(other, 'labour', 'put', 'add', 'jot', 'use', 'done', 'me', 'total'));
   const isClock =
+    isTooLong ||
+    (token.text.includes(':') && is(before, 'to')) ||
     (is(before, 'at', 'until') && !is(before, 'for')) ||
     (minutes >= EARLIEST_START && (isBooking || is(before, 'at')) && !isLabour);
   return { ...token, [isClock ? 'minutes' : 'clock']: undefined };

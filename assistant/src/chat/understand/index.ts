@@ -1,4 +1,4 @@
-import { namesSubject } from '../find/jobs';
+import { jobsNamed, namesSubject } from '../find/jobs';
 import type { Span } from '../scan/span';
 import type { Talk } from '../talk';
 import { forEachSubject, refuseOverlong } from './clauses';
@@ -16,6 +16,16 @@ function isExplanation({ intent, span, about }: Command, later: Command): boolea
     later.span.has('total') ||
     (later.span.has('put') && !span.has('put', 'add') && !later.span.has('more', 'also'));
   return intent === 'addLabour' && later.intent === intent && isSameJob && isSummedUp;
+}
+
+/** The words that say which record. A title in another language counts where nothing else does. */
+function subjectOf(talk: Talk, span: Span, neighbours: Span[]): Span {
+  const candidates = [span, ...neighbours];
+  return (
+    candidates.find(words => namesSubject(talk, words)) ??
+    candidates.find(words => !talk.jobId && words.names('jobs') && jobsNamed(talk, words)[0]) ??
+    span
+  );
 }
 
 /** The commands in a message, in its own order. */
@@ -37,13 +47,13 @@ export function understand(talk: Talk, message: Span): { commands: Command[]; is
   const commands = passages.flatMap(({ span: whole, intents, open, isDenied }, index) => {
     const neighbours = [
       ...spans.slice(0, index).reverse(),
-      ...spans.slice(index + 1),
+      // In "all done, off to Price" it isn't Price's job that is done.
+      ...spans.slice(index + 1).filter(later => !later.has('enRoute')),
       ...(note ? [note.about] : []),
     ];
     return (isDenied ? [] : open ? [whole] : forEachSubject(talk, whole)).flatMap(span => {
       const isOnScreen = talk.jobId && span.has('this');
-      const about =
-        [span, ...(isOnScreen ? [] : neighbours)].find(words => namesSubject(talk, words)) ?? span;
+      const about = subjectOf(talk, span, isOnScreen ? [] : neighbours);
       return intents.map(intent => ({ intent, span, about }));
     });
   });

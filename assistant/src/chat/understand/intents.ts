@@ -26,11 +26,23 @@ const GROUPS: Partial<Record<Intent, Test>>[] = [
 ];
 
 /** "It will take 2 more hours" and "need a thermostat" report nothing that was done. */
-export const isForecast = (clause: Span, intents: Intent[]) =>
+const foretellsWork = (clause: Span, intents: Intent[]) =>
   (clause.has('yetToDo') ||
     clause.some(token => token.minutes && is(clause.previous(token), 'within'))) &&
   !clause.has('add', 'put', 'mark', 'jot', 'cancel', 'reopen', 'declined', 'enRoute', 'use') &&
+  !clause.numbers.some(
+    number => number.isMoney || (is(clause.previous(number), 'at') && !number.clock),
+  ) &&
   intents.some(intent => ['addPart', 'addLabour', 'setJobStatus'].includes(intent));
+
+/** "She'll wire it next week" */
+const promisesPayment = (clause: Span, { today }: Talk) =>
+  (clause.has('yetToDo', 'tomorrow', 'inTwoDays') ||
+    clause.some(({ period }) => period && period.from > today)) &&
+  !clause.has('add', 'put', 'mark', 'jot', 'received', 'partly');
+
+export const isForecast = (talk: Talk, clause: Span, intents: Intent[]) =>
+  intents.includes('newPayment') ? promisesPayment(clause, talk) : foretellsWork(clause, intents);
 
 /** What a clause without free text asks for. */
 export function intentsOf(talk: Talk, clause: Span): Intent[] {

@@ -27,6 +27,7 @@ export function isQuestion(message: Span): boolean {
   const isRequest = message.some(token => is(token, 'polite') && !is(token, 'thanks'));
   const hasOrder =
     message.has(...VERBS.filter(verb => verb !== 'assign'), 'new', 'note', 'request') ||
+    (message.has('yetToDo') && message.has('assign') && message.has('team')) ||
     message.some(token => isMark(token, ':'));
   const hasFigure = message.some(token => isNumber(token) || token.minutes);
   if (is(opener, ...OPENING)) {
@@ -37,7 +38,14 @@ export function isQuestion(message: Span): boolean {
       is(opener, 'that') &&
       message.names('members') &&
       message.has('joins', 'swap', 'assign', 'also', 'with');
-    return hasMark || !(isReport || isWish);
+    // "What a shame, cancel it", "tu sais m'encoder 2 heures ?"
+    const isPoliteOrder = is(opener, 'polite') && hasOrder && !message.has(...ASKING, 'unsure');
+    const isExclaimed =
+      is(opener, 'what', 'whatFirst') &&
+      message
+        .startingAt(message.tokens.find(token => isMark(token, ',!')))
+        .has('cancel', 'move', 'add', 'put');
+    return !isPoliteOrder && (hasMark || !(isReport || isWish || isExclaimed));
   }
   if (opener && is(opener, 'isIt') && !message.before(opener).has('me', 'filler')) {
     return (
@@ -45,7 +53,7 @@ export function isQuestion(message: Span): boolean {
       !(
         hasFigure ||
         message.has('create', 'put', 'add', 'mark', 'move') ||
-        is(message.next(opener, ['filler', 'now']), 'done', 'cancel')
+        (is(message.next(opener, ['filler', 'now']), 'done', 'cancel') && !message.has('not'))
       )
     );
   }
@@ -103,7 +111,13 @@ export function withoutContrasts(message: Span): Span {
 
 /** In "2 hours, sorry, I mean 3" the later value stands in for the earlier. */
 export function withCorrection(message: Span): Span {
-  const word = message.tokens.findLast(token => is(token, 'correction'));
+  const standsAlone = (token: Token) =>
+    isMark(message.previous(token), isMark(message.next(token), ',') ? ',.…' : '.…');
+  const word = message.tokens.findLast(
+    token =>
+      (is(token, 'correction') || (token.key === 'no' && standsAlone(token))) &&
+      kindOfValue(message.next(token, isGlue)) >= 0,
+  );
   const value = word && message.next(word, isGlue);
   const kind = kindOfValue(value);
   const wrong = message.before(word).tokens.findLast(token => kindOfValue(token) === kind);
@@ -149,7 +163,7 @@ export function isTakenBack(message: Span): boolean {
   ).reverse();
   const words = last?.tokens.filter(token => !isGlue(token) || is(token, 'full')) ?? [];
   return (
-    is(words.at(-1), 'neverMind') ||
+    (is(words.at(-1), 'neverMind') && !(earlier && words.some(isUnknown))) ||
     (earlier !== undefined && words.length > 0 && words.every(token => is(token, 'not')))
   );
 }

@@ -1,4 +1,6 @@
 import { isOpenQuote } from '@vanclerk/core';
+import { isSum } from '../changes/values';
+import { isPlainly } from '../find/mentions';
 import { papersNamed } from '../find/papers';
 import { clientsNamed } from '../find/people';
 import type { Span } from '../scan/span';
@@ -40,6 +42,7 @@ function isIntroduced(clause: Span, noun: Token): boolean {
     isJob && !clause.has('move', 'cancel', 'assign', 'done', 'bill', 'change');
   const isIndefinite =
     is(before, 'a', 'as') &&
+    !(is(lead, 'of') && !clause.has('create')) &&
     (clause.has('create', 'add', 'put', 'book', 'polite') || isOtherwiseUnused);
   return (
     is(noun, 'new') ||
@@ -68,6 +71,20 @@ const newClient: Sign = clause => {
   );
 };
 
+/** The noun of "into the catalogue: …" or "… is missing from the catalogue". */
+const catalogueIn = (clause: Span) =>
+  clause.tokens.find(token => {
+    if (!is(token, 'part', 'stock') || !is(clause.previous(token, ['the']), 'in', 'to', 'place')) {
+      return false;
+    }
+    const lead = clause.previous(token, other => isGlue(other) || is(other, 'add', 'put'));
+    return lead
+      ? is(lead, 'lacks') && is(token, 'part')
+      : isMark(clause.next(token), ':') &&
+          !clause.some(other => isPlainly(other, 'parts')) &&
+          isUnlisted(clause.next(token, isGlue));
+  });
+
 const newPart: Sign = clause => {
   const isForJob = namesClient(clause) || clause.has('job', 'use');
   const isKnown = clause.names('parts') && !clause.some(isUnknown);
@@ -75,12 +92,17 @@ const newPart: Sign = clause => {
   if (noun && clause.has('new', 'create') && !namesClient(clause)) {
     return noun;
   }
+  const list = catalogueIn(clause);
+  if (list) {
+    return list;
+  }
   const isDescribed =
     clause.has('part', 'sku', 'barcode') || (clause.has('cost') && clause.has('price'));
   const isAdded =
-    clause.has('add', 'put', 'create', 'new') &&
+    (clause.has('add', 'put', 'create', 'new') ||
+      (clause.has('sku', 'barcode') && clause.has('price', 'cost') && clause.numbers[0])) &&
     clause.some(isUnknown) &&
-    !clause.has('expense', 'spent');
+    !clause.some(token => is(token, 'expense', 'spent') && !is(token, 'cost'));
   const isBought =
     clause.some(token => token.isMoney) &&
     !clause.has('price', 'cost', 'sku') &&
@@ -160,9 +182,18 @@ const newExpense: Sign = (clause, talk) => {
       clientsNamed(talk, clause).length > 0 &&
       !category &&
       !clause.has('job', 'for'));
+  // "Brandl 33.10, cable clips"
+  const [shop, sum] = clause.tokens;
+  const isTillLine =
+    isUnknown(shop) &&
+    isNumber(sum) &&
+    isSum(sum) &&
+    !Number.isInteger(sum.value) &&
+    !clause.names('parts');
   const isPurchase = category
     ? hasMoney || hasVendor || clause.has('paid')
     : (hasVendor && (hasMoney || clause.has('paid'))) ||
+      isTillLine ||
       (hasMoney &&
         clause.some(isUnknown) &&
         clause.trim().tokens.length <= 4 &&

@@ -1,14 +1,16 @@
 import { booksOtherWork } from '../changes/jobs';
-import { namesSubject } from '../find/jobs';
+import { jobsNamed, namesSubject } from '../find/jobs';
+import { isPlainly } from '../find/mentions';
 import { partsUsedIn } from '../find/parts';
 import type { Span } from '../scan/span';
-import { is, isMark, isUnknown } from '../scan/token';
+import { is, isGlue, isMark, isUnknown, isWhen, names } from '../scan/token';
 import type { Talk } from '../talk';
 import { clausesOf } from './clauses';
 import { VERBS, type Intent, type OpenIntent } from './command';
 import { intentsOf, isForecast } from './intents';
 import { isDenied, isOpeningDenied } from './mood';
 import { introduced, openIntentOf } from './openIntents';
+import { hasDuration } from './signs/sign';
 
 /** One or more clauses that belong together. */
 interface Passage {
@@ -28,7 +30,7 @@ const DETAILS: Record<OpenIntent, Intent[]> = {
   newExpense: ['newPayment', 'reschedule', 'updatePart'],
 };
 
-const REPEATABLE: Intent[] = ['addLabour', 'addPart'];
+const ON_A_JOB: Intent[] = ['addLabour', 'addPart', 'setJobStatus', 'reschedule', 'assign'];
 
 function passageOf(talk: Talk, span: Span): Passage {
   const colon = span.tokens.find(token => isMark(token, ':'));
@@ -40,7 +42,7 @@ function passageOf(talk: Talk, span: Span): Passage {
   const intents = intentsOf(talk, span);
   return intents.includes('reschedule') && booksOtherWork(talk, span)
     ? { span, intents: ['newJob'], open: 'newJob', isDenied: isDenied(span) }
-    : { span, intents, isDenied: isDenied(span) || isForecast(span, intents) };
+    : { span, intents, isDenied: isDenied(span) || isForecast(talk, span, intents) };
 }
 
 /** Beside free text, only a clear order counts as one. */
@@ -81,11 +83,17 @@ function belongTogether(talk: Talk, first: Passage, second: Passage): boolean {
   if (first.intents[0] === 'addPart' && second.intents[0] === 'addPart') {
     const partsIn = (span: Span) => partsUsedIn(talk, span).length;
     const isSamePart =
+      (partsIn(second.span) === 0 && !second.span.numbers[0]) ||
       partsIn(first.span.plus(second.span)) < partsIn(first.span) + partsIn(second.span);
     return isSamePart && !namesSubject(talk, second.span) && first.isDenied === second.isDenied;
   }
+  // "Forgot 30 minutes, put it on my time" is one line, and "an hour here, two there" is two.
+  const haveOwnHours = [first, second].every(({ span }) => hasDuration(span) || span.numbers[0]);
   const isRepeat = second.intents.every(
-    intent => first.intents.includes(intent) && !REPEATABLE.includes(intent),
+    intent =>
+      first.intents.includes(intent) &&
+      intent !== 'addPart' &&
+      !(intent === 'addLabour' && haveOwnHours),
   );
   const haveOwnSubjects = [first, second].every(
     ({ span }) =>
@@ -94,12 +102,20 @@ function belongTogether(talk: Talk, first: Passage, second: Passage): boolean {
   return isRepeat && !haveOwnSubjects && first.isDenied === second.isDenied;
 }
 
+/** In "it isn't billed yet, do it" the "not" says what is wrong, and the order follows. */
+const putsRight = (order: Span, { span, intents }: Passage) =>
+  intents.some(intent => ['newInvoice', 'updatePart', 'updateClient'].includes(intent)) &&
+  !span.has('unsure', ...VERBS) &&
+  order.has('create', 'change') &&
+  !order.has('me', 'we', 'yetToDo') &&
+  order.tokens.every(token => isGlue(token) || is(token, 'create', 'change'));
+
 function join(talk: Talk, first: Passage, second: Passage): Passage {
   const span = first.span.plus(second.span);
   const lead =
     [first, second].find(({ open }) => open) ?? [first, second].find(({ intents }) => intents[0]);
   if (!lead) {
-    const order = [second, first].find(passage => passage.span.has(...VERBS));
+    const order = [second, first].find(passage => passage.span.has(...VERBS, 'declined'));
     return { ...passageOf(talk, span), ...(order && { isDenied: order.isDenied }) };
   }
   const intents = lead.open ? [] : intentsOf(talk, span);
@@ -109,12 +125,13 @@ function join(talk: Talk, first: Passage, second: Passage): Passage {
   return {
     ...lead,
     span,
+    isDenied: lead.isDenied && !putsRight(second.span, first),
     intents: lead.intents.every(intent => intents.includes(intent)) ? intents : lead.intents,
   };
 }
 
 /** A clause without a verb of its own may only carry on the one before it. */
-function inLightOf(last: Passage | undefined, next: Passage): Passage {
+function inLightOf(talk: Talk, last: Passage | undefined, next: Passage): Passage {
   const { span } = next;
   if (
     !last?.intents[0] ||
@@ -132,6 +149,10 @@ function inLightOf(last: Passage | undefined, next: Passage): Passage {
   ) {
     return { span, intents: [], isDenied: false };
   }
+  // "Ready to bill, go ahead" accepts no quote.
+  if (next.intents[0] === 'setQuoteStatus' && !span.has('quote') && !namesSubject(talk, span)) {
+    return { span, intents: [], isDenied: false };
+  }
   // "Stock count: valves 6, traps 20"
   if (next.intents[0] === 'addPart' && last.intents[0] === 'updatePart' && !span.names('clients')) {
     const wording = last.span.only(token => is(token, 'stock', 'price', 'cost', 'restock'));
@@ -140,11 +161,34 @@ function inLightOf(last: Passage | undefined, next: Passage): Passage {
   return next;
 }
 
+/** "…, had to drain it first" gives no value, and the order before it knows its job already. */
+function isRemark(talk: Talk, { span, intents }: Passage, order: Passage): boolean {
+  const givesValue = span.some(
+    token =>
+      !(token.kind === 'word' || token.kind === 'mark') ||
+      isWhen(token) ||
+      names(token, 'members') ||
+      isPlainly(token, 'parts'),
+  );
+  return (
+    !intents[0] &&
+    !givesValue &&
+    span.some(isUnknown) &&
+    !span.has('joins', 'also', 'morning', 'afternoon') &&
+    order.intents.some(intent => ON_A_JOB.includes(intent)) &&
+    !order.span.has('book') &&
+    jobsNamed(talk, order.span).length === 1
+  );
+}
+
 export function passagesOf(talk: Talk, message: Span): Passage[] {
   const passages: Passage[] = [];
   for (const clause of clausesOf(message)) {
     const last = passages.at(-1);
-    const next = inLightOf(last, passageOf(talk, clause));
+    const next = inLightOf(talk, last, passageOf(talk, clause));
+    if (last && isRemark(talk, next, last)) {
+      continue;
+    }
     if (last && belongTogether(talk, last, next)) {
       passages[passages.length - 1] = join(talk, last, next);
     } else {

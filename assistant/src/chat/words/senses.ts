@@ -37,7 +37,7 @@ type Thing =
 type Verb =
   | 'new' | 'create' | 'add' | 'put' | 'mark' | 'change' | 'rename' | 'remove' | 'delete' | 'jot'
   | 'use' | 'move' | 'book' | 'convert' | 'assign' | 'joins' | 'swap' | 'only' | 'away' | 'send'
-  | 'bill' | 'paid' | 'received' | 'spent' | 'raise' | 'lower' | 'restock';
+  | 'stays' | 'bill' | 'paid' | 'received' | 'spent' | 'raise' | 'lower' | 'restock';
 
 // prettier-ignore
 type State =

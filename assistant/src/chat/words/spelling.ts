@@ -1,8 +1,8 @@
 import { fold } from '@vanclerk/core';
 import { distance } from 'fastest-levenshtein';
 
-/** One spelling for "Müller", "Mueller" and "muller". */
-export const keyOf = (word: string) => fold(word).replace(/(?<!q)([aou])e(?=\p{L})/gu, '$1');
+/** One spelling for "Müller", "Mueller" and "muller". "Neuen" stays apart from "neun". */
+export const keyOf = (word: string) => fold(word).replace(/(?<![qae])([aou])e(?=\p{L})/gu, '$1');
 
 /** The words, numbers and signs of a text. Hyphens and apostrophes only separate. */
 export const keysOf = (text: string): string[] =>

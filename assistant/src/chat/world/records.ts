@@ -10,7 +10,7 @@ export const WORLD_FIELDS = {
   quotes: ['id', 'number', 'clientId', 'status', 'totalMinor', 'validUntil'],
   jobs: [
     'id', 'number', 'clientId', 'siteId', 'title', 'status', 'assigneeIds', 'start', 'end',
-    'plannedMinutes', 'isInvoiced',
+    'plannedMinutes', 'quoteId', 'isInvoiced',
   ],
   invoices: ['id', 'number', 'jobId', 'clientId', 'status', 'totalMinor', 'paidMinor', 'dueDate'],
   parts: [

@@ -25,7 +25,10 @@ export const updatePart: Test = (clause, talk) => {
     clause.has('cost', 'raise', 'lower') ||
     (clause.has('price') && !isOnlyTitle) ||
     clause.some(token => token.isMoney) ||
-    clause.numbers.some(number => clause.has('change', 'now') || is(clause.previous(number), 'to'));
+    (!isOnlyTitle &&
+      clause.numbers.some(
+        number => clause.has('change', 'now') || is(clause.previous(number), 'to'),
+      ));
   return (
     clause.has('stock') || (clause.has('restock') && clause.numbers[0]) || (isPriced && !isCounted)
   );

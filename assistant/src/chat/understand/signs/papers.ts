@@ -35,9 +35,10 @@ export const setQuoteStatus: Test = (clause, talk) => {
     );
   }
   // "Lee said no" is about Lee's open quote, if it can be about nothing else.
+  const isSetPhrase = clause.find('accepted', 'declined')?.key.includes(' ');
   const isAboutOther =
-    clause.has('job', 'paid', 'done') ||
-    clause.some(token => isWhen(token) || isUnknown(token)) ||
+    clause.has('job', 'paid', 'done', 'owed', ...METHODS) ||
+    clause.some(token => isWhen(token) || (isUnknown(token) && !isSetPhrase)) ||
     clause.names('members', 'parts');
   const quotes = clause.names('clients')
     ? papersNamed(talk, 'quotes', clause)
@@ -58,7 +59,7 @@ export const newPayment: Test = clause => {
     clause.some(
       token => is(token, ...METHODS) && (!token.isGuess || amount?.clock === undefined),
     ) &&
-    !clause.has('stock', 'book') &&
+    (!clause.has('stock', 'book') || (hasPayer && amount?.isMoney)) &&
     !clause.names('members') &&
     (amount || hasPayer || clause.has('received', 'full', 'partly', 'put'));
   const isBareSum = amount && !clause.names('parts') && !hasDuration(clause);

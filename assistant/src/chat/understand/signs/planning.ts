@@ -4,7 +4,7 @@ import { namesSubject } from '../../find/jobs';
 import { partsUsedIn } from '../../find/parts';
 import { memberMentions } from '../../find/people';
 import type { Span } from '../../scan/span';
-import { is, isUnknown, isWhen, type Token } from '../../scan/token';
+import { is, isUnknown, isWhen, names, type Token } from '../../scan/token';
 import type { Talk } from '../../talk';
 import { VERBS } from '../command';
 import type { Test } from './sign';
@@ -49,6 +49,10 @@ export const reschedule: Test = (clause, talk) => {
   const usesParts = partsUsedIn(talk, clause).some(({ count }) => count && !isWhen(count));
   if (
     usesParts ||
+    (clause.has('stock') &&
+      !clause.has('move', 'book') &&
+      !clause.some(token => token.day) &&
+      !namesSubject(talk, clause)) ||
     workedMinutes(clause) !== undefined ||
     (status && status !== 'in_progress' && status !== 'scheduled')
   ) {
@@ -77,11 +81,12 @@ export const assign: Test = (clause, talk) => {
       : clause.has('team') && clause.has(...VERBS, 'lacks', 'yetToDo', 'send');
     return isWanted && hasJob && !isWork && unknownWords === 0;
   }
+  const endsBooking = clause.some(token => token.clock) && names(clause.tokens.at(-1), 'members');
   // "Tom on Lee" needs no verb, so one that isn't known does no harm.
   const isPairing =
     (hasJob || clause.has('with')) &&
-    unknownWords <= (clause.has('polite', 'for', 'to', 'on') ? 1 : 0) &&
-    !clause.has('away', 'greeting', 'thanks', 'called');
+    unknownWords <= (clause.has('polite', 'for', 'to', 'on') || endsBooking ? 1 : 0) &&
+    !clause.has('away', 'stays', 'greeting', 'thanks', 'called');
   return (
     (!isWork || reschedule(clause, talk)) &&
     (clause.has(...VERBS, 'swap', 'joins', 'only') || isPairing)

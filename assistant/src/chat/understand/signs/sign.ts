@@ -10,4 +10,5 @@ export const namesClient = (span: Span) => span.some(token => isPlainly(token, '
 export const hasDuration = (span: Span) => span.some(token => token.minutes);
 
 export const hasContact = (span: Span) =>
+  !span.has('barcode') &&
   span.some(({ kind, names }) => kind === 'email' || (kind === 'digits' && !names));

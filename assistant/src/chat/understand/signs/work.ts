@@ -16,4 +16,5 @@ export const addPart: Test = (clause, talk) =>
     clause.numbers.some(number => !number.isMoney && isUnknown(clause.next(number))));
 
 export const setJobStatus: Test = clause =>
-  jobStatusIn(clause) || (clause.has('status') && clause.has('change', 'mark'));
+  (jobStatusIn(clause) && !clause.has('unbilled')) ||
+  (clause.has('status') && clause.has('change', 'mark'));
