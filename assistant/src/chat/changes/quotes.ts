@@ -6,7 +6,7 @@ import { askFor, plainChoice } from '../question';
 import type { Span } from '../scan/span';
 import { countOf, is, isGlue, isMark, isNumber, isUnlisted, type Token } from '../scan/token';
 import type { Talk } from '../talk';
-import { isSeparator } from '../understand/clauses';
+import { isSentence, isSeparator } from '../understand/clauses';
 import { LIKENESS } from '../world/nameIndex';
 import type { Reader } from './change';
 import { clientOf } from './place';
@@ -22,11 +22,6 @@ const hasWords = (item: Span) =>
       token.minutes ||
       (!isGlue(token) && !isNumber(token) && !is(token, 'each', 'unit', 'price', 'rate')),
   );
-
-/** "…, he wants it before Easter" is no line. */
-const isSentence = (item: Span) =>
-  !item.names('parts') &&
-  item.before(item.trim().tokens[0]).has('filler', 'it', 'me', 'we', 'that', 'isIt');
 
 /** "Supply and fit a boiler, 1200" is one line, though it has a comma and an "and". */
 function itemsIn(span: Span): Span[] {
@@ -50,7 +45,9 @@ function itemsIn(span: Span): Span[] {
     }
   }
   return items.filter(
-    (item, at) => hasFigure(item) || (freeText(item, () => false) && !(at > 0 && isSentence(item))),
+    (item, at) =>
+      hasFigure(item) ||
+      (freeText(item, () => false) && !(at > 0 && isSentence(item) && !item.names('parts'))),
   );
 }
 

@@ -33,6 +33,9 @@ export function jobStatusIn(span: Span): JobStatus | undefined {
   const stated = span.only(
     token =>
       !(token === first && second?.minutes && span.next(first) === second) &&
+      !(
+        is(token, 'started') && span.some(other => other.minutes && is(span.previous(other), 'in'))
+      ) &&
       !(is(token, 'away') && span.names('members')) &&
       !(token.isGuess && (span.some(isUnknown) || is(span.previous(token), 'the', 'a', 'of'))) &&
       !(

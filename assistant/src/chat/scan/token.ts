@@ -65,8 +65,9 @@ export const isUnlisted = (token: Maybe) =>
   !token.category &&
   (token.senses.length === 0 || Boolean(token.isGuess));
 
-/** A word that is neither in a list nor in any record's name. */
-export const isUnknown = (token: Maybe) => isUnlisted(token) && !token?.names && !token?.isGuess;
+/** A word that is neither in a list nor in any record's name. The O of O'Connor is none. */
+export const isUnknown = (token: Maybe) =>
+  isUnlisted(token) && token?.key.length !== 1 && !token?.names && !token?.isGuess;
 
 export const touches = (left: Maybe, right: Maybe) => left !== undefined && left.to === right?.from;
 

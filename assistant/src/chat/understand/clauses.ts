@@ -26,6 +26,10 @@ const isAbbreviation = (token: Token | undefined) =>
   token?.kind === 'word' &&
   (token.key.length < 3 || is(token, 'title', 'unit', 'phone', 'sku', 'filler'));
 
+/** It opens like "he wants it by Easter", unlike a value or a list's item. */
+export const isSentence = (clause: Span) =>
+  clause.before(clause.trim().tokens[0]).has('filler', 'it', 'me', 'we', 'that', 'isIt');
+
 /** "Tom and Inés" and "Lee and Price" are lists, not two clauses. */
 function joinsNames(token: Token, message: Span): boolean {
   const before = message.previous(token);

@@ -10,6 +10,14 @@ export type Intent =
   | OpenIntent | 'addNote' | 'addLabour' | 'addPart' | 'setJobStatus' | 'reschedule' | 'assign'
   | 'updateClient' | 'setQuoteStatus' | 'newInvoice' | 'newPayment' | 'updatePart' | 'unsupported';
 
+/** One or more clauses that belong together. */
+export interface Passage {
+  span: Span;
+  intents: Intent[];
+  open?: OpenIntent;
+  isDenied: boolean;
+}
+
 /** One thing that a message asks for. */
 export interface Command {
   intent: Intent;

@@ -1,24 +1,16 @@
 import { booksOtherWork } from '../changes/jobs';
-import { jobsNamed, namesSubject } from '../find/jobs';
-import { isPlainly } from '../find/mentions';
+import { namesSubject } from '../find/jobs';
 import { partsUsedIn } from '../find/parts';
 import type { Span } from '../scan/span';
-import { is, isGlue, isMark, isUnknown, isWhen, names } from '../scan/token';
+import { is, isGlue, isMark, isUnknown } from '../scan/token';
 import type { Talk } from '../talk';
 import { clausesOf } from './clauses';
-import { VERBS, type Intent, type OpenIntent } from './command';
+import { VERBS, type Intent, type OpenIntent, type Passage } from './command';
 import { intentsOf, isForecast } from './intents';
 import { isDenied, isOpeningDenied } from './mood';
 import { introduced, openIntentOf } from './openIntents';
+import { isRemark } from './remarks';
 import { hasDuration } from './signs/sign';
-
-/** One or more clauses that belong together. */
-interface Passage {
-  span: Span;
-  intents: Intent[];
-  open?: OpenIntent;
-  isDenied: boolean;
-}
 
 /** What would be a command by itself, but only adds a detail to a new record. */
 const DETAILS: Record<OpenIntent, Intent[]> = {
@@ -29,8 +21,6 @@ const DETAILS: Record<OpenIntent, Intent[]> = {
   newQuote: ['addLabour', 'addPart', 'updatePart', 'newExpense', 'newPart'],
   newExpense: ['newPayment', 'reschedule', 'updatePart'],
 };
-
-const ON_A_JOB: Intent[] = ['addLabour', 'addPart', 'setJobStatus', 'reschedule', 'assign'];
 
 function passageOf(talk: Talk, span: Span): Passage {
   const colon = span.tokens.find(token => isMark(token, ':'));
@@ -159,26 +149,6 @@ function inLightOf(talk: Talk, last: Passage | undefined, next: Passage): Passag
     return { ...next, span: span.trim().plus(wording), intents: ['updatePart'] };
   }
   return next;
-}
-
-/** "…, had to drain it first" gives no value, and the order before it knows its job already. */
-function isRemark(talk: Talk, { span, intents }: Passage, order: Passage): boolean {
-  const givesValue = span.some(
-    token =>
-      !(token.kind === 'word' || token.kind === 'mark') ||
-      isWhen(token) ||
-      names(token, 'members') ||
-      isPlainly(token, 'parts'),
-  );
-  return (
-    !intents[0] &&
-    !givesValue &&
-    span.some(isUnknown) &&
-    !span.has('joins', 'also', 'morning', 'afternoon') &&
-    order.intents.some(intent => ON_A_JOB.includes(intent)) &&
-    !order.span.has('book') &&
-    jobsNamed(talk, order.span).length === 1
-  );
 }
 
 export function passagesOf(talk: Talk, message: Span): Passage[] {
