@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { chatAs } from './business';
+import { chatAs, idOf } from './business';
 
 const labour = hours => ({ do: 'add_labour', job: 'boiler', hours });
 const used = (part, qty) => ({ do: 'add_part', job: 'boiler', part, qty });
@@ -139,4 +139,19 @@ test.each([
   ['dana', 'cancel the cistern job', 'This job has an invoice, so it stays as it is.'],
 ])('%s is told why not: %s', async (member, text, reason) => {
   expect(await chatAs(member).say(text)).toMatchObject({ text: reason, proposedActions: [] });
+});
+
+test('a quoted job’s total grows only by the hours beyond its quote, which a technician never sees', async () => {
+  const lastRowFor = async member => {
+    const { world, say } = chatAs(member);
+    world.put('jobs', [{ ...world.jobs.get(idOf('boiler')), quoteId: idOf('quote') }]);
+    const { proposedActions } = await say('add 3 hours to okafor');
+    return proposedActions[0].card.rows.at(-1);
+  };
+  expect(await lastRowFor('priya')).toEqual({
+    label: 'Job before tax',
+    before: '£120.00',
+    after: '£180.00',
+  });
+  expect(await lastRowFor('tess')).not.toMatchObject({ label: 'Job before tax' });
 });

@@ -14,12 +14,12 @@ import {
 } from '@vanclerk/core';
 import { dotted, hoursOf, teamOf, timesOf, titleOf } from '../captions';
 import { jobStatusIn } from '../changes/work';
-import { impliedJob, jobsNamed, namesSubject, pickJob } from '../find/jobs';
+import { impliedJob, jobsNamed, namesJob, pickJob } from '../find/jobs';
 import { clientsNamed, memberMentions } from '../find/people';
 import { namesStranger } from '../find/pick';
 import type { Span } from '../scan/span';
 import { timeOf } from '../scan/times';
-import { is, isUnlisted, isWhen } from '../scan/token';
+import { isWhen } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known } from '../world/records';
 import { listing, periodIn, periodLabel, type Topic } from './answer';
@@ -149,10 +149,7 @@ export const oneJob: Topic = async (talk, question) => {
     !question.some(isWhen) &&
     !question.has('next') &&
     question.has('this', 'it', 'who', 'when', 'status', 'labour', 'hour');
-  const isTitled = question.some(
-    token => token.names?.jobs && isUnlisted(token) && is(question.previous(token), 'the'),
-  );
-  if (!namesSubject(talk, question) && !isTitled && !isImplied) {
+  if (!namesJob(talk, question) && !isImplied) {
     return undefined;
   }
   const isOfClient =

@@ -1,7 +1,7 @@
 import { toMinor } from '@vanclerk/core';
 import { prefer } from '../find/mentions';
 import type { Span } from '../scan/span';
-import { is, isGlue, isUnlisted, type Token } from '../scan/token';
+import { is, isGlue, isMark, isUnlisted, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 
 export const minorOf = ({ business }: Talk, { value }: { value: number }) =>
@@ -56,7 +56,17 @@ export function fromNameOn(span: Span, noun: Token | undefined): Span {
   const rest = span.after(noun).trim(token => isWording(token) || is(token, 'new', 'name'));
   const isNamedAfter =
     noun && isUnlisted(rest.tokens[0]) && !span.before(noun).has('as', 'to', 'in', 'isIt');
-  return isNamedAfter ? span.startingAt(noun) : fromOrderOn(span, noun);
+  const colon =
+    noun &&
+    span
+      .before(noun)
+      .tokens.find(
+        token =>
+          isMark(token, ':') &&
+          isUnlisted(span.next(token)) &&
+          isUnlisted(span.previous(token, isGlue)),
+      );
+  return isNamedAfter ? span.startingAt(noun) : fromOrderOn(span.after(colon), noun);
 }
 
 /** What is left of a command once its pieces are taken out, as it was typed. */

@@ -32,6 +32,11 @@ export const namesSubject = (talk: Talk, span: Span) =>
   clientsNamed(talk, span).length > 0 ||
   titleWords(talk, span).some(token => token.kind === 'code' || isClearTitle(token));
 
+/** "The leak" names a job even if its title says so in another language. */
+export const namesJob = (talk: Talk, span: Span) =>
+  namesSubject(talk, span) ||
+  span.some(token => token.names?.jobs && isUnlisted(token) && is(span.previous(token), 'the'));
+
 function jobsByNumber({ world }: Talk, span: Span): Job[] | undefined {
   const codes = span.tokens.filter(({ kind, names }) => kind === 'code' && names && !names.parts);
   return (

@@ -60,7 +60,10 @@ export const introduced = (clause: Span, noun: Sense) =>
 const newClient: Sign = clause => {
   const noun = clause.find('client');
   const isAdded =
-    clause.has('add', 'put', 'create', 'new') && clause.some(isUnknown) && !namesClient(clause);
+    (clause.has('add', 'put', 'create', 'new') ||
+      (noun && hasContact(clause) && is(clause.previous(noun, ['the', 'a']), 'in', 'to', 'as'))) &&
+    clause.some(isUnknown) &&
+    !namesClient(clause);
   const isListed = noun && is(clause.previous(noun, ['the', 'me', 'we']), 'add', 'put', 'to', 'in');
   const isForContact = clause.some(token => is(token, 'new') && is(clause.next(token), ...DETAILS));
   return (

@@ -1,6 +1,6 @@
 import { shiftIn } from '../../changes/times';
 import { jobStatusIn, workedMinutes } from '../../changes/work';
-import { namesSubject } from '../../find/jobs';
+import { namesJob, namesSubject } from '../../find/jobs';
 import { partsUsedIn } from '../../find/parts';
 import { memberMentions } from '../../find/people';
 import type { Span } from '../../scan/span';
@@ -33,7 +33,7 @@ function movesTo(whens: Token[], clause: Span, talk: Talk): boolean {
     return isTarget || clause.has('book');
   }
   const isOnlyTime = (hasTime || isTarget || clause.has('sameTime')) && !clause.some(isUnknown);
-  const isWholeBooking = isAhead && hasTime && namesSubject(talk, clause) && !clause.has('me');
+  const isWholeBooking = isAhead && hasTime && namesJob(talk, clause) && !clause.has('me');
   return (
     clause.has('move', 'book', 'change', 'longer', 'ends', 'put', 'mark') ||
     isOnlyTime ||
@@ -73,7 +73,7 @@ export const assign: Test = (clause, talk) => {
   );
   const isWork =
     workedMinutes(clause) !== undefined || jobStatusIn(clause) || partsUsedIn(talk, clause)[0];
-  const hasJob = namesSubject(talk, clause) || clause.has('job', 'this', 'it');
+  const hasJob = namesJob(talk, clause) || clause.has('job', 'this', 'it');
   const unknownWords = clause.tokens.filter(isUnknown).length;
   if (!namesMember) {
     const isWanted = clause.has('assign')
