@@ -8,6 +8,7 @@ import { is, isGlue, isUnknown, isWhen, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import { clausesOf } from '../understand/clauses';
 import { VERBS } from '../understand/command';
+import type { Sense } from '../words/senses';
 import type { Known } from '../world/records';
 import type { Reader } from './change';
 import { formerTimes } from './times';
@@ -49,7 +50,7 @@ function isExcused(span: Span, word: Token): boolean {
 function teamAfter(talk: Talk, span: Span, current: readonly string[]): string[] {
   const named = membersIn(talk, span);
   const idsOf = (members: typeof named) => members.map(({ id }) => id);
-  const isMarked = ({ word }: (typeof named)[number], sense: 'remove' | 'only' | 'away') =>
+  const isMarked = ({ word }: (typeof named)[number], sense: Sense) =>
     is(span.previous(word, isGlue), sense) || is(span.next(word, isGlue), sense);
   const staying = named.filter(({ id }) => current.includes(id));
   const joining = idsOf(
@@ -77,7 +78,9 @@ function teamAfter(talk: Talk, span: Span, current: readonly string[]): string[]
     const marked = staying.filter(member => isMarked(member, 'remove') || isMarked(member, 'away'));
     const isOneOfThem =
       marked[0] && !(staying[1] && is(span.previous(staying[1].word, ['to']), 'and'));
-    const leaving = idsOf(isOneOfThem ? marked : staying);
+    const leaving = idsOf(
+      isOneOfThem ? marked : staying.filter(member => !isMarked(member, 'stays')),
+    );
     return [...current.filter(id => !leaving.includes(id)), ...(staying[0] ? joining : [])];
   }
   const isWithOthers =

@@ -7,7 +7,7 @@ import type { Span } from '../scan/span';
 import { is, isGlue, isMark, isNumber, isUnknown, isUnlisted, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Sense } from '../words/senses';
-import { METHODS, type OpenIntent } from './command';
+import { METHODS, VERBS, type OpenIntent } from './command';
 import { hasContact, hasDuration, namesClient } from './signs/sign';
 
 const DETAILS: Sense[] = ['phone', 'email', 'number'];
@@ -174,7 +174,11 @@ const newExpense: Sign = (clause, talk) => {
   const isAboutPart =
     clause.names('parts') && !hasVendor && !(hasMoney && !clause.has('cost', 'price'));
   const word = clause.find('expense', 'spent');
-  if (word) {
+  const asksForSum =
+    !clause.numbers[0] &&
+    clause.some(token => token.period ?? is(token, 'total')) &&
+    !clause.has(...VERBS, 'me');
+  if (word && !asksForSum) {
     return !isAboutPart && !(is(word, 'cost') && clause.names('parts') && !hasVendor) && word;
   }
   const category = clause.tokens.find(token => token.category && !token.names?.parts);

@@ -105,7 +105,7 @@ export const work: Vocabulary = {
       verarbeitet, genommen, verbrauch, reingemacht, angeschlossen, reingesetzt, reingebaut,
       drangebaut, drangemacht, verbastelt, draufgegangen, angebracht, gelegt, gezogen, entnommen,
       eingezogen, verbrauchte, verwendung, materialverbrauch, verschraubt, verlötet, eingbaut,
-      verbaun`,
+      verbaun, (ausm|aus dem|vom) lager`,
     move: `verschieb*, verschoben, schieb*, verleg*, umleg*, umplan*, umbuch*, vorzieh*,
       vorverleg*, vorgezogen, zieh, ziehe, rutscht, umterminier*, (leg|lege|plan|buch) … um,
       wandert, rücken, rück, verrück*, umsetzen, umdisponier*, vertag*, verlager*`,

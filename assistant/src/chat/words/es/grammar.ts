@@ -45,7 +45,7 @@ export const grammar: Vocabulary = {
     to: 'a, al, hacia, pa, (a|para) (las|la), alas',
     from: 'de, del, desde, de parte de, (de|desde) las',
     of: 'de, del',
-    for: 'para, pa, por, durante',
+    for: 'para, pa, por, durante, p/',
     with: 'con, junto (a|con)',
     on: 'sobre',
     by: 'por, mediante, vía',
