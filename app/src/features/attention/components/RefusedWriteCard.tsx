@@ -11,6 +11,8 @@ import { Thumbnail } from '../../attachments';
 import { correctionsFor } from '../corrections';
 import { FixSheet } from './FixSheet';
 
+const LINKED = ['clients', 'sites', 'requests', 'quotes', 'jobs', 'parts', 'invoices'] as const;
+
 export function RefusedWriteCard({ entry }: { entry: Entry }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -18,6 +20,9 @@ export function RefusedWriteCard({ entry }: { entry: Entry }) {
   const dependents = useQueue(entries => dependentsOf(entry, entries));
   const [isFixing, setIsFixing] = useState(false);
   const [subject] = entry.effects;
+  const [field, reason] = Object.entries(entry.refusal?.fields ?? {})[0] ?? [];
+  // "This no longer exists" may be about a note's job, and not the note.
+  const linked = LINKED.find(collection => field === collection.replace(/s$/, 'Id'));
 
   const nameOf = ({ effects: [{ collection }], title }: Entry) =>
     joinFacts([t(`sync.records.${collection}`), title]);
@@ -54,7 +59,8 @@ export function RefusedWriteCard({ entry }: { entry: Entry }) {
       </Row>
       <Notice
         tone="red"
-        message={Object.values(entry.refusal?.fields ?? {})[0] ?? entry.refusal?.message}
+        title={linked && t(`sync.records.${linked}`)}
+        message={reason ?? entry.refusal?.message}
       />
       {dependents.length > 0 && (
         <Stack gap="xs">

@@ -130,6 +130,7 @@ export function BookingFields({ form, job }: { form: Form<JobValues>; job: Job |
       <OverlapWarning
         job={{ ...visit, id: job?.id ?? '', status: job?.status ?? 'scheduled', assigneeIds }}
         advice={t('jobs.form.savesAnyway')}
+        isSaving={form.busy}
       />
     </>
   );

@@ -48,7 +48,7 @@ export function JobSummary({ job }: { job: Job }) {
             subtitle={job.assigneeIds.map(nameOf).join(', ') || t('jobs.unassigned')}
             trailing={<TeamAvatars ids={job.assigneeIds} size={32} />}
           />
-          {job.notes ? (
+          {job.notes && job.notes !== job.title ? (
             <>
               <Divider />
               <Row gap="md" align="start" style={styles.instructions}>

@@ -1,5 +1,5 @@
 import { joinFilled, overlapsWith, type Job } from '@vanclerk/core';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { Notice } from '../../../shared/components';
@@ -12,20 +12,27 @@ interface OverlapWarningProps {
   job: Pick<Job, 'id' | 'status' | 'assigneeIds' | 'start' | 'end'>;
   /** A last line, under the other jobs. */
   advice?: string;
+  /** A new job shows in the list before its form has closed, and would overlap itself. */
+  isSaving?: boolean;
 }
 
 /** Says who on the job's team is booked elsewhere at the same time, if anyone is. */
 export function OverlapWarning({
   job: { id, status, assigneeIds, start, end },
   advice,
+  isSaving,
 }: OverlapWarningProps) {
   const { t } = useTranslation();
   const { firstNameOf } = useTeam();
   const { windowOf } = useJobWords();
   const { all } = useCollection('jobs');
+  const [jobs, setJobs] = useState(all);
+  if (jobs !== all && !isSaving) {
+    setJobs(all);
+  }
   const overlaps = useMemo(
-    () => overlapsWith({ id, status, assigneeIds, start, end }, all),
-    [id, status, assigneeIds, start, end, all],
+    () => overlapsWith({ id, status, assigneeIds, start, end }, jobs),
+    [id, status, assigneeIds, start, end, jobs],
   );
   if (overlaps.length === 0) {
     return null;

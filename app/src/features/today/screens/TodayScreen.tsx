@@ -53,7 +53,7 @@ export function TodayScreen({ navigation }: ScreenProps<'Today'>) {
     <EmptyState
       icon="calendar-clear-outline"
       title={t('today.empty.title')}
-      message={t('today.empty.message')}
+      message={t(isOffice ? 'today.empty.message' : 'jobs.list.emptyTechnician')}
       action={{ ...newRequest, icon: 'add' }}
     />
   );
