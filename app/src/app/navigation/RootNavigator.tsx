@@ -56,7 +56,6 @@ export function RootNavigator() {
     const apart: Record<string, string> = {
       Capture: t('navigation.capture'),
       Chat: t('chat.title'),
-      Import: t('settings.import.title'),
       NeedsAttention: t('sync.attention.title'),
     };
     const title = section ? t(`navigation.sections.${section}`) : name && apart[name];
