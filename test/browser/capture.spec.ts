@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { anyPhoto } from '../support/samples';
 import { expect, test } from './support/fixtures';
-import { button, field, itemsOf, pick, sample } from './support/page';
+import { button, field, itemsOf, pick, sample, shown } from './support/page';
 
 const HARLOW = { vendor: 'Harlow Hardware', date: '2026-10-15', amountMinor: 10530, taxMinor: 780 };
 const receipt = await sample('receipt.jpg');
@@ -45,7 +45,7 @@ test('acceptance check 6: three taps lead from Today to a saved expense with its
   await expect(page).toHaveURL(/\/expenses\/[0-9a-f-]{36}$/);
 });
 
-test('a pile of five takes thirteen taps, and two pages make one document', async ({
+test('a pile of five takes thirteen taps', async ({
   server,
   signIn,
   pageWithCamera,
@@ -69,13 +69,26 @@ test('a pile of five takes thirteen taps, and two pages make one document', asyn
   await expect(page.getByText('No jobs today')).toBeVisible();
   expect(await taps()).toBe(2 * 5 + 3);
   await expect.poll(() => itemsOf(admin, '/expenses')).toHaveLength(5);
+});
 
-  await button(page, 'Capture').click();
+test('two pages make one document, also if the app is closed before Done', async ({
+  server,
+  signIn,
+  pageWithCamera,
+  stubReader,
+}) => {
+  stubReader.reads({});
+  const page = await signIn(
+    await server.business(),
+    'capture',
+    await pageWithCamera((await anyPhoto()).bytes),
+  );
+
   await page.getByRole('radio', { name: 'Multi-page' }).click();
   await button(page, 'Take photo').click();
   await button(page, 'Take photo').click();
-  await expect(page.getByText('2 pages')).toBeVisible();
-  // The app is closed before Done.
+  await expect(shown(page, '2 pages')).toBeVisible();
+
   await page.goto(`${server.url}/app/`);
   await button(page, /^Unfinished document.*2 pages/).click();
   await button(page, 'Done').click();
