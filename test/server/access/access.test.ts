@@ -186,6 +186,7 @@ describe('fault 17: another business’s id is refused', () => {
     sourceAttachmentId: 'attachment',
     logoAttachmentId: 'attachment',
     updatePartIds: 'part',
+    partsUsed: 'jobLine',
   };
   /** These ids tell the items of one record apart, and point at nothing. */
   const LABELS = /\.(lines|taxRates)\.0\.id$/;

@@ -16,6 +16,7 @@ export const SURROUNDINGS = {
   site: { address: '9 Mill Road' },
   sites: [{ address: '9 Mill Road' }],
   lines: [QUOTED],
+  partsUsed: [QUOTED],
   source: { kind: 'expense', qty: 1 },
   splits: [{ amountMinor: 100 }],
   taxRates: [{ name: 'VAT', rate: 0.2, wording: null, isDefault: true }],

@@ -85,7 +85,7 @@ function lineOf(talk: Talk, item: Span): NewLine {
       kind: 'labour',
       description,
       qty,
-      unitPriceMinor: stated ?? business.labourRateMinor ?? null,
+      unitPriceMinor: stated ?? (business.labourRateMinor || null),
     };
   }
   // With a price of its own, only the part's very name means the part.

@@ -32,7 +32,12 @@ async function* partsOf(request: FastifyRequest) {
   const { RequestFileTooLargeError } = request.server.multipartErrors;
   try {
     for await (const part of request.isMultipart() ? request.parts() : []) {
-      yield part.type === 'file' ? { ...part, bytes: await part.toBuffer() } : part;
+      const whole = part.type === 'file' ? { ...part, bytes: await part.toBuffer() } : part;
+      // `toBuffer` misses a limit that falls exactly between two chunks.
+      if (whole.type === 'file' && whole.file.truncated) {
+        throw new RequestFileTooLargeError();
+      }
+      yield whole;
     }
   } catch (error) {
     throw rejected(error instanceof RequestFileTooLargeError ? 'too_big' : 'cut_short');
