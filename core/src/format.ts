@@ -116,7 +116,8 @@ function buildFormat(region: Region) {
     parseAmount: (typed: string, currency = region.currency) =>
       parseThen(typed, major => toMinor(major, currency)),
     parseQuantity: (typed: string) => parseDecimal(typed, decimalMark),
-    parsePercent: (typed: string) => parseThen(typed, fromPercent),
+    // No rate runs into thousands, so either mark is the decimal one.
+    parsePercent: (typed: string) => parseThen(typed.replace(/[.,]/, decimalMark), fromPercent),
   };
 }
 

@@ -104,5 +104,7 @@ describe('a typed amount', () => {
 
 test('a rate is typed and shown as a percentage', () => {
   expect(cologne.parsePercent('14,975 %')).toBe(0.14975);
+  expect(ohio.parsePercent('14,975')).toBe(0.14975);
+  expect(cologne.parsePercent('14.975')).toBe(0.14975);
   expect(ohio.percent(0.14975)).toBe('14.975%');
 });
