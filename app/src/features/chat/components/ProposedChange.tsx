@@ -36,7 +36,7 @@ function ChangeRow({ label, before, after, isDropped }: ChangeRowProps) {
         {label}
       </Text>
       <Row wrap justify={isLong ? undefined : 'end'} style={styles.values}>
-        {before !== null && (
+        {before !== null && before !== after && (
           <Row style={styles.was}>
             <Text variant="small" tone="muted" style={styles.before}>
               {before}

@@ -1,4 +1,5 @@
 import { minutesBetween, sumOf, type TimeWindow } from '@vanclerk/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Avatar, IconTile, Text } from '../../../shared/components';
@@ -10,15 +11,7 @@ import type { BoardRow } from '../layout/board';
 export const NAME_COLUMN_WIDTH = 128;
 
 /** Whose row it is and how full: beside the row on a desktop, above its jobs on a phone. */
-export function RowHead({
-  row,
-  name,
-  period,
-}: {
-  row: BoardRow;
-  name: string;
-  period: TimeWindow;
-}) {
+function RowHeadView({ row, name, period }: { row: BoardRow; name: string; period: TimeWindow }) {
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
@@ -51,6 +44,8 @@ export function RowHead({
     </View>
   );
 }
+
+export const RowHead = memo(RowHeadView);
 
 const styles = StyleSheet.create({
   // The grid's lines pass behind the words.
