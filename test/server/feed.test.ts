@@ -131,22 +131,25 @@ test('a page is gzipped for a device that takes it', async () => {
   expect(JSON.parse(gunzipSync(rawPayload).toString())).toEqual(await sync(admin));
 });
 
-test('a write that commits while a page is read is in it whole', async () => {
+test('a write that commits while a page is read comes whole, on the next', async () => {
   const { admin, technician } = await server.team();
   const before = await sync(admin);
   const { id } = await admin.post('/expenses', EXPENSE);
   const { database } = server.services;
-  const findAll = database.findAll.bind(database);
-  const spy = vi.spyOn(database, 'findAll').mockImplementation(async (table: any, search: any) => {
-    if (table === expenses) {
+  const find = database.findTogether.bind(database);
+  const spy = vi.spyOn(database, 'findTogether').mockImplementation(async (lookups, values) => {
+    if (lookups.some(({ table }) => table === expenses)) {
       spy.mockRestore();
       await writeAsServer(server.services, admin.member.businessId, async ({ store }) => {
         await store.update(expenses, id, { vendor: 'One half' });
         await store.create(expenses, rowFor(technician, 'Other half'));
       });
     }
-    return findAll(table, search);
+    return find(lookups, values);
   });
 
-  expect(vendorsIn(await sync(admin, before))).toEqual(['One half', 'Other half']);
+  const during = await sync(admin, before);
+
+  expect([vendorsIn(during), during.hasMore]).toEqual([[], true]);
+  expect(vendorsIn(await sync(admin, during))).toEqual(['One half', 'Other half']);
 });

@@ -18,7 +18,16 @@ export type Search<Row> = Pick<
   where?: Where<Row>;
 };
 
-function toRows<Row extends Identified>(table: Table<Row>, found: object[]): Row[] {
+/** Some of a table's rows. `where` is SQL, with values named as `:name`. */
+export interface Lookup<Row> {
+  table: Table<Row>;
+  where?: string;
+  fields?: string[];
+}
+
+export type Lookups<Rows extends unknown[]> = { [Index in keyof Rows]: Lookup<Rows[Index]> };
+
+function toRows<Row>(table: Table<Row>, found: object[]): Row[] {
   for (const [name, { read }] of Object.entries<Column>(table.columns)) {
     for (const row of read ? (found as Record<string, unknown>[]) : []) {
       if (row[name] !== null && row[name] !== undefined) {
@@ -59,6 +68,25 @@ export class Store {
   async findOne<Row extends Identified>(table: Table<Row>, where: Where<Row>) {
     const [row] = await this.findAll(table, { where, limit: 1 });
     return row;
+  }
+
+  /** Each lookup's rows, from one statement. A round trip costs far more than a small search. */
+  async findTogether<Rows extends unknown[]>(
+    lookups: [...Lookups<Rows>],
+    replacements: Record<string, unknown>,
+  ) {
+    const lists = lookups.map(({ table, where = true, fields = Object.keys(table.columns) }) => {
+      const attributes = this.model(table).getAttributes();
+      const columns = fields.map(name => `"${attributes[name]?.field}" AS "${name}"`);
+      return `(SELECT json_agg(found) FROM (SELECT ${columns.join()} FROM ${table.name} WHERE ${where}) AS found)`;
+    });
+    const [answer] = await this.sequelize.query<{ lists: (object[] | null)[] }>(
+      `SELECT json_build_array(${lists.join()}) AS lists`,
+      { replacements, type: QueryTypes.SELECT, transaction: this.transaction },
+    );
+    return lookups.map(({ table }, index) => toRows(table, answer?.lists[index] ?? [])) as {
+      [Index in keyof Rows]: Rows[Index][];
+    };
   }
 
   count<Row extends Identified>(table: Table<Row>, where: Where<Row>): Promise<number> {
@@ -105,7 +133,7 @@ export class Store {
     return this.sequelize.query<Row>(sql, { bind, type: QueryTypes.SELECT, transaction });
   }
 
-  private model<Row extends Identified>({ name, columns }: Table<Row>): ModelStatic<Model> {
+  private model<Row>({ name, columns }: Table<Row>): ModelStatic<Model> {
     if (this.sequelize.isDefined(name)) {
       return this.sequelize.model(name);
     }

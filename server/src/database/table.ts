@@ -13,7 +13,7 @@ export const column = {
   flag: { type: DataTypes.BOOLEAN },
   json: { type: DataTypes.JSONB },
   date: { type: DataTypes.DATEONLY },
-  instant: { type: DataTypes.DATE, read: (value: Date) => value.toISOString() },
+  instant: { type: DataTypes.DATE, read: (value: Date | string) => new Date(value).toISOString() },
   // The driver returns these two as strings. The limits keep them within a safe number.
   integer: { type: DataTypes.BIGINT, read: Number },
   decimal: { type: DataTypes.DECIMAL, read: Number },
@@ -24,7 +24,7 @@ export interface Identified {
 }
 
 /** A model whose rows are plain objects, so that the rules in `core` apply to them as they are. */
-export interface Table<Row extends Identified> {
+export interface Table<Row> {
   name: string;
   columns: Record<keyof Row, Column>;
   /** Never set. It carries the row's type. */

@@ -1,12 +1,14 @@
 import { Refusal } from '@vanclerk/core';
 import type { FastifyRequest } from 'fastify';
 import { findMemberships, findSession, type Session } from '../features/accounts/sessions';
+import type { BusinessRow } from '../features/businesses/model';
 import type { MemberRow } from '../features/members/model';
 
 declare module 'fastify' {
   interface FastifyRequest {
     session: Session;
     member: MemberRow;
+    business: BusinessRow;
   }
 }
 
@@ -21,12 +23,13 @@ export async function requireSession(request: FastifyRequest): Promise<void> {
 export async function requireMember(request: FastifyRequest): Promise<void> {
   const named = request.headers['x-business-id']?.toString().toLowerCase();
   const memberships = await findMemberships(request.server.services, tokenOf(request));
-  const [member, another] = memberships.filter(({ businessId }) => !named || businessId === named);
-  if (!member) {
+  const [chosen, another] = memberships.filter(({ business }) => !named || business.id === named);
+  if (!chosen) {
     throw new Refusal('not_a_member', 'errors.notAMember');
   }
   if (another) {
     throw new Refusal('bad_request', 'errors.chooseBusiness');
   }
-  request.member = member;
+  request.member = chosen.member;
+  request.business = chosen.business;
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { notFound, type CollectionName, type Instant } from '@vanclerk/core';
 import { Op } from 'sequelize';
-import type { Search, Store, Where } from '../database/store';
+import type { Lookups, Search, Store, Where } from '../database/store';
 import type { Identified, Table } from '../database/table';
 import type { Owned } from './resource';
 
@@ -34,6 +34,17 @@ export class BusinessStore {
 
   findOne<Row extends Owned>(table: Table<Row>, where: Where<Row>): Promise<Row | undefined> {
     return this.store.findOne(table, this.scoped(where));
+  }
+
+  findTogether<Rows extends unknown[]>(
+    lookups: [...Lookups<Rows>],
+    values: Record<string, unknown>,
+  ) {
+    const scoped = lookups.map(({ where = true, ...lookup }) => ({
+      ...lookup,
+      where: `business_id = :businessId AND (${where})`,
+    })) as [...Lookups<Rows>];
+    return this.store.findTogether<Rows>(scoped, { ...values, businessId: this.businessId });
   }
 
   /** Whoever asks. `findVisible` is for an id that a member named. */

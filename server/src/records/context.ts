@@ -1,4 +1,5 @@
 import { dateIn, notFound, type Instant } from '@vanclerk/core';
+import type { FastifyRequest } from 'fastify';
 import type { Search, Store } from '../database/store';
 import { businesses, type BusinessRow } from '../features/businesses/model';
 import type { MemberRow } from '../features/members/model';
@@ -17,6 +18,11 @@ export interface MemberContext extends BusinessContext {
   member: MemberRow;
 }
 
+function workingIn(services: Services, business: BusinessRow, database = services.database) {
+  const now = services.clock();
+  return { services, business, now, store: new BusinessStore(database, business.id, now) };
+}
+
 export async function openBusiness(
   services: Services,
   businessId: string,
@@ -26,11 +32,16 @@ export async function openBusiness(
   if (!business) {
     throw notFound();
   }
-  const now = services.clock();
-  return { services, business, now, store: new BusinessStore(database, businessId, now) };
+  return workingIn(services, business, database);
 }
 
-/** For a request that only reads. */
+/** For reading, with the member and the business as the request found them. */
+export const contextOf = ({ server, business, member }: FastifyRequest): MemberContext => ({
+  ...workingIn(server.services, business),
+  member,
+});
+
+/** For reading outside a member's own request, or in a snapshot. */
 export async function readAs(
   services: Services,
   member: MemberRow,

@@ -1,5 +1,4 @@
 import type { CollectionName, Instant, Role, Whole } from '@vanclerk/core';
-import type { Where } from '../database/store';
 import { column, type Table } from '../database/table';
 
 export interface Owned {
@@ -16,8 +15,8 @@ export interface Resource<Row extends Owned> extends Table<Row> {
   collection: CollectionName;
   /** SQL for the rows that are `:memberId`'s, where the permission table says "own". */
   own?(role: Role): string;
-  /** The rows that devices keep, where that isn't all of them. */
-  inFeed?: Where<Row>;
+  /** SQL for the rows that devices keep, where that isn't all of them. */
+  inFeed?: string;
   /** The row without what it says of other records that this member may not see. */
   seenBy?(member: { id: string; role: Role }, row: Row): Row;
 }

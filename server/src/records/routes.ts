@@ -13,7 +13,7 @@ import * as z from 'zod';
 import type { Where } from '../database/store';
 import type { Identified } from '../database/table';
 import { assertKnownIds, wasDeleted } from './changeLog';
-import { readAs, type MemberContext } from './context';
+import { contextOf, type MemberContext } from './context';
 import { listPage, pageQuerySchema } from './paging';
 import type { Owned, Resource } from './resource';
 import { findVisible, getVisible, present } from './visibility';
@@ -58,7 +58,7 @@ export function recordRoutes<Row extends Owned>(
 
   /** The record as the member may see it now; 204 if it is gone, or no longer theirs. */
   async function answer(reply: FastifyReply, id: string, status = 200) {
-    const context = await readAs(app.services, reply.request.member);
+    const context = contextOf(reply.request);
     const row = await findVisible(context, resource, id);
     const [presented] = row ? await presentAll(context, [row]) : [];
     return reply.code(row ? status : 204).send(presented);
@@ -108,7 +108,7 @@ export function recordRoutes<Row extends Owned>(
       app.get(path, { schema: { tags, querystring, response: { 200: page } } }, async request => {
         assertCan(request.member.role, read);
         const query = request.query as z.output<Query> & z.output<typeof pageQuerySchema>;
-        const context = await readAs(app.services, request.member);
+        const context = contextOf(request);
         await assertKnownIds(context, query);
         const where = await filter?.where(query, context);
         const { rows, nextCursor } = await listPage(context, resource, query, where);
@@ -118,7 +118,7 @@ export function recordRoutes<Row extends Owned>(
       const one = { tags, params: idParamsSchema, response: { 200: record } };
       app.get(`${path}/:id`, { schema: one }, async request => {
         assertCan(request.member.role, read);
-        const context = await readAs(app.services, request.member);
+        const context = contextOf(request);
         const [presented] = await presentAll(context, [
           await getVisible(context, resource, idOf(request)),
         ]);

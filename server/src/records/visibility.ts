@@ -1,25 +1,23 @@
-import { COLLECTIONS, invalid, notFound, reachOf, visibleFields } from '@vanclerk/core';
+import { COLLECTIONS, invalid, notFound, reachOf, visibleFields, type Role } from '@vanclerk/core';
 import { literal, Op } from 'sequelize';
 import type { Search, Where } from '../database/store';
 import type { MemberContext } from './context';
 import type { Owned, Resource } from './resource';
 
-/** The rows that the permission table lets this member see. */
-export async function listVisible<Row extends Owned>(
+/** SQL for the rows that the permission table lets `:memberId`, who has this role, see. */
+export function visibleTo<Row extends Owned>(role: Role, { collection, own }: Resource<Row>) {
+  const reach = reachOf(role, COLLECTIONS[collection].read);
+  return reach === 'own' && own ? `(${own(role)})` : String(reach === 'all');
+}
+
+export function listVisible<Row extends Owned>(
   { store, member }: MemberContext,
   resource: Resource<Row>,
   search: Search<Row> = {},
 ): Promise<Row[]> {
-  const reach = reachOf(member.role, COLLECTIONS[resource.collection].read);
-  if (reach === 'all') {
-    return store.findAll(resource, search);
-  }
-  if (reach === 'none' || !resource.own) {
-    return [];
-  }
   return store.findAll(resource, {
     ...search,
-    where: { [Op.and]: [search.where ?? {}, literal(`(${resource.own(member.role)})`)] },
+    where: { [Op.and]: [search.where ?? {}, literal(visibleTo(member.role, resource))] },
     replacements: { ...search.replacements, memberId: member.id },
   });
 }

@@ -7,7 +7,7 @@ import type { Identified } from '../database/table';
 import { refreshDuplicates } from '../features/drafts/duplicates';
 import { members } from '../features/members/model';
 import type { Services } from '../services';
-import { logWrite, writes } from './changeLog';
+import { logWrite, writes, type WriteOrigin } from './changeLog';
 import { openBusiness, type BusinessContext, type MemberContext } from './context';
 
 const headersSchema = z.object({ 'idempotency-key': field.name.optional() });
@@ -22,6 +22,12 @@ export const idempotencyKeyOf = (request: FastifyRequest) =>
 export const lockBusiness = (services: Services, businessId: string, database: Store) =>
   openBusiness(services, businessId, { database, lock: Transaction.LOCK.NO_KEY_UPDATE });
 
+/** What follows from any write, in its transaction. */
+async function close(context: BusinessContext, origin?: WriteOrigin) {
+  await refreshDuplicates(context);
+  await logWrite(context, origin);
+}
+
 /** A write that no member asked for, such as a task's result. */
 export function writeAsServer<Result>(
   services: Services,
@@ -31,8 +37,7 @@ export function writeAsServer<Result>(
   return services.database.inTransaction(async database => {
     const context = await lockBusiness(services, businessId, database);
     const result = await act(context);
-    await refreshDuplicates(context);
-    await logWrite(context);
+    await close(context);
     return result;
   });
 }
@@ -52,14 +57,18 @@ export function writeAsMember(
 
   return services.database.inTransaction(async database => {
     const context = await lockBusiness(services, request.member.businessId, database);
+    const origin = { memberId: request.member.id, idempotencyKey };
     // The role may have changed while this write waited for its turn.
-    const member = await context.store.findOne(members, { id: request.member.id, active: true });
+    const [[member], [earlier]] = await context.store.findTogether(
+      [
+        { table: members, where: 'id = :memberId AND active' },
+        { table: writes, where: 'member_id = :memberId AND idempotency_key = :idempotencyKey' },
+      ],
+      origin,
+    );
     if (!member) {
       throw new Refusal('not_a_member', 'errors.notAMember');
     }
-
-    const origin = { memberId: member.id, idempotencyKey };
-    const earlier = idempotencyKey ? await context.store.findOne(writes, origin) : undefined;
     if (earlier?.recordId) {
       if (earlier.route !== route) {
         throw new Refusal('invalid', 'errors.keyReused');
@@ -69,8 +78,7 @@ export function writeAsMember(
 
     assertCan(member.role, permission);
     const { id } = await act({ ...context, member });
-    await refreshDuplicates(context);
-    await logWrite(context, { ...origin, route, recordId: id });
+    await close(context, { ...origin, route, recordId: id });
     return id;
   });
 }

@@ -1,7 +1,8 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { Refusal, shift, type Instant, type Tokens } from '@vanclerk/core';
-import { literal, Op } from 'sequelize';
+import { Op } from 'sequelize';
 import type { Services } from '../../services';
+import { businesses } from '../businesses/model';
 import { members } from '../members/model';
 import { tokenPairs, type TokenPairRow } from './model';
 
@@ -66,20 +67,34 @@ const oldestValidToken = ({ clock }: Services) => shift(clock(), -TOKEN_HOURS, '
 export const findSession = (services: Services, token: string): Promise<Session> =>
   redeem(services, { tokenHash: hash(token) }, oldestValidToken(services));
 
+/** `user` is SQL for the user's id. */
+async function membershipsOf({ database }: Services, user: string, values: Record<string, string>) {
+  const isTheirs = `active AND user_id = ${user}`;
+  const [found, employers] = await database.findTogether(
+    [
+      { table: members, where: isTheirs },
+      { table: businesses, where: `id IN (SELECT business_id FROM members WHERE ${isTheirs})` },
+    ],
+    values,
+  );
+  return employers.flatMap(business =>
+    found.filter(member => member.businessId === business.id).map(member => ({ member, business })),
+  );
+}
+
 /** One query, unless the token is bad or has yet to retire its predecessor. */
 export async function findMemberships(services: Services, token: string) {
-  const search = {
-    where: literal(`active AND user_id = (
-      SELECT user_id FROM token_pairs
-      WHERE token_hash = :tokenHash AND created_at > :issuedAfter AND predecessor_id IS NULL)`),
-    replacements: { tokenHash: hash(token), issuedAfter: oldestValidToken(services) },
-  };
-  const found = await services.database.findAll(members, search);
+  const found = await membershipsOf(
+    services,
+    `(SELECT user_id FROM token_pairs
+      WHERE token_hash = :tokenHash AND created_at > :issuedAfter AND predecessor_id IS NULL)`,
+    { tokenHash: hash(token), issuedAfter: oldestValidToken(services) },
+  );
   if (found.length > 0) {
     return found;
   }
   const { userId } = await findSession(services, token);
-  return services.database.findAll(members, { where: { userId, active: true } });
+  return membershipsOf(services, ':userId', { userId });
 }
 
 export async function refreshSession(services: Services, refreshToken: string): Promise<Tokens> {

@@ -14,7 +14,8 @@ import { cursorSchema } from '../../records/cursor';
 import type { Services } from '../../services';
 import type { MemberRow } from '../members/model';
 import type { FeedScope } from '../sync/changes';
-import { positionSchema, readFeed, type Position } from '../sync/feed';
+import { readFeed } from '../sync/feed';
+import { positionSchema, type Position } from '../sync/position';
 
 /** In all worlds together: about what five office members of a large business see. */
 const MOST_RECORDS = 350_000;

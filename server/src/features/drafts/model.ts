@@ -42,7 +42,7 @@ export const drafts: Resource<DraftRow> = {
     readingDeadline: column.instant,
   },
   own: () => 'created_by = :memberId',
-  inFeed: { status: [...OPEN_DRAFT_STATUSES] },
+  inFeed: `status = ANY ('{${OPEN_DRAFT_STATUSES.join()}}')`,
   // Whoever may not see the other record learns only that there is one.
   seenBy: ({ id, role }, draft) =>
     draft.duplicate && draft.duplicateOwnerId !== id && reachOf(role, 'drafts.manage') !== 'all'

@@ -1,6 +1,6 @@
 import { expensePatchSchema, field, newExpenseSchema, repaymentSchema } from '@vanclerk/core';
 import * as z from 'zod';
-import { readAs } from '../../records/context';
+import { contextOf } from '../../records/context';
 import type { Feature } from '../../records/feature';
 import { recordRoutes } from '../../records/routes';
 import { listVisible } from '../../records/visibility';
@@ -32,10 +32,10 @@ export const expenseFeature: Feature = {
       querystring: searchSchema,
       response: { 200: z.object({ ids: z.array(field.id) }) },
     };
-    app.get('/expenses/matches', { schema }, async ({ member, query }) => {
-      const found = await listVisible(await readAs(app.services, member), expenses, {
+    app.get('/expenses/matches', { schema }, async request => {
+      const found = await listVisible(contextOf(request), expenses, {
         attributes: ['id'],
-        where: matchingSearch(query.search),
+        where: matchingSearch(request.query.search),
         order: [['date', 'DESC']],
         limit: MOST_MATCHES,
       });

@@ -1,5 +1,11 @@
-import { can, COLLECTIONS, reachOf, type CollectionName, type Role } from '@vanclerk/core';
+import { can, COLLECTIONS, reachOf, visibleFields, type CollectionName } from '@vanclerk/core';
+import type { Lookup } from '../../database/store';
+import { column, type Table } from '../../database/table';
 import type { MemberContext } from '../../records/context';
+import type { Owned } from '../../records/resource';
+import { present, visibleTo } from '../../records/visibility';
+import { businesses } from '../businesses/model';
+import type { Position } from './position';
 import { RESOURCES } from './resources';
 
 export interface FeedScope {
@@ -7,64 +13,93 @@ export interface FeedScope {
   pageSize: number;
 }
 
-export interface Change {
-  collection: CollectionName;
-  id: string;
-  sequence: string;
-  mayBeHeld: boolean;
+/** A page's worth of the business's changes. */
+interface Stretch {
+  upTo: number;
+  /** Those with a change in it. */
+  collections: CollectionName[];
+  /** Where the business stands. */
+  latest: number;
+  lastWriteId: string | null;
+  /** False if the database has been restored from before the position. */
+  isReachable: boolean;
 }
 
-/** How many pages' worth of changes are searched to fill one page. */
-const PAGES_SEARCHED = 5;
+const changes: Table<{ collection: CollectionName; recordId: string }> = {
+  name: 'changes',
+  columns: { collection: column.text, recordId: column.id },
+};
 
-const MAY_BE_HELD = 'first_sequence <= $sequence AND sequence > $firstSync';
+/** Or a technician's new phone would fetch hundreds of nearly empty pages. */
+const STRETCH_FOR_OWN_JOBS = 4;
 
-/** SQL that passes over colleagues' records. It only saves work: `listVisible` still decides. */
-function concerning(role: Role, collections: CollectionName[]): string | null {
-  const cases = collections.flatMap(collection => {
-    const { name, own } = RESOURCES[collection];
-    return own && reachOf(role, COLLECTIONS[collection].read) === 'own'
-      ? `WHEN '${collection}' THEN EXISTS (
-           SELECT 1 FROM ${name} WHERE business_id = $businessId AND id = record_id
-           AND (${own(role).replaceAll(':memberId', '$memberId::uuid')}))`
-      : [];
-  });
-  return cases.length > 0
-    ? `${MAY_BE_HELD} OR CASE collection ${cases.join(' ')} ELSE true END`
-    : null;
-}
+const IN_STRETCH = 'sequence > :sequence AND sequence <= :upTo';
+const MAY_BE_HELD = 'first_sequence <= :sequence AND sequence > :firstSync';
 
-async function sequenceAfter({ store, business }: MemberContext, sequence: number, count: number) {
-  const [change] = await store.query<{ sequence: string }>(
-    `SELECT sequence FROM changes WHERE business_id = $businessId AND sequence > $sequence
-     ORDER BY sequence OFFSET ${count - 1} LIMIT 1`,
-    { sequence },
+export async function stretchAfter(
+  { store, member: { role } }: MemberContext,
+  { sequence, epoch }: Position,
+  { collections, pageSize }: FeedScope,
+): Promise<Stretch | undefined> {
+  const size = pageSize * (reachOf(role, 'jobs.read') === 'own' ? STRETCH_FOR_OWN_JOBS : 1);
+  const [stretch] = await store.query<Stretch>(
+    `WITH next AS (
+       SELECT collection, sequence FROM changes
+       WHERE business_id = $businessId AND sequence > $sequence AND collection = ANY ($readable)
+       ORDER BY sequence LIMIT ${size}
+     )
+     SELECT coalesce((SELECT max(sequence) FROM next HAVING count(*) = ${size}), sequence)::float8 AS "upTo",
+            ARRAY (SELECT DISTINCT collection FROM next) AS collections,
+            sequence::float8 AS latest, last_write_id AS "lastWriteId",
+            $epoch::uuid IS NULL OR EXISTS (
+              SELECT 1 FROM writes WHERE business_id = $businessId AND id = $epoch) AS "isReachable"
+     FROM businesses WHERE id = $businessId`,
+    { sequence, epoch, readable: collections.filter(name => can(role, COLLECTIONS[name].read)) },
   );
-  return Number(change?.sequence ?? business.sequence);
+  return stretch;
 }
 
-/** A page of the changes after `sequence`, and the number up to which it is complete. */
-export async function findChanges(
+function changedIn({ member: { role } }: MemberContext, collection: CollectionName): Lookup<Owned> {
+  const table = RESOURCES[collection];
+  return {
+    table,
+    // `seenBy` may need any column.
+    fields: table.seenBy ? undefined : visibleFields(role, collection),
+    where: `id = ANY (ARRAY (
+              SELECT record_id FROM changes
+              WHERE business_id = :businessId AND collection = '${collection}' AND ${IN_STRETCH}))
+            AND ${visibleTo(role, table)} AND ${table.inFeed ?? true}`,
+  };
+}
+
+/**
+ * One statement, and so one snapshot. A record that has changed again since the stretch was found
+ * has left it, and comes whole with its write on a later page.
+ */
+export async function loadChanges(
   context: MemberContext,
-  { sequence, firstSync }: { sequence: number; firstSync: number },
-  { pageSize, ...scope }: FeedScope,
-): Promise<{ found: Change[]; upTo: number }> {
-  const { store, business, member } = context;
-  if (sequence === business.sequence) {
-    return { found: [], upTo: sequence };
+  { sequence, firstSync }: Position,
+  { upTo, collections, latest }: Stretch,
+) {
+  if (collections.length === 0) {
+    return { changes: {}, hasMore: upTo < latest };
   }
-  const collections = scope.collections.filter(name => can(member.role, COLLECTIONS[name].read));
-  // Or a technician's new phone would fetch hundreds of nearly empty pages.
-  const filter = sequence < firstSync ? concerning(member.role, collections) : null;
-  const upTo = filter
-    ? await sequenceAfter(context, sequence, PAGES_SEARCHED * pageSize)
-    : business.sequence;
-  const found = await store.query<Change>(
-    `SELECT collection, record_id AS id, sequence, ${MAY_BE_HELD} AS "mayBeHeld" FROM changes
-     WHERE business_id = $businessId AND sequence > $sequence AND sequence <= $upTo
-       AND collection = ANY ($collections) AND (${filter ?? true})
-     ORDER BY sequence LIMIT ${pageSize}`,
-    { sequence, upTo, firstSync, collections, memberId: member.id },
+  const [[business], held, ...found] = await context.store.findTogether(
+    [
+      { table: businesses, fields: ['sequence'] },
+      { table: changes, where: `${IN_STRETCH} AND ${MAY_BE_HELD}` },
+      ...collections.map(collection => changedIn(context, collection)),
+    ],
+    { sequence, upTo, firstSync, memberId: context.member.id },
   );
-  return { found, upTo: Number(found[pageSize - 1]?.sequence ?? upTo) };
+  const news = collections.flatMap((collection, index) => {
+    const rows = found[index] ?? [];
+    const visible = new Set(rows.map(({ id }) => id));
+    const dropped = held
+      .filter(change => change.collection === collection && !visible.has(change.recordId))
+      .map(change => change.recordId);
+    const records = present(context, RESOURCES[collection], rows);
+    return records.length + dropped.length > 0 ? [[collection, { records, dropped }] as const] : [];
+  });
+  return { changes: Object.fromEntries(news), hasMore: upTo < (business?.sequence ?? latest) };
 }

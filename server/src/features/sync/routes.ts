@@ -1,8 +1,10 @@
 import { COLLECTION_NAMES } from '@vanclerk/core';
 import * as z from 'zod';
+import { contextOf } from '../../records/context';
 import { cursorSchema } from '../../records/cursor';
 import type { Feature } from '../../records/feature';
-import { positionSchema, syncPage } from './feed';
+import { readFeed } from './feed';
+import { positionSchema } from './position';
 
 const schema = {
   tags: ['sync'],
@@ -22,8 +24,8 @@ const schema = {
 
 export const syncFeature: Feature = {
   async memberRoutes(app) {
-    app.get('/sync', { schema, logLevel: 'warn' }, ({ member, query }) =>
-      syncPage(app.services, member, query.cursor),
+    app.get('/sync', { schema, logLevel: 'warn' }, request =>
+      readFeed(contextOf(request), request.query.cursor),
     );
   },
 };
