@@ -1,4 +1,4 @@
-import type { PageSize, Point } from '@vanclerk/core';
+import { sortBy, sumOf, type PageSize, type Point } from '@vanclerk/core';
 import type { Rect } from './transcript';
 
 /** A rectangle that lies at any angle on a page, and may bend as curled paper does. */
@@ -13,6 +13,8 @@ export interface Band {
 }
 
 export const QUARTER_TURN = Math.PI / 2;
+
+export const aspectOf = (band: Band) => band.length / band.thickness;
 
 export function rotate({ x, y }: Point, angle: number): Point {
   const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
@@ -90,11 +92,8 @@ export function wholePage({ width, height }: PageSize): Band {
 }
 
 /** The median of a measure, where each band counts by how many letters would fit in it. */
-export function typical(bands: Band[], measure: (band: Band) => number): number {
-  const weigh = (band: Band) => band.length / band.thickness;
-  let remaining = bands.reduce((sum, band) => sum + weigh(band), 0) / 2;
-  const middle = bands
-    .toSorted((a, b) => measure(a) - measure(b))
-    .find(band => (remaining -= weigh(band)) <= 0);
+export function medianOfBands(bands: Band[], measure: (band: Band) => number): number {
+  let remaining = sumOf(bands, aspectOf) / 2;
+  const middle = sortBy(bands, measure).find(band => (remaining -= aspectOf(band)) <= 0);
   return middle ? measure(middle) : 0;
 }

@@ -4,7 +4,7 @@ import type { GreyImage } from './ocr/greyImage';
 import type { Rect, TranscriptPage } from './transcript';
 
 /** A character or a word, between two fractions of its line's length. */
-export interface Span {
+export interface LinePart {
   text: string;
   confidence: number;
   start: number;
@@ -13,10 +13,10 @@ export interface Span {
 
 export interface TextLine {
   band: Band;
-  words: Span[];
+  words: LinePart[];
   /** The pixels and the characters behind the words, unless they are a PDF's own text. */
   strip?: GreyImage;
-  characters?: Span[];
+  characters?: LinePart[];
 }
 
 /** A page's text where it lies on the stored page. */
@@ -26,16 +26,16 @@ export interface PageText {
   lines: TextLine[];
 }
 
-export interface Sheet extends PageText {
+export interface ReadPage extends PageText {
   size: PageSize;
   source: TranscriptPage['source'];
 }
 
 /** Gives each word its place on the stored page, and on the page turned upright. */
-export function placeText({ angle, lines, size, source }: Sheet): TranscriptPage {
+export function placeText({ angle, lines, size, source }: ReadPage): TranscriptPage {
   const page = boundsOf(cornersOf(wholePage(size)), angle);
 
-  function uprightRect(band: Band, { start, end }: Span): Rect {
+  function uprightRect(band: Band, { start, end }: LinePart): Rect {
     const spine = boundsOf(cornersOf({ ...band, thickness: 0 }, start, end), angle);
     const middle = (spine.top + spine.bottom) / 2 - page.top;
     return {

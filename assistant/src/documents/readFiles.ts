@@ -1,4 +1,4 @@
-import { LIMITS } from '@vanclerk/core';
+import { LIMITS, sumOf } from '@vanclerk/core';
 import sharp from 'sharp';
 import { formatOf } from './fileFormat';
 import { hasTooManyPixels } from './imaging/photo';
@@ -8,7 +8,7 @@ import { THREADS } from './ocr/threads';
 import { pageSizes, withPage, withPdf } from './pdf/document';
 import { embeddedXml } from './pdf/embeddedXml';
 import { readPage } from './pdf/readPage';
-import type { Sheet } from './placeText';
+import type { ReadPage } from './placeText';
 import { UnreadableDocument } from './reader';
 
 const WORKING_PIXELS = 8_000_000;
@@ -23,31 +23,31 @@ sharp.cache(false);
 sharp.concurrency(THREADS);
 
 interface Contents {
-  sheets: Sheet[];
+  pages: ReadPage[];
   embeddedXml: string | null;
 }
 
-interface Part extends Contents {
+interface FileContents extends Contents {
   isDark: boolean;
 }
 
 /** The text in a document's files. It blocks, and rejects with `UnreadableDocument`. */
 export async function readFiles(files: Uint8Array[]): Promise<Contents> {
   const counts = await Promise.all(files.map(countPages));
-  if (counts.reduce((sum, count) => sum + count, 0) > LIMITS.pagesRead) {
+  if (sumOf(counts, count => count) > LIMITS.pagesRead) {
     throw new UnreadableDocument('too_many_pages');
   }
-  const parts: Part[] = [];
+  const read: FileContents[] = [];
   for (const file of files) {
-    freePixelsOf(parts);
-    parts.push((await formatOf(file)) === 'pdf' ? await readPdf(file) : await readPhoto(file));
+    freePixelsOf(read);
+    read.push((await formatOf(file)) === 'pdf' ? await readPdf(file) : await readPhoto(file));
   }
-  const sheets = parts.flatMap(part => part.sheets);
-  const xml = parts.find(part => part.embeddedXml)?.embeddedXml ?? null;
-  if (!xml && !hasText(sheets)) {
-    throw new UnreadableDocument(parts.some(part => part.isDark) ? 'too_dark' : 'no_text');
+  const pages = read.flatMap(file => file.pages);
+  const xml = read.find(file => file.embeddedXml)?.embeddedXml ?? null;
+  if (!xml && !hasText(pages)) {
+    throw new UnreadableDocument(read.some(file => file.isDark) ? 'too_dark' : 'no_text');
   }
-  return { sheets, embeddedXml: xml };
+  return { pages, embeddedXml: xml };
 }
 
 /** Left to itself, the collector lets the images of several pages pile up. */
@@ -61,35 +61,35 @@ async function countPages(file: Uint8Array): Promise<number> {
   return (await formatOf(file)) === 'pdf' ? withPdf(file, pdf => pageSizes(pdf).length) : 1;
 }
 
-function hasText(sheets: Sheet[]): boolean {
-  const legible = sheets
-    .flatMap(sheet => sheet.lines.flatMap(line => line.words))
+function hasText(pages: ReadPage[]): boolean {
+  const legible = pages
+    .flatMap(page => page.lines.flatMap(line => line.words))
     .filter(word => word.confidence >= LEGIBLE_FROM)
     .flatMap(word => word.text.match(/[\p{L}\d]{2,}/gu) ?? []);
   return legible.join('').length >= FEWEST_CHARACTERS;
 }
 
-function readPdf(file: Uint8Array): Promise<Part> {
+function readPdf(file: Uint8Array): Promise<FileContents> {
   return withPdf(file, async pdf => {
-    const sheets: Sheet[] = [];
+    const pages: ReadPage[] = [];
     for (const index of pageSizes(pdf).keys()) {
-      freePixelsOf(sheets);
-      sheets.push(await withPage(pdf, index, page => readPage(page, index === 0)));
+      freePixelsOf(pages);
+      pages.push(await withPage(pdf, index, page => readPage(page, index === 0)));
     }
-    return { sheets, embeddedXml: embeddedXml(pdf), isDark: false };
+    return { pages, embeddedXml: embeddedXml(pdf), isDark: false };
   });
 }
 
-async function readPhoto(file: Uint8Array): Promise<Part> {
+async function readPhoto(file: Uint8Array): Promise<FileContents> {
   const image = await decodePhoto(file).catch((cause: unknown) => {
     throw cause instanceof UnreadableDocument
       ? cause
       : new UnreadableDocument('damaged', { cause });
   });
   const size = { width: image.width, height: image.height };
-  const sheets: Sheet[] = [{ ...(await readImage(image)), size, source: 'ocr' }];
-  const isDark = !hasText(sheets) && shadeRange(image, GLINT_SHARE).lightest < DARK_BELOW;
-  return { sheets, embeddedXml: null, isDark };
+  const pages: ReadPage[] = [{ ...(await readImage(image)), size, source: 'ocr' }];
+  const isDark = !hasText(pages) && shadeRange(image, GLINT_SHARE).lightest < DARK_BELOW;
+  return { pages, embeddedXml: null, isDark };
 }
 
 async function decodePhoto(file: Uint8Array): Promise<GreyImage> {

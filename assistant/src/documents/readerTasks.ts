@@ -17,8 +17,8 @@ export async function read({
   context: ReadingContext;
 }): Promise<Reading> {
   const proofread = startProofreader(context.business);
-  const { sheets, embeddedXml } = await readFiles(files);
-  const makeDraft = () => interpret({ pages: sheets.map(placeText), embeddedXml }, context);
+  const { pages, embeddedXml } = await readFiles(files);
+  const makeDraft = () => interpret({ pages: pages.map(placeText), embeddedXml }, context);
   const draft = makeDraft();
-  return (await proofread(sheets, draft.fields)) ? makeDraft() : draft;
+  return (await proofread(pages, draft.fields)) ? makeDraft() : draft;
 }

@@ -41,10 +41,10 @@ export async function preparePdf(bytes: Uint8Array): Promise<PreparedFile['pages
 }
 
 export async function renderPdfPage(input: { bytes: Uint8Array; page: number; longSide: number }) {
-  const { pixels, raw } = await withPdf(input.bytes, pdf =>
+  const picture = await withPdf(input.bytes, pdf =>
     withPage(pdf, input.page - 1, page =>
       drawPage(page, input.longSide / Math.max(page.width, page.height)),
     ),
   );
-  return encodeForDisplay(sharp(pixels, { raw }), input.longSide);
+  return encodeForDisplay(picture, input.longSide);
 }

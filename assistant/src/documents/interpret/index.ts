@@ -3,7 +3,7 @@ import type { ReadingContext } from '../reader';
 import type { Transcript } from '../transcript';
 import { findCandidates, type Findings } from './candidates';
 import { readFacturX } from './candidates/facturX';
-import { present, type Choices } from './choice/choice';
+import { fieldsAndEvidenceOf, type Choices } from './choice/choice';
 import { plainTypeOf } from './choice/docType';
 import { withEmbedded } from './choice/embedded';
 import { choosePurchase } from './choice/purchase';
@@ -27,7 +27,7 @@ const addsUp = ({ amountMinor: total, netMinor: net, taxMinor: tax }: Choices) =
 export function interpret(transcript: Transcript, context: ReadingContext): Reading {
   const findings = findCandidates(rowsOf(transcript), context);
   const choices = chooseFields(findings, transcript.embeddedXml);
-  const { fields, evidence } = present(choices);
+  const { fields, evidence } = fieldsAndEvidenceOf(choices);
   const plainType = plainTypeOf(findings, choices) ?? context.docType;
   return {
     fields: { ...EMPTY_DRAFT_FIELDS, ...fields },

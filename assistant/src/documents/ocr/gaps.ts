@@ -1,4 +1,4 @@
-import { middleOf, pitchOf, type Character } from './characters';
+import { midpointOf, pitchOf, type Character } from './characters';
 import type { GreyImage } from './greyImage';
 
 /** The rows this near a strip's edges may hold parts of the lines above and below. */
@@ -11,7 +11,7 @@ const FULL_STROKE_QUANTILE = 0.85;
 export function gapsBefore(characters: Character[], strip: GreyImage): number[] {
   const hasInk = inkedColumns(strip);
   const pitch = pitchOf(characters) * strip.width;
-  const columns = characters.map(character => Math.round(middleOf(character) * strip.width));
+  const columns = characters.map(character => Math.round(midpointOf(character) * strip.width));
   return columns.map((column, index) => {
     let [run, longest] = [0, 0];
     for (const isInked of hasInk.slice(columns[index - 1] ?? column, column)) {

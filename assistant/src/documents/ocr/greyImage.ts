@@ -13,15 +13,16 @@ export async function toGrey(picture: Sharp): Promise<GreyImage> {
   return { pixels, width: info.width, height: info.height };
 }
 
+export const fromGrey = ({ pixels, width, height }: GreyImage) =>
+  sharp(pixels, { raw: { width, height, channels: 1 } });
+
 /** Much quicker than `cutOut` at shrinking a whole page. */
 export async function shrink(image: GreyImage, zoom: number): Promise<GreyImage> {
-  const { pixels, width, height } = image;
   const scaled = (side: number) => Math.max(1, Math.round(side * zoom));
-  const picture = sharp(pixels, { raw: { width, height, channels: 1 } });
   return toGrey(
-    picture
+    fromGrey(image)
       .pipelineColourspace('b-w')
-      .resize(scaled(width), scaled(height), { fit: 'fill', kernel: 'cubic' }),
+      .resize(scaled(image.width), scaled(image.height), { fit: 'fill', kernel: 'cubic' }),
   );
 }
 

@@ -1,7 +1,8 @@
-import { turnBetween, typical, type Band } from '../geometry';
+import { sortBy, sumOf } from '@vanclerk/core';
+import { aspectOf, turnBetween, medianOfBands, type Band } from '../geometry';
 import { axisOf, fitBand, type Blob } from './blobs';
 
-export interface Layout {
+export interface FoundLines {
   /** The axis of most lines. They may yet turn out to be upside down. */
   angle: number;
   bands: Band[];
@@ -16,7 +17,7 @@ const NEIGHBOURS = 3;
 const CORE_INSET = 1.8;
 
 /** Turns the detector's blobs into the bands to read. */
-export function layOut(blobs: Blob[]): Layout {
+export function layOut(blobs: Blob[]): FoundLines {
   const shapes = blobs.map(blob => ({ blob, own: fitBand(blob, axisOf(blob)) }));
   const angle = mainAxis(shapes.map(({ own }) => own));
   const slantOf = (band: Band) => turnBetween(angle, band.angle);
@@ -25,7 +26,7 @@ export function layOut(blobs: Blob[]): Layout {
   const guides = shapes.map(({ own }) => own).filter(isGuide);
 
   const bands = shapes.map(({ blob, own }) => {
-    const slant = isGuide(own) ? slantOf(own) : typical(nearest(guides, own), slantOf);
+    const slant = isGuide(own) ? slantOf(own) : medianOfBands(nearest(guides, own), slantOf);
     return withEdges(fitBand(blob, angle + slant));
   });
   return { angle, bands };
@@ -34,20 +35,20 @@ export function layOut(blobs: Blob[]): Layout {
 function mainAxis(bands: Band[]): number {
   const alongside = ({ angle }: Band) =>
     bands.filter(band => Math.abs(turnBetween(angle, band.angle)) < SAME_DIRECTION);
-  const weigh = (group: Band[]) =>
-    group.reduce((sum, band) => sum + band.length / band.thickness - 1, 0);
+  const weigh = (group: Band[]) => sumOf(group, band => aspectOf(band) - 1);
   let most: Band[] = [];
-  for (const group of bands.map(alongside)) {
+  for (const band of bands) {
+    const group = alongside(band);
     most = weigh(group) > weigh(most) ? group : most;
   }
   const rough = most[0]?.angle ?? 0;
-  return turnBetween(0, rough + typical(most, band => turnBetween(rough, band.angle)));
+  return turnBetween(0, rough + medianOfBands(most, band => turnBetween(rough, band.angle)));
 }
 
 function nearest(bands: Band[], { centre }: Band): Band[] {
   const distance = (band: Band) =>
     (band.centre.x - centre.x) ** 2 + (band.centre.y - centre.y) ** 2;
-  return bands.toSorted((a, b) => distance(a) - distance(b)).slice(0, NEIGHBOURS);
+  return sortBy(bands, distance).slice(0, NEIGHBOURS);
 }
 
 function withEdges(core: Band): Band {

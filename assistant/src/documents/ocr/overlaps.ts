@@ -1,5 +1,5 @@
 import { pointOn } from '../geometry';
-import { middleOf, type Character } from './characters';
+import { midpointOf, type Character } from './characters';
 import type { ReadStrip } from './recognise';
 
 /** Two characters this close, as a share of their lines' thickness, are the same ink. */
@@ -31,6 +31,6 @@ function edgeOf(line: ReadStrip, side: 'start' | 'end') {
     return [];
   }
   const standsApart = line.characters.slice(1).at(side === 'start' ? 0 : -1)?.spaceBefore ?? 1;
-  const place = pointOn(line.band, (middleOf(character) - 0.5) * line.band.length, 0);
+  const place = pointOn(line.band, (midpointOf(character) - 0.5) * line.band.length, 0);
   return { ...place, line, character, claim: character.confidence - standsApart };
 }

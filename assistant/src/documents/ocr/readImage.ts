@@ -1,10 +1,10 @@
-import { sumOf } from '@vanclerk/core';
-import { turnBetween, turnedOver, typical, type Band } from '../geometry';
+import { sortBy, sumOf } from '@vanclerk/core';
+import { median } from '../averages';
+import { aspectOf, turnBetween, turnedOver, medianOfBands, type Band } from '../geometry';
 import type { PageText } from '../placeText';
 import { detectLines } from './detect';
 import type { GreyImage } from './greyImage';
-import type { Layout } from './lineBands';
-import { median } from './median';
+import type { FoundLines } from './lineBands';
 import { withoutOverlaps } from './overlaps';
 import { BEST_PITCH, legibility, meanConfidence, pitchIn, readLine } from './readLine';
 import { readStrip, type ReadStrip } from './recognise';
@@ -25,12 +25,12 @@ const LETTER_SHARE = 0.75;
 
 export async function readImage(image: GreyImage): Promise<PageText> {
   const { angle, bands, stretch } = await rightWayUp(image, await detectLines(image));
-  const usual = { stretch, thickness: typical(bands, band => band.thickness) };
+  const usual = { stretch, thickness: medianOfBands(bands, band => band.thickness) };
   const read = await Promise.all(
     longestFirst(bands).map(band => readLine(image, band, usual).then(fittedToLetters)),
   );
   const lines = withoutOverlaps(read.filter(line => meanConfidence(line) >= NOISE_BELOW));
-  const slant = typical(
+  const slant = medianOfBands(
     lines.map(line => line.band),
     band => turnBetween(angle, band.angle),
   );
@@ -39,7 +39,7 @@ export async function readImage(image: GreyImage): Promise<PageText> {
 
 /** In this order, the threads finish together. */
 function longestFirst(bands: Band[]): Band[] {
-  return bands.toSorted((a, b) => b.length / b.thickness - a.length / a.thickness);
+  return sortBy(bands, aspectOf, 'descending');
 }
 
 function fittedToLetters(line: ReadStrip): ReadStrip {
@@ -50,7 +50,7 @@ function fittedToLetters(line: ReadStrip): ReadStrip {
 }
 
 /** Reads the middle of a few long lines, and if they read poorly, also the other way up. */
-async function rightWayUp(image: GreyImage, layout: Layout) {
+async function rightWayUp(image: GreyImage, layout: FoundLines) {
   const asFound = await tryOut(image, layout);
   if (asFound.isPlain) {
     return asFound;
@@ -62,7 +62,7 @@ async function rightWayUp(image: GreyImage, layout: Layout) {
   return turned.legibility > asFound.legibility ? turned : asFound;
 }
 
-async function tryOut(image: GreyImage, layout: Layout) {
+async function tryOut(image: GreyImage, layout: FoundLines) {
   // They are spread over the longer half, since the very longest are often rules or small print.
   const step = Math.ceil(layout.bands.length / 2 / TRIAL_LINES);
   const samples = await Promise.all(

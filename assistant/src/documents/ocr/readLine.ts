@@ -1,4 +1,6 @@
-import type { Band } from '../geometry';
+import { sumOf } from '@vanclerk/core';
+import { meanOf } from '../averages';
+import { aspectOf, type Band } from '../geometry';
 import { pitchOf } from './characters';
 import type { GreyImage } from './greyImage';
 import { readStrip, type ReadStrip } from './recognise';
@@ -26,7 +28,7 @@ export interface Print {
 
 /** Reads a line, and once more if its letters were cramped or may have been cut off. */
 export async function readLine(image: GreyImage, band: Band, usual: Print): Promise<ReadStrip> {
-  const aspect = band.length / band.thickness;
+  const aspect = aspectOf(band);
   const maySqueeze = aspect >= MAY_SQUEEZE.from && aspect <= MAY_SQUEEZE.to;
   const stretch = maySqueeze ? usual.stretch : Math.max(1, usual.stretch);
   const first = await readStrip(image, band, stretch);
@@ -60,10 +62,10 @@ export function pitchIn({ characters, strip }: ReadStrip): number | undefined {
 }
 
 export function meanConfidence({ characters }: ReadStrip): number {
-  return characters.reduce((sum, { confidence }) => sum + confidence, 0) / (characters.length || 1);
+  return meanOf(characters, ({ confidence }) => confidence);
 }
 
 /** About how many characters were read for sure. */
 export function legibility({ characters }: ReadStrip): number {
-  return characters.reduce((sum, { confidence }) => sum + confidence ** 4, 0);
+  return sumOf(characters, ({ confidence }) => confidence ** 4);
 }

@@ -1,7 +1,7 @@
-import type { Span, TextLine } from '../placeText';
-import { middleOf, pitchOf, type Character } from './characters';
+import { median } from '../averages';
+import type { LinePart, TextLine } from '../placeText';
+import { midpointOf, pitchOf, type Character } from './characters';
 import { gapsBefore } from './gaps';
-import { median } from './median';
 import type { ReadStrip } from './recognise';
 
 const SURE_SPACE = 0.6;
@@ -39,14 +39,14 @@ export function withWords(lines: ReadStrip[]): TextLine[] {
   }));
 }
 
-function toWords(characters: Character[], gaps: number[]): Span[] {
+function toWords(characters: Character[], gaps: number[]): LinePart[] {
   // The model marks the middle of a character, not its edges.
   const reach = pitchOf(characters) / 2;
-  const words: Span[] = [];
+  const words: LinePart[] = [];
   characters.forEach((character, index) => {
     const { text, confidence } = character;
-    const start = Math.max(0, middleOf(character) - reach);
-    const end = Math.min(1, middleOf(character) + reach);
+    const start = Math.max(0, midpointOf(character) - reach);
+    const end = Math.min(1, midpointOf(character) + reach);
     const word = words.at(-1);
     if (!word || startsWord(character, gaps[index] ?? 0, word)) {
       words.push({ text, confidence, start: Math.max(start, word?.end ?? 0), end });
@@ -59,7 +59,7 @@ function toWords(characters: Character[], gaps: number[]): Span[] {
   return words;
 }
 
-function startsWord({ text, spaceBefore }: Character, gap: number, before: Span): boolean {
+function startsWord({ text, spaceBefore }: Character, gap: number, before: LinePart): boolean {
   if (/\d[.,]\d?$/.test(before.text + text) && spaceBefore < SPACE_AT_POINT_FROM) {
     return false;
   }

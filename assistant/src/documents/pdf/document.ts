@@ -1,4 +1,5 @@
 import type { PageSize } from '@vanclerk/core';
+import sharp, { type Sharp } from 'sharp';
 import { UnreadableDocument } from '../reader';
 import { heap, pdfium, readFloats, withMemory } from './pdfium';
 
@@ -73,8 +74,8 @@ export function pageSizes(pdf: number): PageSize[] {
   return Array.from({ length: pdfium.FPDF_GetPageCount(pdf) }, (_, index) => pageSize(pdf, index));
 }
 
-/** The page as displayed, at `scale` pixels a point, in the form that sharp takes. */
-export function drawPage(page: PdfPage, scale: number) {
+/** The page as displayed, at `scale` pixels a point. */
+export function drawPage(page: PdfPage, scale: number): Sharp {
   const width = Math.max(1, Math.round(page.width * scale));
   const height = Math.max(1, Math.round(page.height * scale));
   const size = width * height * 4;
@@ -92,5 +93,5 @@ export function drawPage(page: PdfPage, scale: number) {
     pdfium.FPDFBitmap_Destroy(bitmap);
     return heap.HEAPU8.slice(pointer, pointer + size);
   });
-  return { pixels, raw: { width, height, channels: 4 as const } };
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
 }

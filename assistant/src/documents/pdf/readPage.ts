@@ -1,8 +1,7 @@
-import sharp from 'sharp';
 import { boundsOf, cornersOf, QUARTER_TURN, type Band } from '../geometry';
 import { toGrey, type GreyImage } from '../ocr/greyImage';
 import { readImage } from '../ocr/readImage';
-import type { Sheet, TextLine } from '../placeText';
+import type { ReadPage, TextLine } from '../placeText';
 import { drawPage, type PdfPage } from './document';
 import { visibleGlyphs } from './glyphs';
 import { textLines } from './textLines';
@@ -16,7 +15,7 @@ const ERASER_MARGIN = 0.3;
 const LOGO_CONFIDENCE = 0.6;
 
 /** A page's own text, and what can be read in the rest of it: a scan, or the vendor's logo. */
-export async function readPage(page: PdfPage, isFirst: boolean): Promise<Sheet> {
+export async function readPage(page: PdfPage, isFirst: boolean): Promise<ReadPage> {
   const isText = visibleGlyphs(page, 1).length >= TEXT_PAGE_GLYPHS;
   const scale = Math.sqrt((isText ? ARTWORK_PIXELS : SCAN_PIXELS) / (page.width * page.height));
   const size = { width: page.width * scale, height: page.height * scale };
@@ -25,8 +24,7 @@ export async function readPage(page: PdfPage, isFirst: boolean): Promise<Sheet> 
     return { ...own, size, source: 'pdf' };
   }
 
-  const { pixels, raw } = drawPage(page, scale);
-  const image = await toGrey(sharp(pixels, { raw }));
+  const image = await toGrey(drawPage(page, scale));
   own.lines.forEach(({ band }) => erase(image, band));
   const drawn = await readImage(image);
   if (drawn.lines.length > own.lines.length) {

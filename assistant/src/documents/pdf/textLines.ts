@@ -1,5 +1,5 @@
-import { boundsOf, rotate, typical } from '../geometry';
-import type { PageText, Span, TextLine } from '../placeText';
+import { boundsOf, rotate, medianOfBands } from '../geometry';
+import type { PageText, LinePart, TextLine } from '../placeText';
 import type { Glyph } from './glyphs';
 
 // As shares of the font's size.
@@ -17,7 +17,7 @@ type Run = [Glyph, ...Glyph[]];
 export function textLines(glyphs: Glyph[]): PageText {
   const lines = split(glyphs, startsLine).map(toLine);
   return {
-    angle: typical(
+    angle: medianOfBands(
       lines.map(line => line.band),
       band => band.angle,
     ),
@@ -72,7 +72,7 @@ function toLine(run: Run): TextLine {
   const middle = rotate(origin, -angle).y - MIDDLE_ABOVE_BASELINE * size;
   const centre = rotate({ x: (left + right) / 2, y: middle }, angle);
 
-  const toWord = (glyphs: Run): Span => ({
+  const toWord = (glyphs: Run): LinePart => ({
     text: glyphs
       .map(glyph => glyph.text)
       .join('')

@@ -1,5 +1,5 @@
 import { fold } from '@vanclerk/core';
-import type { Span } from '../placeText';
+import type { LinePart } from '../placeText';
 import { align } from './align';
 import type { SecondWord } from './tesseract';
 
@@ -13,7 +13,7 @@ export interface Place {
 
 /** A word of the first reading, beside what Tesseract saw there. */
 export interface Comparison {
-  word: Span;
+  word: LinePart;
   places: Place[];
   partner: SecondWord | undefined;
   /** A word that follows, and that only Tesseract saw. */
@@ -44,7 +44,11 @@ export function isAlike(ours: string, theirs: string): boolean {
   );
 }
 
-export function compare(words: Span[], characters: Span[], second: SecondWord[]): Comparison[] {
+export function compare(
+  words: LinePart[],
+  characters: LinePart[],
+  second: SecondWord[],
+): Comparison[] {
   const pairs = align(lettersOf(words), lettersOf(second), isAlike);
 
   return words.map(word => {

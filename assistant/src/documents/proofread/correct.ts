@@ -1,4 +1,4 @@
-import type { Span } from '../placeText';
+import type { LinePart } from '../placeText';
 import { compare, isAlike, type Comparison, type Place } from './compare';
 import type { SecondWord } from './tesseract';
 
@@ -17,7 +17,11 @@ const SPELLED_WORD = /^\p{L}{3,}\P{N}?$/u;
  * Improves a line's words with Tesseract's reading of it. Tesseract knows accents, currency signs
  * and spelling, but misreads far more digits, so it never gets to change one into another.
  */
-export function correct(words: Span[], characters: Span[], second: SecondWord[]): Span[] {
+export function correct(
+  words: LinePart[],
+  characters: LinePart[],
+  second: SecondWord[],
+): LinePart[] {
   return compare(words, characters, second).flatMap(comparison => {
     const { word, extra } = comparison;
     const sign = extra && isSign(extra) ? extra.text : '';

@@ -1,5 +1,5 @@
 import { fold, languageOf, type DraftFields, type Language } from '@vanclerk/core';
-import type { Sheet, TextLine } from '../placeText';
+import type { ReadPage, TextLine } from '../placeText';
 import type { ReadingContext } from '../reader';
 import { correct, SURE_FROM } from './correct';
 import { tesseractFor } from './tesseract';
@@ -21,9 +21,9 @@ export function startProofreader(business: Business) {
   const language = paperLanguage(business);
   const readAgain = tesseractFor(language);
 
-  /** Corrects the sheets' words in place, and tells whether any changed. */
-  return async (sheets: Sheet[], draft: DraftFields): Promise<boolean> => {
-    const lines = sheets.flatMap(sheet => sheet.lines).filter(isFromPixels);
+  /** Corrects the pages' words in place, and tells whether any changed. */
+  return async (pages: ReadPage[], draft: DraftFields): Promise<boolean> => {
+    const lines = pages.flatMap(page => page.lines).filter(isFromPixels);
     let hasChanged = false;
     for (const line of worthReadingAgain(lines, draft, language, business).slice(0, MOST_LINES)) {
       const before = textOf(line);

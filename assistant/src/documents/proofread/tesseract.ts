@@ -1,9 +1,8 @@
 import { createRequire } from 'node:module';
 import { dirname } from 'node:path';
 import type { Language } from '@vanclerk/core';
-import sharp from 'sharp';
 import Tesseract from 'tesseract.js';
-import { shadeRange, type GreyImage } from '../ocr/greyImage';
+import { fromGrey, shadeRange, type GreyImage } from '../ocr/greyImage';
 
 export interface SecondWord {
   text: string;
@@ -28,10 +27,7 @@ export function tesseractFor(language: Language): (strip: GreyImage) => Promise<
   }
   const { worker } = loaded;
   return async strip => {
-    const { pixels, width, height } = darkOnLight(strip);
-    const picture = sharp(pixels, { raw: { width, height, channels: 1 } })
-      .extend(MARGIN)
-      .toColourspace('b-w');
+    const picture = fromGrey(darkOnLight(strip)).extend(MARGIN).toColourspace('b-w');
     const png = await picture.png({ compressionLevel: 0 }).toBuffer();
     const { data } = await (await worker).recognize(png, {}, { text: false, blocks: true });
     return (data.blocks ?? [])

@@ -1,6 +1,6 @@
 import { cellOf, gapBetween } from '../layout/neighbours';
 import { BULLET, sentencesOf, type Paragraph } from '../layout/paragraphs';
-import { spanOf, typeSizeOf, type Row, type Span } from '../layout/span';
+import { isAmong, spanOf, typeSizeOf, type Row, type Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import { findReferenceLabels } from '../words/references';
 import { countWords, coverageOf } from '../words/spelling';
@@ -8,7 +8,7 @@ import { findLetterWords, greetingIn } from '../words/workOrders';
 import type { Findings } from '.';
 import { addressesIn, hasPostcode, isAddress } from './addresses';
 import type { Entry } from './form';
-import { isAmong, isProse, linesOf, type Sheet } from './sheet';
+import { isProse, linesOf, type Sheet } from './sheet';
 
 const LETTERHEAD_ROWS = 3;
 

@@ -1,7 +1,7 @@
 import { isCalendarDate, type CalendarDate } from '@vanclerk/core';
-import { overlap, spanOf, spanOfMatch, type Row, type Span } from '../layout/span';
+import { isAmong, spanOf, spanOfMatch, type Row, type Span } from '../layout/span';
 import { findMonths } from '../words/calendar';
-import { withDigitsMended } from '../words/spelling';
+import { withDigitsMended } from '../words/misreads';
 
 export type DateOrder = 'dayFirst' | 'monthFirst' | 'yearFirst';
 
@@ -115,7 +115,7 @@ export function findDates(rows: Row[], today: CalendarDate): PrintedDate[] {
   return rows
     .filter(row => /\d/.test(row.text))
     .flatMap(row => {
-      const text = row.isScanned ? withDigitsMended(row.text) : row.text;
+      const text = withDigitsMended(row);
       return [
         ...namedDates(row, year),
         ...numericDates(row, text),
@@ -123,7 +123,7 @@ export function findDates(rows: Row[], today: CalendarDate): PrintedDate[] {
       ]
         .filter(date => Object.values(date.meanings).some(Boolean))
         .sort((a, b) => Number(b.hasYear) - Number(a.hasYear))
-        .filter((date, index, all) => !all.slice(0, index).some(other => overlap(date, other)))
+        .filter((date, index, all) => !isAmong([date], all.slice(0, index)))
         .sort((a, b) => a.start - b.start);
     });
 }

@@ -1,8 +1,8 @@
-import { after, below, gapBetween } from '../layout/neighbours';
+import { after, below, cellsAround, gapBetween } from '../layout/neighbours';
 import { partOf, sharedWidth, trimmed, type Row, type Span } from '../layout/span';
 import { countDigits, countWords } from '../words/spelling';
 import { greetingIn, type FormLabel } from '../words/workOrders';
-import { cellsAround, findPrompts, type Prompt } from './prompts';
+import { findPrompts, type Prompt } from './prompts';
 
 /** A label on a form, with the lines that were filled in for it. */
 export interface Entry extends Prompt {
@@ -48,7 +48,7 @@ function firstLineOf(prompt: Prompt, cell: Span, prompts: Prompts): Span | undef
 }
 
 /** A value goes on downwards until a blank, a greeting, or the row of another label. */
-function linesOf(prompt: Prompt, cell: Span, prompts: Prompts): Span[] {
+function answerTo(prompt: Prompt, cell: Span, prompts: Prompts): Span[] {
   const lines: Span[] = [];
   let line = firstLineOf(prompt, cell, prompts);
   const isBeside = line?.row === cell.row && line.start > cell.end;
@@ -84,6 +84,6 @@ function inSection(entry: Entry, earlier: Entry[]): Entry {
 export function findEntries(rows: Row[]): Entry[] {
   const prompts = findPrompts(rows);
   return [...prompts]
-    .map(([cell, prompt]) => ({ ...prompt, lines: linesOf(prompt, cell, prompts) }))
+    .map(([cell, prompt]) => ({ ...prompt, lines: answerTo(prompt, cell, prompts) }))
     .map((entry, index, all) => inSection(entry, all.slice(0, index)));
 }

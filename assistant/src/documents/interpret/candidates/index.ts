@@ -1,7 +1,8 @@
+import { median } from '../../averages';
 import type { ReadingContext } from '../../reader';
-import { heightOf, type Row } from '../layout/span';
+import { heightOf, type Row, type Span } from '../layout/span';
 import { ORIGINS } from '../words/countries';
-import { findAmounts, withRole, type Amount } from './amounts';
+import { byRow, findAmounts, withRole, type Amount } from './amounts';
 import { findBrands } from './brands';
 import { findDates, type PrintedDate } from './dates';
 import { findItems, type Item } from './items';
@@ -16,6 +17,7 @@ import { findTitles, type Title } from './titles';
 export interface Findings {
   context: ReadingContext;
   rows: Row[];
+  cells: Span[];
   text: string;
   /** The height of its ordinary type. */
   usualHeight: number;
@@ -26,9 +28,11 @@ export interface Findings {
   dates: PrintedDate[];
   references: Reference[];
   amounts: Amount[];
+  amountRows: Map<Row, Amount[]>;
   taxLines: TaxLine[];
   tableHeading: TableHeading | undefined;
   items: Item[];
+  itemRows: Set<Row>;
 }
 
 /** A document names its issuer and number within this many rows of its start or its end. */
@@ -42,8 +46,7 @@ function originOf(text: string, business: ReadingContext['business']) {
 
 export function findCandidates(rows: Row[], context: ReadingContext): Findings {
   const text = rows.map(row => row.text).join('\n');
-  const heights = rows.flatMap(row => row.words).map(word => heightOf(word.rect));
-  const usualHeight = heights.sort((a, b) => a - b)[heights.length >> 1] ?? 0;
+  const usualHeight = median(rows.flatMap(row => row.words).map(word => heightOf(word.rect))) ?? 0;
   const outerRows = rows.filter(({ index }) => Math.min(index, rows.length - index) < OUTER_ROWS);
   const dates = findDates(rows, context.today);
   const amounts = findAmounts(
@@ -65,6 +68,7 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
   return {
     context,
     rows,
+    cells: rows.flatMap(row => row.cells),
     text,
     usualHeight,
     origin: originOf(text, context.business),
@@ -73,9 +77,11 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
     dates,
     references: findReferences(outerRows, dates),
     amounts,
+    amountRows: byRow(amounts),
     // Each item's own tax counts only where nothing sums it up.
     taxLines: summaryTaxes.length > 0 ? summaryTaxes : taxLines,
     tableHeading,
     items,
+    itemRows,
   };
 }

@@ -3,8 +3,8 @@ import type { Row } from '../layout/span';
 import { USUAL_TAX_PERCENTS } from '../words/countries';
 import { countLetters } from '../words/spelling';
 import { byRow, signed, withRole, type Amount } from './amounts';
-import { explain, numeralsOf, type Pricing } from './quantities';
-import { captionOf, isWorded, type Role } from './roles';
+import { pricingOf, numeralsOf, type Pricing } from './quantities';
+import { captionOf, isWorded, type Role } from './captions';
 import type { TableHeading } from './table';
 import { isTaxOn, type TaxLine } from './taxRates';
 
@@ -41,7 +41,7 @@ function pricedItemIn(inRow: Amount[], heading?: TableHeading): Item | undefined
     .reverse()
     .map(total => ({
       total,
-      pricing: explain(total.value, numeralsOf(total.row, total.start), heading?.columns.qty),
+      pricing: pricingOf(total.value, numeralsOf(total.row, total.start), heading?.columns.qty),
     }));
   const proven = earlier.filter(({ pricing }) => pricing?.qtyAt && pricing.price.decimals > 1);
   const taxed = proven.find(({ total }) =>
@@ -58,7 +58,7 @@ function pricedItemIn(inRow: Amount[], heading?: TableHeading): Item | undefined
 
 const workingFor = ({ row, value }: Amount) =>
   [row.next, row.previous]
-    .map(near => (near && isWorking(near) ? explain(value, numeralsOf(near)) : undefined))
+    .map(near => (near && isWorking(near) ? pricingOf(value, numeralsOf(near)) : undefined))
     .find(pricing => pricing?.qtyAt);
 
 /** Sums side by side, each under its heading. */

@@ -1,11 +1,11 @@
 import { below, cellOf } from '../layout/neighbours';
 import { excerptOf, type Paragraph } from '../layout/paragraphs';
-import type { Span } from '../layout/span';
+import { isAmong, type Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import { findAddressWords } from '../words/parties';
 import { countDigits, countLetters, countWords } from '../words/spelling';
 import { addressesIn, EMAIL, hasPostcode, isAddress, namesStreet } from './addresses';
-import { entriesOf, isAmong, isProse, type Sheet } from './sheet';
+import { entriesOf, isProse, type Sheet } from './sheet';
 
 /** An address on a work order. */
 export interface PrintedAddress extends Paragraph {

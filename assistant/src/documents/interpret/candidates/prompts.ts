@@ -1,4 +1,4 @@
-import { above } from '../layout/neighbours';
+import { above, cellsAround } from '../layout/neighbours';
 import { partOf, type Row, type Span } from '../layout/span';
 import { findDateLabels } from '../words/calendar';
 import { findColumns } from '../words/columns';
@@ -105,11 +105,6 @@ function promptIn(cell: Span): Prompt | undefined {
   const kind = otherKindOf(opening);
   return knownPrompt(opening) ?? (kind && { kind, label: partOf(cell, 0, text.length) });
 }
-
-export const cellsAround = (cell: Span) => {
-  const index = cell.row.cells.indexOf(cell);
-  return { left: cell.row.cells[index - 1], right: cell.row.cells[index + 1] };
-};
 
 /** The cells that start with a label. */
 export function findPrompts(rows: Row[]): Map<Span, Prompt> {

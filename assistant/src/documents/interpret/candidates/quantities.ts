@@ -4,7 +4,7 @@ import { after, before, cellOf } from '../layout/neighbours';
 import { sharedWidth, spanOfMatch, type Row, type Span } from '../layout/span';
 import { weigh } from '../weigh';
 import { findUnits } from '../words/columns';
-import { withDigitsMended } from '../words/spelling';
+import { withDigitsMended } from '../words/misreads';
 
 export interface Numeral extends Span {
   value: number;
@@ -29,7 +29,7 @@ const MOST_NUMERALS = 8;
 const PRICE_UNITS = [1, 100, 1000, 10];
 
 export function numeralsOf(row: Row, end = row.text.length): Numeral[] {
-  const text = (row.isScanned ? withDigitsMended(row.text) : row.text).slice(0, end);
+  const text = withDigitsMended(row).slice(0, end);
   const matches = [...text.matchAll(NUMERAL)];
   // A long description is full of sizes; the figures stand at the row's ends.
   matches.splice(2, Math.max(0, matches.length - MOST_NUMERALS));
@@ -98,7 +98,11 @@ const PRICING = {
 };
 
 /** Finds the quantity and price, less any discount, that multiply to a total in hundredths. */
-export function explain(total: number, numerals: Numeral[], qtyColumn?: Rect): Pricing | undefined {
+export function pricingOf(
+  total: number,
+  numerals: Numeral[],
+  qtyColumn?: Rect,
+): Pricing | undefined {
   const found: Pricing[] = [];
   const factors = numerals.filter(
     ({ value, row, end }) => value > 0 && total > 0 && !/^ ?%/.test(row.text.slice(end)),

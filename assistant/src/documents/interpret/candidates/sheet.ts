@@ -1,6 +1,6 @@
 import { blockUnder, rowsNear } from '../layout/neighbours';
 import { paragraphsOf, type Paragraph } from '../layout/paragraphs';
-import { overlap, type Span } from '../layout/span';
+import { isAmong, type Span } from '../layout/span';
 import { countWords } from '../words/spelling';
 import { greetingIn, type FormLabel } from '../words/workOrders';
 import type { Findings } from '.';
@@ -20,9 +20,6 @@ export interface Sheet {
 
 /** Whatever comes after this many rows is terms and annexes. */
 const ROWS_READ = 150;
-
-export const isAmong = (spans: Span[], others: Span[]) =>
-  spans.some(span => others.some(other => overlap(span, other)));
 
 export const entriesOf = (sheet: Sheet, ...kinds: FormLabel[]) =>
   sheet.entries.filter(entry => kinds.includes(entry.kind) && entry.lines.length > 0);

@@ -1,7 +1,7 @@
 import type { Rect } from '../../transcript';
 import { partOf, type Row } from '../layout/span';
 import { findColumns, type Column } from '../words/columns';
-import { CURRENCY_MARKS } from '../words/countries';
+import { hasCurrency } from '../words/currencies';
 import { coverageOf } from '../words/spelling';
 
 /** The row that heads the line items, and where its known columns stand. */
@@ -24,7 +24,7 @@ export function tableHeadingIn(row: Row): TableHeading | undefined {
   const isPriced =
     'price' in columns ||
     'total' in columns ||
-    row.text.search(CURRENCY_MARKS) >= 0 ||
+    hasCurrency(row.text) ||
     ('qty' in columns && row.cells.length > 3);
   return telling.length >= 2 &&
     isPriced &&

@@ -15,7 +15,7 @@ const MOST_LINES = 7;
 
 /** A tax on a row of its own: so captioned, or the printed rate's share of a sum near it. */
 function standingAlone(tax: Amount, near: Amount[]): TaxLine[] {
-  const caption = tax.isHeading ? `${above(tax)?.text} ${tax.row.text}` : tax.row.text;
+  const caption = tax.isHeading ? `${above(tax)?.text ?? ''} ${tax.row.text}` : tax.row.text;
   const percent =
     percentsIn(tax.row.text.slice(0, tax.start)).at(-1) ?? percentsIn(caption)[0] ?? null;
   const values = near.map(amount => amount.value);

@@ -1,3 +1,4 @@
+import { firstPageCells } from '../layout/rows';
 import type { Row, Span } from '../layout/span';
 import { findReferenceLabels } from '../words/references';
 import { coverageOf } from '../words/spelling';
@@ -10,18 +11,15 @@ export interface Title extends Span {
 }
 
 export function findTitles(rows: Row[]): Title[] {
-  return rows
-    .filter(row => row.page === rows[0]?.page)
-    .flatMap(row => row.cells)
-    .flatMap(cell => {
-      const words = cell.text.replace(/\S*\d.*/, '');
-      const terms = findReferenceLabels(words);
-      const named = terms
-        .filter(term => term.end - term.start > (term.isExact ? 3 : 7))
-        .map(term => term.kind);
-      // "Invoice / credit note" is a form that serves for both.
-      const kinds = TITLE_KINDS.filter(title => named.includes(title));
-      const kind = words.includes('/') ? kinds[0] : kinds.at(-1);
-      return kind && coverageOf(words, terms) >= 0.5 ? [{ ...cell, kind }] : [];
-    });
+  return firstPageCells(rows).flatMap(cell => {
+    const words = cell.text.replace(/\S*\d.*/, '');
+    const terms = findReferenceLabels(words);
+    const named = terms
+      .filter(term => term.end - term.start > (term.isExact ? 3 : 7))
+      .map(term => term.kind);
+    // "Invoice / credit note" is a form that serves for both.
+    const kinds = TITLE_KINDS.filter(title => named.includes(title));
+    const kind = words.includes('/') ? kinds[0] : kinds.at(-1);
+    return kind && coverageOf(words, terms) >= 0.5 ? [{ ...cell, kind }] : [];
+  });
 }

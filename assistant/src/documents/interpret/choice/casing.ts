@@ -1,7 +1,6 @@
-import type { Span } from '../layout/span';
 import { CHAIN_CATEGORIES } from '../words/chains';
 import { findAddressWords, findHeadingWords, LEGAL_FORMS, PARTICLES } from '../words/parties';
-import { isShouted, withLettersMended } from '../words/spelling';
+import { isShouted } from '../words/spelling';
 
 const listed = (lists: Record<string, string>) =>
   new Map(
@@ -50,7 +49,3 @@ export const asSentence = (text: string) =>
     ? text.replace(/(?<!\S)[^\s\d]+(?!\S)/g, word => word.toLowerCase())
     : text
   ).replace(/^\p{Ll}/u, first => first.toUpperCase());
-
-/** Only what came from a picture can have been misread. */
-export const mended = (text: string, spans: Span[]) =>
-  spans.some(span => span.row.isScanned) ? withLettersMended(text) : text;

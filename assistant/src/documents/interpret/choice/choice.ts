@@ -24,7 +24,8 @@ export interface Bar {
 
 export const MOST_ALTERNATIVES = 3;
 const NARROW_LEAD = 0.5;
-const LEGIBLE = 0.5;
+/** How sure the characters must be. A word survives a wrong one better than an amount does. */
+export const LEGIBLE = { text: 0.5, amount: 0.85 };
 
 export const plainly = <Value>(value: Value, spans: Span[] = []): Choice<Value> => ({
   value,
@@ -47,7 +48,7 @@ export function choose<Value>(candidates: Candidate<Value>[], bar: Bar): Choice<
       doubt: firstDoubt({
         several_candidates: others.some(other => best.score - other.score < NARROW_LEAD),
         unconfirmed: best.score < bar.sure,
-        hard_to_read: confidenceOf(best.spans) < LEGIBLE,
+        hard_to_read: confidenceOf(best.spans) < LEGIBLE.text,
       }),
       alternatives: others.slice(0, MOST_ALTERNATIVES),
     }
@@ -64,7 +65,10 @@ const evidenceFor = ({ spans, doubt, alternatives }: Choice<unknown>): FieldEvid
   ),
 });
 
-export function present(choices: Choices): { fields: Partial<DraftFields>; evidence: Evidence } {
+export function fieldsAndEvidenceOf(choices: Choices): {
+  fields: Partial<DraftFields>;
+  evidence: Evidence;
+} {
   const made = Object.entries<Choice<unknown> | undefined>(choices).flatMap(([field, choice]) =>
     choice ? [{ field, choice }] : [],
   );

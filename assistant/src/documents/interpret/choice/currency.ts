@@ -3,7 +3,7 @@ import type { Findings } from '../candidates';
 import { withRole } from '../candidates/amounts';
 import { ranked } from '../weigh';
 import { spanOfMatch } from '../layout/span';
-import { CURRENCY_MARKS, CURRENCY_SIGNS, DOLLARS } from '../words/countries';
+import { CURRENCY_MARKS, CURRENCY_SIGNS, DOLLARS } from '../words/currencies';
 import { plainly, type Choice } from './choice';
 
 /** OCR confuses "$", "£" and "€" with each other and with letters, so one sign proves little. */

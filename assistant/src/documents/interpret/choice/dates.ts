@@ -1,6 +1,7 @@
 import { addDays, isCalendarDate, type CalendarDate } from '@vanclerk/core';
 import type { Findings } from '../candidates';
-import { weighIssueDates, type Day, type DayCandidate } from '../evidence/dates';
+import type { Day, DayCandidate } from '../evidence/days';
+import { weighIssueDates } from '../evidence/issueDate';
 import { cellOf } from '../layout/neighbours';
 import { findTermsWords } from '../words/calendar';
 import { hasKind } from '../words/lexicon';

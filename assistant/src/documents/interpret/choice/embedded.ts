@@ -35,9 +35,8 @@ export function withEmbedded(
   stated: Partial<DraftFields>,
   findings: Findings,
 ): Choices {
-  const { rows, amounts, dates, context } = findings;
+  const { cells, amounts, dates, context } = findings;
   const currency = stated.currency ?? context.business.currency;
-  const cells = rows.flatMap(row => row.cells);
   const asText = (text: string) =>
     cells.find(cell => lettersAndDigits(cell.text).includes(lettersAndDigits(text)));
   const asAmount = (minor: number) =>

@@ -7,9 +7,9 @@ import { tableHeadingIn, type TableHeading } from '../candidates/table';
 import { cellOf, gapBetween, rowsNear } from '../layout/neighbours';
 import { overlap, sharedWidth, spanOf, type Row, type Span } from '../layout/span';
 import { findUnits } from '../words/columns';
-import { CURRENCY_MARKS } from '../words/countries';
+import { CURRENCY_MARKS } from '../words/currencies';
+import { withLettersMended } from '../words/misreads';
 import { clipped, countDigits, countLetters, coverageOf } from '../words/spelling';
-import { mended } from './casing';
 import { plainly, type Choice } from './choice';
 import { minorUnits } from './currency';
 
@@ -78,13 +78,12 @@ function ownWords(item: Item, qtyAt: Span | undefined, columns: Columns): Span[]
 }
 
 /** The rows without figures that belong to each item: those under it, or on many tills the one above. */
-function extraRowsOf({ items, amounts, tableHeading, context }: Findings): Row[][] {
-  const figureRows = new Set(amounts.map(amount => amount.row));
+function extraRowsOf({ items, amountRows, tableHeading, context }: Findings): Row[][] {
   const runFrom = (row: Row, direction: 'previous' | 'next', count: number) => {
     const near = rowsNear(row, direction, count);
     const end = near.findIndex(
       (other, index) =>
-        figureRows.has(other) ||
+        amountRows.has(other) ||
         tableHeadingIn(other) ||
         gapBetween(spanOf(near[index - 1] ?? row), spanOf(other)) > 0.9,
     );
@@ -141,7 +140,7 @@ export function chooseLines(
       words.filter(word => !skuWords.includes(word)),
       LIMITS.descriptionLength,
     );
-    const description = countLetters(named) > 1 ? mended(named, words) : sku;
+    const description = countLetters(named) > 1 ? withLettersMended(named, words) : sku;
     const qty = Math.min(LIMITS.quantity, Number(printedQty.toFixed(3))) || 1;
     const totalMinor =
       minorUnits(item.total.value, currency) * (signed(item.total) < 0 === sum < 0 ? 1 : -1);

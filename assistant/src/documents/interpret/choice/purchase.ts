@@ -1,11 +1,11 @@
 import type { Findings } from '../candidates';
-import { settleDays } from '../evidence/dates';
+import { settleDays } from '../evidence/days';
 import { weighIssuers } from '../evidence/issuer';
 import { chooseCategory } from './category';
 import type { Choices } from './choice';
 import { chooseCurrency } from './currency';
 import { chooseDueDate, chooseIssueDate } from './dates';
-import { chooseName } from './issuer';
+import { chooseName } from './name';
 import { chooseLines } from './lines';
 import { chooseMoney } from './money';
 import { chooseNumber, chooseOrderReference } from './references';

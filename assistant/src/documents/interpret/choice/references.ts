@@ -2,7 +2,8 @@ import { LIMITS } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { JOB_NUMBER, weighNumbers } from '../evidence/references';
 import { after, below } from '../layout/neighbours';
-import { overlap, partOf, spanOfMatch, trimmed, type Span } from '../layout/span';
+import { firstPageCells } from '../layout/rows';
+import { isAmong, partOf, spanOfMatch, trimmed, type Span } from '../layout/span';
 import { findDateLabels } from '../words/calendar';
 import { findReferenceLabels } from '../words/references';
 import { clipped, countLetters, coverageOf } from '../words/spelling';
@@ -54,17 +55,11 @@ export function chooseOrderReference({
   if (job) {
     return plainly(clipped(job.text.replaceAll(' ', ''), LIMITS.nameLength), [job]);
   }
-  const reference = rows
-    .filter(row => row.page === rows[0]?.page)
-    .flatMap(row => row.cells)
+  const reference = firstPageCells(rows)
     .flatMap(cell => orderReferenceIn(cell) ?? [])
     .map(value =>
       trimmed(partOf(value, 0, /[)·|]| (?:vom|du|del|dated) \d/.exec(value.text)?.index)),
     )
-    .find(
-      value =>
-        /[\p{L}\d]{2}/u.test(value.text) &&
-        ![...dates, ...amounts].some(other => overlap(other, value)),
-    );
+    .find(value => /[\p{L}\d]{2}/u.test(value.text) && !isAmong([value], [...dates, ...amounts]));
   return reference && plainly(clipped(reference.text, LIMITS.nameLength), [reference]);
 }

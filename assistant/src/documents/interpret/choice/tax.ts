@@ -6,10 +6,15 @@ import { isOneDigitOff } from '../evidence/totalSigns';
 import { confidenceOf } from '../layout/span';
 import { findAmountLabels } from '../words/amountLabels';
 import { hasKind } from '../words/lexicon';
-import { firstDoubt, MOST_ALTERNATIVES, plainly, type Choices, type Option } from './choice';
+import {
+  firstDoubt,
+  LEGIBLE,
+  MOST_ALTERNATIVES,
+  plainly,
+  type Choices,
+  type Option,
+} from './choice';
 import { minorUnits } from './currency';
-
-const LEGIBLE = 0.85;
 
 /** Where the tax's caption or figure is lost or misread, the subtotal and the total give it. */
 function impliedTax({ value, taxes }: TotalCandidate, { amounts }: Findings) {
@@ -68,7 +73,7 @@ export function chooseTax(total: TotalCandidate, findings: Findings, currency: s
           ? null
           : firstDoubt({
               several_candidates: others.length > 0,
-              hard_to_read: confidenceOf(tax.spans) < LEGIBLE,
+              hard_to_read: confidenceOf(tax.spans) < LEGIBLE.amount,
             }),
       alternatives: tax.addsUp ? [] : others.slice(0, MOST_ALTERNATIVES).map(optionOf),
     },

@@ -4,10 +4,9 @@ import { withRole } from '../candidates/amounts';
 import type { Workings } from '../evidence/arithmetic';
 import { proofsOf, witnessesOf, type TotalCandidate } from '../evidence/total';
 import { confidenceOf } from '../layout/span';
-import { firstDoubt } from './choice';
+import { firstDoubt, LEGIBLE } from './choice';
 
 const CLEAR_LEAD = 2;
-const LEGIBLE = 0.85;
 /** In hundredths: what rounding to a coin can explain. */
 const SLACK = 5;
 
@@ -46,7 +45,8 @@ export function doubtOfTotal(
     payment_disagrees:
       !isWellAttested && isNoneOf([...workings.cashLessChange, ...printedAs('card')]),
     several_candidates: rivals.some(rival => total.score - rival.score < CLEAR_LEAD),
-    hard_to_read: isAlone && (confidenceOf(printings) < LEGIBLE || printings[0]?.isGuess !== false),
+    hard_to_read:
+      isAlone && (confidenceOf(printings) < LEGIBLE.amount || printings[0]?.isGuess !== false),
     lines_disagree: isAlone && items.some(item => item.total.value !== value),
     unconfirmed:
       signs.captioned < 0.6 && !signs.netPlusTax && !(isProven && isWellAttested && isCalledFinal),

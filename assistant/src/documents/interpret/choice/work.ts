@@ -1,13 +1,14 @@
 import { LIMITS } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { bodyOf, isSmallPrint } from '../candidates/body';
-import { entriesOf, isAmong, linesOf, type Sheet } from '../candidates/sheet';
+import { entriesOf, linesOf, type Sheet } from '../candidates/sheet';
 import { below } from '../layout/neighbours';
 import { BULLET, runsOn, sentencesOf } from '../layout/paragraphs';
-import type { Span } from '../layout/span';
+import { isAmong, type Span } from '../layout/span';
 import { findReferenceLabels } from '../words/references';
+import { withLettersMended } from '../words/misreads';
 import { clipped, countWords, coverageOf } from '../words/spelling';
-import { asSentence, mended } from './casing';
+import { asSentence } from './casing';
 import { plainly, type Choices } from './choice';
 
 const TITLE_LENGTH = 80;
@@ -24,7 +25,7 @@ function breakAfter(line: Span, next: Span | undefined): string {
 
 const textOf = (lines: Span[]) =>
   lines
-    .map((line, index) => mended(line.text, [line]) + breakAfter(line, lines[index + 1]))
+    .map((line, index) => withLettersMended(line.text, [line]) + breakAfter(line, lines[index + 1]))
     .join('');
 
 /** The first sentence that says something, not one that only leads in to a list. */

@@ -1,15 +1,17 @@
 import { LIMITS } from '@vanclerk/core';
 import type { Findings } from '../candidates';
-import { isAmong, sheetOf } from '../candidates/sheet';
+import { sheetOf } from '../candidates/sheet';
 import { weighClients } from '../evidence/client';
 import { weighSites } from '../evidence/site';
 import { weighWantedDays } from '../evidence/wanted';
+import { isAmong } from '../layout/span';
+import { withLettersMended } from '../words/misreads';
 import { clipped } from '../words/spelling';
-import { asName, mended } from './casing';
+import { asName } from './casing';
 import { choose, type Bar, type Choices } from './choice';
 import { chooseContact } from './contact';
 import { chooseDay } from './dates';
-import { chooseName } from './issuer';
+import { chooseName } from './name';
 import { chooseNumber } from './references';
 import { chooseWork } from './work';
 
@@ -25,7 +27,7 @@ export function chooseWorkOrder(findings: Findings): Choices {
     )
     .map(site => ({
       ...site,
-      value: clipped(asName(mended(site.value, site.spans)), LIMITS.nameLength),
+      value: clipped(asName(withLettersMended(site.value, site.spans)), LIMITS.nameLength),
     }));
   const address = choose(sites, SITE);
   const number = chooseNumber(findings);

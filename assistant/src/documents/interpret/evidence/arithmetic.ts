@@ -1,6 +1,6 @@
 import { sumOf } from '@vanclerk/core';
 import type { Findings } from '../candidates';
-import { byRow, signed, withRole, type Amount } from '../candidates/amounts';
+import { signed, withRole, type Amount } from '../candidates/amounts';
 import { taxSumsOf } from '../candidates/taxes';
 import { findAmountLabels } from '../words/amountLabels';
 import { hasKind } from '../words/lexicon';
@@ -97,10 +97,9 @@ function settlementsOf(amounts: Amount[]): Workings['settlements'] {
     );
 }
 
-export function workingsOf({ amounts, items, taxLines }: Findings): Workings {
-  const itemRows = new Set(items.map(item => item.total.row));
+export function workingsOf({ amounts, amountRows, items, itemRows, taxLines }: Findings): Workings {
   // Sums run down the right edge, or along a strip under their headings.
-  const column = [...byRow(amounts)].flatMap(([row, inRow]) =>
+  const column = [...amountRows].flatMap(([row, inRow]) =>
     !itemRows.has(row) && new Set(inRow.map(amount => amount.role)).size > 1
       ? inRow
       : inRow.slice(-1),

@@ -1,9 +1,9 @@
 import type { Findings } from '../candidates';
 import { EMAIL, namesStreet } from '../candidates/addresses';
 import { bareName, isSameParty, legalFormOf, nameIn } from '../candidates/names';
-import { entriesOf, isAmong, isProse, linesOf, type Sheet } from '../candidates/sheet';
+import { entriesOf, isProse, linesOf, type Sheet } from '../candidates/sheet';
 import { after, below } from '../layout/neighbours';
-import { partOf, trimmed, type Span } from '../layout/span';
+import { isAmong, partOf, trimmed, type Span } from '../layout/span';
 import { hasKind } from '../words/lexicon';
 import { findHeadingWords } from '../words/parties';
 import { countLetters, countWords } from '../words/spelling';

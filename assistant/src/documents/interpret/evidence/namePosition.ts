@@ -2,7 +2,8 @@ import type { Findings } from '../candidates';
 import { isAddress, isContact, namesStreet } from '../candidates/addresses';
 import { isSameParty, legalFormOf, type Name } from '../candidates/names';
 import { after, below, blockOver, blockUnder, cellOf } from '../layout/neighbours';
-import { overlap, partOf, typeSizeOf, type Span } from '../layout/span';
+import { firstPageCells } from '../layout/rows';
+import { isAmong, overlap, partOf, typeSizeOf, type Span } from '../layout/span';
 import { findHeadingWords } from '../words/parties';
 import { countLetters, coverageOf } from '../words/spelling';
 import { findFormLabels } from '../words/workOrders';
@@ -44,14 +45,10 @@ function buyerAfter(cell: Span): Span[] {
 
 /** Prepares to weigh how much a name stands where an issuer's would. */
 export function positionWeigher(findings: Findings): (name: Name) => number {
-  const { rows, amounts, items, dates, usualHeight, context } = findings;
-  const buyers = rows
-    .filter(row => row.page === rows[0]?.page)
-    .flatMap(row => row.cells)
-    .flatMap(cell =>
-      isSameParty(cell.text, context.business.name) ? blockUnder(cell, 2) : buyerAfter(cell),
-    );
-  const figureRows = new Set(amounts.map(amount => amount.row));
+  const { rows, amountRows, items, dates, usualHeight, context } = findings;
+  const buyers = firstPageCells(rows).flatMap(cell =>
+    isSameParty(cell.text, context.business.name) ? blockUnder(cell, 2) : buyerAfter(cell),
+  );
   const wordedRows = rows.filter(row => countLetters(row.text) > 2).slice(0, 30);
   const [firstItem = Infinity, lastItem = 0] = [items[0], items.at(-1)].map(
     item => item?.total.row.index,
@@ -74,10 +71,10 @@ export function positionWeigher(findings: Findings): (name: Name) => number {
         !legalFormOf(name.text) &&
         blockOver(first, 2).some(line => namesStreet(line.text)),
       amongFigures:
-        figureRows.has(row) ||
+        amountRows.has(row) ||
         (row.index > firstItem && row.index <= lastItem + 1) ||
         dates.some(date => date.hasYear && overlap(date, cell)),
-      inBuyersBlock: buyers.some(buyer => overlap(buyer, first)),
+      inBuyersBlock: isAmong([first], buyers),
     });
   };
 }

@@ -1,4 +1,4 @@
-import { sumOf } from '@vanclerk/core';
+import { meanOf } from '../../averages';
 import { isAddress, namesStreet, WEB_ADDRESS } from '../candidates/addresses';
 import { isNameEnding, legalFormOf, type Name } from '../candidates/names';
 import { cellOf } from '../layout/neighbours';
@@ -95,6 +95,6 @@ export function weighWording({ text, spans, isChain }: Name): number {
     slogan: !isSentence && readsAsSlogan(text),
     lowerCase: !/\p{Lu}/u.test(text),
     scrap: share((5 - countLetters(text)) / 2),
-    hardToRead: share((0.8 - sumOf(words, word => word.confidence) / words.length) * 2),
+    hardToRead: share((0.8 - meanOf(words, word => word.confidence)) * 2),
   });
 }

@@ -91,7 +91,7 @@ export function weighNumbers({
   titles,
   context,
   usualHeight,
-  items,
+  itemRows,
   dates,
 }: Findings): Candidate<string>[] {
   // A credit note also names the invoice that it corrects.
@@ -99,7 +99,6 @@ export function weighNumbers({
     ...STRENGTHS[context.docType],
     ...(titles[0]?.kind === 'creditNote' && { invoice: 0.45 }),
   };
-  const itemRows = new Set(items.map(item => item.total.row));
   return ranked(
     references
       .filter(

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 import type { Findings } from '../candidates';
-import { byRow, withRole, type Amount } from '../candidates/amounts';
-import type { Role } from '../candidates/roles';
+import { withRole, type Amount } from '../candidates/amounts';
+import type { Role } from '../candidates/captions';
 import { typeSizeOf } from '../layout/span';
 import type { Workings } from './arithmetic';
 import type { TaxCandidate } from './tax';
@@ -59,9 +59,7 @@ export const isOneDigitOff = (a: number, b: number) => distance(String(a), Strin
 const standingOf = (printing: Printing) => printing.asTotal + printing.asPayment / 2;
 
 /** All the amounts, the best captioned first. */
-export function printingsOf({ amounts, items }: Findings): Printing[] {
-  const itemRows = new Set(items.map(item => item.total.row));
-  const rows = byRow(amounts);
+export function printingsOf({ amounts, amountRows, itemRows }: Findings): Printing[] {
   return amounts
     .map(amount => {
       const { role, row, value, isHeading } = amount;
@@ -70,7 +68,9 @@ export function printingsOf({ amounts, items }: Findings): Printing[] {
       }
       const firmness = amount.clarity * (isHeading || amount.isGuess ? 0.8 : 1);
       // A row of totals may have one for the tax or the savings too.
-      const isLesser = rows.get(row)?.some(other => other.role === role && other.value > value);
+      const isLesser = amountRows
+        .get(row)
+        ?.some(other => other.role === role && other.value > value);
       return {
         ...amount,
         asTotal: (AS_TOTAL[role] ?? 0) * firmness * (isLesser ? 0.5 : 1),

@@ -1,21 +1,14 @@
 import { addDays, isCalendarDate, weekdayOf, type CalendarDate } from '@vanclerk/core';
 import type { Findings } from '../candidates';
-import { labelOf } from '../candidates/labels';
-import { isAmong, isProse, type Sheet } from '../candidates/sheet';
+import { numberedWeeks, relativeDays } from '../candidates/countedDays';
+import { isProse, type Sheet } from '../candidates/sheet';
 import { cellOf } from '../layout/neighbours';
 import { sentencesOf } from '../layout/paragraphs';
-import { partOf } from '../layout/span';
-import {
-  findDateLabels,
-  findRelativeDays,
-  findShortWeekdays,
-  findWeekdays,
-  findWeekWords,
-} from '../words/calendar';
+import { isAmong } from '../layout/span';
+import { findDateLabels, findShortWeekdays, findWeekdays } from '../words/calendar';
 import { hasKind } from '../words/lexicon';
-import { countWords } from '../words/spelling';
 import { findLetterWords } from '../words/workOrders';
-import { settleDays, type Day, type DayCandidate } from './dates';
+import { settleDays, type Day, type DayCandidate } from './days';
 import { ranked, weigh } from '../weigh';
 
 const WEIGHTS = {
@@ -53,69 +46,6 @@ function issueDateOf(days: Day[]): CalendarDate | undefined {
   return (
     earliest('issued') ?? earliest('ordered') ?? earliest('date', undefined) ?? earliest('other')
   );
-}
-
-/** "Tomorrow" and "on Thursday" count from the document's own day. */
-function relativeDays({ dates }: Findings, sheet: Sheet, issued: CalendarDate): DayCandidate[] {
-  return sheet.paragraphs
-    .flatMap(paragraph => paragraph.lines)
-    .filter(cell => !isAmong([cell], dates))
-    .flatMap(cell => {
-      const named = [
-        ...findWeekdays(cell.text).map(term => ({
-          ...term,
-          ahead: ((Number(term.kind) - weekdayOf(issued) + 6) % 7) + 1,
-        })),
-        ...findRelativeDays(cell.text)
-          .filter(term => term.kind !== 'morning')
-          .map(term => ({ ...term, ahead: term.kind === 'tomorrow' ? 1 : 2 })),
-      ];
-      return named.flatMap(({ start, end, ahead, kind }) => {
-        const span = partOf(cell, start, end);
-        const label = labelOf(span, findDateLabels).terms.findLast(
-          term => term.kind !== 'date',
-        )?.kind;
-        const isAsked =
-          label === 'wanted' ||
-          label === 'deadline' ||
-          (kind === 'tomorrow' && countWords(cell.text) > 2);
-        // "Monday the 15th" may be any of the coming Mondays.
-        const dayOfMonth = /^,? (?:\p{L}{2,3} )?(\d\d?)(?![\d:h])/u.exec(cell.text.slice(end))?.[1];
-        const numbered = [0, 7, 14, 21, 28]
-          .map(weeks => addDays(issued, ahead + weeks))
-          .find(date => Number(date.slice(8)) === Number(dayOfMonth));
-        const value = numbered ?? addDays(issued, ahead);
-        return (isAsked || numbered) && named.length === 1 && isCalendarDate(value)
-          ? [{ value, spans: [span], score: WEIGHTS.afterIssue, swapped: undefined }]
-          : [];
-      });
-    });
-}
-
-/** Work that is asked for in a numbered week is planned for its Monday. */
-function numberedWeeks({ rows }: Findings, issued: CalendarDate): DayCandidate[] {
-  const year = Number(issued.slice(0, 4));
-  // The first week is the one with 4 January.
-  const firstMondays = [`${year}-01-04`, `${year + 1}-01-04`].map(day =>
-    addDays(day, -weekdayOf(day)),
-  );
-  return rows
-    .flatMap(row => row.cells)
-    .flatMap(cell =>
-      findWeekWords(cell.text).flatMap(({ start, end }) => {
-        const [number] = /^\.? ?\d\d?(?![\d:h.,])/.exec(cell.text.slice(end)) ?? [];
-        if (!number) {
-          return [];
-        }
-        const span = partOf(cell, start, end + number.length);
-        const value = firstMondays
-          .map(monday => addDays(monday, 7 * (Number(number.replace('.', '')) - 1)))
-          .find(monday => monday > addDays(issued, -7));
-        return value && hasKind(labelOf(span, findDateLabels).terms, 'wanted', 'deadline')
-          ? [{ value, spans: [span], score: WEIGHTS.afterIssue, swapped: undefined }]
-          : [];
-      }),
-    );
 }
 
 function followsWeekday({ printed: { row, start }, value }: Day): boolean {
@@ -161,5 +91,5 @@ export function weighWantedDays(findings: Findings, sheet: Sheet): DayCandidate[
   const counted = issued
     ? [...relativeDays(findings, sheet, issued), ...numberedWeeks(findings, issued)]
     : [];
-  return ranked([...printed, ...counted]);
+  return ranked([...printed, ...counted.map(day => ({ ...day, score: WEIGHTS.afterIssue }))]);
 }

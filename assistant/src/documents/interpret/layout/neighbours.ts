@@ -10,6 +10,11 @@ export function rowsNear(row: Row, direction: Direction, count: number): Row[] {
 
 export const cellOf = (span: Span) => span.row.cells.find(cell => cell.end > span.start) ?? span;
 
+export const cellsAround = (cell: Span) => {
+  const index = cell.row.cells.indexOf(cell);
+  return { left: cell.row.cells[index - 1], right: cell.row.cells[index + 1] };
+};
+
 /** What precedes a span in its cell, or else the cell to its left. */
 export function before(span: Span): Span | undefined {
   const cell = cellOf(span);

@@ -1,4 +1,5 @@
 import { sumOf } from '@vanclerk/core';
+import { meanOf } from '../../averages';
 import type { Rect, Transcript, TranscriptPage, Word } from '../../transcript';
 import {
   around,
@@ -30,9 +31,6 @@ const CELL_GAP = { inPhrase: 2.6, betweenPhrases: 1.3 };
 const REACH = 16;
 /** Far past any printed line. They bound the work that a malformed PDF can cause. */
 const MOST = { wordsInRow: 48, lettersInWord: 120 };
-
-const meanOf = <Item>(items: Item[], valueOf: (item: Item) => number) =>
-  sumOf(items, valueOf) / items.length;
 
 const printable = (text: string) =>
   text
@@ -77,7 +75,7 @@ const areStacked = (a: Run, b: Run) =>
   sharedWidth(a.rect, b.rect) > Math.min(a.height, widthOf(a.rect) / 2, widthOf(b.rect) / 2);
 
 /** Joins the runs that are most nearly level first, and never one that stands above another. */
-function linesOf(runs: Run[]): Run[][] {
+function joinLevelRuns(runs: Run[]): Run[][] {
   const lineOf = new Map(runs.map(run => [run, [run]]));
   const pairs = runs
     .flatMap((a, index) =>
@@ -131,7 +129,7 @@ function rowOf(words: LineWord[], position: Pick<Row, 'index' | 'page' | 'isScan
 export function rowsOf(transcript: Transcript): Row[] {
   const rows = transcript.pages
     .flatMap((page, index) =>
-      linesOf(runsOf(page))
+      joinLevelRuns(runsOf(page))
         .flatMap(wrap)
         .map(line => ({
           line,
@@ -149,3 +147,6 @@ export function rowsOf(transcript: Transcript): Row[] {
   }
   return rows;
 }
+
+export const firstPageCells = (rows: Row[]) =>
+  rows.filter(row => row.page === rows[0]?.page).flatMap(row => row.cells);

@@ -1,4 +1,5 @@
-import { sumOf, type FieldEvidence } from '@vanclerk/core';
+import type { FieldEvidence } from '@vanclerk/core';
+import { meanOf } from '../../averages';
 import type { Rect, Word } from '../../transcript';
 
 /** A word with its offsets in its row's text. */
@@ -33,7 +34,7 @@ export interface Span {
   rect: Rect;
 }
 
-export type Place = Pick<FieldEvidence, 'page' | 'box'>;
+type Place = Pick<FieldEvidence, 'page' | 'box'>;
 
 export const heightOf = (rect: Rect) => rect.bottom - rect.top;
 export const widthOf = (rect: Rect) => rect.right - rect.left;
@@ -75,6 +76,9 @@ export const spanOfMatch = (row: Row, match: RegExpExecArray) =>
 
 export const overlap = (a: Span, b: Span) => a.row === b.row && a.start < b.end && b.start < a.end;
 
+export const isAmong = (spans: Span[], others: Span[]) =>
+  spans.some(span => others.some(other => overlap(span, other)));
+
 /** A part of a span, by offsets in the span's own text. */
 export const partOf = (span: Span, start: number, end = span.text.length) =>
   spanOf(span.row, span.start + start, span.start + end);
@@ -93,10 +97,8 @@ export function trimmed(span: Span): Span {
 }
 
 /** The height of the type itself, which a slant doesn't add to. */
-export function typeSizeOf(spans: Span[]): number {
-  const words = spans.flatMap(wordsOf);
-  return sumOf(words, word => heightOf(word.rect)) / words.length;
-}
+export const typeSizeOf = (spans: Span[]) =>
+  meanOf(spans.flatMap(wordsOf), word => heightOf(word.rect));
 
 export const confidenceOf = (spans: Span[]) =>
   spans.flatMap(wordsOf).reduce((least, word) => Math.min(least, word.confidence), 1);

@@ -1,31 +1,3 @@
-/** Signs and codes that stand by an amount, and the currency that each means if only one. */
-export const CURRENCY_SIGNS: Record<string, string> = {
-  '€': 'EUR',
-  '£': 'GBP',
-  '¥': 'JPY',
-  US$: 'USD',
-  CA$: 'CAD',
-  AU$: 'AUD',
-  NZ$: 'NZD',
-  HK$: 'HKD',
-  RD$: 'DOP',
-  RM: 'MYR',
-  EURO: 'EUR',
-  EUROS: 'EUR',
-  SFR: 'CHF',
-};
-
-const CODES =
-  'EUROS?|EUR|USD|GBP|CAD|AUD|NZD|CHF|SFR|MYR|RM|SGD|HKD|MXN|DOP|COP|CLP|ARS|PEN|UYU|GTQ|CRC|PLN|CZK|DKK|SEK|NOK|HUF|ZAR|INR|JPY|MAD|XOF|XPF';
-
-export const CURRENCY_MARKS = new RegExp(
-  String.raw`(?:\b(?:US|CA|AU|NZ|HK|RD))?\$|[€£¥]|(?<!\p{L})(?:${CODES})(?!\p{L})`,
-  'giu',
-);
-
-/** The currencies that are written with a bare "$". */
-export const DOLLARS = 'USD CAD AUD NZD SGD HKD MXN DOP COP CLP ARS UYU'.split(' ');
-
 /** The rates of value-added taxes in the countries served, now and lately, in percent. */
 export const USUAL_TAX_PERCENTS = [
   2.1, 2.5, 2.6, 3.7, 3.8, 4, 5, 5.5, 6, 7, 7.7, 8, 8.1, 9.975, 10, 12, 13, 13.5, 14, 15, 16, 17.5,

@@ -76,18 +76,19 @@ const lettersOfLine = remembered(lettersOf);
 const spell = (letters: Letter[]) => letters.map(({ letter }) => letter).join('');
 
 function treeOf<Kind extends string>(lists: WordLists<Kind>): Branch<Kind> {
-  const root: Branch<Kind> = { next: new Map(), length: 0, spellings: new Map() };
+  const newBranch = (length: number): Branch<Kind> => ({
+    next: new Map(),
+    length,
+    spellings: new Map(),
+  });
+  const root = newBranch(0);
   const entries = Object.values(lists).flatMap(list => Object.entries(list) as [Kind, string][]);
   for (const [kind, terms] of entries) {
     for (const term of terms.split(',')) {
       let branch = root;
       const letters = lettersOf(term);
       for (const { shape } of letters) {
-        const next = branch.next.get(shape) ?? {
-          next: new Map(),
-          length: branch.length + 1,
-          spellings: new Map(),
-        };
+        const next = branch.next.get(shape) ?? newBranch(branch.length + 1);
         branch.next.set(shape, next);
         branch = next;
       }

@@ -20,23 +20,6 @@ export const coverageOf = (text: string, terms: Term<unknown>[]) =>
 export const withoutTerms = (text: string, terms: Term<unknown>[]) =>
   terms.reduceRight((rest, term) => `${rest.slice(0, term.start)} ${rest.slice(term.end)}`, text);
 
-const DIGIT_FOR: Record<string, string> = {
-  O: '0',
-  o: '0',
-  D: '0',
-  Q: '0',
-  I: '1',
-  l: '1',
-  S: '5',
-  B: '8',
-};
-const LETTER_IN_NUMBER =
-  /(?<=\d[.,/-]?)[OoDQIlSB](?=[Oo]?[.,/-]?\d)|(?<=\d[.,][\dOo]?)[Oo](?![a-np-z]{2})|(?<![\p{L}\d])[Oo](?=\d?[.,/]\d\d)/gu;
-
-/** Puts digits back where OCR saw letters inside a number. The text keeps its length. */
-export const withDigitsMended = (text: string) =>
-  text.replace(LETTER_IN_NUMBER, letter => DIGIT_FOR[letter] ?? letter);
-
 /** Cuts at a word's end where it can, and never inside a character. */
 export function clipped(text: string, length: number): string {
   const whole = text.replace(/ +/g, ' ').trim();
@@ -51,15 +34,3 @@ export function clipped(text: string, length: number): string {
 /** Mostly capitals, since OCR takes the odd capital for a small letter. */
 export const isShouted = (text: string) =>
   (text.match(/\p{Lu}/gu)?.length ?? 0) > countLetters(text) * 0.7;
-
-const DIGIT_IN_WORD = /(?<![\p{L}\d])(\p{L}+)([01])(\p{L}*)(?![\p{L}\d])/gu;
-
-/** Puts a letter back where OCR saw a lone 0 or 1 inside a word. Codes such as "PL1" stay. */
-export const withLettersMended = (text: string) =>
-  text.replace(DIGIT_IN_WORD, (word, head: string, digit: '0' | '1', tail: string) => {
-    const isLower = /\p{Ll}/u.test(word);
-    const isWord = isLower
-      ? word.length > 2 && !head.endsWith('x')
-      : word.length > 3 && tail !== '';
-    return isWord ? head + (isLower ? 'ol' : 'OI').charAt(Number(digit)) + tail : word;
-  });

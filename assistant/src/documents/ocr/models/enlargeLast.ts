@@ -1,4 +1,4 @@
-import { addWeights, inputOf, newNode, present, type Rewrite } from './graph';
+import { addWeights, inputOf, newNode, required, type Rewrite } from './graph';
 
 /** The four pixels that a doubling makes of one, row by row. */
 const QUARTERS = [0, 1, 2, 3];
@@ -10,7 +10,7 @@ const SIXTEENTHS = QUARTERS.flatMap(row =>
   })),
 );
 
-const at = (values: Float32Array, index: number) => present(values[index]);
+const at = (values: Float32Array, index: number) => required(values[index]);
 
 /**
  * The detector ends by doubling its map twice, which the runtime does slowly and on one thread.
@@ -37,7 +37,7 @@ export const enlargeLast: Rewrite = graph => {
   );
 
   const filters = (rows: number[][]) =>
-    addWeights(graph, rows.flat(), [rows.length, present(rows[0]).length, 1, 1]);
+    addWeights(graph, rows.flat(), [rows.length, required(rows[0]).length, 1, 1]);
   const forEachQuarter = (values: Float32Array) =>
     addWeights(
       graph,
@@ -47,11 +47,11 @@ export const enlargeLast: Rewrite = graph => {
   const norms = [1, 2, 3, 4].map(input => forEachQuarter(inputOf(graph, normalise, input)));
 
   const replacements = [
-    newNode('Conv', [present(first?.input[0]), filters(toQuarters), bias], ['quarters']),
+    newNode('Conv', [required(first?.input[0]), filters(toQuarters), bias], ['quarters']),
     newNode('BatchNormalization', ['quarters', ...norms], ['normalised']),
     newNode('Relu', ['normalised'], ['rectified']),
     newNode('Conv', ['rectified', filters(toSixteenths)], ['sixteenths']),
-    newNode('DepthToSpace', ['sixteenths'], present(second).output, { blocksize: 4n }),
+    newNode('DepthToSpace', ['sixteenths'], required(second).output, { blocksize: 4n }),
   ];
   graph.node = graph.node
     .flatMap(node => (node === second ? replacements : node))

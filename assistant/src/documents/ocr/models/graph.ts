@@ -17,11 +17,11 @@ export type Rewrite = (graph: GraphProto) => void;
 /** An ONNX file's bytes after some rewrites of its graph. */
 export async function rewrittenModel(path: string, rewrites: Rewrite[]): Promise<Uint8Array> {
   const model = fromBinary(ModelProtoSchema, await readFile(path));
-  rewrites.forEach(rewrite => rewrite(present(model.graph)));
+  rewrites.forEach(rewrite => rewrite(required(model.graph)));
   return toBinary(ModelProtoSchema, model);
 }
 
-export function present<T>(part: T | undefined): T {
+export function required<T>(part: T | undefined): T {
   if (part === undefined) {
     throw new Error('The model is not built like PP-OCRv4');
   }
@@ -57,7 +57,7 @@ export function valuesOf(weights: TensorProto): Float32Array {
 
 /** The values of an input that is known to be weights. */
 export function inputOf(graph: GraphProto, node: NodeProto | undefined, input: number) {
-  return valuesOf(present(weightsOf(graph, present(node), input)));
+  return valuesOf(required(weightsOf(graph, required(node), input)));
 }
 
 export function setValues(weights: TensorProto, values: number[], dims: number[]): void {
@@ -77,5 +77,5 @@ export function addWeights(graph: GraphProto, values: number[], dims = [values.l
 export function setSize([port]: ValueInfoProto[], axis: number, size: number): void {
   const type = port?.type?.value;
   const shape = type?.case === 'tensorType' ? type.value.shape : undefined;
-  present(shape?.dim[axis]).value = { case: 'dimValue', value: BigInt(size) };
+  required(shape?.dim[axis]).value = { case: 'dimValue', value: BigInt(size) };
 }

@@ -5,7 +5,7 @@ import {
   addWeights,
   inputOf,
   newNode,
-  present,
+  required,
   setSize,
   setValues,
   valuesOf,
@@ -36,30 +36,30 @@ export const fuseActivations: Rewrite = graph => {
 };
 
 function hardSwish(steps: NodeProto[]): NodeProto[] {
-  const input = present(steps[0]?.input[0]);
+  const input = required(steps[0]?.input[0]);
   const gate = `${input}_gate`;
   return [
     newNode('HardSigmoid', [input], [gate], { alpha: 1 / 6, beta: 1 / 2 }),
-    newNode('Mul', [input, gate], present(steps.at(-1)).output),
+    newNode('Mul', [input, gate], required(steps.at(-1)).output),
   ];
 }
 
 function scaling(graph: GraphProto, steps: NodeProto[], channels: number): NodeProto {
-  const [multiply, add] = [present(steps[0]), present(steps[1])];
-  const scalar = (node: NodeProto, input: number) => present(inputOf(graph, node, input)[0]);
+  const [multiply, add] = [required(steps[0]), required(steps[1])];
+  const scalar = (node: NodeProto, input: number) => required(inputOf(graph, node, input)[0]);
   const [scale, shift, mean, variance] = [scalar(multiply, 0), scalar(add, 1), 0, 1];
   const weights = [scale, shift, mean, variance].map(value =>
     addWeights(graph, Array(channels).fill(value)),
   );
-  return newNode('BatchNormalization', [present(multiply.input[1]), ...weights], add.output, {
+  return newNode('BatchNormalization', [required(multiply.input[1]), ...weights], add.output, {
     epsilon: 1e-12,
   });
 }
 
 /** Sums the first layer's weights for red, green and blue, so that one grey plane will do. */
 export const takeGrey: Rewrite = graph => {
-  const first = present(graph.node.find(node => node.opType === 'Conv'));
-  const weights = present(weightsOf(graph, first, 1));
+  const first = required(graph.node.find(node => node.opType === 'Conv'));
+  const weights = required(weightsOf(graph, first, 1));
   const [filters = 0, colours = 0, height = 0, width = 0] = weights.dims.map(Number);
   const area = height * width;
   const sums = Array<number>(filters * area).fill(0);
@@ -73,7 +73,7 @@ export const takeGrey: Rewrite = graph => {
 
 /** Takes shades from 0 to 255 as they are, in place of floats from -1 to 1. */
 export const takeBytes: Rewrite = graph => {
-  const input = present(graph.input[0]);
+  const input = required(graph.input[0]);
   const type = input.type?.value;
   graph.node.unshift(
     newNode('Cast', ['shades'], ['floats'], { to: BigInt(DataType.FLOAT) }),
@@ -81,7 +81,7 @@ export const takeBytes: Rewrite = graph => {
     newNode('Sub', ['scaled', addWeights(graph, [1])], [input.name]),
   );
   input.name = 'shades';
-  present(type?.case === 'tensorType' ? type.value : undefined).elemType = DataType.UINT8;
+  required(type?.case === 'tensorType' ? type.value : undefined).elemType = DataType.UINT8;
 };
 
 /** Leaves the last layer only these of its outputs, in this order. */
@@ -89,12 +89,12 @@ export const keepClasses =
   (classes: number[]): Rewrite =>
   graph => {
     for (const opType of ['MatMul', 'Add']) {
-      const last = present(graph.node.findLast(node => node.opType === opType));
-      const weights = present(weightsOf(graph, last, 1));
+      const last = required(graph.node.findLast(node => node.opType === opType));
+      const weights = required(weightsOf(graph, last, 1));
       const values = valuesOf(weights);
       const columns = Number(weights.dims.at(-1));
       const rows = Array.from({ length: values.length / columns }, (_, row) =>
-        classes.map(column => present(values[row * columns + column])),
+        classes.map(column => required(values[row * columns + column])),
       );
       setValues(weights, rows.flat(), weights.dims.map(Number).with(-1, classes.length));
     }

@@ -2,12 +2,13 @@ import { LIMITS } from '@vanclerk/core';
 import { bareName } from '../candidates/names';
 import { readsAsSlogan } from '../evidence/nameWording';
 import { weighSpellings } from '../evidence/spellings';
-import { overlap, type Row } from '../layout/span';
+import { isAmong, type Row } from '../layout/span';
 import { distinct, type Candidate } from '../weigh';
 import { CHAIN_CATEGORIES } from '../words/chains';
 import { findLegalForms } from '../words/parties';
+import { withLettersMended } from '../words/misreads';
 import { clipped, countWords, likeness } from '../words/spelling';
-import { asName, mended } from './casing';
+import { asName } from './casing';
 import {
   choose,
   firstDoubt,
@@ -22,7 +23,10 @@ const NAME: Bar = { taken: 0.5, sure: 3.5 };
 const SPELLING = { legible: 0.65, repeated: 1.2, clearLead: 0.3 };
 
 const tidied = ({ value, spans }: Option<string>) =>
-  clipped(asName(mended(value, spans).replace(/ [^\p{L}\d&+]$/u, '')), LIMITS.nameLength);
+  clipped(
+    asName(withLettersMended(value, spans).replace(/ [^\p{L}\d&+]$/u, '')),
+    LIMITS.nameLength,
+  );
 
 /** A logo or a web address may spell out only a part of a name that is printed whole. */
 function fullestFirst(candidates: Candidate<string>[]): Candidate<string>[] {
@@ -36,9 +40,7 @@ function fullestFirst(candidates: Candidate<string>[]): Candidate<string>[] {
         bareName(value).includes(part) &&
         bareName(value).length < part.length + 12,
     );
-  const isCutFromIt =
-    whole?.spans.length === 1 &&
-    best?.spans.some(span => whole.spans.some(other => overlap(span, other)));
+  const isCutFromIt = whole?.spans.length === 1 && isAmong(best?.spans ?? [], whole.spans);
   const isPart = isCutFromIt || countWords(best?.value ?? '') === 1;
   return whole && isPart && !CHAIN_CATEGORIES.has(best?.value ?? '')
     ? [whole, ...candidates]

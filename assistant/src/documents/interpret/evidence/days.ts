@@ -6,27 +6,23 @@ import { before, cellOf } from '../layout/neighbours';
 import { findDateLabels, findWeekdays, type DateLabel } from '../words/calendar';
 import { MIXED_ORDER_COUNTRIES, MONTH_FIRST_COUNTRIES } from '../words/countries';
 import { hasKind } from '../words/lexicon';
-import { findReferenceLabels } from '../words/references';
 import { countWords } from '../words/spelling';
-import { ranked, share, weigh, type Candidate } from '../weigh';
+import type { Candidate } from '../weigh';
 
 /** A printed date with its order of day and month settled. */
 export interface Day {
   printed: PrintedDate;
   value: CalendarDate;
   /** What it means with day and month swapped, where that is about as likely. */
-  swapped: CalendarDate | undefined;
+  swapped?: CalendarDate;
   label: DateLabel | undefined;
 }
 
 export type DayCandidate = Candidate<CalendarDate> & Pick<Day, 'swapped'>;
 
-const OLDEST_DAYS = 25 * 365;
-const USUAL_TERMS = [10, 14, 15, 21, 28, 30, 45, 60, 90];
 const MOST_DATES = 100;
 /** "Lyon, le" or "Bonn, den", before the date of a letter. */
 const DATELINE = /^\p{Lu}[\p{L} .'-]{3,30}, ?(?:\p{Ll}{1,3} ?)?$/u;
-const TIME = /\d[:h] ?[0-5]\d/;
 /** Of several words the most specific decides: "delivery date" is not the date. */
 const PRECEDENCE: DateLabel[] = [
   'due',
@@ -105,75 +101,4 @@ export function settleDays(findings: Findings): Day[] {
     );
     return [{ printed, value, swapped, label }];
   });
-}
-
-const WEIGHTS = {
-  calledIssueDate: 5,
-  calledDate: 2.5,
-  calledOrderDate: -1,
-  calledOtherwise: -4,
-  calledUnknown: -0.7,
-  byTitle: 2,
-  withTime: 2,
-  repeated: 1.5,
-  early: 1.5,
-  /** Another date is the usual number of days to pay later. */
-  startsTerms: 1,
-  endsTerms: -1.5,
-  /** An invoice follows its order and its delivery by a few days. */
-  shortlyBeforeAnother: -1,
-  ofCorrectedInvoice: -6,
-  loose: -1.5,
-  ahead: -4,
-  ancient: -4,
-  onItemRow: -2,
-};
-
-/** Ranks the dates as the day on which the document was made. */
-export function weighIssueDates(
-  days: Day[],
-  { context, rows, titles, items, tableHeading }: Findings,
-): DayCandidate[] {
-  const isCredit = titles[0]?.kind === 'creditNote';
-  const dated = days
-    .filter(day => day.printed.hasYear)
-    .map(day => ({ ...day, ahead: daysBetween(context.today, day.value) }));
-  return ranked(
-    dated
-      .filter(day => day.label !== 'due')
-      .map(day => {
-        const { printed, value, label } = day;
-        const gaps = dated.map(other => other.ahead - day.ahead);
-        const onItemRow = items.some(item => item.total.row === printed.row);
-        const score = weigh(WEIGHTS, {
-          calledIssueDate: label === 'issued',
-          // Over the items, "date" heads the days on which each was supplied.
-          calledDate: label === 'date' && !(onItemRow && tableHeading),
-          calledOrderDate: label === 'ordered',
-          calledOtherwise:
-            label === 'other' ||
-            label === 'delivery' ||
-            label === 'deadline' ||
-            (label === 'wanted' && 0.4),
-          byTitle: titles.some(({ row }) => row === printed.row || row === printed.row.previous),
-          calledUnknown: !label && /\p{L}{4} ?: *$/u.test(printed.row.text.slice(0, printed.start)),
-          withTime: TIME.test(printed.row.text),
-          repeated: dated.some(other => other !== day && other.value === value),
-          startsTerms: !isCredit && gaps.some(gap => USUAL_TERMS.includes(gap)),
-          endsTerms: !isCredit && !label && gaps.some(gap => USUAL_TERMS.includes(-gap)),
-          shortlyBeforeAnother: dated.some(
-            other =>
-              other.label !== 'delivery' && other.ahead > day.ahead && other.ahead < day.ahead + 7,
-          ),
-          early: share(1 - printed.row.index / rows.length),
-          ofCorrectedInvoice:
-            isCredit && hasKind(findReferenceLabels(before(printed)?.text ?? ''), 'invoice'),
-          loose: printed.isLoose,
-          ahead: day.ahead > 1,
-          ancient: day.ahead < -OLDEST_DAYS,
-          onItemRow,
-        });
-        return { ...day, spans: [printed], score };
-      }),
-  );
 }

@@ -1,7 +1,7 @@
 import { above, rowsNear } from '../layout/neighbours';
 import { centreOf, partOf, sharedWidth, spanOf, widthOf, type Span } from '../layout/span';
 import { findAmountLabels, type AmountLabel } from '../words/amountLabels';
-import { CURRENCY_MARKS } from '../words/countries';
+import { CURRENCY_MARKS } from '../words/currencies';
 import { hasKind, type Term } from '../words/lexicon';
 import { countLetters, countWords, coverageOf } from '../words/spelling';
 
@@ -67,14 +67,14 @@ function roleOf(terms: Term<AmountLabel>[]): Role | null {
   return PRECEDENCE.find(role => has(role)) ?? null;
 }
 
-const wordsIn = (text: string) => text.replace(CURRENCY_MARKS, ' ');
+const withoutCurrency = (text: string) => text.replace(CURRENCY_MARKS, ' ');
 
 /** Whether a text says more than a currency or a tax code. */
 export const isWorded = (text: string) =>
-  /\p{L}{2}/u.test(wordsIn(text)) || /\p{L}\.\p{L}/u.test(text) || countLetters(text) > 4;
+  /\p{L}{2}/u.test(withoutCurrency(text)) || /\p{L}\.\p{L}/u.test(text) || countLetters(text) > 4;
 
 export function captionOf(printed: string): Caption {
-  const text = wordsIn(printed);
+  const text = withoutCurrency(printed);
   const terms = findAmountLabels(text);
   const role = roleOf(terms);
   const isExact = terms.some(term => term.isExact);
@@ -92,7 +92,7 @@ export function captionBefore(text: string): Caption {
   const cells = text
     .replace(/^.* {2}[\d.,]+ {2}(?=.*\p{L}{3})/u, '')
     .split('  ')
-    .filter(cell => countLetters(wordsIn(cell)) > 0)
+    .filter(cell => countLetters(withoutCurrency(cell)) > 0)
     .slice(-8);
   const [nearest, ...wider] = cells.map((_, count) => captionOf(cells.slice(-count - 1).join(' ')));
   return wider.reduce(
