@@ -1,7 +1,7 @@
 import { LIMITS, sumOf } from '@vanclerk/core';
 import sharp from 'sharp';
 import { formatOf } from './fileFormat';
-import { hasTooManyPixels } from './imaging/photo';
+import { hasTooManyPixels, openPhoto } from './imaging/photo';
 import { shadeRange, toGrey, type GreyImage } from './ocr/greyImage';
 import { readImage } from './ocr/readImage';
 import { THREADS } from './ocr/threads';
@@ -18,8 +18,6 @@ const DARK_BELOW = 60;
 /** A lamp or a reflection doesn't make a dark photo light. */
 const GLINT_SHARE = 0.05;
 
-// Each image is seen once, so a cache would only hold memory.
-sharp.cache(false);
 sharp.concurrency(THREADS);
 
 interface Contents {
@@ -93,7 +91,7 @@ async function readPhoto(file: Uint8Array): Promise<FileContents> {
 }
 
 async function decodePhoto(file: Uint8Array): Promise<GreyImage> {
-  const photo = sharp(file, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
+  const photo = openPhoto(file);
   const { autoOrient: size } = await photo.metadata();
   if (hasTooManyPixels(size)) {
     throw new UnreadableDocument('page_too_large');

@@ -1,11 +1,9 @@
-import { execFile } from 'node:child_process';
-import { fileURLToPath } from 'node:url';
-import { promisify } from 'node:util';
 import { afterAll, afterEach, expect, it, vi } from 'vitest';
 import {
   createProcessPool,
   TaskTimedOut,
 } from '../../../assistant/src/documents/processes/processPool';
+import { runScript } from './runScript';
 import type * as tasks from './unrulyTasks';
 
 const TIMEOUT_MS = 30_000;
@@ -85,8 +83,7 @@ it("keeps the server's settings from its processes", async () => {
 });
 
 it('neither keeps its parent alive nor outlives it', async () => {
-  const parent = fileURLToPath(new URL('./forgetfulParent.ts', import.meta.url));
-  const { stdout } = await promisify(execFile)(process.execPath, ['--import', 'tsx', parent]);
+  const stdout = await runScript('forgetfulParent.ts');
 
   expect(stdout).toMatch(/^\d+$/);
   await expectGone(Number(stdout));

@@ -1,11 +1,18 @@
 import { LIMITS, type PageSize } from '@vanclerk/core';
-import type { Sharp } from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { RejectedFile, type PreparedFile } from '../reader';
+
+// Each image is seen once, so a cache would only hold memory.
+sharp.cache(false);
 
 // The reader works on the stored copy, so it keeps the detail of faint print.
 const STORED_JPEG = { quality: 92, optimiseCoding: false };
 const STORED_PNG = { compressionLevel: 3 };
 const SHOWN_JPEG = { quality: 82 };
+
+/** Many phones write JPEGs that draw a decoder's warning and are whole all the same. */
+export const openPhoto = (bytes: Uint8Array) =>
+  sharp(bytes, { autoOrient: true, failOn: 'truncated', limitInputPixels: false });
 
 export function hasTooManyPixels({ width, height }: PageSize): boolean {
   return width * height > LIMITS.uploadMegapixels * 1_000_000;
@@ -27,11 +34,10 @@ export async function encodeForStorage(
   photo: Sharp,
   format: 'jpeg' | 'png',
 ): Promise<PreparedFile> {
-  const upright = photo.autoOrient();
   const encoder =
     format === 'png'
-      ? upright.png(STORED_PNG)
-      : upright.flatten({ background: 'white' }).jpeg(STORED_JPEG);
+      ? photo.png(STORED_PNG)
+      : photo.flatten({ background: 'white' }).jpeg(STORED_JPEG);
   const { data, info } = await encoder.toBuffer({ resolveWithObject: true });
   return {
     mime: `image/${format}`,

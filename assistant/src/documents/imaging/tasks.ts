@@ -40,7 +40,14 @@ export async function preparePdf(bytes: Uint8Array): Promise<PreparedFile['pages
   }
 }
 
-export async function renderPdfPage(input: { bytes: Uint8Array; page: number; longSide: number }) {
+export interface WantedPage {
+  bytes: Uint8Array;
+  /** Counted from 1. */
+  page: number;
+  longSide: number;
+}
+
+export async function renderPdfPage(input: WantedPage) {
   const picture = await withPdf(input.bytes, pdf =>
     withPage(pdf, input.page - 1, page =>
       drawPage(page, input.longSide / Math.max(page.width, page.height)),
