@@ -33,6 +33,7 @@ const CURRENCIES = {
   CH: 'CHF',
   MX: 'MXN',
   CL: 'CLP',
+  TN: 'TND',
 };
 
 function pageOf(
@@ -85,3 +86,7 @@ export const contextOf = ({ country = 'US', docType = 'receipt' }: Setting) => (
 
 export const read = (text: string, setting: Setting = {}) =>
   interpret(transcriptOf(text, setting), contextOf(setting));
+
+/** A short document. Slashes part its rows, and a colon a label from its value. */
+export const slip = (rows: string, setting?: Setting) =>
+  read(`^Bramley Hardware\n${rows.replaceAll(' / ', '\n').replaceAll(': ', ':      ')}`, setting);

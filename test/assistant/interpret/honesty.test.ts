@@ -1,12 +1,9 @@
 import { EMPTY_DRAFT_FIELDS } from '@vanclerk/core';
 import { describe, expect, test } from 'vitest';
-import { read, type Setting } from './compose';
+import { read, slip, type Setting } from './compose';
 import { INVOICES } from './layouts/invoices';
 import { RECEIPTS } from './layouts/receipts';
 import { FORMS } from './layouts/workOrders';
-
-const slip = (rows: string, setting?: Setting) =>
-  read(`^Bramley Hardware\n${rows.replaceAll(' / ', '\n').replaceAll(': ', ':      ')}`, setting);
 
 function totalOf(rows: string, setting?: Setting) {
   const { fields, evidence } = slip(rows, setting);
@@ -28,7 +25,6 @@ describe('a total', () => {
   test.each([
     ['cash less change', 'Subtotal: 40.00 / Tax: 2.90 / Total: 42.30 / Cash: 50.00 / Change: 7.10'],
     ['the card slip', 'Subtotal: 40.00 / Tax: 2.90 / Total: 48.90 / Visa: 42.90'],
-
     ['a lost decimal point', 'Subtotal: 40.00 / Tax: 2.90 / Total: 42 90'],
     ['letters for digits', 'Subtotal: 4O.0O / Tax: 2.90 / T0TAL: 42.9O'],
   ])('is mended where a misread is settled: %s', (_, rows) => {
@@ -49,6 +45,34 @@ describe('a total', () => {
   test('is doubted when it is faint, unless something confirms it', () => {
     expect(totalOf('Total: 57.35', { confidence: 0.5 })).toEqual([5735, 'hard_to_read']);
     expect(totalOf('Total: 57.35 / Visa: 57.35', { confidence: 0.5 })).toEqual([5735, null]);
+  });
+
+  test('is doubted when its decimal mark is only guessed, however often it is printed', () => {
+    const { fields, evidence } = slip('Subtotal: $150 / Tax: 0.00 / Total: $150');
+    expect(fields.amountMinor).toBe(150);
+    expect(evidence.amountMinor).toMatchObject({
+      doubt: 'hard_to_read',
+      alternatives: [{ value: 15000 }],
+    });
+  });
+
+  test('is doubted when only its sums give it', () => {
+    expect(totalOf('Pipe: 15.00 / Tap: 25.00 / Subtotal: 40.00 / Tax: 2.90')[1]).not.toBeNull();
+  });
+
+  test('is doubted when the document says that nothing is charged', () => {
+    const rows = 'Pipe: 25.00 / Subtotal: 25.00 / Tax: 2.00 / Warranty: -27.00 / Total: 0.00';
+    expect(totalOf(rows)).toEqual([2700, 'sums_disagree']);
+  });
+
+  test('has as many decimals as its currency', () => {
+    const dinars = 'Total HT: 42,500 / TVA 19%: 8,075 / Total TTC: 50,575';
+    const pesos = '2,00 x Codo: 4990 / Subtotal: 4990 / Total: 4990';
+    expect(slip(dinars, { country: 'TN' }).fields).toMatchObject({
+      amountMinor: 50575,
+      taxMinor: 8075,
+    });
+    expect(slip(pesos, { country: 'CL' }).fields.amountMinor).toBe(4990);
   });
 
   test('that only the lines and the tax give is offered beside the misread one', () => {
@@ -100,6 +124,13 @@ describe('a date', () => {
     });
   });
 
+  test('is offered with its year first where only that makes it recent', () => {
+    expect(slip('27/03/12 10:15').evidence.date).toMatchObject({
+      doubt: 'date_order',
+      alternatives: [{ value: '2027-03-12' }],
+    });
+  });
+
   test('is doubted when it lies ahead', () => {
     expect(dateOf('Date: 01/20/2029', 'US')).toEqual(['2029-01-20', 'future_date']);
   });
@@ -119,12 +150,37 @@ test.each([
   expect(slip(`Total: ${printed}`, { country }).fields).toMatchObject({ amountMinor, currency });
 });
 
-test('a full return has the amounts of its purchase', () => {
-  const rows = 'Valve: 20.00 / Subtotal: 20.00 / Tax: 1.45 / Total: 21.45';
-  expect(slip(rows.replaceAll(': ', ': -')).fields).toEqual({
-    ...slip(rows).fields,
-    isRefund: true,
+test('goods that are named like a currency are no currency', () => {
+  const rows = 'Euro cylinder: 12.00 / Euro escutcheon: 3.00 / Marker pen: 1.00 / Total: 16.00';
+  const { currency, lines } = slip(rows.replaceAll(': ', '     '), { country: 'GB' }).fields;
+  expect(currency).toBeNull();
+  expect(lines.map(line => line.description)).toEqual([
+    'Euro cylinder',
+    'Euro escutcheon',
+    'Marker pen',
+  ]);
+});
+
+test.each(['Total: 16.00 Euro', 'Prices in Euro / Total: 16.00'])('"%s" is in euros', rows => {
+  expect(slip(rows, { country: 'GB' }).fields.currency).toBe('EUR');
+});
+
+test('an e-mail address survives a space beside its @', () => {
+  const { fields } = slip('Contact: Nora Ellis / Email: nora @example.com', {
+    docType: 'work_order',
   });
+  expect(fields.email).toBe('nora@example.com');
+});
+
+test.each([
+  ['KW 12, vormittags', '2027-03-22'],
+  ['KW 75', null],
+])('work in "%s" is wanted on %s', (week, date) => {
+  const { fields } = slip(`Datum: 01.03.2027 / Termin: ${week}`, {
+    docType: 'work_order',
+    country: 'DE',
+  });
+  expect(fields.date).toBe(date);
 });
 
 test('a page without words gives no values', () => {

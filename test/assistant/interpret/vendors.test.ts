@@ -47,3 +47,30 @@ test("a PDF's own text is never respelled", () => {
   const foot = 'Goods stay with Harbeck until paid\nAsk for a Harbeck account';
   expect(vendorOf('^Marbeck Ltd', foot, { source: 'pdf' })).toEqual(['Marbeck Ltd', null]);
 });
+
+test.each([
+  'Denner Haustechnik GmbH',
+  'Shell Beach Hardware',
+  'Morrison Timber Ltd',
+  'Staples & Sons',
+])('%s is not the chain whose name it shares', name => {
+  expect(vendorOf(`^${name}`)).toEqual([name, null]);
+});
+
+test.each([
+  ['Morrisons Daily', 'Morrisons'],
+  ['Esso Tankstelle', 'Esso'],
+])('%s is a branch of %s', (branch, chain) => {
+  expect(vendorOf(`^${branch}`)).toEqual([chain, null]);
+});
+
+test("a name a letter away from a chain's is offered both ways, unless the document settles it", () => {
+  const { fields, evidence } = read('^Granger\nTotal     4.20');
+  expect(fields.vendor).toBe('Grainger');
+  expect(evidence.vendor).toMatchObject({
+    doubt: 'hard_to_read',
+    alternatives: [{ value: 'Granger' }],
+  });
+  expect(vendorOf('^Granger', 'www.grainger.com')).toEqual(['Grainger', null]);
+  expect(vendorOf('^Granger', '', { source: 'pdf' })).toEqual(['Granger', null]);
+});

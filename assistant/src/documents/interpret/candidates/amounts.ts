@@ -53,8 +53,8 @@ function isFinalNet(amount: Amount, earlier: Amount[]): boolean {
 }
 
 /** Every sum of money on the document, in reading order, with what its caption calls it. */
-export function findAmounts(rows: Row[], dates: Span[]): Amount[] {
-  const all = figuresByRow(rows, dates);
+export function findAmounts(rows: Row[], dates: Span[], currency: string): Amount[] {
+  const all = figuresByRow(rows, dates, currency);
   const amounts = all.flatMap(figures => {
     const inRow = withCaptions(figures, all);
     const isSuggestedTip =

@@ -1,6 +1,8 @@
+import { nameKeyOf } from '@vanclerk/core';
 import { confidenceOf, partOf, spanOf, trimmed, type Row, type Span } from '../layout/span';
+import { findCategoryWords } from '../words/categories';
 import { CHAIN_CATEGORIES, findChains } from '../words/chains';
-import { hasKind } from '../words/lexicon';
+import { hasKind, type Term } from '../words/lexicon';
 import { findHeadingWords } from '../words/parties';
 import { lettersAndDigits, likeness } from '../words/spelling';
 import { WEB_ADDRESS } from './addresses';
@@ -21,15 +23,38 @@ function misreadChainIn(cell: Span): Name[] {
   return chain ? [{ text: chain.name, spans: [cell], isChain: true }] : [];
 }
 
-function chainsIn(cell: Span): Name[] {
-  const named = findChains(cell.text).map((term): Name => ({
-    text: term.kind,
-    spans: [partOf(cell, term.start, term.end)],
-    isIntroduced: hasKind(findHeadingWords(cell.text), 'greeting'),
-    isChain: true,
-  }));
-  return named.length > 0 ? named : misreadChainIn(nameIn(cell));
+/** Many a firm shares a chain's name, and adds another trade or "& Sons". */
+function isNamesake(cell: Span, { kind: chain, start, end }: Term<string>): boolean {
+  const rest = nameIn(partOf(cell, start)).text.slice(end - start);
+  const trades = findHeadingWords(rest).filter(term => term.kind === 'trade');
+  const categories = trades.flatMap(trade => findCategoryWords(rest.slice(trade.start, trade.end)));
+  return categories.length > 0
+    ? !hasKind(categories, CHAIN_CATEGORIES.get(chain))
+    : trades.length > 0 && /^ (?:&|and|et|und|[ye]) /i.test(rest);
 }
+
+function chainsIn(cell: Span): Name[] {
+  const terms = findChains(cell.text);
+  if (terms.length === 0) {
+    return misreadChainIn(nameIn(cell));
+  }
+  return terms
+    .filter(term => (term.isExact || cell.row.isScanned) && !isNamesake(cell, term))
+    .map(term => ({
+      text: term.kind,
+      spans: [partOf(cell, term.start, term.end)],
+      isIntroduced: hasKind(findHeadingWords(cell.text), 'greeting'),
+      isChain: true,
+    }));
+}
+
+/** Whether a chain's name is printed somewhere with no wrong letter. */
+export const isSpelledOut = (chain: string, rows: Row[]) =>
+  rows.some(
+    ({ text, words }) =>
+      words.some(word => lettersAndDigits(word.text).includes(nameKeyOf(chain))) ||
+      findChains(text).some(term => term.kind === chain && term.isExact),
+  );
 
 const spellingDomain = (row: Row, domains: string[]) =>
   row.words.flatMap((first, index) =>

@@ -61,7 +61,8 @@ export function numberedWeeks({ cells }: Findings, issued: CalendarDate): Counte
   const firstMondays = [`${year}-01-04`, `${year + 1}-01-04`].map(startOfWeek);
   return cells.flatMap(cell =>
     findWeekWords(cell.text).flatMap(({ start, end }) => {
-      const [number] = /^\.? ?\d\d?(?![\d:h.,])/.exec(cell.text.slice(end)) ?? [];
+      const [number] =
+        /^\.? ?(?:0?[1-9]|[1-4]\d|5[0-3])(?![\d:h]|[.,]\d)/.exec(cell.text.slice(end)) ?? [];
       if (!number) {
         return [];
       }

@@ -1,3 +1,4 @@
+import { currencyExponent } from '@vanclerk/core';
 import { isAmong, spanOfMatch, type Row, type Span } from '../layout/span';
 import { CURRENCY_MARKS, hasCurrency } from '../words/currencies';
 import { withDigitsMended } from '../words/misreads';
@@ -10,6 +11,8 @@ export interface Figure extends Span {
   isNegative: boolean;
   /** Set where the decimal mark was lost, or was never printed. */
   isGuess: boolean;
+  /** Where "450" was taken for 4.50: its value if no mark was lost after all. */
+  valueIfWhole?: number;
 }
 
 const START = String.raw`(?<!\d|\d[.,:/])`;
@@ -20,33 +23,45 @@ const pattern = (number: string) => new RegExp(START + number + END, 'gi');
 const DECIMAL = pattern(
   String.raw`(?:(${GROUPED}|\d{1,7})(?:[.,]{1,2} ?| [.,]|€)|(?<![\w.,])[.,])(\d\d|--?(?!\w))`,
 );
+/** Dinars and a few other currencies have three decimals. */
+const THREE_DECIMALS = pattern(String.raw`(${GROUPED}|\d{1,7})[.,](\d\d)(\d)?`);
 /** "12 50" or "12:50", where OCR lost the decimal mark. */
 const UNMARKED = pattern(String.raw`(\d{1,4})[ :;'-](\d\d)`);
 const WHOLE = pattern(String.raw`(${GROUPED}|[1-9]\d{0,6})`);
 
 const SUM_ROLES: (Role | null)[] = ['grandTotal', 'total', 'due', 'subtotal', 'cash', 'change'];
 
+/** A minus before or after, "CR", or brackets. In "Labour - $200.00" the dash only parts two things. */
+function isMarkedNegative(before: string, after: string): boolean {
+  const [lead, trail] = [before.replace(CURRENCY_MARKS, ''), after.replace(CURRENCY_MARKS, '')];
+  const isDash = /[\p{L}\d)%] [-–] (?:¤ ?)?$/u.test(before.replace(CURRENCY_MARKS, '¤'));
+  return (
+    (/(?<![-\d])[-−–] ?$/.test(lead) && !isDash) ||
+    /^ ?(?:[-−](?![-\d]| \p{L}{3})|CR\b)/u.test(trail) ||
+    (/\( ?$/.test(lead) && /^ ?\)/.test(trail))
+  );
+}
+
 function figuresOf(row: Row, shape: RegExp): Figure[] {
   const text = withDigitsMended(row);
   return [...text.matchAll(shape)].map(match => {
-    const [, whole = '', cents] = match;
+    const [, whole = '', cents, mils] = match;
     const span = spanOfMatch(row, match);
-    const lead = text.slice(Math.max(0, span.start - 8), span.start).replace(CURRENCY_MARKS, '');
-    const trail = text.slice(span.end, span.end + 8).replace(CURRENCY_MARKS, '');
+    const { start, end } = span;
     return {
       ...span,
-      value: Number(whole.replace(/\D/g, '')) * 100 + (Number(cents) || 0),
-      isNegative:
-        /(?<![-\d])[-−–] ?$/.test(lead) ||
-        /^ ?(?:[-−](?![-\d]| \p{L}{3})|CR\b)/u.test(trail) ||
-        (/\( ?$/.test(lead) && /^ ?\)/.test(trail)),
+      value: Number(whole.replace(/\D/g, '')) * 100 + (Number(cents) || 0) + Number(mils ?? 0) / 10,
+      isNegative: isMarkedNegative(
+        text.slice(Math.max(0, start - 8), start),
+        text.slice(end, end + 8),
+      ),
       isGuess: shape === UNMARKED,
     };
   });
 }
 
 /** A row without decimals that names a sum, or multiplies out, ends in a damaged amount, or in a round one. */
-function guessAt(row: Row): Figure[] {
+function guessAt(row: Row, decimals: number): Figure[] {
   const figure = figuresOf(row, UNMARKED).at(-1) ?? figuresOf(row, WHOLE).at(-1);
   if (!figure || /[\p{L}\d]/u.test(row.text.slice(figure.end).replace(CURRENCY_MARKS, ''))) {
     return [];
@@ -61,22 +76,27 @@ function guessAt(row: Row): Figure[] {
   }
   const label = row.text.slice(0, figure.start);
   const { role, clarity } = captionBefore(label);
-  const hasLostMark = row.isScanned && /^\d{3,5}$/.test(figure.text);
-  const isMoney = figure.isGuess || hasLostMark || hasCurrency(row.text);
+  const hasLostMark = row.isScanned && decimals === 2 && /^\d{3,5}$/.test(figure.text);
+  const isMoney = figure.isGuess || hasLostMark || decimals === 0 || hasCurrency(row.text);
+  const inCents = hasLostMark && { value: figure.value / 100, valueIfWhole: figure.value };
   return isMoney && SUM_ROLES.includes(role) && clarity > 0.7 && !/\d\W*$/.test(label)
-    ? [{ ...figure, value: figure.value / (hasLostMark ? 100 : 1), isGuess: true }]
+    ? [{ ...figure, ...inCents, isGuess: true }]
     : [];
 }
 
 /** The sums of money in each row, whatever they stand for. */
-export function figuresByRow(rows: Row[], dates: Span[]): Figure[][] {
+export function figuresByRow(rows: Row[], dates: Span[], currency: string): Figure[][] {
   const dateRows = new Set(dates.map(date => date.row));
   const isNoDate = (figure: Figure) => !dateRows.has(figure.row) || !isAmong([figure], dates);
-  const decimals = rows.map(row => figuresOf(row, DECIMAL).filter(isNoDate));
-  if (decimals.some(figures => figures.length > 0)) {
-    return rows.map(row =>
-      decimals[row.index]?.length ? (decimals[row.index] ?? []) : guessAt(row).filter(isNoDate),
-    );
+  const decimals = currencyExponent(currency);
+  const marked = rows.map(row =>
+    figuresOf(row, decimals === 3 ? THREE_DECIMALS : DECIMAL).filter(isNoDate),
+  );
+  if (marked.some(figures => figures.length > 0)) {
+    return rows.map(row => {
+      const figures = marked[row.index];
+      return figures?.length ? figures : guessAt(row, decimals).filter(isNoDate);
+    });
   }
   // Chilean and Colombian pesos, and many a handwritten slip, have no decimals at all.
   const wholes = rows.map(row =>

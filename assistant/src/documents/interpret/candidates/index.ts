@@ -41,17 +41,20 @@ const OUTER_ROWS = 80;
 function originOf(text: string, business: ReadingContext['business']) {
   const shown = ORIGINS.filter(({ mark }) => mark.test(text));
   const origin = shown.find(({ country }) => country === business.country) ?? shown[0];
-  return { ...(origin ?? business), isShown: !!origin };
+  const { country, currency } = !origin || origin.country === business.country ? business : origin;
+  return { country, currency, isShown: !!origin };
 }
 
 export function findCandidates(rows: Row[], context: ReadingContext): Findings {
   const text = rows.map(row => row.text).join('\n');
   const usualHeight = median(rows.flatMap(row => row.words).map(word => heightOf(word.rect))) ?? 0;
   const outerRows = rows.filter(({ index }) => Math.min(index, rows.length - index) < OUTER_ROWS);
+  const origin = originOf(text, context.business);
   const dates = findDates(rows, context.today);
   const amounts = findAmounts(
     rows,
     dates.filter(date => date.hasYear && !date.isLoose),
+    origin.currency,
   );
   const taxLines = findTaxLines(amounts);
   // A tax table under the total has headings much like those of the items.
@@ -71,7 +74,7 @@ export function findCandidates(rows: Row[], context: ReadingContext): Findings {
     cells: rows.flatMap(row => row.cells),
     text,
     usualHeight,
-    origin: originOf(text, context.business),
+    origin,
     titles: findTitles(outerRows),
     names: [...findBrands(nameRows), ...findNames(nameRows, usualHeight)],
     dates,

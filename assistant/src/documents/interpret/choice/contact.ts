@@ -27,20 +27,14 @@ function chooseAmong(
       label.terms.some(term => term.kind !== 'other' && term.kind !== 'number') &&
       label.text.length < 20,
   );
+  const taken = [...sheet.ownBlock, ...findings.dates.filter(date => !date.isLoose), ...numbered];
   const candidates = sheet.paragraphs.flatMap(paragraph =>
     [...paragraph.text.matchAll(shape)]
       .map(match => excerptOf(paragraph, match.index, match.index + match[0].length))
-      .filter(
-        ({ text, lines }) =>
-          isValid(text) &&
-          !isAmong(lines, [
-            ...sheet.ownBlock,
-            ...findings.dates.filter(date => !date.isLoose),
-            ...numbered,
-          ]),
-      )
+      .map(({ text, lines }) => ({ text: text.replace(/ ?@ ?/, '@'), lines }))
+      .filter(({ text, lines }) => isValid(text) && !isAmong(lines, taken))
       .map(({ text, lines }) => ({
-        value: text.replace(/ ?@ ?/, '@'),
+        value: text,
         spans: lines,
         score: weigh(WEIGHTS, {
           ofContact: isAmong(lines, linesOf(sheet, 'contact', 'site')),

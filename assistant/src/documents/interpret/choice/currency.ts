@@ -2,12 +2,20 @@ import { currencyExponent, LIMITS, multiply, sumOf } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { withRole } from '../candidates/amounts';
 import { ranked } from '../weigh';
-import { spanOfMatch } from '../layout/span';
+import { cellOf } from '../layout/neighbours';
+import { spanOfMatch, type Span } from '../layout/span';
 import { CURRENCY_MARKS, CURRENCY_SIGNS, DOLLARS } from '../words/currencies';
+import { countWords } from '../words/spelling';
 import { plainly, type Choice } from './choice';
 
 /** OCR confuses "$", "£" and "€" with each other and with letters, so one sign proves little. */
 const WEIGHTS = { code: 1, scannedSign: 0.5, onTotal: 2, homeCurrency: 0.9 };
+
+/** "Euro cylinder" is a lock, unlike "12 Euro" and "prices in Euro". */
+const isPartOfName = (mark: Span) =>
+  /^euro$/i.test(mark.text) &&
+  countWords(cellOf(mark).text) > 1 &&
+  !/(?:\d\d|,-|\b[ie]n|:) ?$/i.test(mark.row.text.slice(0, mark.start));
 
 /** The currency that the document shows, or else that of the foreign country it comes from. */
 export function chooseCurrency({
@@ -17,7 +25,7 @@ export function chooseCurrency({
   context,
 }: Findings): Choice<string> | undefined {
   const home = context.business.currency;
-  const local = origin.country === context.business.country ? home : origin.currency;
+  const local = origin.currency;
   // Tills the world over print "$" for the money of their own country.
   const dollar =
     DOLLARS.includes(local) || (origin.isShown && context.docType === 'receipt') ? local : 'USD';
@@ -32,7 +40,9 @@ export function chooseCurrency({
       const isSign = mark.length === 1;
       // Some codes are also words, such as PEN.
       const isMoney =
-        isSign || totalRows.has(row) || [local, 'EUR', 'USD', 'GBP', 'CHF'].includes(code);
+        isSign ||
+        totalRows.has(row) ||
+        ([local, 'EUR', 'USD', 'GBP', 'CHF'].includes(code) && !isPartOfName(span));
       const weight = isSign && row.isScanned ? WEIGHTS.scannedSign : WEIGHTS.code;
       return isMoney
         ? [{ code, span, weight: weight * (totalRows.has(row) ? WEIGHTS.onTotal : 1) }]

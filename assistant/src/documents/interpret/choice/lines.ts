@@ -1,6 +1,7 @@
 import { LIMITS, sumOf, type ExpenseLine } from '@vanclerk/core';
 import type { Findings } from '../candidates';
 import { signed } from '../candidates/amounts';
+import { isWorded } from '../candidates/captions';
 import type { Item } from '../candidates/items';
 import { likenessToQuantity, numeralsOf, unitPriceOf } from '../candidates/quantities';
 import { tableHeadingIn, type TableHeading } from '../candidates/table';
@@ -64,6 +65,12 @@ function ownWords(item: Item, qtyAt: Span | undefined, columns: Columns): Span[]
       figure => figure.row === total.row && figure.start > firstDescriptive && figure !== qtyAt,
     )
     .reduce((first, figure) => Math.min(first, figure.start), Infinity);
+  // Away from the figures, "pen" and "Euro" are goods.
+  const isPriceMark = (word: Span, index: number) =>
+    !/[^@*×]/.test(word.text.replace(CURRENCY_MARKS, '')) &&
+    (countLetters(word.text) === 0 ||
+      !isWorded(cellOf(word).text) ||
+      (isFigure(words[index + 1]) && word.end < cellOf(word).end));
   return words.filter(
     (word, index) =>
       word.start < end &&
@@ -73,7 +80,7 @@ function ownWords(item: Item, qtyAt: Span | undefined, columns: Columns): Span[]
         /^\d{1,3}\.?$/.test(word.text) &&
         [columns.position, columns.otherQty].some(column => isUnder(word, column))
       ) &&
-      /[^@*×]/.test(word.text.replace(CURRENCY_MARKS, '')),
+      !isPriceMark(word, index),
   );
 }
 
@@ -130,7 +137,13 @@ export function chooseLines(
   const extraRows = extraRowsOf(findings);
   const sum = sumOf(items, item => signed(item.total));
   const textOf = (words: Span[], length: number) =>
-    clipped(words.map(word => word.text).join(' '), length);
+    clipped(
+      words
+        .map(word => word.text)
+        .join(' ')
+        .replace(/ [-–]$/, ''),
+      length,
+    );
   const lines = items.flatMap((item, index) => {
     const { qty: printedQty, qtyAt } = quantityOf(item, columns);
     const words = [...ownWords(item, qtyAt, columns), ...(extraRows[index] ?? []).flatMap(wordsIn)];

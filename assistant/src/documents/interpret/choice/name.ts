@@ -1,7 +1,9 @@
 import { LIMITS } from '@vanclerk/core';
-import { bareName } from '../candidates/names';
+import { isSpelledOut } from '../candidates/brands';
+import { bareName, nameIn } from '../candidates/names';
 import { readsAsSlogan } from '../evidence/nameWording';
 import { weighSpellings } from '../evidence/spellings';
+import { cellOf } from '../layout/neighbours';
 import { isAmong, type Row } from '../layout/span';
 import { distinct, type Candidate } from '../weigh';
 import { CHAIN_CATEGORIES } from '../words/chains';
@@ -76,6 +78,21 @@ function bestSpelled(name: Choice<string>, rows: Row[]): Choice<string> {
   };
 }
 
+/** What is a letter away from a chain's name may be another firm's, read right. */
+function doubtedIfMended(chain: Choice<string>, rows: Row[]): Choice<string> {
+  const [printed] = chain.spans.map(span => nameIn(cellOf(span)));
+  if (!printed || isSpelledOut(chain.value, rows)) {
+    return chain;
+  }
+  const asRead = { value: printed.text, spans: [printed] };
+  const alternatives = [{ ...asRead, value: tidied(asRead) }, ...chain.alternatives];
+  return {
+    ...chain,
+    doubt: chain.doubt ?? 'hard_to_read',
+    alternatives: distinct(alternatives, ({ value }) => value).slice(0, MOST_ALTERNATIVES),
+  };
+}
+
 /** Takes the likeliest name. Another spelling of it is offered, but is no cause for doubt. */
 export function chooseName(
   candidates: Candidate<string>[],
@@ -102,7 +119,8 @@ export function chooseName(
     ...choice,
     doubt: amongOthers?.doubt ?? firstDoubt({ unconfirmed: readsAsSlogan(choice.value) }),
   };
-  const mayBeMisread =
-    !CHAIN_CATEGORIES.has(name.value) && name.spans.some(span => span.row.isScanned);
-  return mayBeMisread ? bestSpelled(name, rows) : name;
+  if (!name.spans.some(span => span.row.isScanned)) {
+    return name;
+  }
+  return CHAIN_CATEGORIES.has(name.value) ? doubtedIfMended(name, rows) : bestSpelled(name, rows);
 }

@@ -1,21 +1,9 @@
 import type { Findings } from '../candidates';
 import { withRole } from '../candidates/amounts';
+import { findNotices } from '../candidates/notices';
 import type { TotalCandidate } from '../evidence/total';
 import { typeSizeOf, type Span } from '../layout/span';
-import { hasKind } from '../words/lexicon';
-import { findSettlementWords } from '../words/references';
-import { coverageOf } from '../words/spelling';
 import { plainly, type Choice } from './choice';
-
-/** The cells that say little but "refund" or "paid", unlike a sentence of the returns policy. */
-function notices({ rows }: Findings, kind: 'paid' | 'unpaid' | 'refund', coverage: number): Span[] {
-  return rows
-    .flatMap(row => row.cells)
-    .filter(({ text }) => {
-      const terms = findSettlementWords(text);
-      return hasKind(terms, kind) && coverageOf(text, terms) >= coverage;
-    });
-}
 
 /** A credit note says so in its title; a till says so in a notice, or with a minus on the total. */
 export function chooseRefund(
@@ -31,7 +19,7 @@ export function chooseRefund(
   const title = [mainTitle, titles.find(isOfTotal)].find(named => named?.kind === 'creditNote');
   // An exchange has a notice too, over the one item that came back.
   const isExchange = new Set(items.map(item => item.total.isNegative)).size > 1;
-  const notice = isExchange ? undefined : notices(findings, 'refund', 0.7).find(isOfTotal);
+  const notice = isExchange ? undefined : findNotices(findings, 'refund').find(isOfTotal);
   const hasMinus =
     printed?.isNegative &&
     (withRole([printed], 'cash', 'card', 'paid').length === 0 ||
@@ -48,17 +36,15 @@ export function choosePaid(
   total: TotalCandidate | undefined,
   isDue: boolean,
 ): Choice<boolean> | undefined {
-  const { amounts, context } = findings;
+  const { amounts, amountRows, context } = findings;
   const payment = withRole(total?.printings ?? [], 'cash', 'card', 'paid')[0];
   const nothingDue = withRole(amounts, 'due').find(amount => amount.value === 0);
-  const stamp = notices(findings, 'paid', 0.4).find(
-    ({ row }) => !amounts.some(amount => amount.row === row),
-  );
+  const stamp = findNotices(findings, 'paid').find(({ row }) => !amountRows.has(row));
   const proof = nothingDue ?? stamp ?? (isDue ? undefined : payment);
   if (proof || total?.signs.cashLessChange) {
     return plainly(true, proof ? [proof] : []);
   }
-  const demands = notices(findings, 'unpaid', 0.2).slice(0, 1);
+  const demands = findNotices(findings, 'unpaid').slice(0, 1);
   if (isDue || demands.length > 0) {
     return plainly(false, demands);
   }

@@ -31,6 +31,12 @@ export function doubtOfTotal(
     : signs.fitsTaxRate || signs.netPlusTax;
   const exceedsUnexplained =
     !signs.netPlusTax && !isPaid && !signs.rounded && rivals.some(isNetPlusTax);
+  // It is printed nowhere, or only without a decimal mark, where to guess twice proves nothing.
+  const isConjecture =
+    printings.length === 0
+      ? !signs.cashLessChange
+      : !isProven && printings.every(printing => printing.valueIfWhole);
+  const isFree = !isCalledFinal && withRole(amounts, 'grandTotal', 'total').at(-1)?.value === 0;
   const isNoneOf = (others: number[]) =>
     others.length > 0 && others.every(other => Math.abs(other - value) >= SLACK);
   const printedAs = (role: 'due' | 'card') =>
@@ -41,12 +47,13 @@ export function doubtOfTotal(
   return firstDoubt({
     amount_due_differs:
       isNoneOf(printedAs('due')) && withRole(amounts, 'account', 'paid').length > 0,
-    sums_disagree: exceedsUnexplained || (!holdsItsTax && isNoneOf(workings.netPlusTax)),
+    sums_disagree: isFree || exceedsUnexplained || (!holdsItsTax && isNoneOf(workings.netPlusTax)),
     payment_disagrees:
       !isWellAttested && isNoneOf([...workings.cashLessChange, ...printedAs('card')]),
     several_candidates: rivals.some(rival => total.score - rival.score < CLEAR_LEAD),
     hard_to_read:
-      isAlone && (confidenceOf(printings) < LEGIBLE.amount || printings[0]?.isGuess !== false),
+      isConjecture ||
+      (isAlone && (confidenceOf(printings) < LEGIBLE.amount || printings[0]?.isGuess !== false)),
     lines_disagree: isAlone && items.some(item => item.total.value !== value),
     unconfirmed:
       signs.captioned < 0.6 && !signs.netPlusTax && !(isProven && isWellAttested && isCalledFinal),

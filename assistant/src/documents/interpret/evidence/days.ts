@@ -13,7 +13,7 @@ import type { Candidate } from '../weigh';
 export interface Day {
   printed: PrintedDate;
   value: CalendarDate;
-  /** What it means with day and month swapped, where that is about as likely. */
+  /** What it means in another order, where that is about as likely. */
   swapped?: CalendarDate;
   label: DateLabel | undefined;
 }
@@ -21,6 +21,7 @@ export interface Day {
 export type DayCandidate = Candidate<CalendarDate> & Pick<Day, 'swapped'>;
 
 const MOST_DATES = 100;
+const RECENT_DAYS = 90;
 /** "Lyon, le" or "Bonn, den", before the date of a letter. */
 const DATELINE = /^\p{Lu}[\p{L} .'-]{3,30}, ?(?:\p{Ll}{1,3} ?)?$/u;
 /** Of several words the most specific decides: "delivery date" is not the date. */
@@ -99,6 +100,10 @@ export function settleDays(findings: Findings): Day[] {
     const swapped = possible.find(
       date => isOpen && date !== value && Math.abs(daysBetween(date, value)) < 365,
     );
-    return [{ printed, value, swapped, label }];
+    // "26/10/15" is more likely last month's, with its year first, than eleven years old.
+    const recent = possible.find(
+      date => !proven && offBy(date) < RECENT_DAYS && offBy(value) > 2 * 365,
+    );
+    return [{ printed, value, swapped: swapped ?? recent, label }];
   });
 }

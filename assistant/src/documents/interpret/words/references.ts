@@ -108,30 +108,3 @@ export const findReferenceLabels = lexicon<ReferenceLabel>(
   },
   7,
 );
-
-/** What a document says of its own payment. */
-export const findSettlementWords = lexicon<'paid' | 'unpaid' | 'refund'>({
-  en: {
-    paid: 'paid, paid in full, paid with thanks, paid by, payment received, received with thanks',
-    unpaid: `unpaid, not paid, if paid, to be paid, must be paid, until paid, amount paid,
-      on account, please remit, remit to, please pay`,
-    refund: `refund, refunded, return, total refund, refund total, refund due, refund amount,
-      refund to, refunded to, customer refund, sales return, total credit, credit total`,
-  },
-  fr: {
-    paid: 'payé, payée, acquittée, réglé, réglée, pour acquit',
-    unpaid: 'impayé, non payé, à régler, en compte, déjà réglé, déjà payé',
-    refund: 'remboursement, remboursé, retour, à rembourser, retour marchandise, total avoir',
-  },
-  de: {
-    paid: 'bezahlt, dankend erhalten, betrag erhalten, beglichen',
-    unpaid: 'unbezahlt, bitte überweisen, zahlbar, auf rechnung, bereits bezahlt',
-    refund: `rückgabe, retoure, erstattung, rückerstattung, warenrücknahme, warenrückgabe,
-      auszahlung, gutschriftsbetrag`,
-  },
-  es: {
-    paid: 'pagado, pagada, cobrado, cobrada',
-    unpaid: 'pendiente de pago, impagada, a crédito',
-    refund: 'reembolso, devolución, total a devolver, total abono, ticket de devolución',
-  },
-});
