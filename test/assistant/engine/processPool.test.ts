@@ -11,14 +11,14 @@ const MOST_MEGABYTES = 200;
 
 vi.stubEnv('APP_SECRET', 'not for children');
 const onMemory = vi.fn();
-const pool = createProcessPool<typeof tasks>({
+const OPTIONS = {
   tasks: new URL('./unrulyTasks.ts', import.meta.url),
   processes: 1,
   keepWarm: true,
   timeoutMs: TIMEOUT_MS,
   mostMegabytes: MOST_MEGABYTES,
-  onMemory,
-});
+};
+const pool = createProcessPool<typeof tasks>({ ...OPTIONS, onMemory });
 afterEach(() => vi.useRealTimers());
 afterAll(() => pool.close());
 
@@ -76,6 +76,17 @@ it('keeps a process whose growth was only garbage', async () => {
   await pool.run('litter', MOST_MEGABYTES);
 
   expect(await pool.run('pid', undefined)).toBe(pid);
+});
+
+it('starts no second process for tasks that come one after another', async () => {
+  const onDemand = createProcessPool<typeof tasks>({ ...OPTIONS, processes: 2, keepWarm: false });
+  const [first, second] = [
+    await onDemand.run('pid', undefined),
+    await onDemand.run('pid', undefined),
+  ];
+  await onDemand.close();
+
+  expect(second).toBe(first);
 });
 
 it("keeps the server's settings from its processes", async () => {

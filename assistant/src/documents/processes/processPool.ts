@@ -73,6 +73,7 @@ export function createProcessPool<T extends Tasks>(options: PoolOptions): Proces
   /** The one to use next comes last: it worked last, and so is the warmest. */
   const idle = Array.from({ length: options.processes }, () => startChild(options));
   const busy = new Set<Tinypool>();
+  let lastRelease = Promise.resolve();
   let isClosed = false;
 
   async function runOn(child: Tinypool, task: { name: string }, input?: unknown) {
@@ -88,6 +89,16 @@ export function createProcessPool<T extends Tasks>(options: PoolOptions): Proces
     } finally {
       clearTimeout(timer);
     }
+  }
+
+  async function acquire() {
+    // One that is tidying up is free long before another has started.
+    if (idle.at(-1)?.threads.length === 0) {
+      await Promise.allSettled([lastRelease]);
+    }
+    const child = idle.pop() as Tinypool;
+    busy.add(child);
+    return child;
   }
 
   async function release(child: Tinypool) {
@@ -109,10 +120,9 @@ export function createProcessPool<T extends Tasks>(options: PoolOptions): Proces
       // The caller has its answer at once, while the turn lasts until the process is fit again.
       new Promise((resolve, reject) => {
         inTurn(async () => {
-          const child = idle.pop() as Tinypool;
-          busy.add(child);
+          const child = await acquire();
           await runOn(child, { name }, input).then(resolve, reject);
-          await release(child);
+          await (lastRelease = release(child));
         }).catch(reject);
       }),
     async close() {
