@@ -10,6 +10,7 @@ import {
   receiptPdf,
   receiptPhoto,
 } from '../../support/documents';
+import { hugePhotoHeader } from './hugePhoto';
 
 const imaging = createImaging();
 afterAll(() => imaging.close());
@@ -109,9 +110,7 @@ describe('preparing an upload', () => {
   });
 
   it('rejects too many pixels by the header alone', async () => {
-    const huge = await plainPicture(8000, 7600, 'white').jpeg({ optimiseCoding: false }).toBuffer();
-
-    await expect(imaging.prepare(huge.subarray(0, 2000))).rejects.toMatchObject({
+    await expect(imaging.prepare(await hugePhotoHeader())).rejects.toMatchObject({
       reason: 'too_many_pixels',
     });
   });

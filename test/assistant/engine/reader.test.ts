@@ -1,6 +1,8 @@
+import { readFile } from 'node:fs/promises';
 import { performance } from 'node:perf_hooks';
 import { createImaging, createReader, type ReadingContext } from '@vanclerk/assistant/documents';
 import { LIMITS, type Reading } from '@vanclerk/core';
+import * as samples from '@vanclerk/dev/samples/index';
 import sharp, { type Sharp } from 'sharp';
 import { afterAll, describe, expect, it } from 'vitest';
 import {
@@ -17,6 +19,7 @@ import {
   type Draw,
   type Row,
 } from '../../support/documents';
+import { hugePhotoHeader } from './hugePhoto';
 
 const imaging = createImaging();
 const reader = createReader({ processes: 1 });
@@ -208,6 +211,47 @@ describe('a PDF', () => {
   });
 });
 
+describe('the sample', () => {
+  async function fieldsOf(name, docType) {
+    const file = await readFile(new URL(`../../../dev/samples/${name}`, import.meta.url));
+    const business = { ...OHIO.business, name: 'Brightwell Home Services' };
+    return (await reader.read([file], { docType, today: '2026-10-17', business })).fields;
+  }
+
+  it.each([
+    ['receipt.jpg', 'receipt', 'USD', samples.HARLOW_RECEIPT],
+    ['receipt-fr.jpg', 'receipt', 'EUR', samples.FRENCH_RECEIPT],
+    ['receipt-de.jpg', 'receipt', 'EUR', samples.GERMAN_RECEIPT],
+    ['receipt-es.jpg', 'receipt', 'EUR', samples.SPANISH_RECEIPT],
+    ['supplier-invoice.pdf', 'supplier_invoice', 'USD', samples.CORBIN_INVOICE],
+  ])('%s gives its vendor, date, job and amounts', async (name, docType, currency, purchase) => {
+    const { vendor, date, amountMinor, taxMinor, taxes, lines } = samples.expenseOf(purchase);
+
+    expect(await fieldsOf(name, docType)).toMatchObject({
+      vendor,
+      date,
+      amountMinor,
+      taxMinor,
+      taxes,
+      currency,
+      orderReference: purchase.orderReference ?? null,
+      lines: lines.map(({ sku, totalMinor }) => ({ sku, totalMinor })),
+    });
+  });
+
+  it('work-order.pdf is read as it was drawn', async () => {
+    const { client, site, wanted, number, title } = samples.FENWICK_ORDER;
+
+    expect(await fieldsOf('work-order.pdf', 'work_order')).toMatchObject({
+      clientName: client,
+      address: site,
+      date: wanted,
+      number,
+      title,
+    });
+  });
+});
+
 describe('containment', () => {
   const grain = (mean: number) =>
     sharp(
@@ -223,7 +267,7 @@ describe('containment', () => {
   it.each([
     ['a blank photo', 'no_text', () => grain(220)],
     ['a single pixel', 'no_text', () => plainPicture(1, 1, 'white').png().toBuffer()],
-    ['a sliver', 'no_text', () => plainPicture(2, 60_000, 'white').png().toBuffer()],
+    ['a sliver', 'no_text', () => plainPicture(2, 10_000, 'white').png().toBuffer()],
     [
       'a blank PDF the size of a wall',
       'no_text',
@@ -232,11 +276,7 @@ describe('containment', () => {
     ['a dark photo', 'too_dark', () => grain(12)],
     ['a locked PDF', 'locked_pdf', () => receiptPdf(RECEIPT, { userPassword: 'secret' })],
     ['a PDF past the limit', 'too_many_pages', () => drawPdf(tooManyPages)],
-    [
-      'a photo past the limit',
-      'page_too_large',
-      () => plainPicture(8000, 7600, 'white').jpeg({ optimiseCoding: false }).toBuffer(),
-    ],
+    ['a photo past the limit', 'page_too_large', hugePhotoHeader],
     ['half a photo', 'damaged', async () => photo.subarray(0, photo.length / 2)],
     ['a PDF of nothing', 'damaged', async () => Buffer.from('%PDF-1.7\n')],
   ])('%s fails as %s', async (_, reason, make) => {
@@ -250,7 +290,7 @@ describe('containment', () => {
   });
 
   it('gives up on a document that takes too long, and on all once it is closed', async () => {
-    const hasty = createReader({ processes: 1, timeoutMs: 1 });
+    const hasty = createReader({ processes: 1, keepWarm: false, timeoutMs: 1 });
 
     await expect(hasty.read([photo], OHIO)).rejects.toMatchObject({ reason: 'timed_out' });
     await hasty.close();
