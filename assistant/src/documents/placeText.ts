@@ -11,12 +11,17 @@ export interface LinePart {
   end: number;
 }
 
+export interface Character extends LinePart {
+  /** How likely it is that a space comes before it. */
+  spaceBefore: number;
+}
+
 export interface TextLine {
   band: Band;
   words: LinePart[];
   /** The pixels and the characters behind the words, unless they are a PDF's own text. */
   strip?: GreyImage;
-  characters?: LinePart[];
+  characters?: Character[];
 }
 
 /** A page's text where it lies on the stored page. */

@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { correct } from '../../../assistant/src/documents/proofread/correct';
+import { withSpacesRestored } from '../../../assistant/src/documents/proofread/spaces';
 
 function corrected(ours: string, ourConfidence: number, theirs: string, confidence: number) {
   const span = (text: string) => ({ text, confidence: ourConfidence, start: 0, end: 1 });
@@ -42,4 +43,21 @@ it('changes a letter only where the first reading is unsure and Tesseract is sur
 
 it('takes no accent from a word that Tesseract garbled', () => {
   expect(corrected('TOTAL', 0.99, 'TôfAL', 0.4)).toBe('TOTAL');
+});
+
+it.each([
+  ['that both readings bear out', 0.3, 'BALL VALVE', 0.9, ['BALL', 'VALVE']],
+  ['that only Tesseract saw', 0.01, 'BALL VALVE', 0.9, ['BALLVALVE']],
+  ['that Tesseract saw elsewhere', 0.3, 'BAL LVALVE', 0.9, ['BALLVALVE']],
+  ['of which Tesseract is unsure', 0.3, 'BALL VALVE', 0.6, ['BALLVALVE']],
+])('judges a space %s', (_, belief, theirs, confidence, words) => {
+  const part = (text: string) => ({ text, confidence: 1, start: 0, end: 1 });
+  const characters = [...'2BALLVALVE'].map((text, index) => ({
+    ...part(text),
+    spaceBefore: index === 5 ? belief : 0,
+  }));
+  const second = theirs.split(' ').map(text => ({ text, confidence }));
+  const restored = withSpacesRestored([part('2'), part('BALLVALVE')], characters, second);
+
+  expect(restored.map(word => word.text)).toEqual(['2', ...words]);
 });

@@ -239,6 +239,12 @@ describe('the sample', () => {
     });
   });
 
+  it('of a tool rental keeps the narrow spaces of its heading', async () => {
+    const taken = await samples.receiptPhoto(imaging, samples.TALLIS_RECEIPT, { tilt: 2 });
+
+    expect((await read([Buffer.from(taken)])).fields.vendor).toBe(samples.TALLIS_RECEIPT.vendor);
+  });
+
   it('work-order.pdf is read as it was drawn', async () => {
     const { client, site, wanted, number, title } = samples.FENWICK_ORDER;
 

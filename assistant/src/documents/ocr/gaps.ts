@@ -1,4 +1,5 @@
-import { midpointOf, pitchOf, type Character } from './characters';
+import type { Character } from '../placeText';
+import { midpointOf, pitchOf } from './characters';
 import type { GreyImage } from './greyImage';
 
 /** The rows this near a strip's edges may hold parts of the lines above and below. */

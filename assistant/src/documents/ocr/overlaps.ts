@@ -1,5 +1,6 @@
 import { pointOn } from '../geometry';
-import { midpointOf, type Character } from './characters';
+import type { Character } from '../placeText';
+import { midpointOf } from './characters';
 import type { ReadStrip } from './recognise';
 
 /** Two characters this close, as a share of their lines' thickness, are the same ink. */

@@ -1,6 +1,6 @@
 import { median } from '../averages';
-import type { LinePart, TextLine } from '../placeText';
-import { midpointOf, pitchOf, type Character } from './characters';
+import type { Character, LinePart, TextLine } from '../placeText';
+import { midpointOf, pitchOf } from './characters';
 import { gapsBefore } from './gaps';
 import type { ReadStrip } from './recognise';
 

@@ -2,6 +2,7 @@ import { fold, languageOf, type DraftFields, type Language } from '@vanclerk/cor
 import type { ReadPage, TextLine } from '../placeText';
 import type { ReadingContext } from '../reader';
 import { correct, SURE_FROM } from './correct';
+import { suspectedSpaces, withSpacesRestored } from './spaces';
 import { tesseractFor } from './tesseract';
 
 type Business = ReadingContext['business'];
@@ -27,7 +28,9 @@ export function startProofreader(business: Business) {
     let hasChanged = false;
     for (const line of worthReadingAgain(lines, draft, language, business).slice(0, MOST_LINES)) {
       const before = textOf(line);
-      line.words = correct(line.words, line.characters, await readAgain(line.strip));
+      const { words, characters, strip } = line;
+      const second = await readAgain(strip);
+      line.words = correct(withSpacesRestored(words, characters, second), characters, second);
       hasChanged ||= textOf(line) !== before;
     }
     return hasChanged;
@@ -83,6 +86,9 @@ function textOf({ words }: TextLine): string {
   return words.map(word => word.text).join(' ');
 }
 
-function isUnsure({ words }: TextLine): boolean {
-  return words.some(word => word.confidence < SURE_FROM);
+function isUnsure({ words, characters }: PixelLine): boolean {
+  return (
+    words.some(word => word.confidence < SURE_FROM) ||
+    suspectedSpaces(words, characters).flat().length > 0
+  );
 }
