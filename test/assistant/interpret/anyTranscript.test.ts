@@ -18,7 +18,7 @@ const TEXTS = [...RECEIPTS, ...INVOICES, ...FORMS, ...LETTERS].map(layout => lay
 
 const setting = fc.record({
   docType: fc.constantFrom(...DOC_TYPES),
-  country: fc.constantFrom('US', 'CA', 'DE', 'CL', 'ZZ'),
+  country: fc.constantFrom('US', 'CA', 'DE', 'CL', 'TN', 'ZZ'),
 });
 
 const word = fc.oneof(

@@ -96,6 +96,15 @@ describe('a total', () => {
   });
 });
 
+test.each([
+  ['an unknown caption', 'Subtotal: 40.00 / Xyz: 2.90 / Total: 42.90', 290],
+  ['a lost figure', 'Subtotal: 40.00 / Tax / Total: 42.90', 290],
+  ['no captions, at a usual rate', '41.20 / 8.24 / Total: 49.44', 824],
+  ['only its net and gross', 'Total: 49.44 / VAT 20%: 41.20     49.44', 824],
+])('the sums give a tax with %s', (_, rows, taxMinor) => {
+  expect(slip(rows).fields.taxMinor).toBe(taxMinor);
+});
+
 describe('a date', () => {
   const dateOf = (printed: string, country: string) => {
     const { fields, evidence } = slip(printed, { country });

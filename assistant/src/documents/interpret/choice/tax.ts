@@ -16,10 +16,13 @@ import {
 } from './choice';
 import { minorUnits } from './currency';
 
+/** What the highest rate of tax leaves of a total. */
+const LEAST_NET_SHARE = 0.78;
+
 /** Where the tax's caption or figure is lost or misread, the subtotal and the total give it. */
 function impliedTax({ value, taxes }: TotalCandidate, { amounts }: Findings) {
   const net = withRole(amounts, 'net', 'subtotal').findLast(
-    amount => amount.value < value && amount.value > value * 0.78 && !amount.isHeading,
+    amount => amount.value < value && amount.value > value * LEAST_NET_SHARE && !amount.isHeading,
   );
   const [best] = taxes;
   const read = best?.spans.some(({ row }) => row.index >= (net?.row.index ?? 0)) ? best : undefined;

@@ -21,7 +21,7 @@ const MOST_WORDS = 6;
 /** Small print turns one of these into another, however sure the reading. */
 const withStrokesAlike = (text: string) => text.replace(/[l1]/g, 'i');
 
-/** The same but for one letter, unless that is an ending, as in "Wing" and "Wings". */
+/** The same but for one letter, unless that is an ending, as in "Tool" and "Tools". */
 const isSpellingOf = (name: string, other: string) =>
   other === name ||
   (name.length >= VARIES_FROM &&

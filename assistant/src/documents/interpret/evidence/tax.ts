@@ -21,8 +21,6 @@ const WEIGHTS = {
   lines: -0.2,
   repeatsRate: -1.5,
   repeatsAmount: -2.5,
-  /** So small a share is a zero that was misread. */
-  negligible: -1,
 };
 
 /** No country's tax is a larger share of the total. */
@@ -70,7 +68,6 @@ export function taxWeigher({ amounts, taxLines }: Findings): (total: number) => 
       repeatsRate: percents.length - new Set(percents).size,
       lines: lines.length,
       repeatsAmount: lines.length - new Set(lines.map(line => line.tax.value)).size,
-      negligible: value < total / 500,
     };
     return {
       lines,

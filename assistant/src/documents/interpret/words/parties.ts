@@ -59,7 +59,7 @@ export const findHeadingWords = lexicon<HeadingWord>(
         guest, order, date, time, page, open, hours, dine in, take out, takeaway, to go, survey,
         feedback, chance, win, please, your, our, you, we, us, reg no, co no, co reg, company no,
         company reg, gst, vat, abn, registered, description, qty, quantity, price, terms, bank,
-        iban, sort code, call, visit, follow, save, cash, posted`,
+        iban, sort code, call, visit, follow, save, cash`,
     },
     fr: {
       seller: `vendeur, fournisseur, émetteur, vendu par, à l'ordre de, bénéficiaire,
