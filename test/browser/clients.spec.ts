@@ -23,11 +23,11 @@ test('acceptance check 1: a new business adds a client with a site, and Today is
   await tap(page, 'New client');
   await textbox(page, 'Email (optional)').fill('amelie@');
   await textbox(page, 'Site address').fill('152 Chestnut Street, Millbrook');
-  await tap(page, 'Save client');
+  await tap(page, 'Save');
   await expect(page.getByRole('alert')).toHaveText(['Fill this in.', /name@example.com/]);
   await textbox(page, 'Name').fill('Amélie Roux');
   await textbox(page, 'Email (optional)').fill('amelie@mail.example');
-  await tap(page, 'Save client');
+  await tap(page, 'Save');
   await expect(shown(page, '152 Chestnut Street')).toBeVisible();
 
   await tap(page, 'Back');
@@ -52,7 +52,7 @@ test('acceptance check 2: a request becomes a quote of 110.00, and that a schedu
   await tap(page, 'Client, Choose');
   await page.getByRole('radio', { name: 'Grace Lee' }).click();
   await textbox(page, 'Description').fill('Heater leaking');
-  await tap(page, 'Save request');
+  await tap(page, 'Save');
 
   await tap(page, 'Create quote');
   await tap(page, 'Add line');
@@ -97,7 +97,7 @@ test('offline, a call from a new client becomes a quote with a part, labour and 
   await textbox(page, 'New client’s name').fill('Grace Lee');
   await textbox(page, 'Site address').fill('218 Alder Street');
   await textbox(page, 'Description').fill('Heater leaking');
-  await tap(page, 'Save request');
+  await tap(page, 'Save');
   await tap(page, 'Create quote');
 
   await tap(page, 'Discount');
@@ -146,7 +146,7 @@ test('a client is archived and restored, and deleting them says what goes too', 
 
   await tap(page, 'Add site');
   await textbox(page, 'Site address').fill('9 Orchard Row');
-  await tap(page, 'Save site');
+  await tap(page, 'Save');
   await expect(button(page, 'Maps')).toHaveCount(2);
 
   await tap(page, 'More actions');

@@ -40,7 +40,7 @@ test('an expense is entered with its receipt and a split, corrected, and deleted
   }
   await signIn(admin, 'expenses');
   await button(page, 'New expense').click();
-  await pickSample(page, 'Add the receipt', 'receipt.jpg');
+  await pickSample(page, 'Add receipt', 'receipt.jpg');
   await textbox(page, 'Vendor').fill('<b>x</b> =1+1');
   await isRefused('Total', '-5', 'Enter more than zero.', '107.25');
   await isRefused('Tax', '200', 'Tax can’t be more than the total.', '7.25');
@@ -51,7 +51,7 @@ test('an expense is entered with its receipt and a split, corrected, and deleted
   await button(page, 'Split over jobs').click();
   await choose(page, 'Also for', 'Leak repair');
   await isRefused('Its share', '110', 'The splits are $2.75 more than the total.', '7.25');
-  await button(page, 'Add an item').click();
+  await button(page, 'Add item').click();
   await textbox(page, 'Item').fill('Ball valve');
   await textbox(page, 'Quantity').fill('4');
   await textbox(page, 'Unit price').fill('25');
@@ -77,7 +77,7 @@ test('an expense is entered with its receipt and a split, corrected, and deleted
     },
   ]);
 
-  await pickSample(page, 'Replace the receipt', 'supplier-invoice.pdf');
+  await pickSample(page, 'Replace receipt', 'supplier-invoice.pdf');
   await expect(text(page, 'Dana added the PDF')).toBeVisible();
   await button(page, 'Edit expense').click();
   await textbox(page, 'Vendor').fill('Harlow Hardware');

@@ -159,7 +159,7 @@ test('the office books a job over another, is warned, saves, and later deletes i
   await fromMenu(page, 'Start work');
   await expect(step(page, 'In progress')).toBeVisible();
   await fromMenu(page, 'Needs another visit');
-  await expect(button(page, 'Book a time')).toBeVisible();
+  await expect(button(page, 'Schedule job')).toBeVisible();
   await expect
     .poll(async () => (await dispatcher.get('/jobs')).items[0])
     .toMatchObject({ status: 'in_progress', start: null, assigneeIds: first.assigneeIds });
