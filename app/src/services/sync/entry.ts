@@ -1,4 +1,10 @@
-import type { CollectionName, ErrorBody, Instant, Records } from '@vanclerk/core';
+import {
+  pick,
+  type CollectionName,
+  type ErrorBody,
+  type Instant,
+  type Records,
+} from '@vanclerk/core';
 import type { KeptFile, PickedFile } from '../device/storage';
 
 /** What a write will have done to one record. Screens show it until the feed has caught up. */
@@ -64,6 +70,14 @@ export function inState(
       : effect,
   ) as Entry['effects'];
   return { ...entry, effects, state, refusal, failures: 0, dueAt: 0 };
+}
+
+/** The entry once the server has taken it. A new record shows as it was answered, with its number. */
+export function asSent({ effects: [subject, ...others], ...entry }: Entry, answer: object): Entry {
+  const answered = Object.keys(subject.values ?? {}).filter(name => name in answer);
+  const values = { ...subject.values, ...pick(answer as Record<string, unknown>, answered) };
+  const shown = subject.kind === 'create' ? ({ ...subject, values } as Effect) : subject;
+  return inState({ ...entry, effects: [shown, ...others] }, 'sent');
 }
 
 /** The entry, naming the server's record wherever it named the one made on this device. */

@@ -3,7 +3,7 @@ import { i18n } from '@vanclerk/core';
 import { ApiError, isVerdict, unexplained } from '../api/errors';
 import type { Send } from '../api/http';
 import { firstSendable, follows } from './dependencies';
-import { inState, isUpload, withIdReplaced, type Entry } from './entry';
+import { asSent, inState, isUpload, withIdReplaced, type Entry } from './entry';
 import type { MemberStorage } from './memberStorage';
 import type { Queue } from './queue';
 
@@ -101,7 +101,7 @@ export class Sender {
       }
       return isVerdict(error) ? this.refuse(entry, error) : this.countFailure(entry, error);
     }
-    return this.accept(entry, saved?.id);
+    return this.accept(entry, saved);
   }
 
   private async formFor({ body = {}, files }: Entry): Promise<FormData> {
@@ -117,12 +117,16 @@ export class Sender {
   }
 
   /** The server may answer a new record with one that it already had. Later entries then use that. */
-  private async accept({ id, effects: [subject] }: Entry, serverId = subject.id): Promise<void> {
+  private async accept(
+    { id, effects: [subject] }: Entry,
+    answer: { id?: string } = {},
+  ): Promise<void> {
+    const { id: serverId = subject.id } = answer;
     const isReplaced = subject.kind === 'create' && serverId !== subject.id;
     await this.options.queue.revise(entries =>
       entries
         .filter(entry => entry.id === id || isReplaced)
-        .map(entry => (entry.id === id ? inState(entry, 'sent') : entry))
+        .map(entry => (entry.id === id ? asSent(entry, answer) : entry))
         .map(entry => (isReplaced ? withIdReplaced(entry, subject.id, serverId) : entry)),
     );
     this.options.onSent();
@@ -137,7 +141,7 @@ export class Sender {
       return queue.remove([entry]);
     }
     if (error.body.existingId && entry.effects[0].kind === 'create') {
-      return this.accept(entry, error.body.existingId);
+      return this.accept(entry, { id: error.body.existingId });
     }
     return queue.update(entry.id, stored => inState(stored, 'refused', error.body));
   }
