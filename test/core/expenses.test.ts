@@ -2,7 +2,7 @@ import {
   checkExpense,
   costOfShare,
   EXPENSE_DEFAULTS,
-  expensesByJob,
+  jobsSharing,
   expenseTotalsOf,
   filterExpenses,
   fitTaxes,
@@ -69,9 +69,9 @@ test('a full return cancels its purchase on every job, in cost and in what is bi
       const both = [bought, { ...bought, isRefund: true }];
       const business = { reclaimsTax, defaultMarkup: perMille / 1000 };
       expect(expenseTotalsOf(both)).toMatchObject({ totalMinor: 0, taxMinor: 0, onJobsMinor: 0 });
-      for (const [jobId, ofJob] of expensesByJob(both)) {
-        expect(sumOf(ofJob, one => costOfShare(shareOfJob(one, jobId), business))).toBe(0);
-        expect(sumOf(ofJob, one => priceOfShare(shareOfJob(one, jobId), one, business))).toBe(0);
+      for (const jobId of jobsSharing(bought)) {
+        expect(sumOf(both, one => costOfShare(shareOfJob(one, jobId), business))).toBe(0);
+        expect(sumOf(both, one => priceOfShare(shareOfJob(one, jobId), one, business))).toBe(0);
       }
     }),
   );

@@ -1,5 +1,4 @@
 import type { CalendarDate } from '../dates/calendar';
-import { oncePer } from '../oncePer';
 import type { Expense } from '../records/collections';
 import { invalid } from '../rules/refusal';
 import { isOwedToMember } from './rules';
@@ -58,11 +57,3 @@ export const filterExpenses = (
       (!jobId || namesJob(expense, jobId)) &&
       (!state || EXPENSE_STATES[state](expense)),
   );
-
-const latestFirst = (a: string, b: string) => (a === b ? 0 : a < b ? 1 : -1);
-
-export const newestExpensesFirst = oncePer((expenses: readonly Expense[]): readonly Expense[] =>
-  [...expenses].sort(
-    (a, b) => latestFirst(a.date, b.date) || latestFirst(a.createdAt, b.createdAt),
-  ),
-);

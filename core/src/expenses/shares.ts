@@ -70,20 +70,10 @@ export const priceOfShare = (
   business: Pricing,
 ) => withMarkup(costOfShare(share, business), markupOf(expense, business));
 
-/** The expenses that each job has a share of. */
-export function expensesByJob<Item extends SharedExpense>(expenses: readonly Item[]) {
-  const byJob = new Map<string, Item[]>();
-  for (const expense of expenses) {
-    for (const { jobId } of sharesOf(expense)) {
-      if (jobId) {
-        const ofJob = byJob.get(jobId) ?? [];
-        ofJob.push(expense);
-        byJob.set(jobId, ofJob);
-      }
-    }
-  }
-  return byJob;
-}
+/** The ids of the jobs that have a share of the expense. */
+export const jobsSharing = (expense: SharedExpense): string[] => [
+  ...new Set(sharesOf(expense).flatMap(({ jobId }) => jobId ?? [])),
+];
 
 /**
  * Makes a job's share a cost of no job. What splits leave belongs to the expense's own job, so that

@@ -1,4 +1,3 @@
-import { monthOf, type CalendarMonth } from '../dates/calendar';
 import { sumOf } from '../money/arithmetic';
 import type { Expense } from '../records/collections';
 import { signedAmountOf, signedFor, signedTaxOf } from './shares';
@@ -33,15 +32,4 @@ export function expenseTotalsOf(expenses: readonly Expense[]): ExpenseTotals {
     totals.withoutReceipt += expense.attachmentId ? 0 : 1;
   }
   return { ...totals, count: expenses.length, byCategory };
-}
-
-export function expensesByMonth(expenses: readonly Expense[]): Map<CalendarMonth, Expense[]> {
-  const byMonth = new Map<CalendarMonth, Expense[]>();
-  for (const expense of expenses) {
-    const month = monthOf(expense.date);
-    const ofMonth = byMonth.get(month) ?? [];
-    ofMonth.push(expense);
-    byMonth.set(month, ofMonth);
-  }
-  return byMonth;
 }

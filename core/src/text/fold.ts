@@ -2,6 +2,10 @@ const SPELLED_OUT: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 
 
 /** Lower case without accents, so that "Müller" and "muller" compare equal. */
 export function fold(text: string): string {
+  // Most text is plain ASCII, and a search folds tens of thousands.
+  if (/^[ -~]*$/.test(text)) {
+    return text.toLowerCase();
+  }
   return text
     .normalize('NFKD')
     .toLowerCase()

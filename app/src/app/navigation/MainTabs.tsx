@@ -7,15 +7,18 @@ import { ScreenBoundary } from './ScreenBoundary';
 import { screensFor } from './screens';
 import { TAB_NAMES } from './sections';
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-const screenLayout = ({ children }: { children: ReactNode }) => (
-  <CoveredEdge edge="bottom">
-    <ScreenBoundary>{children}</ScreenBoundary>
-  </CoveredEdge>
+const screenLayout = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
+  <TabScene name={route.name}>
+    <CoveredEdge edge="bottom">
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </CoveredEdge>
+  </TabScene>
 );
 
 export function MainTabs() {

@@ -1,11 +1,13 @@
 import { COLLECTION_NAMES } from '@vanclerk/core';
 import { useEffect, useState } from 'react';
+import { DEFINED_INDEXES } from '../../services/sync/indexes';
 import { preferencesOf, type Workspace } from '../../services/workspace';
+import { mapInSlices } from '../../shared/mapInSlices';
 
 const FOR_TODAY = ['businesses', 'members', 'jobs', 'clients', 'sites', 'drafts'] as const;
 
 /**
- * Reads the device's records into memory, so that no tap waits for them. True once Today has its
+ * Reads and indexes the device's records, so that no tap waits for them. True once Today has its
  * own: left to Suspense, they would load one after another, and show 300 ms later at the soonest.
  */
 export function useLoading(workspace: Workspace): boolean {
@@ -22,6 +24,9 @@ export function useLoading(workspace: Workspace): boolean {
       for (const name of COLLECTION_NAMES) {
         await queryClient.prefetchQuery(sync.stored(name));
       }
+      await mapInSlices(DEFINED_INDEXES, ({ collection, index }) =>
+        sync.current(collection).listed(index),
+      );
     }
     void load();
   }, [workspace]);

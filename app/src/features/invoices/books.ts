@@ -1,6 +1,4 @@
 import {
-  expensesByJob,
-  oncePer,
   settlementOf,
   type Business,
   type Expense,
@@ -11,6 +9,7 @@ import {
   type Records,
 } from '@vanclerk/core';
 import type { Collection } from '../../services/workspace';
+import { expensesByJob } from '../expenses/indexes';
 
 type Name = 'clients' | 'quotes' | 'jobLines' | 'expenses' | 'invoices' | 'payments';
 
@@ -30,15 +29,13 @@ export function settled(invoice: Invoice, payments: Collection<Payment>): Invoic
   return agrees ? invoice : { ...invoice, ...now };
 }
 
-const expenseIndexOf = oncePer(expensesByJob<Expense>);
-
 export const booksOf = (job: Job, ledger: Ledger): Books => ({
   business: ledger.business,
   job,
   client: ledger.clients.get(job.clientId),
   quote: ledger.quotes.get(job.quoteId),
   used: ledger.jobLines.where('jobId', job.id),
-  expenses: expenseIndexOf(ledger.expenses.all).get(job.id) ?? [],
+  expenses: ledger.expenses.listed(expensesByJob, job.id),
   invoices: ledger.invoices.where('jobId', job.id).map(one => settled(one, ledger.payments)),
   paymentsOf: ({ id }) => ledger.payments.where('invoiceId', id),
 });

@@ -6,3 +6,4 @@ export * from './components/KeptJobFiles';
 export * from './hooks/useJobForm';
 export * from './hooks/useJobWords';
 export * from './hooks/useJobWrites';
+export * from './indexes';

@@ -1,21 +1,39 @@
-import { isOpenJob, oncePer, sortBy, type Job } from '@vanclerk/core';
+import {
+  isOpenJob,
+  jobsBetween,
+  oncePer,
+  type Instant,
+  type Job,
+  type TimeWindow,
+} from '@vanclerk/core';
+import { defineIndex, type Collection } from '../../services/workspace';
 
-/** Open jobs by their start, then those that wait for a time, then finished ones, latest first. */
-export const openJobsFirst = oncePer((jobs: readonly Job[]): readonly Job[] => {
-  const open = jobs.filter(isOpenJob);
-  return [
-    ...sortBy(
-      open.filter(job => job.start),
-      job => `${job.start}${job.end}${job.id}`,
-    ),
-    ...sortBy(
-      open.filter(job => !job.start),
-      job => job.createdAt,
-    ),
-    ...sortBy(
-      jobs.filter(job => !isOpenJob(job)),
-      job => job.start ?? job.createdAt,
-      'descending',
-    ),
-  ];
+/** By their start, then those that wait for a time, which sort after any date. */
+export const openJobs = defineIndex('jobs', {
+  only: isOpenJob,
+  sortKeyOf: ({ start, end, id, createdAt }) => (start ? `${start}${end}${id}` : `~${createdAt}`),
 });
+
+const finishedJobs = defineIndex('jobs', {
+  only: job => !isOpenJob(job),
+  sortKeyOf: job => job.start ?? job.createdAt,
+  order: 'descending',
+});
+
+const jobsByEnd = defineIndex('jobs', { sortKeyOf: job => job.end ?? '', order: 'descending' });
+
+/** Open jobs, then finished ones, latest first. */
+export const openJobsFirst = oncePer((jobs: Collection<Job>) =>
+  jobs.listed(openJobs).concat(jobs.listed(finishedJobs)),
+);
+
+/** Leaves out the years of work that lie before the time in view. */
+function jobsEndingAfter(jobs: Collection<Job>, instant: Instant): readonly Job[] {
+  const latestFirst = jobs.listed(jobsByEnd);
+  const firstOver = latestFirst.findIndex(job => (job.end ?? '') <= instant);
+  return firstOver < 0 ? latestFirst : latestFirst.slice(0, firstOver);
+}
+
+/** The jobs that take up some of that time, earliest first. */
+export const jobsDuring = (jobs: Collection<Job>, { start, end }: TimeWindow) =>
+  jobsBetween(jobsEndingAfter(jobs, start), start, end);

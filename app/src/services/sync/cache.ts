@@ -2,11 +2,20 @@ import { COLLECTION_NAMES, type CollectionName, type FeedPage } from '@vanclerk/
 import { v4 as newId } from 'uuid';
 import * as z from 'zod';
 import { attempt } from './attempt';
-import { parseChunk, serialiseChunk, withChanges, type Chunk } from './chunks';
+import {
+  emptyShelf,
+  parseChunk,
+  serialiseChunk,
+  withChanges,
+  withChunk,
+  type Changes,
+  type Shelf,
+} from './chunks';
 import type { MemberStorage } from './memberStorage';
 
 const MANIFEST = 'manifest';
 const CHUNKS_AT_ONCE = 16;
+const NO_CHANGES: Changes = { records: [], dropped: [] };
 
 const manifestSchema = z.object({
   /** A cache of another format is fetched again. */
@@ -27,7 +36,7 @@ const EMPTY: Manifest = { format: 1, cursor: '', isComplete: false, collections:
 const keyOf = (name: CollectionName, chunk: number) => `${name}.${chunk}`;
 
 interface CacheListener {
-  onCollection(name: CollectionName, chunks: readonly Chunk[]): void;
+  onCollection(name: CollectionName, shelf: Shelf): void;
   onManifest(manifest: Manifest): void;
 }
 
@@ -35,10 +44,7 @@ interface CacheListener {
 export class Cache {
   private readonly storage: MemberStorage;
   private readonly listener: CacheListener;
-  private readonly loaded = new Map<
-    CollectionName,
-    { chunks: readonly Chunk[]; revision?: string }
-  >();
+  private readonly loaded = new Map<CollectionName, { shelf: Shelf; revision?: string }>();
 
   constructor(storage: MemberStorage, listener: CacheListener) {
     this.storage = storage;
@@ -50,49 +56,59 @@ export class Cache {
     return this.withLoaded([], async manifest => manifest);
   }
 
-  load(name: CollectionName): Promise<readonly Chunk[]> {
-    return this.withLoaded([name], async () => this.chunksOf(name));
+  load(name: CollectionName): Promise<Shelf> {
+    return this.withLoaded([name], async () => this.shelfOf(name));
   }
 
-  /** False if the cache no longer stands at the cursor that the page was asked for with. */
-  apply(page: FeedPage, askedWith: string): Promise<boolean> {
-    const names = COLLECTION_NAMES.filter(name => page.changes[name]);
-    return this.withLoaded(page.reset ? [] : names, async current => {
+  /** Pages that follow one another. False if the cache no longer stands where the first was asked for. */
+  apply(pages: readonly FeedPage[], askedWith: string): Promise<boolean> {
+    const names = COLLECTION_NAMES.filter(name => pages.some(page => page.changes[name]));
+    const startsOver = pages.some(page => page.reset);
+    return this.withLoaded(startsOver ? [] : names, async current => {
       if (current.cursor !== askedWith) {
         return false;
       }
-      if (page.cursor !== askedWith || !current.isComplete) {
-        await this.store(page, page.reset ? await this.wipe() : current);
+      if (startsOver) {
+        await this.store(pages, COLLECTION_NAMES, await this.wipe());
+      } else if (pages.some(page => page.cursor !== askedWith) || !current.isComplete) {
+        await this.store(pages, names, current);
       }
       return true;
     });
   }
 
-  private async store(page: FeedPage, before: Manifest): Promise<void> {
-    const isComplete = before.isComplete || !page.hasMore;
+  private async store(
+    pages: readonly FeedPage[],
+    names: readonly CollectionName[],
+    before: Manifest,
+  ): Promise<void> {
     const manifest = {
       ...before,
-      cursor: page.cursor,
-      isComplete,
+      cursor: pages.at(-1)?.cursor ?? before.cursor,
+      isComplete: before.isComplete || pages.some(page => !page.hasMore),
       collections: { ...before.collections },
     };
     const texts: Record<string, string> = {};
-    const changed = new Map<CollectionName, readonly Chunk[]>();
+    const changed = new Map<CollectionName, Shelf>();
 
-    for (const name of COLLECTION_NAMES.filter(each => page.changes[each] || page.reset)) {
-      const held = page.reset ? [] : this.chunksOf(name);
-      const chunks = withChanges(held, page.changes[name] ?? { records: [], dropped: [] });
-      for (const [index, chunk] of chunks.entries()) {
-        if (chunk !== held[index]) {
+    for (const name of names) {
+      const held = this.shelfOf(name);
+      const shelf = pages.reduce(
+        (last, { reset, changes }) =>
+          withChanges(reset ? emptyShelf() : last, changes[name] ?? NO_CHANGES),
+        held,
+      );
+      for (const [index, chunk] of shelf.chunks.entries()) {
+        if (chunk !== held.chunks[index]) {
           texts[keyOf(name, index)] = serialiseChunk(chunk);
         }
       }
-      manifest.collections[name] = { chunks: chunks.length, revision: newId() };
-      changed.set(name, chunks);
+      manifest.collections[name] = { chunks: shelf.chunks.length, revision: newId() };
+      changed.set(name, shelf);
     }
 
     await this.storage.cache.setMany({ ...texts, [MANIFEST]: JSON.stringify(manifest) });
-    changed.forEach((chunks, name) => this.hold(name, chunks, manifest));
+    changed.forEach((shelf, name) => this.hold(name, shelf, manifest));
     this.listener.onManifest(manifest);
     this.storage.instances.announce('cache');
   }
@@ -119,20 +135,20 @@ export class Cache {
     for (const name of names) {
       const { chunks: length = 0, revision } = manifest.collections[name] ?? {};
       if (!this.loaded.has(name) || this.loaded.get(name)?.revision !== revision) {
-        const chunks = await this.readChunks(name, length);
-        if (!chunks) {
+        const shelf = await this.readChunks(name, length);
+        if (!shelf) {
           return startOver();
         }
-        this.hold(name, chunks, manifest);
+        this.hold(name, shelf, manifest);
       }
     }
     return manifest;
   }
 
   /** A few at a time, so that a tap never waits for a whole collection. Null if one is corrupt. */
-  private async readChunks(name: CollectionName, length: number): Promise<Chunk[] | null> {
+  private async readChunks(name: CollectionName, length: number): Promise<Shelf | null> {
     const unread = Array.from({ length }, (_, index) => keyOf(name, index));
-    const chunks: Chunk[] = [];
+    let shelf = emptyShelf();
     while (unread.length > 0) {
       const keys = unread.splice(0, CHUNKS_AT_ONCE);
       const texts = await this.storage.cache.getMany(keys);
@@ -140,9 +156,9 @@ export class Cache {
       if (!parsed) {
         return null;
       }
-      chunks.push(...parsed);
+      shelf = parsed.reduce(withChunk, shelf);
     }
-    return chunks;
+    return shelf;
   }
 
   private async wipe(): Promise<Manifest> {
@@ -150,12 +166,12 @@ export class Cache {
     return EMPTY;
   }
 
-  private chunksOf(name: CollectionName): readonly Chunk[] {
-    return this.loaded.get(name)?.chunks ?? [];
+  private shelfOf(name: CollectionName): Shelf {
+    return this.loaded.get(name)?.shelf ?? emptyShelf();
   }
 
-  private hold(name: CollectionName, chunks: readonly Chunk[], { collections }: Manifest): void {
-    this.loaded.set(name, { chunks, revision: collections[name]?.revision });
-    this.listener.onCollection(name, chunks);
+  private hold(name: CollectionName, shelf: Shelf, { collections }: Manifest): void {
+    this.loaded.set(name, { shelf, revision: collections[name]?.revision });
+    this.listener.onCollection(name, shelf);
   }
 }

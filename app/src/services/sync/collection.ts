@@ -1,8 +1,11 @@
 import type { CollectionName } from '@vanclerk/core';
-import { joined, type Chunk, type Identified } from './chunks';
+import { recordOn, recordsIn, withChanges, type Identified, type Shelf } from './chunks';
 import { isUpload, type Effect, type Entry } from './entry';
+import { groupsOn, type Index } from './indexes';
 
 const NONE: readonly never[] = [];
+
+const fieldIndexes = new Map<PropertyKey, Index<never, unknown>>();
 
 /** A refused write shows under Needs attention instead. A refused upload stays in view, as failed. */
 export const effectsOn = (name: CollectionName, entries: readonly Entry[]): Effect[] =>
@@ -12,56 +15,51 @@ export const effectsOn = (name: CollectionName, entries: readonly Entry[]): Effe
 
 /** The server's records with the queued writes laid over them. It never changes, so it is safe to memoise on. */
 export class Collection<Item extends Identified> {
-  private readonly chunks: readonly Chunk[];
-  /** Null for a record that a queued write deletes. */
-  private readonly overlay = new Map<string, Item | null>();
-  private readonly indexes = new Map<keyof Item, Map<unknown, Item[]>>();
+  private readonly shelf: Shelf;
+  /** Undefined for a record that a queued write deletes. */
+  private readonly overlay = new Map<string, Identified | undefined>();
   private items: Item[] | undefined;
 
-  constructor(chunks: readonly Chunk[], effects: readonly Effect[]) {
-    this.chunks = chunks;
+  constructor(stored: Shelf, effects: readonly Effect[]) {
     for (const { id, kind, values } of effects) {
-      const current = this.get(id);
+      const current = this.overlay.has(id) ? this.overlay.get(id) : recordOn(stored, id);
       if (kind === 'delete') {
-        this.overlay.set(id, null);
+        this.overlay.set(id, undefined);
       } else if (kind === 'create' ? !current : current) {
-        this.overlay.set(id, { ...current, ...values } as Item);
+        this.overlay.set(id, { ...current, ...values, id });
       }
     }
+    this.shelf = withChanges(stored, {
+      dropped: [...this.overlay.keys()],
+      records: recordsIn([...this.overlay.values()]),
+    });
   }
 
   /** In no particular order. */
   get all(): readonly Item[] {
-    if (!this.items) {
-      const items = [...this.overlay.values()].filter(item => item !== null);
-      for (const chunk of this.chunks) {
-        chunk.forEach((item, id) => this.overlay.has(id) || items.push(item as Item));
-      }
-      this.items = items;
-    }
-    return this.items;
+    return (this.items ??= this.shelf.chunks.flatMap(recordsIn) as Item[]);
   }
 
   get(id: string | null | undefined): Item | undefined {
-    if (!id || this.overlay.has(id)) {
-      return this.overlay.get(id ?? '') ?? undefined;
-    }
-    return joined(this.chunks).get(id) as Item | undefined;
+    return id ? (recordOn(this.shelf, id) as Item | undefined) : undefined;
   }
 
-  /** Those with this value in that field. The first call builds an index for the later ones. */
+  /** One group of an index, in its order. The list keeps its identity until one of its records changes. */
+  listed<Key>(index: Index<Item, Key>, group?: Key): readonly Item[] {
+    return groupsOn(this.shelf, index).get(group as Key) ?? NONE;
+  }
+
+  /** All of an index's groups. None is empty. */
+  grouped<Key>(index: Index<Item, Key>): ReadonlyMap<Key, readonly Item[]> {
+    return new Map(groupsOn(this.shelf, index));
+  }
+
+  /** Those with this value in that field, in no particular order. */
   where<Key extends keyof Item>(key: Key, value: Item[Key] | undefined): readonly Item[] {
-    let index = this.indexes.get(key);
-    if (!index) {
-      index = new Map();
-      for (const item of this.all) {
-        const group = index.get(item[key]) ?? [];
-        group.push(item);
-        index.set(item[key], group);
-      }
-      this.indexes.set(key, index);
+    if (!fieldIndexes.has(key)) {
+      fieldIndexes.set(key, { groupsOf: (item: Item) => [item[key]] });
     }
-    return index.get(value) ?? NONE;
+    return this.listed(fieldIndexes.get(key) as Index<Item, unknown>, value);
   }
 
   /** The server doesn't have the record as it is shown here yet. */

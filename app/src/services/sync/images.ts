@@ -1,4 +1,5 @@
 import type { Attachment, AttachmentLinks } from '@vanclerk/core';
+import { Semaphore } from 'async-mutex';
 import type { Send } from '../api/http';
 import type { MemberStorage } from './memberStorage';
 import type { Queue } from './queue';
@@ -18,6 +19,8 @@ export class Images {
   private readonly queue: Queue;
   private readonly send: Send;
   private readonly serverUrl: string;
+  /** A list's thumbnails never hold up the page in view, and those scrolled past aren't fetched. */
+  private readonly thumbnailTurns = new Semaphore(3);
 
   constructor(storage: MemberStorage, queue: Queue, send: Send, serverUrl: string) {
     this.storage = storage;
@@ -27,7 +30,11 @@ export class Images {
   }
 
   /** Null where there is no picture: a PDF that is locked, or not uploaded yet. */
-  async uriOf(attachmentId: string, image: ImageName): Promise<string | null> {
+  async uriOf(
+    attachmentId: string,
+    image: ImageName,
+    signal?: AbortSignal,
+  ): Promise<string | null> {
     const { unsentFiles, viewedFiles } = this.storage;
     const page = image === 'thumbnail' ? 1 : image;
     const upload = this.queue.entries.find(
@@ -39,13 +46,12 @@ export class Images {
     }
 
     const key = keyOf(attachmentId, image);
-    if (!(await viewedFiles.uriOf(key))) {
-      const links = await this.send<AttachmentLinks>({ path: `/attachments/${attachmentId}` });
-      const link = image === 'thumbnail' ? links.thumbnailUrl : links.pageUrls[page - 1];
-      if (link) {
-        await viewedFiles.download(key, onServer(this.serverUrl, link));
-      }
+    const kept = await viewedFiles.uriOf(key);
+    if (kept) {
+      return kept;
     }
+    const download = async () => signal?.aborted || this.download(attachmentId, image);
+    await (image === 'thumbnail' ? this.thumbnailTurns.runExclusive(download) : download());
     return viewedFiles.uriOf(key);
   }
 
@@ -54,5 +60,14 @@ export class Images {
     await Promise.allSettled(
       images.map(image => this.storage.viewedFiles.remove(keyOf(id, image))),
     );
+  }
+
+  private async download(attachmentId: string, image: ImageName): Promise<void> {
+    const links = await this.send<AttachmentLinks>({ path: `/attachments/${attachmentId}` });
+    const link = image === 'thumbnail' ? links.thumbnailUrl : links.pageUrls[image - 1];
+    if (link) {
+      const url = onServer(this.serverUrl, link);
+      await this.storage.viewedFiles.download(keyOf(attachmentId, image), url);
+    }
   }
 }

@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ApiError } from '../api/errors';
 import type { Send } from '../api/http';
 import { Cache } from './cache';
+import { emptyShelf } from './chunks';
 import { Collection, effectsOn } from './collection';
 import { dependentsOf, firstSendable } from './dependencies';
 import { inState, isUpload, type Effect, type Entry, type Write } from './entry';
@@ -48,7 +49,7 @@ export class Sync {
     const queue = (this.queue = new Queue(storage));
     const images = (this.images = new Images(storage, queue, send, serverUrl));
     const cache = (this.cache = new Cache(storage, {
-      onCollection: (name, chunks) => queryClient.setQueryData(this.stored(name).queryKey, chunks),
+      onCollection: (name, shelf) => queryClient.setQueryData(this.stored(name).queryKey, shelf),
       onManifest: ({ isComplete }) => this.state.setState({ hasRecords: isComplete }),
     }));
     this.feed = new Feed({ storage, cache, queue, images, send });
@@ -123,11 +124,11 @@ export class Sync {
 
   /** A loaded collection. Every screen gets the same object for the same data, and so shares its indexes. */
   current<Name extends CollectionName>(name: Name) {
-    const chunks = this.options.queryClient.getQueryData(this.stored(name).queryKey);
+    const shelf = this.options.queryClient.getQueryData(this.stored(name).queryKey);
     const effects = effectsOn(name, this.queue.entries);
-    const from = [chunks, ...effects];
+    const from = [shelf, ...effects];
     if (!shallow(this.views.get(name)?.from, from)) {
-      this.views.set(name, { from, view: new Collection(chunks ?? [], effects) });
+      this.views.set(name, { from, view: new Collection(shelf ?? emptyShelf(), effects) });
     }
     return this.views.get(name)?.view as Collection<Records[Name]>;
   }
@@ -173,7 +174,7 @@ export class Sync {
       const unsubscribe = this.queue.state.subscribe(({ entries }) => {
         const current = entries.find(entry => entry.id === id);
         recordId = current?.effects[0].id ?? recordId;
-        if (!current) {
+        if (!current || current.state === 'sent') {
           end();
         }
       });

@@ -1,5 +1,6 @@
 export type { Collection } from '../sync/collection';
 export { changing, confirmingDraft, type Effect, type Entry } from '../sync/entry';
+export { defineIndex } from '../sync/indexes';
 export type { Preview, Writes } from '../sync/writes';
 export * from './context';
 export * from './useCollection';

@@ -11,6 +11,7 @@ export * from './fields/SelectField';
 export * from './fields/TextField';
 export * from './fields/Toggles';
 
+export { BelowTheFold } from './layout/BelowTheFold';
 export { Columns, Panel } from './layout/Columns';
 export * from './layout/Content';
 export * from './layout/Footer';

@@ -12,14 +12,16 @@ export function useFilters<Item>(
   filters: readonly ListFilter<Item>[],
   chosen: string | undefined,
 ) {
-  const groups = useMemo(
-    () => filters.map(({ test, ...pill }) => ({ ...pill, items: items.filter(test) })),
-    [items, filters],
-  );
+  const groups = useMemo(() => {
+    const all = filters.map(filter => ({ ...filter, items: [] as Item[] }));
+    // In one pass: fetching a record from memory takes longer than all its tests.
+    items.forEach(item => all.forEach(group => group.test(item) && group.items.push(item)));
+    return all;
+  }, [items, filters]);
   const current = groups.find(({ value }) => value === chosen) ?? groups[0];
   return {
     value: current?.value ?? '',
     shown: current?.items ?? items,
-    pills: groups.map(({ items: own, ...pill }) => ({ ...pill, count: own.length })),
+    pills: groups.map(({ value, label, items: own }) => ({ value, label, count: own.length })),
   };
 }

@@ -14,7 +14,7 @@ export function useImage(attachmentId: string | null | undefined, image: ImageNa
   const isUnsent = Boolean(useQueuedUpload(attachmentId));
   return useQuery({
     queryKey: ['image', attachmentId, image, isUnsent],
-    queryFn: () => (attachmentId ? sync.images.uriOf(attachmentId, image) : null),
+    queryFn: ({ signal }) => (attachmentId ? sync.images.uriOf(attachmentId, image, signal) : null),
     networkMode: 'offlineFirst',
     staleTime: Infinity,
     // The device's own photo stays in view while the server's copy arrives.

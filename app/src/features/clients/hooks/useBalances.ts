@@ -1,13 +1,13 @@
-import { awaitsPayment, balanceOf } from '@vanclerk/core';
+import { balanceOf } from '@vanclerk/core';
 import { useMemo } from 'react';
-import { useInvoices } from '../../invoices';
+import { useUnpaidInvoices } from '../../invoices';
 
 /** What each client who owes something owes, by their id. Empty for a member who sees no invoices. */
 export function useBalances() {
-  const invoices = useInvoices();
+  const invoices = useUnpaidInvoices();
   return useMemo(() => {
     const balances = new Map<string, number>();
-    for (const invoice of invoices.filter(awaitsPayment)) {
+    for (const invoice of invoices) {
       balances.set(invoice.clientId, (balances.get(invoice.clientId) ?? 0) + balanceOf(invoice));
     }
     return balances;

@@ -1,6 +1,6 @@
-import { fold, oncePer, sortBy, type Client } from '@vanclerk/core';
-import { useCollection } from '../../../services/workspace';
+import { fold } from '@vanclerk/core';
+import { defineIndex, useCollection } from '../../../services/workspace';
 
-const byName = oncePer((clients: readonly Client[]) => sortBy(clients, ({ name }) => fold(name)));
+const byName = defineIndex('clients', { sortKeyOf: ({ name }) => fold(name) });
 
-export const useClientsByName = () => byName(useCollection('clients').all);
+export const useClientsByName = () => useCollection('clients').listed(byName);

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import type { ScreenProps } from '../../../shared/navigation';
 import { InboxList } from '../components/inbox/InboxList';
@@ -18,18 +18,30 @@ export function DraftsScreen({ navigation, route: { params } }: ScreenProps<'Dra
     }
   }, [navigation, id, chosenId]);
 
-  return id ? (
-    <ReviewDesk
-      id={id}
-      manually={false}
-      onOpen={next => navigation.setParams({ id: next })}
-      onEnd={() => navigation.setParams({ id: undefined })}
-    />
-  ) : (
-    <InboxList
-      onOpen={(next, options) =>
-        navigation.navigate('Review', { id: next, ...(options?.manually && { enter: 'manually' }) })
-      }
-    />
+  // Or noting the draft in the address would draw it all again.
+  const desk = useMemo(
+    () =>
+      id && (
+        <ReviewDesk
+          id={id}
+          manually={false}
+          onOpen={next => navigation.setParams({ id: next })}
+          onEnd={() => navigation.setParams({ id: undefined })}
+        />
+      ),
+    [navigation, id],
+  );
+
+  return (
+    desk || (
+      <InboxList
+        onOpen={(next, options) =>
+          navigation.navigate('Review', {
+            id: next,
+            ...(options?.manually && { enter: 'manually' }),
+          })
+        }
+      />
+    )
   );
 }

@@ -1,31 +1,40 @@
 import {
   EXPENSE_STATE_NAMES,
-  expensesByMonth,
   expenseTotalsOf,
-  filterExpenses,
-  newestExpensesFirst,
   oncePer,
   sortBy,
   type Expense,
 } from '@vanclerk/core';
-import { useCollection } from '../../../services/workspace';
+import { useCollection, type Collection } from '../../../services/workspace';
 import { chartColors } from '../../../theme';
+import { expensesByMonth, expensesByState, newestExpenses } from '../indexes';
 
-const arrange = oncePer((all: readonly Expense[]) => {
-  const newestFirst = newestExpensesFirst(all);
-  const ranked = sortBy([...expenseTotalsOf(all).byCategory], ([, sum]) => -sum.totalMinor);
-  const colors = new Map(ranked.map(([category], rank) => [category, chartColors.series[rank]]));
+/** After a change, only the group that it touched is summed again. */
+const totalsOf = oncePer(expenseTotalsOf);
+
+function rankedCategories(months: Iterable<readonly Expense[]>): string[] {
+  const sums = new Map<string, number>();
+  for (const [category, sum] of [...months].flatMap(month => [...totalsOf(month).byCategory])) {
+    sums.set(category, (sums.get(category) ?? 0) + sum.totalMinor);
+  }
+  return sortBy([...sums], ([, sum]) => -sum).map(([category]) => category);
+}
+
+const arrange = oncePer((expenses: Collection<Expense>) => {
+  const byMonth = expenses.grouped(expensesByMonth);
+  const ranked = rankedCategories(byMonth.values());
   return {
-    newestFirst,
-    byMonth: expensesByMonth(newestFirst),
+    newestFirst: expenses.listed(newestExpenses),
+    byMonth,
     open: EXPENSE_STATE_NAMES.map(state => ({
       state,
-      ...expenseTotalsOf(filterExpenses(all, { state })),
+      ...totalsOf(expenses.listed(expensesByState, state)),
     })).filter(({ count }) => count > 0),
     /** By its rank over all time, so that a category keeps its colour from month to month. */
-    colorOf: (category: string): string => colors.get(category) ?? chartColors.rest,
+    colorOf: (category: string): string =>
+      chartColors.series[ranked.indexOf(category)] ?? chartColors.rest,
   };
 });
 
 /** The member's expenses, sorted and summed once after each change, however many screens show them. */
-export const useAllExpenses = () => arrange(useCollection('expenses').all);
+export const useAllExpenses = () => arrange(useCollection('expenses'));

@@ -1,18 +1,6 @@
-import type { Expense } from '@vanclerk/core';
-import { useMemo } from 'react';
 import { useCollection } from '../../../services/workspace';
+import { paidExpensesByMember } from '../indexes';
 
 /** How the member's latest receipt was paid. It comes from the records, so it holds on every device. */
-export function useLastPaidBy(memberId: string): Expense['paidBy'] {
-  const { all } = useCollection('expenses');
-  return useMemo(() => {
-    let latest: Expense | undefined;
-    for (const expense of all) {
-      const isTheirs = expense.createdBy === memberId && expense.isPaid;
-      if (isTheirs && expense.createdAt > (latest?.createdAt ?? '')) {
-        latest = expense;
-      }
-    }
-    return latest?.paidBy ?? 'business';
-  }, [all, memberId]);
-}
+export const useLastPaidBy = (memberId: string) =>
+  useCollection('expenses').listed(paidExpensesByMember, memberId)[0]?.paidBy ?? 'business';

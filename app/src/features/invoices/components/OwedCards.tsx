@@ -1,5 +1,4 @@
 import {
-  awaitsPayment,
   dayWindow,
   firstDayOf,
   isInvoiceOverdue,
@@ -7,7 +6,6 @@ import {
   owedByAge,
   owedOn,
   receivedOf,
-  type Invoice,
 } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +14,7 @@ import { useCollection, useToday } from '../../../services/workspace';
 import { Card, Divider, KeyValue, ProgressBar, Stack, Text } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { colors, tones } from '../../../theme';
+import { useUnpaidInvoices } from '../hooks/useInvoices';
 
 const AGE_COLORS = {
   notDue: tones.sky.dot,
@@ -24,12 +23,12 @@ const AGE_COLORS = {
   older: colors.brand,
 };
 
-export function OwedCard({ invoices }: { invoices: readonly Invoice[] }) {
+export function OwedCard() {
   const { t } = useTranslation();
   const { money, timeZone } = useFormat();
   const today = useToday();
   const { all: payments } = useCollection('payments');
-  const unpaid = useMemo(() => invoices.filter(awaitsPayment), [invoices]);
+  const unpaid = useUnpaidInvoices();
   const receivedMinor = useMemo(() => {
     const { start } = dayWindow(firstDayOf(monthOf(today)), timeZone);
     return receivedOf(payments.filter(({ receivedAt }) => receivedAt >= start));
@@ -65,12 +64,13 @@ export function OwedCard({ invoices }: { invoices: readonly Invoice[] }) {
   );
 }
 
-export function OwedByAgeCard({ invoices }: { invoices: readonly Invoice[] }) {
+export function OwedByAgeCard() {
   const { t } = useTranslation();
   const { money } = useFormat();
   const today = useToday();
-  const ages = useMemo(() => owedByAge(invoices, today), [invoices, today]);
-  const allMinor = owedOn(invoices);
+  const unpaid = useUnpaidInvoices();
+  const ages = owedByAge(unpaid, today);
+  const allMinor = owedOn(unpaid);
 
   return (
     <Card raised gap="sm" style={styles.card}>

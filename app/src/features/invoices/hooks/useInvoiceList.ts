@@ -1,10 +1,4 @@
-import {
-  awaitsPayment,
-  INVOICE_STATUSES,
-  isInvoiceOverdue,
-  sortBy,
-  type Invoice,
-} from '@vanclerk/core';
+import { awaitsPayment, INVOICE_STATUSES, isInvoiceOverdue, type Invoice } from '@vanclerk/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '../../../services/workspace';
@@ -19,11 +13,10 @@ export function useInvoiceList() {
   const { t } = useTranslation();
   const today = useToday();
   const { plainAmount } = useFormat();
-  const all = useInvoices();
+  const items = useInvoices();
   const { clientOf, jobOf } = useInvoiceWords();
 
-  const items = useMemo(() => sortBy(all, one => one.createdAt + one.number, 'descending'), [all]);
-  const owesRefunds = useMemo(() => all.some(hasRefundDue), [all]);
+  const owesRefunds = useMemo(() => items.some(hasRefundDue), [items]);
   const wordsOf = useCallback(
     (invoice: Invoice) => {
       const { number, title, orderReference } = jobOf(invoice) ?? {};

@@ -54,7 +54,7 @@ export function InvoicesScreen({ navigation, route: { params } }: ScreenProps<'I
   const columns = useColumns();
   const showSheet = (sheet?: string) => navigation.setParams({ sheet });
 
-  const owed = list.items.length > 0 && <OwedCard invoices={list.items} />;
+  const owed = list.items.length > 0 && <OwedCard />;
   const ready = toBill && (owed || toBill.length > 0) && (
     <ToBillCard toBill={toBill} onShowAll={() => showSheet('toBill')} />
   );
@@ -63,7 +63,7 @@ export function InvoicesScreen({ navigation, route: { params } }: ScreenProps<'I
       <View style={styles.cards}>
         <View style={styles.card}>{owed}</View>
         <View style={styles.wideCard}>
-          <OwedByAgeCard invoices={list.items} />
+          <OwedByAgeCard />
         </View>
         <View style={styles.wideCard}>{ready}</View>
       </View>

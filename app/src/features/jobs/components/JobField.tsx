@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
 import { SelectField, type SelectFieldProps } from '../../../shared/components';
 import { useJobWords } from '../hooks/useJobWords';
-import { openJobsFirst } from '../order';
+import { openJobsFirst } from '../indexes';
 
 /** Picks one of the member's jobs, by its number, title, client or address. */
 export function JobField(props: Omit<SelectFieldProps<string>, 'options'>) {
@@ -15,7 +15,7 @@ export function JobField(props: Omit<SelectFieldProps<string>, 'options'>) {
   const { labelOf, clientOf, addressOf } = useJobWords();
   const options = useMemo(
     () =>
-      openJobsFirst(isOpen ? jobs.all : [chosen ?? []].flat()).map(job => ({
+      (isOpen ? openJobsFirst(jobs) : [chosen ?? []].flat()).map(job => ({
         value: job.id,
         label: labelOf(job),
         subtitle: `${clientOf(job)} · ${addressOf(job)}`,

@@ -5,6 +5,7 @@ import { useCollection } from '../../../services/workspace';
 import { Notice } from '../../../shared/components';
 import { useTeam } from '../../team';
 import { useJobWords } from '../hooks/useJobWords';
+import { openJobs } from '../indexes';
 
 const MOST_NAMED = 3;
 
@@ -25,10 +26,10 @@ export function OverlapWarning({
   const { t } = useTranslation();
   const { firstNameOf } = useTeam();
   const { windowOf } = useJobWords();
-  const { all } = useCollection('jobs');
-  const [jobs, setJobs] = useState(all);
-  if (jobs !== all && !isSaving) {
-    setJobs(all);
+  const open = useCollection('jobs').listed(openJobs);
+  const [jobs, setJobs] = useState(open);
+  if (jobs !== open && !isSaving) {
+    setJobs(open);
   }
   const overlaps = useMemo(
     () => overlapsWith({ id, status, assigneeIds, start, end }, jobs),

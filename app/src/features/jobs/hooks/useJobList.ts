@@ -1,15 +1,9 @@
-import {
-  awaitsBooking,
-  isOpenJob,
-  isUnfinishedBefore,
-  JOB_STATUSES,
-  type Job,
-} from '@vanclerk/core';
+import { awaitsBooking, isUnfinishedBefore, JOB_STATUSES, type Job } from '@vanclerk/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useCollection, useToday } from '../../../services/workspace';
 import { useTeam } from '../../team';
-import { openJobsFirst } from '../order';
+import { openJobs, openJobsFirst } from '../indexes';
 import { useJobWords } from './useJobWords';
 
 /** The member's jobs, with what the list finds and filters them by. */
@@ -17,11 +11,10 @@ export function useJobList() {
   const { t } = useTranslation();
   const today = useToday();
   const { timeZone } = useBusiness();
-  const { all } = useCollection('jobs');
+  const jobs = useCollection('jobs');
   const { nameOf } = useTeam();
   const { clientOf, addressOf } = useJobWords();
 
-  const items = useMemo(() => openJobsFirst(all), [all]);
   const wordsOf = useCallback(
     (job: Job) => [
       job.number,
@@ -50,9 +43,9 @@ export function useJobList() {
   );
 
   return {
-    items,
+    items: openJobsFirst(jobs),
     wordsOf,
     filters,
-    subtitle: t('jobs.list.open', { count: all.filter(isOpenJob).length }),
+    subtitle: t('jobs.list.open', { count: jobs.listed(openJobs).length }),
   };
 }

@@ -1,8 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
-import { addDays, dayWindow, isOpenJob, LIMITS, type Attachment } from '@vanclerk/core';
+import { addDays, dayWindow, LIMITS, type Attachment } from '@vanclerk/core';
 import { useMemo } from 'react';
 import type { ImageName } from '../../../services/sync/images';
 import { useBusiness, useCollection, useToday, useWorkspace } from '../../../services/workspace';
+import { openJobs } from '../indexes';
 import { tryEach } from '../tryEach';
 
 const DAYS_AHEAD = 3;
@@ -17,15 +18,13 @@ export function useKeptJobFiles(): void {
   const { sync, memberId } = useWorkspace();
   const { timeZone } = useBusiness();
   const today = useToday();
-  const { all: jobs } = useCollection('jobs');
+  const jobs = useCollection('jobs').listed(openJobs);
   const attachments = useCollection('attachments');
 
   const files = useMemo(() => {
     const { end } = dayWindow(addDays(today, DAYS_AHEAD), timeZone);
     return jobs
-      .filter(
-        job => isOpenJob(job) && job.start && job.start < end && job.assigneeIds.includes(memberId),
-      )
+      .filter(job => job.start && job.start < end && job.assigneeIds.includes(memberId))
       .flatMap(job => attachments.where('jobId', job.id))
       .filter(file => file.uploadState === 'uploaded');
   }, [jobs, attachments, today, timeZone, memberId]);
@@ -35,7 +34,7 @@ export function useKeptJobFiles(): void {
     staleTime: Infinity,
     async queryFn({ signal }) {
       const wanted = files.flatMap(file => imagesOf(file).map(image => [file.id, image] as const));
-      await tryEach(wanted, async ([id, image]) => signal.aborted || sync.images.uriOf(id, image));
+      await tryEach(wanted, ([id, image]) => sync.images.uriOf(id, image, signal));
       return wanted.length;
     },
   });

@@ -34,7 +34,7 @@ export function PartPicker({ onPick, ...sheet }: PartPickerProps) {
   const { t } = useTranslation();
   const parts = useCollection('parts');
   const options = useMemo(
-    () => (sheet.visible ? partsByName(parts).map(optionFor) : []),
+    () => (sheet.visible ? parts.listed(partsByName).map(optionFor) : []),
     [parts, sheet.visible],
   );
   return (

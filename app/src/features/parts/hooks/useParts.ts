@@ -1,12 +1,10 @@
-import { barcodeSpellings, fold, oncePer, sortBy, stockAfter, type Part } from '@vanclerk/core';
-import { changing, type Collection, type Effect } from '../../../services/workspace';
+import { barcodeSpellings, fold, stockAfter, type Part } from '@vanclerk/core';
+import { changing, defineIndex, type Collection, type Effect } from '../../../services/workspace';
 
 /** Sizes sort as numbers: "Pipe 8 mm" comes before "Pipe 15 mm". */
-const sortKeyOf = oncePer(({ name }: Part) =>
-  fold(name).replace(/\d+/g, digits => digits.padStart(8, '0')),
-);
-
-export const partsByName = oncePer(({ all }: Collection<Part>) => sortBy(all, sortKeyOf));
+export const partsByName = defineIndex('parts', {
+  sortKeyOf: ({ name }) => fold(name).replace(/\d+/g, digits => digits.padStart(8, '0')),
+});
 
 export const partWithBarcode = (parts: Collection<Part>, code: string): Part | undefined =>
   barcodeSpellings(code).flatMap(spelling => parts.where('barcode', spelling))[0];

@@ -22,7 +22,7 @@ const wordsOf = ({ name, sku, barcode }: Part) => [name, sku, canonicalBarcode(b
 export function PartsScreen({ navigation }: ScreenProps<'Parts'>) {
   const { t } = useTranslation();
   const isWide = useIsWide();
-  const parts = partsByName(useCollection('parts'));
+  const parts = useCollection('parts').listed(partsByName);
   const columns = usePartColumns();
   const filters = useMemo(
     () =>

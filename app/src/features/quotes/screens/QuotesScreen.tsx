@@ -1,7 +1,7 @@
-import { joinFacts, QUOTE_STATUSES, sortBy, sumOf, type Quote } from '@vanclerk/core';
+import { joinFacts, QUOTE_STATUSES, sumOf, type Quote } from '@vanclerk/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCollection } from '../../../services/workspace';
+import { defineIndex, useCollection } from '../../../services/workspace';
 import { Text, type Column } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { ListScreen } from '../../../shared/lists';
@@ -11,12 +11,17 @@ import { QuoteBadge } from '../components/QuoteBadge';
 import { QuoteRow } from '../components/QuoteRow';
 import { useQuoteWords } from '../hooks/useQuoteWords';
 
+const newestFirst = defineIndex('quotes', {
+  sortKeyOf: ({ createdAt }) => createdAt,
+  order: 'descending',
+});
+
 export function QuotesScreen({ navigation }: ScreenProps<'Quotes'>) {
   const { t } = useTranslation();
   const format = useFormat();
   const quotes = useCollection('quotes');
   const { clientOf, addressOf, numberOf, subjectOf } = useQuoteWords();
-  const items = useMemo(() => sortBy(quotes.all, quote => quote.createdAt, 'descending'), [quotes]);
+  const items = quotes.listed(newestFirst);
   const awaitedMinor = sumOf(quotes.where('status', 'sent'), quote => quote.totalMinor);
 
   const wordsOf = useCallback(

@@ -1,13 +1,7 @@
-import {
-  REQUEST_STATUSES,
-  sortBy,
-  splitAddress,
-  summaryOf,
-  type ServiceRequest,
-} from '@vanclerk/core';
+import { REQUEST_STATUSES, splitAddress, summaryOf, type ServiceRequest } from '@vanclerk/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCollection } from '../../../services/workspace';
+import { defineIndex, useCollection } from '../../../services/workspace';
 import type { Column } from '../../../shared/components';
 import { useDayWords } from '../../../shared/hooks/useDayWords';
 import { ListScreen } from '../../../shared/lists';
@@ -18,15 +12,17 @@ import { RequestRow } from '../components/RequestRow';
 import { useRequestWords } from '../hooks/useRequestWords';
 
 /** Those that nobody has dealt with come first, however old they are. */
-const urgencyOf = ({ status, createdAt }: ServiceRequest) =>
-  `${status === 'new' ? 1 : 0} ${createdAt}`;
+const byUrgency = defineIndex('requests', {
+  sortKeyOf: ({ status, createdAt }) => `${status === 'new' ? 1 : 0} ${createdAt}`,
+  order: 'descending',
+});
 
 export function RequestsScreen({ navigation }: ScreenProps<'Requests'>) {
   const { t } = useTranslation();
   const { shortDayOf } = useDayWords();
   const requests = useCollection('requests');
   const { clientOf, addressOf, dayWantedOf } = useRequestWords();
-  const items = useMemo(() => sortBy(requests.all, urgencyOf, 'descending'), [requests]);
+  const items = requests.listed(byUrgency);
   const count = requests.where('status', 'new').length;
 
   const wordsOf = useCallback(

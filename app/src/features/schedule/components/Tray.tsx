@@ -7,6 +7,7 @@ import { useCollection } from '../../../services/workspace';
 import { Badge, Row, SectionBand, Text } from '../../../shared/components';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { colors, radii, shadows, sizes, spacing } from '../../../theme';
+import { openJobs } from '../../jobs';
 import { useDrag, useDragState } from '../drag/drag';
 import { Draggable } from '../drag/Draggable';
 import { useDropZone } from '../drag/useDropZone';
@@ -21,14 +22,14 @@ const mostUrgentFirst = <Item extends { preferredDate: string | null; createdAt:
 const keyOf = ({ job, request }: Waiting) => (job ?? request).id;
 
 function useWaiting() {
-  const { all } = useCollection('jobs');
+  const open = useCollection('jobs').listed(openJobs);
   const requests = useCollection('requests').where('status', 'new');
   return useMemo(
     () => ({
-      jobs: mostUrgentFirst(all.filter(awaitsBooking)).map((job): Waiting => ({ job })),
+      jobs: mostUrgentFirst(open.filter(awaitsBooking)).map((job): Waiting => ({ job })),
       requests: mostUrgentFirst(requests).map((request): Waiting => ({ request })),
     }),
-    [all, requests],
+    [open, requests],
   );
 }
 

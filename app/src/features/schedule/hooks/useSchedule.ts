@@ -2,12 +2,12 @@ import {
   addDays,
   findOverlaps,
   instantsOfPeriod,
-  jobsBetween,
   startOfWeek,
   type CalendarDate,
 } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useBusiness, useCan, useCollection, useMember } from '../../../services/workspace';
+import { jobsDuring } from '../../jobs';
 import { useTeam } from '../../team';
 import type { BoardLayout, Workload } from '../layout/board';
 
@@ -17,12 +17,12 @@ export function useSchedule(date: CalendarDate, view: BoardLayout['view']) {
   const { id: ownId } = useMember();
   const mayPlan = useCan('jobs.write');
   const { active } = useTeam();
-  const { all } = useCollection('jobs');
+  const all = useCollection('jobs');
 
   return useMemo(() => {
     const from = view === 'day' ? date : startOfWeek(date);
     const period = instantsOfPeriod({ from, to: addDays(from, view === 'day' ? 0 : 6) }, timeZone);
-    const jobs = jobsBetween(all, period.start, period.end);
+    const jobs = jobsDuring(all, period);
 
     const technicians = active.filter(member => member.role === 'technician');
     // Where nobody has that role, the owners do the work themselves.

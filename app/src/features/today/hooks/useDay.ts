@@ -1,34 +1,28 @@
-import {
-  addDays,
-  dayWindow,
-  isOpenJob,
-  isUnfinishedBefore,
-  jobsBetween,
-  jobsOnDay,
-  sortBy,
-} from '@vanclerk/core';
+import { addDays, dayWindow, isUnfinishedBefore, isBooked, sortBy } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useBusiness, useCollection, useToday } from '../../../services/workspace';
+import { jobsDuring, openJobs } from '../../jobs';
 
 const DAYS_AHEAD = 7;
 
 /** The member's jobs around the business's today. The office's are everyone's. */
 export function useDay() {
-  const { all } = useCollection('jobs');
+  const jobs = useCollection('jobs');
   const { timeZone } = useBusiness();
   const today = useToday();
 
   return useMemo(() => {
-    const tonight = dayWindow(today, timeZone).end;
-    const ahead = jobsBetween(all, tonight, dayWindow(addDays(today, DAYS_AHEAD), timeZone).end);
+    const day = dayWindow(today, timeZone);
+    const { end } = dayWindow(addDays(today, DAYS_AHEAD), timeZone);
+    const booked = jobs.listed(openJobs).filter(isBooked);
     return {
-      jobs: jobsOnDay(all, today, timeZone),
+      jobs: jobsDuring(jobs, day),
       unfinished: sortBy(
-        all.filter(isUnfinishedBefore(today, timeZone)),
+        booked.filter(isUnfinishedBefore(today, timeZone)),
         job => job.start + job.id,
         'descending',
       ),
-      coming: ahead.filter(job => job.start >= tonight && isOpenJob(job)),
+      coming: booked.filter(job => job.start >= day.end && job.start < end),
     };
-  }, [all, today, timeZone]);
+  }, [jobs, today, timeZone]);
 }

@@ -6,8 +6,8 @@ import { useBusiness, useCollection, useToday } from '../../../services/workspac
 import type { IconName } from '../../../shared/components';
 import { firstFew } from '../../../shared/lists';
 import type { Tone } from '../../../theme';
-import { useInvoices, useJobsToBill } from '../../invoices';
-import { useJobWords } from '../../jobs';
+import { useJobsToBill, useUnpaidInvoices } from '../../invoices';
+import { openJobs, useJobWords } from '../../jobs';
 import { useTeam } from '../../team';
 
 export interface OfficeTask {
@@ -28,8 +28,8 @@ export function useOfficeTasks(): OfficeTask[] {
   const { windowOf } = useJobWords();
   const clients = useCollection('clients');
   const requests = useCollection('requests').where('status', 'new');
-  const { all: jobs } = useCollection('jobs');
-  const overdue = useInvoices().filter(invoice => isInvoiceOverdue(invoice, today));
+  const jobs = useCollection('jobs').listed(openJobs);
+  const overdue = useUnpaidInvoices().filter(invoice => isInvoiceOverdue(invoice, today));
   const toBill = useJobsToBill() ?? [];
 
   const { overlaps, unbooked } = useMemo(() => {

@@ -1,7 +1,7 @@
 import { EMPTY_DRAFT_FIELDS, type DraftFields } from '@vanclerk/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice, Section } from '../../../../shared/components';
+import { BelowTheFold, Notice, Section } from '../../../../shared/components';
 import { useFormat } from '../../../../shared/hooks/useFormat';
 import {
   ExpenseDetailFields,
@@ -104,16 +104,18 @@ export function ExpenseReview({ review }: { review: Review }) {
         )}
       </MainSection>
       <JobSection review={review} form={form} />
-      {partUpdates.offered.length > 0 && <PartsSection {...partUpdates} />}
-      <Section icon="list-outline" title={t('expenses.lines.title')}>
-        {draft.doubts.lines && !review.isSettled('lines') && (
-          <Notice tone="amber" message={t('drafts.review.checkLines')} />
-        )}
-        <ExpenseLineFields form={form} />
-      </Section>
-      <Section icon="options-outline" title={t('expenses.sections.details')}>
-        <ExpenseDetailFields form={form} propsOf={propsOf} />
-      </Section>
+      <BelowTheFold>
+        {partUpdates.offered.length > 0 && <PartsSection {...partUpdates} />}
+        <Section icon="list-outline" title={t('expenses.lines.title')}>
+          {draft.doubts.lines && !review.isSettled('lines') && (
+            <Notice tone="amber" message={t('drafts.review.checkLines')} />
+          )}
+          <ExpenseLineFields form={form} />
+        </Section>
+        <Section icon="options-outline" title={t('expenses.sections.details')}>
+          <ExpenseDetailFields form={form} propsOf={propsOf} />
+        </Section>
+      </BelowTheFold>
     </ReviewBody>
   );
 }

@@ -1,10 +1,10 @@
-import { jobsOnDay, partsOnReceipt } from '@vanclerk/core';
+import { dayWindow, partsOnReceipt } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useCollection } from '../../../../services/workspace';
 import { Icon, Notice, Pill, Row, Section, Text } from '../../../../shared/components';
 import { ExpenseJobFields, type ExpenseFormState } from '../../../expenses';
-import { useJobWords } from '../../../jobs';
+import { jobsDuring, useJobWords } from '../../../jobs';
 import type { Review } from '../../hooks/useReview';
 
 const MOST_OFFERED = 4;
@@ -32,7 +32,7 @@ export function JobSection({ review, form }: { review: Review; form: ExpenseForm
   );
   const thatDay = useMemo(
     () =>
-      (date ? jobsOnDay(jobs.all, date, timeZone) : [])
+      (date ? jobsDuring(jobs, dayWindow(date, timeZone)) : [])
         .filter(job => job.assigneeIds.includes(createdBy))
         .slice(0, MOST_OFFERED),
     [jobs, date, timeZone, createdBy],
