@@ -10,6 +10,8 @@ export type CalendarMonth = string;
 
 const DATE = 'YYYY-MM-DD';
 
+export const DAY_MS = 86_400_000;
+
 export const isCalendarDate = (text: string) =>
   /^(19|2\d)\d\d-\d\d-\d\d$/.test(text) && dayjs.utc(text).format(DATE) === text;
 
@@ -17,7 +19,7 @@ export const addDays = (date: CalendarDate, days: number): CalendarDate =>
   dayjs.utc(date).add(days, 'day').format(DATE);
 
 export const daysBetween = (from: CalendarDate, to: CalendarDate) =>
-  dayjs.utc(to).diff(dayjs.utc(from), 'day');
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** 0 is Monday, 6 is Sunday. */
 export const weekdayOf = (date: CalendarDate) => (dayjs.utc(date).day() + 6) % 7;

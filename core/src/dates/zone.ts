@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import { addDays, type CalendarDate } from './calendar';
+import { addDays, DAY_MS, type CalendarDate } from './calendar';
 
 // dayjs's timezone plugin is wrong on Hermes, so this module asks Intl directly.
 
@@ -13,7 +13,6 @@ export interface WallClock {
   time: string;
 }
 
-const DAY_MS = 86_400_000;
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
 function clockIn(timeZone: string): Intl.DateTimeFormat {

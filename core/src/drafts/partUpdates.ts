@@ -1,5 +1,4 @@
 import { addQuantities, divide, sumOf } from '../money/arithmetic';
-import { oncePer } from '../oncePer';
 import { partMatcher, stockAfter } from '../parts';
 import type { Expense, Part } from '../records/collections';
 import type { ExpenseLine } from '../records/expense';
@@ -33,11 +32,9 @@ function changesOf(part: Part, { lines, isRefund, originalCurrency }: Purchase) 
   };
 }
 
-const matcherFor = oncePer(partMatcher<Part>);
-
 /** What a document's lines would change on the parts that they name by SKU or barcode. */
 export function partUpdatesOf(purchase: Purchase, parts: readonly Part[]): PartUpdate[] {
-  const partOf = matcherFor(purchase.lines.some(line => line.sku) ? parts : []);
+  const partOf = partMatcher(purchase.lines.some(line => line.sku) ? parts : []);
   const named = new Map<Part, ExpenseLine[]>();
   for (const line of purchase.lines) {
     const part = partOf(line.sku);

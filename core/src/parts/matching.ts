@@ -6,6 +6,10 @@ import { canonicalBarcode } from './barcode';
 /** Suppliers print one SKU as "BV-075", "bv 075" or "BV075". */
 const skuKey = (sku: string) => fold(sku).replace(/[\s_#-]/g, '');
 
+/** A code can name only a part with which it shares one of these. */
+export const lookupKeysOf = ({ sku, barcode }: Pick<Part, 'sku' | 'barcode'>) =>
+  [...new Set([skuKey(sku ?? ''), canonicalBarcode(barcode ?? '')])].filter(Boolean);
+
 /** Finds the part whose barcode or SKU a document's line names. A SKU that two parts share finds neither. */
 export function partMatcher<Coded extends Pick<Part, 'sku' | 'barcode'>>(parts: readonly Coded[]) {
   const byBarcode = new Map<string, Coded>();

@@ -13,8 +13,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-const screenLayout = ({ route, children }: { route: { name: string }; children: ReactNode }) => (
-  <TabScene name={route.name}>
+const screenLayout = ({ children }: { children: ReactNode }) => (
+  <TabScene>
     <CoveredEdge edge="bottom">
       <ScreenBoundary>{children}</ScreenBoundary>
     </CoveredEdge>

@@ -1,3 +1,4 @@
+export * from './codes';
 export * from './components/PartPicker';
 export * from './components/PartPrice';
 export * from './components/PartRow';

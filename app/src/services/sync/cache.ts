@@ -60,6 +60,11 @@ export class Cache {
     return this.withLoaded([name], async () => this.shelfOf(name));
   }
 
+  /** As last loaded or stored, if it has been. */
+  held(name: CollectionName): Shelf | undefined {
+    return this.loaded.get(name)?.shelf;
+  }
+
   /** Pages that follow one another. False if the cache no longer stands where the first was asked for. */
   apply(pages: readonly FeedPage[], askedWith: string): Promise<boolean> {
     const names = COLLECTION_NAMES.filter(name => pages.some(page => page.changes[name]));
@@ -167,7 +172,7 @@ export class Cache {
   }
 
   private shelfOf(name: CollectionName): Shelf {
-    return this.loaded.get(name)?.shelf ?? emptyShelf();
+    return this.held(name) ?? emptyShelf();
   }
 
   private hold(name: CollectionName, shelf: Shelf, { collections }: Manifest): void {

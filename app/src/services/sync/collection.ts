@@ -1,11 +1,9 @@
 import type { CollectionName } from '@vanclerk/core';
 import { recordOn, recordsIn, withChanges, type Identified, type Shelf } from './chunks';
 import { isUpload, type Effect, type Entry } from './entry';
-import { groupsOn, type Index } from './indexes';
+import { byField, groupsOn, type Index } from './indexes';
 
 const NONE: readonly never[] = [];
-
-const fieldIndexes = new Map<PropertyKey, Index<never, unknown>>();
 
 /** A refused write shows under Needs attention instead. A refused upload stays in view, as failed. */
 export const effectsOn = (name: CollectionName, entries: readonly Entry[]): Effect[] =>
@@ -56,10 +54,7 @@ export class Collection<Item extends Identified> {
 
   /** Those with this value in that field, in no particular order. */
   where<Key extends keyof Item>(key: Key, value: Item[Key] | undefined): readonly Item[] {
-    if (!fieldIndexes.has(key)) {
-      fieldIndexes.set(key, { groupsOf: (item: Item) => [item[key]] });
-    }
-    return this.listed(fieldIndexes.get(key) as Index<Item, unknown>, value);
+    return this.listed(byField<Item>(key), value);
   }
 
   /** The server doesn't have the record as it is shown here yet. */

@@ -26,6 +26,23 @@ export function defineIndex<Name extends CollectionName, Key = undefined>(
   return index;
 }
 
+const fieldIndexes = new Map<PropertyKey, Index<never, unknown>>();
+
+/** The index that `where` uses. */
+export function byField<Item>(key: keyof Item): Index<Item, unknown> {
+  const index = fieldIndexes.get(key) ?? { groupsOf: (item: Item) => [item[key]] };
+  fieldIndexes.set(key, index);
+  return index;
+}
+
+// What opening a job or a client looks up.
+for (const collection of ['attachments', 'jobLines', 'jobNotes', 'invoices'] as const) {
+  defineIndex(collection, byField('jobId'));
+}
+for (const collection of ['sites', 'requests', 'quotes', 'jobs', 'invoices'] as const) {
+  defineIndex(collection, byField('clientId'));
+}
+
 const keysOf = <Item, Key>({ only, groupsOf }: Index<Item, Key>, item: Item) =>
   only?.(item) === false ? [] : (groupsOf?.(item) ?? [undefined as Key]);
 

@@ -124,7 +124,7 @@ export class Sync {
 
   /** A loaded collection. Every screen gets the same object for the same data, and so shares its indexes. */
   current<Name extends CollectionName>(name: Name) {
-    const shelf = this.options.queryClient.getQueryData(this.stored(name).queryKey);
+    const shelf = this.cache.held(name);
     const effects = effectsOn(name, this.queue.entries);
     const from = [shelf, ...effects];
     if (!shallow(this.views.get(name)?.from, from)) {

@@ -1,6 +1,6 @@
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useRef, useState } from 'react';
 import {
-  useForm as useFormState,
+  createFormControl,
   type DefaultValues,
   type FieldValues,
   type Path,
@@ -20,6 +20,23 @@ interface Focusable {
   focus(): void;
 }
 
+/** The library's own hook draws every form a second time as it opens. */
+function useValues<Values extends FieldValues>(initial: Values) {
+  const [state] = useState(() =>
+    createFormControl<Values>({ defaultValues: initial as DefaultValues<Values> }),
+  );
+  const [current, setCurrent] = useState({ values: initial, isDirty: false });
+  useLayoutEffect(
+    () =>
+      state.subscribe({
+        formState: { values: true, isDirty: true },
+        callback: ({ values, isDirty = false }) => setCurrent({ values, isDirty }),
+      }),
+    [state],
+  );
+  return { state, ...current };
+}
+
 /** A form's values, its errors from the rules or the server, and its saving. It keeps its input whatever fails. */
 export function useForm<Values extends FieldValues, Input, Result>({
   initial,
@@ -27,7 +44,7 @@ export function useForm<Values extends FieldValues, Input, Result>({
   save,
   onSaved,
 }: FormOptions<Values, Input, Result>) {
-  const state = useFormState<Values>({ defaultValues: initial as DefaultValues<Values> });
+  const { state, values, isDirty } = useValues(initial);
   const textOf = useErrorText();
   const [failure, setFailure] = useState<ErrorText | null>(null);
   const [busy, setBusy] = useState(false);
@@ -76,7 +93,7 @@ export function useForm<Values extends FieldValues, Input, Result>({
   }
 
   return {
-    values: state.watch(),
+    values,
     set,
     /** The props of one of the kit's fields. */
     field: <Name extends Path<Values>>(name: Name) => ({
@@ -90,7 +107,7 @@ export function useForm<Values extends FieldValues, Input, Result>({
     /** What went wrong, where no field shows it. */
     error: failure?.message || undefined,
     busy,
-    isDirty: state.formState.isDirty,
+    isDirty,
     isSaved: () => phase.current === 'saved',
     submit: () => submit(),
     submitThen: submit,

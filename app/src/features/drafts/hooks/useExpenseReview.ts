@@ -2,6 +2,7 @@ import { foreignCurrencyOf, invalid, partUpdatesOf, type PartUpdate } from '@van
 import { useMemo } from 'react';
 import { changing, useBusiness, useCan, useCollection } from '../../../services/workspace';
 import { useExpenseForm, type ExpenseValues } from '../../expenses';
+import { partsNamedBy } from '../../parts';
 import { useConfirmed } from './useConfirmed';
 import { useKeptInEdits } from './useEdits';
 import type { Review } from './useReview';
@@ -11,7 +12,7 @@ type Edited = Partial<ExpenseValues> & { updatePartIds?: string[] };
 /** What the document's lines could change in the price list, and which of that the member wants. */
 function usePartUpdates({ draft, edits }: Review) {
   const { currency } = useBusiness();
-  const parts = useCollection('parts').all;
+  const parts = useCollection('parts');
   const mayUpdate = useCan('parts.write');
   const {
     lines = draft.fields.lines,
@@ -20,10 +21,10 @@ function usePartUpdates({ draft, edits }: Review) {
     updatePartIds = [],
   }: Edited = edits.values;
 
-  const offered = useMemo(
-    () => (mayUpdate ? partUpdatesOf({ lines, isRefund, originalCurrency }, parts) : []),
-    [mayUpdate, lines, isRefund, originalCurrency, parts],
-  );
+  const offered = useMemo(() => {
+    const codes = mayUpdate ? lines.map(line => line.sku) : [];
+    return partUpdatesOf({ lines, isRefund, originalCurrency }, partsNamedBy(parts, codes));
+  }, [mayUpdate, lines, isRefund, originalCurrency, parts]);
   return {
     offered,
     chosen: offered.filter(({ part }) => updatePartIds.includes(part.id)),

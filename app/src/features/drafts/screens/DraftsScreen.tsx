@@ -1,47 +1,37 @@
-import { useEffect, useMemo } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useCallback, useEffect } from 'react';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import type { ScreenProps } from '../../../shared/navigation';
 import { InboxList } from '../components/inbox/InboxList';
 import { ReviewDesk } from '../components/review/ReviewDesk';
 import { useInbox } from '../hooks/useInbox';
 
+const Desk = memo(ReviewDesk);
+
 export function DraftsScreen({ navigation, route: { params } }: ScreenProps<'Drafts'>) {
   const isWide = useIsWide();
+  const isFocused = useIsFocused();
   const { open, toReview } = useInbox();
   const chosenId = params?.id;
-  const id = isWide ? (chosenId ?? (toReview[0] ?? open[0])?.id) : undefined;
+  // While covered it takes up none, since the camera's own Review may be confirming that one.
+  const first = isFocused ? (toReview[0] ?? open[0]) : undefined;
+  const id = isWide ? (chosenId ?? first?.id) : undefined;
+  const choose = useCallback((next?: string) => navigation.setParams({ id: next }), [navigation]);
 
   // Once shown, a draft stays, however many newer ones come in.
   useEffect(() => {
     if (id && !chosenId) {
-      navigation.setParams({ id });
+      choose(id);
     }
-  }, [navigation, id, chosenId]);
+  }, [choose, id, chosenId]);
 
-  // Or noting the draft in the address would draw it all again.
-  const desk = useMemo(
-    () =>
-      id && (
-        <ReviewDesk
-          id={id}
-          manually={false}
-          onOpen={next => navigation.setParams({ id: next })}
-          onEnd={() => navigation.setParams({ id: undefined })}
-        />
-      ),
-    [navigation, id],
-  );
-
-  return (
-    desk || (
-      <InboxList
-        onOpen={(next, options) =>
-          navigation.navigate('Review', {
-            id: next,
-            ...(options?.manually && { enter: 'manually' }),
-          })
-        }
-      />
-    )
+  return id ? (
+    <Desk id={id} manually={false} onOpen={choose} onEnd={choose} />
+  ) : (
+    <InboxList
+      onOpen={(next, options) =>
+        navigation.navigate('Review', { id: next, ...(options?.manually && { enter: 'manually' }) })
+      }
+    />
   );
 }

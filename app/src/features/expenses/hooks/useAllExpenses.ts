@@ -12,9 +12,14 @@ import { expensesByMonth, expensesByState, newestExpenses } from '../indexes';
 /** After a change, only the group that it touched is summed again. */
 const totalsOf = oncePer(expenseTotalsOf);
 
-function rankedCategories(months: Iterable<readonly Expense[]>): string[] {
+const MONTHS_RANKED = 12;
+
+function rankedCategories(byMonth: ReadonlyMap<string, readonly Expense[]>): string[] {
+  const latest = sortBy([...byMonth], ([month]) => month).slice(-MONTHS_RANKED);
   const sums = new Map<string, number>();
-  for (const [category, sum] of [...months].flatMap(month => [...totalsOf(month).byCategory])) {
+  for (const [category, sum] of latest.flatMap(([, ofMonth]) => [
+    ...totalsOf(ofMonth).byCategory,
+  ])) {
     sums.set(category, (sums.get(category) ?? 0) + sum.totalMinor);
   }
   return sortBy([...sums], ([, sum]) => -sum).map(([category]) => category);
@@ -22,7 +27,7 @@ function rankedCategories(months: Iterable<readonly Expense[]>): string[] {
 
 const arrange = oncePer((expenses: Collection<Expense>) => {
   const byMonth = expenses.grouped(expensesByMonth);
-  const ranked = rankedCategories(byMonth.values());
+  const ranked = rankedCategories(byMonth);
   return {
     newestFirst: expenses.listed(newestExpenses),
     byMonth,
@@ -30,7 +35,7 @@ const arrange = oncePer((expenses: Collection<Expense>) => {
       state,
       ...totalsOf(expenses.listed(expensesByState, state)),
     })).filter(({ count }) => count > 0),
-    /** By its rank over all time, so that a category keeps its colour from month to month. */
+    /** By its rank over the last year, so that a category keeps its colour from month to month. */
     colorOf: (category: string): string =>
       chartColors.series[ranked.indexOf(category)] ?? chartColors.rest,
   };

@@ -7,7 +7,7 @@ import {
   type ExpenseState,
 } from '@vanclerk/core';
 import { useMemo, useState } from 'react';
-import { isSameRange, monthsFrom } from '../periods';
+import { isSameRange, monthOfRange, monthsFrom } from '../periods';
 import { useAllExpenses } from './useAllExpenses';
 import { useExpenseSearch } from './useExpenseSearch';
 
@@ -32,11 +32,12 @@ export function useExpenseList({ month, state, category: firstCategory }: Start)
     change(usualRange);
   }
 
-  const { newestFirst } = useAllExpenses();
+  const { newestFirst, byMonth } = useAllExpenses();
   const { found, isSearching, query, setQuery } = useExpenseSearch(newestFirst);
 
   const shown = useMemo(() => {
-    const ofAnyCategory = filterExpenses(found, filter);
+    const ofMonth = !isSearching && byMonth.get(monthOfRange(filter) ?? '');
+    const ofAnyCategory = filterExpenses(ofMonth || found, filter);
     const totals = expenseTotalsOf(ofAnyCategory);
     const items = category ? ofAnyCategory.filter(one => one.category === category) : ofAnyCategory;
     return {
@@ -45,7 +46,7 @@ export function useExpenseList({ month, state, category: firstCategory }: Start)
       totals,
       totalMinor: (category ? totals.byCategory.get(category) : totals)?.totalMinor ?? 0,
     };
-  }, [found, filter, category]);
+  }, [found, isSearching, byMonth, filter, category]);
 
   const { jobId, memberId } = filter;
   const chosen = [!isSameRange(filter, usualRange), filter.state, jobId, memberId];

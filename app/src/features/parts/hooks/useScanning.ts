@@ -1,6 +1,7 @@
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { partMatcher, tidyBarcode } from '@vanclerk/core';
 import { useCollection } from '../../../services/workspace';
+import { partsNamedBy } from '../codes';
 import { partWithBarcode } from './useParts';
 import { useScannedLines } from './useScannedLines';
 
@@ -13,7 +14,7 @@ export function useScanning(jobId: string | undefined) {
 
   function take(code: string) {
     // A supplier's label often holds the SKU.
-    const part = partWithBarcode(parts, code) ?? partMatcher(parts.all)(code);
+    const part = partWithBarcode(parts, code) ?? partMatcher(partsNamedBy(parts, [code]))(code);
     const barcode = tidyBarcode(code);
     if (!jobId) {
       const [name, params] = part ? ['Part', { id: part.id }] : ['PartForm', { barcode }];

@@ -95,6 +95,7 @@ export function Canvas({
             memberName={nameOf(memberId)}
             isDoubleBooked={doubleBooked.has(memberId + block.job.id)}
             isTall={isWide}
+            isOnTimeline={layout.view === 'day'}
             words={words}
             onPress={onPressJob}
           />

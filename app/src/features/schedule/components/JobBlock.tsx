@@ -15,11 +15,15 @@ const ICONS: Partial<Record<JobStatus, IconName>> = {
   completed: 'checkmark-circle',
 };
 
+const SLIVER_WIDTH = 40;
+
 interface JobBlockProps extends Block {
   memberName: string;
   isDoubleBooked: boolean;
   /** There is room for a third line. */
   isTall: boolean;
+  /** Its place on the board says when it is. */
+  isOnTimeline: boolean;
   words: ReturnType<typeof useJobWords>;
   onPress(id: string): void;
 }
@@ -28,6 +32,7 @@ function JobBlockView({
   memberName,
   isDoubleBooked,
   isTall,
+  isOnTimeline,
   words,
   onPress,
   ...block
@@ -71,6 +76,7 @@ function JobBlockView({
           backgroundColor: fill,
           borderColor: isDoubleBooked ? colors.danger : border,
         },
+        width < SLIVER_WIDTH && styles.sliver,
         isLifted && styles.lifted,
       ]}
       onPress={() => drag.unlessDragged(() => onPress(job.id))}
@@ -89,7 +95,7 @@ function JobBlockView({
       <Row gap="xs">
         {!isTall && icon}
         <Text {...line} variant="caption" grow>
-          {isTall ? times : client}
+          {isTall || !isOnTimeline ? times : client}
         </Text>
       </Row>
     </Touchable>
@@ -106,7 +112,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm - 2,
     borderWidth: 1,
     borderRadius: radii.input,
-    overflow: 'hidden',
   },
+  // Only where the icon doesn't fit: clipping every block makes the board slow to scroll.
+  sliver: { overflow: 'hidden' },
   lifted: { opacity: 0.35 },
 });

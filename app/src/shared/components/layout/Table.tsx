@@ -31,6 +31,7 @@ interface TableProps<Item> extends Pick<
 /** The titles are the list's first row, so that they can stick while the header scrolls away. */
 const TITLES = Symbol('titles');
 const STICKY_ROWS = [1];
+const ROWS_UNDER_HEADER = 7;
 const CHEVRON_SIZE = 16;
 
 /** A `List` for desktops, with columns. */
@@ -98,6 +99,7 @@ export function Table<Item>({
   return (
     <FlatList
       {...VIRTUALISED}
+      initialNumToRender={header ? ROWS_UNDER_HEADER : VIRTUALISED.initialNumToRender}
       data={rows}
       keyExtractor={row => (row === TITLES ? 'titles' : keyOf(row))}
       renderItem={drawnOnce((item: Item | typeof TITLES, index) =>

@@ -1,4 +1,5 @@
 import type { Draft } from '@vanclerk/core';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -30,7 +31,7 @@ interface DraftRowProps {
   onOpen: PileOptions['onOpen'];
 }
 
-export function DraftRow({ draft, state, compact, selected, onOpen }: DraftRowProps) {
+function DraftRowView({ draft, state, compact, selected, onOpen }: DraftRowProps) {
   const { t } = useTranslation();
   const { title, details, amount, note } = useDraftWords(draft, state);
   const { retry, upload } = useDraftActions(draft);
@@ -82,6 +83,8 @@ export function DraftRow({ draft, state, compact, selected, onOpen }: DraftRowPr
     </Card>
   );
 }
+
+export const DraftRow = memo(DraftRowView);
 
 const styles = StyleSheet.create({
   body: {

@@ -28,7 +28,7 @@ export function MonthPicker({ month, onPick }: MonthPickerProps) {
   const [isOpen, setIsOpen] = useState(false);
   const options = useMemo(
     () =>
-      [...new Set([thisMonth, ...byMonth.keys()])]
+      [...new Set([thisMonth, ...(isOpen ? byMonth.keys() : [])])]
         .sort()
         .reverse()
         .map(value => ({
