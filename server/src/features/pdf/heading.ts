@@ -1,8 +1,7 @@
 import { joinFacts, splitAddress } from '@vanclerk/core';
+import { LOGO } from './logo';
 import { CAPTION, INK, paragraphsOf, type Pages, type Span } from './pages';
 import type { Paper } from './paper';
-
-export const LOGO = { width: 170, height: 50 };
 
 const FACTS_WIDTH = 190;
 const GUTTER = 20;
@@ -35,7 +34,7 @@ function writeLines(pages: Pages, span: Span, lines: (string | null)[], color = 
 const taxNumberOf = ({ t }: Paper, { taxNumber }: Paper['client']) =>
   taxNumber && t('pdf.taxNumber', { number: taxNumber });
 
-function drawSender(pages: Pages, paper: Paper, logo: Buffer | null): void {
+function drawSender(pages: Pages, paper: Paper, logo?: Buffer): void {
   const { business } = paper;
   const span = { x: 0, width: pages.width - FACTS_WIDTH - GUTTER };
   if (logo) {
@@ -96,7 +95,7 @@ function drawRecipient(pages: Pages, paper: Paper): void {
 }
 
 /** All that comes before the lines. */
-export function drawHeading(pages: Pages, paper: Paper, logo: Buffer | null): void {
+export function drawHeading(pages: Pages, paper: Paper, logo?: Buffer): void {
   const { width } = pages;
   pages.columns(
     () => drawSender(pages, paper, logo),

@@ -1,14 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
+import { create as parseFont } from 'fontkit';
 import PDFDocument from 'pdfkit';
 import { oneLine } from './paper';
 
 const { resolve } = createRequire(import.meta.url);
 const arimo = (cut: string) =>
-  readFileSync(resolve(`@expo-google-fonts/arimo/${cut}/Arimo_${cut}.ttf`));
+  parseFont(readFileSync(resolve(`@expo-google-fonts/arimo/${cut}/Arimo_${cut}.ttf`)));
 
 // PDF's built-in fonts lack Ł, and the narrow space in French amounts. Arimo has both, and digits
-// that line up in columns.
+// that line up in columns. All PDFs share the parsed fonts, since parsing takes longer than all else.
 const FONTS = { regular: arimo('400Regular'), bold: arimo('700Bold') };
 
 const MARGINS = { top: 46, left: 50, right: 50, bottom: 62 };
@@ -50,7 +51,6 @@ export class Pages {
 
   constructor(options: PDFKit.PDFDocumentOptions) {
     this.pdf = new PDFDocument({ ...options, margins: MARGINS, bufferPages: true });
-    Object.entries(FONTS).forEach(([name, bytes]) => this.pdf.registerFont(name, bytes));
     this.width = this.pdf.page.width - MARGINS.left - MARGINS.right;
   }
 
@@ -126,7 +126,7 @@ export class Pages {
 
   private styled({ size = 9.5, bold }: TextStyle) {
     return this.pdf
-      .font(bold ? 'bold' : 'regular')
+      .font(bold ? FONTS.bold : FONTS.regular)
       .fontSize(size)
       .lineGap(3);
   }
