@@ -207,6 +207,23 @@ test('a charge is found after its key was removed, or revoked for a new one', as
   expect((await second.check()).status).toBe('paid');
 });
 
+test('after a new key is entered, no one is sent to the checkout of the old one’s account', async () => {
+  const admin = await takingCards({}, 'dev_sandbox');
+  const old = await openCheckout(admin);
+
+  await admin.put('/card-setup', { key: 'dev_live' });
+
+  expect((await openCheckout(admin, old.invoice)).url).not.toBe(old.url);
+  await old.check();
+  expect(old.payment.status).toBe('cancelled');
+});
+
+test('a currency whose decimals the gateway counts differently isn’t charged', async () => {
+  const admin = await takingCards({ currency: 'MGA' });
+  const { message } = await refusal(422, askForSession(admin, await sentInvoice(admin)));
+  expect(message).toMatch(/can’t charge amounts in MGA/);
+});
+
 test.each([
   ['another payment', (admin, invoice) => admin.post('/payments', cash(invoice, 1000))],
   ['a void', (admin, { id }) => admin.patch(`/invoices/${id}`, { status: 'void' })],

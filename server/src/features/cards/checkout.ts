@@ -16,21 +16,37 @@ const MINUTES_OPEN = 30;
 /** Time enough to find a card and type it in. */
 const MINUTES_TO_PAY = 5;
 
-const usableCheckout = async ({ store, now }: BusinessContext, { checkout }: InvoiceRow) =>
+/** Hyperswitch gives these other decimals than ISO 4217, so a charge would be off a hundredfold. */
+const MISCOUNTED_CURRENCIES = ['IRR', 'ISK', 'MGA'];
+
+async function keyToChargeWith({ store, business: { currency } }: BusinessContext) {
+  const key = await store.findOne(cardKeys, {});
+  if (!key) {
+    throw new Refusal('invalid', 'cards.rules.notSetUp');
+  }
+  if (MISCOUNTED_CURRENCIES.includes(currency)) {
+    throw new Refusal('invalid', { key: 'cards.rules.currency', values: { currency } });
+  }
+  return key.sealedKey;
+}
+
+/** One that an earlier key opened may pay into another account, such as a test account. */
+const usableCheckout = async (
+  { store, now }: BusinessContext,
+  { checkout }: InvoiceRow,
+  sealedKey: string,
+) =>
   checkout &&
   store.findOne(checkouts, {
     id: checkout.id,
     state: 'open',
+    sealedKey,
     expiresAt: { [Op.gt]: shift(now, MINUTES_TO_PAY, 'minute') },
   });
 
-async function openAtGateway(context: MemberContext, invoice: InvoiceRow) {
-  const { services, store, business, member, now } = context;
+async function openAtGateway(context: MemberContext, invoice: InvoiceRow, sealedKey: string) {
+  const { services, business, member, now } = context;
   const amountMinor = amountToCharge(invoice);
-  const { sealedKey } = (await store.findOne(cardKeys, {})) ?? {};
-  if (!sealedKey) {
-    throw new Refusal('invalid', 'cards.rules.notSetUp');
-  }
   const { language } = invoice.particulars ?? (await detailsOnIssue(context, invoice)).particulars;
   const id = randomUUID();
   const reference = `pay_${randomBytes(13).toString('hex')}`;
@@ -70,11 +86,12 @@ export async function startCheckout(
   assertCan(request.member.role, 'invoices.manage');
   const reading = await readAs(request.server.services, request.member);
   const before = await getVisible(reading, invoices, invoiceId);
-  const usable = await usableCheckout(reading, before);
+  const sealedKey = await keyToChargeWith(reading);
+  const usable = await usableCheckout(reading, before, sealedKey);
   if (usable) {
     return usable;
   }
-  const opened = await openAtGateway(reading, before);
+  const opened = await openAtGateway(reading, before, sealedKey);
 
   const checkoutId = await writeAsMember(request, 'invoices.manage', async context => {
     const { store } = context;
@@ -82,7 +99,7 @@ export async function startCheckout(
     if (amountToCharge(invoice) !== opened.amountMinor) {
       throw new Refusal('conflict', 'errors.changedMeanwhile');
     }
-    const quicker = await usableCheckout(context, invoice);
+    const quicker = await usableCheckout(context, invoice, sealedKey);
     if (quicker) {
       return quicker;
     }
