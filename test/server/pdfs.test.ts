@@ -74,6 +74,25 @@ test('an invoice carries both parties, the job, its dates, its sums and how to p
   });
 });
 
+test('a quote, which dispatchers see, says how to reach the business and no more', async () => {
+  const { admin, dispatcher } = await server.team();
+  await setBusiness(admin, {
+    address: '310 Canal Street',
+    taxNumber: '00-1234567',
+    paymentInstructions: 'Account 000123456',
+  });
+  const { text } = await pdfOf(dispatcher, `/quotes/${(await quotedJob(admin)).quoteId}`);
+  expect(text).toContain(`Brightwell Home Services 310 Canal Street ${admin.email}`);
+  expect(text).not.toMatch(/00-1234567|000123456/);
+});
+
+test('a diameter sign and a phone’s ® print as letters, not as boxes', async () => {
+  const admin = await server.business();
+  const lines = [{ ...QUOTED, description: 'Hepflex®\ufe0f pipe ⌀15' }];
+  const { text } = await invoicePdf(admin, await sentInvoice(admin, { lines }));
+  expect(text).toContain('Hepflex® pipe Ø15');
+});
+
 test('tax is rounded once in the PDF too', async () => {
   const admin = await server.business();
   const lines = Array(3).fill({ description: 'Washer', qty: 1, unitPriceMinor: 1002 });

@@ -3,14 +3,9 @@ import { extensionOf, signedAmountOf } from '@vanclerk/core';
 import type { AttachmentRow } from '../attachments/model';
 import { fileKey } from '../attachments/storage';
 import type { ExpenseRow } from '../expenses/model';
+import { fileNameOf } from './fileName';
 import type { ExportContext } from './part';
 import type { ZipEntry } from './zip';
-
-const LONGEST_NAME = 50;
-
-/** Letters and digits only, which every file system takes. */
-export const fileNameOf = (text: string) =>
-  [...(text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).join('-')].slice(0, LONGEST_NAME).join('');
 
 /** Names each receipt while the CSV is written, so that the files that follow are just those it names. */
 export function createReceiptFolder({ services, t, format }: ExportContext) {

@@ -12,6 +12,12 @@ const arimo = (cut: string) =>
 // that line up in columns. All PDFs share the parsed fonts, since parsing takes longer than all else.
 const FONTS = { regular: arimo('400Regular'), bold: arimo('700Bold') };
 
+/** Arimo lacks the sign for a diameter, and the invisible mark that a phone puts after ® or ™. */
+const printable = (text: string) =>
+  oneLine(text)
+    .replaceAll('⌀', 'Ø')
+    .replace(/\p{Variation_Selector}/gu, '');
+
 const MARGINS = { top: 46, left: 50, right: 50, bottom: 62 };
 
 /** Greys, so that the only colours on the page are those of the business's logo. */
@@ -70,7 +76,7 @@ export class Pages {
   heightOf(...cells: Cell[]): number {
     return Math.max(
       ...cells.map(cell =>
-        this.styled(cell).heightOfString(oneLine(cell.text), { width: cell.width }),
+        this.styled(cell).heightOfString(printable(cell.text), { width: cell.width }),
       ),
     );
   }
@@ -96,7 +102,12 @@ export class Pages {
   place({ text, x, width, ...style }: Cell, y: number, height = this.pdf.page.height): void {
     this.styled(style)
       .fillColor(style.color ?? INK.text)
-      .text(oneLine(text), this.left + x, y, { width, height, align: style.align, ellipsis: true });
+      .text(printable(text), this.left + x, y, {
+        width,
+        height,
+        align: style.align,
+        ellipsis: true,
+      });
   }
 
   /** Starts each column at the same height, and moves below the longest. */

@@ -7,7 +7,7 @@ import {
   type Quote,
   type Region,
 } from '@vanclerk/core';
-import { fileNameOf } from '../exports/receipts';
+import { fileNameOf } from '../exports/fileName';
 
 export type Fact = [label: string, value: string];
 

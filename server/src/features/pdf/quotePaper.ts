@@ -16,6 +16,8 @@ export async function quotePaper(context: BusinessContext, quote: QuoteRow): Pro
 
   return {
     ...parties,
+    // Dispatchers handle quotes, so these show no more of the business than how to reach it.
+    business: { ...parties.business, taxNumber: null },
     t,
     format,
     kind: t('quotes.quote'),

@@ -1,4 +1,4 @@
-import { assertCan, COLLECTIONS, field, notFound, pathOf, PDF } from '@vanclerk/core';
+import { assertCan, COLLECTIONS, field, pathOf, PDF } from '@vanclerk/core';
 import * as z from 'zod';
 import { readAs, type BusinessContext, type MemberContext } from '../../records/context';
 import type { Feature } from '../../records/feature';
@@ -6,8 +6,8 @@ import type { Owned, Resource } from '../../records/resource';
 import { idParamsSchema } from '../../records/routes';
 import { getVisible } from '../../records/visibility';
 import { requireSignedLink, signedLink } from '../../services/signing';
+import { readAsLinkedMember } from '../exports/linkedMember';
 import { invoices } from '../invoices/model';
-import { members } from '../members/model';
 import { quotes } from '../quotes/model';
 import { invoicePaper } from './invoicePaper';
 import { pdfNameOf, type Paper } from './paper';
@@ -54,15 +54,7 @@ export const pdfFeature: Feature = {
         `/pdfs${path}/:id`,
         { onRequest: requireSignedLink, schema },
         async ({ params, query }, reply) => {
-          // Judged now, since the member may have been demoted or removed since the link was made.
-          const member = await services.database.findOne(members, {
-            id: query.memberId,
-            active: true,
-          });
-          if (!member) {
-            throw notFound();
-          }
-          const context = await readAs(services, member);
+          const context = await readAsLinkedMember(services, query.memberId);
           const paper = await readPaper(context, params.id);
           const pdf = await renderPdf(context, paper);
           const name = encodeURIComponent(pdfNameOf(paper));
