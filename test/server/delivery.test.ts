@@ -19,6 +19,20 @@ const whenDone = (caller, path) =>
     return record.mailing.state !== 'queued' && record;
   });
 
+const taskNamed = (wanted): any => tasks.find(({ name }) => name === wanted);
+
+/** Takes the task that `queue` causes away from the worker, and gives what runs it. */
+async function intercept(name, queue) {
+  const task = taskNamed(name);
+  const run = vi.spyOn(task, 'run').mockResolvedValue(undefined);
+  const { id, email } = await queue();
+  const call = await eventually(async () =>
+    run.mock.calls.find(([, order]: any) => order.id === id || (email && order.to === email)),
+  );
+  run.mockRestore();
+  return () => task.run(...call);
+}
+
 test('a quote goes to the client’s address in their language, and replies go to the business', async () => {
   const { admin, dispatcher } = await server.team();
   await admin.patch(`/businesses/${admin.member.businessId}`, { email: 'office@example.com' });
@@ -72,9 +86,9 @@ test('with the mail server down nothing claims to be mailed, and another try goe
 
   for (const [kind, path] of Object.entries(paths)) {
     const down = vi.spyOn(mailer, 'send').mockRejectedValue(new Error('ECONNREFUSED'));
-    const { id, mailing } = await admin.post<any>(`${path}/email`, { to });
-    const task: any = tasks.find(({ name }) => name === `email_${kind}`);
-    await task.run(server.services, { id, mailingId: mailing.id }, { isLast: true });
+    const queued = await admin.post<any>(`${path}/email`, { to });
+    const order = { ...queued, mailingId: queued.mailing.id };
+    await taskNamed(`email_${kind}`).run(server.services, order, { isLast: true });
     expect(await admin.get(path)).toMatchObject({ sentAt: null, mailing: { state: 'failed' } });
 
     down.mockRestore();
@@ -98,6 +112,60 @@ test('an address that the mail server refuses shows, until the invoice is handed
     sentAt: expect.any(String),
     mailing: null,
   });
+});
+
+test('an email that goes out again after a crash has the same Message-ID', async () => {
+  const admin = await server.business();
+  const path = await draftPath(admin);
+  const [client, colleague] = [newEmail(), newEmail()];
+  const mailInvoice = await intercept('email_invoice', () =>
+    admin.post(`${path}/email`, { to: client }),
+  );
+  const mailInvite = await intercept('send_mail', () =>
+    admin.post('/invites', { email: colleague, name: 'Sam', role: 'technician' }),
+  );
+  const { send } = mailer;
+  vi.spyOn(mailer, 'send').mockImplementationOnce(mail =>
+    send(mail).then(() => Promise.reject(new Error('Killed'))),
+  );
+
+  await expect(mailInvoice()).rejects.toThrow('Killed');
+  await Promise.all([mailInvoice(), mailInvite(), mailInvite()]);
+
+  const ids = [client, colleague].flatMap(mailsTo).map(mail => mail.messageId);
+  expect(ids).toEqual([ids[0], ids[0], ids[2], ids[2]]);
+  expect(ids[0]).not.toBe(ids[2]);
+});
+
+test.each([
+  ['another client', { client: { name: 'Omar Haddad' } }],
+  ['another total', { lines: [{ ...QUOTED, unitPriceMinor: 1 }] }],
+])('a quote that gets %s while its email waits isn’t mailed', async (_name, change) => {
+  const admin = await server.business();
+  const email = newEmail();
+  const path = await quotePath(admin, { name: 'Grace Lee', email });
+  const mail = await intercept('email_quote', () => admin.post(`${path}/email`));
+
+  await admin.patch(path, change);
+  await mail();
+
+  expect(await admin.get(path)).toMatchObject({ status: 'draft', mailing: { state: 'withheld' } });
+  expect(mailsTo(email)).toEqual([]);
+});
+
+test('an email that stalled is dropped when the invoice is handed over instead', async () => {
+  const admin = await server.business();
+  const path = await draftPath(admin);
+  const to = newEmail();
+  const mail = await intercept('email_invoice', () => admin.post(`${path}/email`, { to }));
+  expect((await admin.post<any>(`${path}/mark-sent`)).mailing.state).toBe('queued');
+
+  const later = new Date(Date.now() + 6 * 60_000).toISOString();
+  vi.spyOn(server.services, 'clock').mockReturnValue(later);
+  expect((await admin.post<any>(`${path}/mark-sent`)).mailing).toBeNull();
+  await mail();
+
+  expect(mailsTo(to)).toEqual([]);
 });
 
 test('what can’t be sent is refused, and nothing changes', async () => {

@@ -11,8 +11,11 @@ export const mailingSchema = z.strictObject({
   id: field.id,
   to: field.email,
   message: field.note,
-  /** `rejected` is the mail server's no to the address, and `failed` any other failure. */
-  state: z.enum(['queued', 'sent', 'rejected', 'failed']),
+  /**
+   * `withheld`: the record changed while the email waited. `rejected` is the mail server's no to
+   * the address, and `failed` any other failure.
+   */
+  state: z.enum(['queued', 'sent', 'withheld', 'rejected', 'failed']),
   /** Since when it has been in that state. */
   at: field.instant,
 });

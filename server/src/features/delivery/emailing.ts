@@ -1,18 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { queuedMailing, Refusal, type Email, type Mailing } from '@vanclerk/core';
+import { pick, queuedMailing, Refusal, type Email, type Mailing } from '@vanclerk/core';
 import * as z from 'zod';
 import type { Where } from '../../database/store';
 import { openBusiness, type BusinessContext, type MemberContext } from '../../records/context';
 import { writeAsServer } from '../../records/write';
 import { enqueue, type Task } from '../../services/tasks';
 import { clients } from '../clients/model';
-import { spendMailAllowance } from '../mail/outgoing';
+import { sendQueuedMail, spendMailAllowance } from '../mail/outgoing';
 import { renderPdf } from '../pdf/render';
 import { letterOf } from './letter';
 import type { Sendable, SendableRow } from './sendable';
 
-interface Order {
-  id: string;
+/** A quote can be edited while its email waits. Another client's or another price must not go out. */
+const AS_SEEN = ['clientId', 'totalMinor'] as const;
+
+interface Order extends Pick<SendableRow, 'id' | (typeof AS_SEEN)[number]> {
   mailingId: string;
   replyTo?: string;
 }
@@ -23,17 +25,26 @@ const rejectionSchema = z.object({
   responseCode: z.number().min(500),
 });
 
+function stateAfter(error: unknown): Mailing['state'] {
+  if (error instanceof Refusal) {
+    return 'withheld';
+  }
+  return rejectionSchema.safeParse(error).success ? 'rejected' : 'failed';
+}
+
 /** The write that queues a quote's or an invoice's email, and the task that sends it. */
 export function emailingOf<Row extends SendableRow>(kind: Sendable<Row>) {
   const { resource } = kind;
 
-  async function send(context: BusinessContext, row: Row, mailing: Mailing, replyTo?: string) {
-    // It may have been voided or emptied while the email waited.
+  async function send(context: BusinessContext, row: Row, mailing: Mailing, order: Order) {
     kind.check(row);
+    if (AS_SEEN.some(name => row[name] !== order[name])) {
+      throw new Refusal('conflict', 'errors.changedMeanwhile');
+    }
     const paper = await kind.paperOf(context, { ...row, ...kind.whenSent(context, row) });
     const opening = paper.t(`delivery.mail.${kind.name}`, { number: paper.number });
     const letter = letterOf(paper, opening, mailing, await renderPdf(context, paper));
-    await context.services.mailer.send({ ...letter, replyTo });
+    await sendQueuedMail(context.services, { ...letter, id: mailing.id, replyTo: order.replyTo });
   }
 
   async function finish(
@@ -60,10 +71,10 @@ export function emailingOf<Row extends SendableRow>(kind: Sendable<Row>) {
       }
       let state: Mailing['state'] = 'sent';
       try {
-        await send(await openBusiness(services, row.businessId), row, row.mailing, order.replyTo);
+        await send(await openBusiness(services, row.businessId), row, row.mailing, order);
       } catch (error) {
-        state = rejectionSchema.safeParse(error).success ? 'rejected' : 'failed';
-        if (state === 'failed' && !isLast && !(error instanceof Refusal)) {
+        state = stateAfter(error);
+        if (state === 'failed' && !isLast) {
           throw error;
         }
         services.log.warn({ id: row.id }, `An email wasn't sent: ${String(error)}`);
@@ -80,7 +91,11 @@ export function emailingOf<Row extends SendableRow>(kind: Sendable<Row>) {
     await spendMailAllowance(context);
     await kind.prepare?.(context, row);
     const replyTo = business.email ?? member.email ?? undefined;
-    await enqueue(store, task, { id: row.id, mailingId: mailing.id, replyTo });
+    await enqueue(store, task, {
+      ...pick(row, ['id', ...AS_SEEN]),
+      mailingId: mailing.id,
+      replyTo,
+    });
     return store.update(resource, row.id, { mailing } as Partial<Row>);
   }
 

@@ -8,6 +8,6 @@ export const markingSent =
   async (context: MemberContext, row: Row) => {
     kind.check(row);
     await kind.prepare?.(context, row);
-    const mailing = mailingAfterHandover(row.mailing);
+    const mailing = mailingAfterHandover(row.mailing, context.now);
     return context.store.update(kind.resource, row.id, { ...kind.whenSent(context, row), mailing });
   };

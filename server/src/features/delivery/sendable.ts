@@ -8,7 +8,7 @@ import type { Paper } from '../pdf/paper';
 import { quotePaper } from '../pdf/quotePaper';
 import { quotes, type QuoteRow } from '../quotes/model';
 
-export type SendableRow = Owned & Pick<Quote, 'clientId' | 'mailing'>;
+export type SendableRow = Owned & Pick<Quote, 'clientId' | 'totalMinor' | 'mailing'>;
 
 /** What differs between sending a quote and sending an invoice. */
 export interface Sendable<Row extends SendableRow> {

@@ -1,14 +1,21 @@
+import { randomUUID } from 'node:crypto';
 import { Refusal } from '@vanclerk/core';
 import { todayOf, type BusinessContext } from '../../records/context';
+import type { Services } from '../../services';
 import type { Mail } from '../../services/mailer';
 import { enqueue, type Task } from '../../services/tasks';
 
 const MAILS_PER_DAY = 500;
 
-export const sendMail: Task<Mail> = {
-  name: 'send_mail',
-  run: ({ mailer }, mail) => mailer.send(mail),
-};
+type QueuedMail = Mail & { id: string };
+
+/** A task can run twice. Both copies then have one Message-ID, by which a mailbox can drop the second. */
+export function sendQueuedMail({ mailer, settings }: Services, { id, ...mail }: QueuedMail) {
+  const identified = { ...mail, messageId: `<${id}@${new URL(settings.publicUrl).hostname}>` };
+  return mailer.send(identified);
+}
+
+export const sendMail: Task<QueuedMail> = { name: 'send_mail', run: sendQueuedMail };
 
 /** Counts one mail against the business's day, and refuses the write once the day is used up. */
 export async function spendMailAllowance(context: BusinessContext): Promise<void> {
@@ -27,5 +34,5 @@ export async function spendMailAllowance(context: BusinessContext): Promise<void
 
 export async function queueMail(context: BusinessContext, mail: Mail): Promise<void> {
   await spendMailAllowance(context);
-  await enqueue(context.store, sendMail, mail);
+  await enqueue(context.store, sendMail, { ...mail, id: randomUUID() });
 }

@@ -45,9 +45,7 @@ export function MailingNotice({ recordId, mailing, onRetry }: MailingNoticeProps
     <Notice
       tone="red"
       title={t('delivery.state.notSent')}
-      message={t(state === 'rejected' ? 'delivery.state.rejected' : 'delivery.state.failed', {
-        to,
-      })}
+      message={t(`delivery.state.${state === 'queued' ? 'failed' : state}`, { to })}
       action={{ label: t('common.retry'), onPress: onRetry }}
     />
   );

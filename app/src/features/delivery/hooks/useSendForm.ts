@@ -48,16 +48,19 @@ export function useSendForm({ record, whenQueued, whenSent }: Sending, onDone: (
   }
 
   async function handOver() {
-    await act('mark-sent', {}, { ...whenSent, mailing: mailingAfterHandover(mailing) });
+    const kept = mailingAfterHandover(mailing, new Date().toISOString());
+    await act('mark-sent', {}, { ...whenSent, mailing: kept });
     if (way !== 'mark') {
       await pdf.handOver();
     }
   }
 
-  const unsent = mailing?.state === 'sent' ? null : mailing;
+  // A withheld email may have been meant for another client.
+  const last = mailing?.state === 'withheld' ? null : mailing;
+  const unsent = last?.state === 'sent' ? null : last;
   const form = useForm({
     initial: {
-      to: unsent?.to ?? client?.email ?? mailing?.to ?? '',
+      to: unsent?.to ?? client?.email ?? last?.to ?? '',
       message: unsent?.message ?? '',
       keepsAddress: true,
     },
