@@ -14,25 +14,28 @@ import { attachments } from '../attachments/model';
 import { expenses, type ExpenseRow } from '../expenses/model';
 import { jobs, type JobRow } from '../jobs/model';
 import { members } from '../members/model';
-import { csvStream, moneyCell, type CsvCell } from './csv';
+import { csvStream, moneyCell } from './csv';
 import {
   datesIn,
+  headerOf,
   instantsIn,
+  lineOf,
   visibleBatches,
   visibleById,
+  type Column,
   type ExportContext,
   type ExportPart,
 } from './part';
 import { createReceiptFolder, type ReceiptFolder } from './receipts';
 
-interface Line extends ExpenseRow {
+interface Facts {
   byRate: ReturnType<typeof totalsByRate>;
   jobs: string;
   memberName: string | undefined;
   fileNames: string[];
 }
 
-type Column = [title: string, cellOf: (line: Line) => CsvCell];
+type Columns = Column<ExpenseRow, Facts>[];
 
 const batchesOf = (context: ExportContext) =>
   context.period.by === 'date'
@@ -54,17 +57,23 @@ async function ratesInPeriod(context: ExportContext) {
   return sortBy([...rates], rate => rate ?? -1, 'descending');
 }
 
-function columnsOf({ t, format }: ExportContext, rates: (number | null)[]): Column[] {
+function columnsOf({ t, format }: ExportContext, rates: (number | null)[]): Columns {
   // The same few words come in every row, and looking one up takes longer than all else.
   const words = new Map<MessageKey, string>();
   const word = (key: MessageKey) => words.get(key) ?? (words.set(key, t(key)).get(key) as string);
   const day = (date: string | null) => date && format.date(date, 'numeric');
   const dayOf = (instant: string | null) => instant && format.dayOf(instant, 'numeric');
-  const rateColumns = rates.flatMap((rate): Column[] => {
+  const rateColumns = rates.flatMap((rate): Columns => {
     const label = rate === null ? t('exports.columns.noRate') : format.percent(rate);
     return [
-      [`${t('expenses.fields.net')} ${label}`, line => moneyCell(line.byRate.get(rate)?.netMinor)],
-      [`${t('expenses.fields.tax')} ${label}`, line => moneyCell(line.byRate.get(rate)?.taxMinor)],
+      [
+        `${t('expenses.fields.net')} ${label}`,
+        (_, { byRate }) => moneyCell(byRate.get(rate)?.netMinor),
+      ],
+      [
+        `${t('expenses.fields.tax')} ${label}`,
+        (_, { byRate }) => moneyCell(byRate.get(rate)?.taxMinor),
+      ],
     ];
   });
 
@@ -88,8 +97,8 @@ function columnsOf({ t, format }: ExportContext, rates: (number | null)[]): Colu
         moneyCell(minor && signedFor({ isRefund }, minor), originalCurrency ?? undefined),
     ],
     [t('exports.columns.originalCurrency'), line => line.originalCurrency],
-    [t('expenses.fields.job'), line => line.jobs],
-    [t('expenses.addedBy'), line => line.memberName],
+    [t('expenses.fields.job'), (_, facts) => facts.jobs],
+    [t('expenses.addedBy'), (_, facts) => facts.memberName],
     [
       t('expenses.fields.paidBy'),
       line => word(line.isPaid ? `exports.paidBy.${line.paidBy}` : 'expenses.filters.unpaid'),
@@ -98,7 +107,7 @@ function columnsOf({ t, format }: ExportContext, rates: (number | null)[]): Colu
     [t('exports.columns.repaid'), line => dayOf(line.repaidAt)],
     [t('exports.columns.entered'), line => dayOf(line.createdAt)],
     [t('expenses.fields.notes'), line => line.notes],
-    [t('exports.columns.file'), line => line.fileNames.join(' ')],
+    [t('exports.columns.file'), (_, facts) => facts.fileNames.join(' ')],
   ];
 }
 
@@ -117,7 +126,7 @@ async function* rowsOf(context: ExportContext, receipts: ReceiptFolder) {
   const columns = columnsOf(context, await ratesInPeriod(context));
   const usualRates = usualRatesOf(context);
   const names = new Map((await context.store.findAll(members)).map(({ id, name }) => [id, name]));
-  yield columns.map(([title]) => title);
+  yield headerOf(columns);
 
   for await (const batch of batchesOf(context)) {
     const knownJobs = await visibleById(context, jobs, batch.flatMap(jobIdsOf));
@@ -128,14 +137,12 @@ async function* rowsOf(context: ExportContext, receipts: ReceiptFolder) {
     );
     for (const expense of batch) {
       const receipt = files.get(expense.attachmentId);
-      const line = {
-        ...expense,
+      yield lineOf(columns, expense, {
         byRate: totalsByRate(expense, usualRates),
         jobs: jobsOf(context, expense, knownJobs),
         memberName: names.get(expense.createdBy),
         fileNames: receipt ? receipts.add(expense, receipt) : [],
-      };
-      yield columns.map(([, cellOf]) => cellOf(line));
+      });
     }
   }
 }

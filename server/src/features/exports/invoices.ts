@@ -1,36 +1,44 @@
 import { balanceOf, sortBy } from '@vanclerk/core';
 import { invoices, type InvoiceRow } from '../invoices/model';
-import { csvStream, moneyCell, type CsvCell } from './csv';
-import { datesIn, instantsIn, visibleBatches, type ExportContext, type ExportPart } from './part';
+import { csvStream, moneyCell } from './csv';
+import {
+  datesIn,
+  headerOf,
+  instantsIn,
+  lineOf,
+  visibleBatches,
+  type Column,
+  type ExportContext,
+  type ExportPart,
+} from './part';
 
 /** An invoice counts on the day it was issued, and against that on the day it was voided. */
-interface Entry extends InvoiceRow {
+interface Facts {
   isCancellation: boolean;
 }
 
-function columnsOf({
-  t,
-  format,
-}: ExportContext): [title: string, cellOf: (entry: Entry) => CsvCell][] {
+function columnsOf({ t, format }: ExportContext): Column<InvoiceRow, Facts>[] {
   const day = (date: string | null) => date && format.date(date, 'numeric');
-  const counted = ({ isCancellation, issueDate }: Entry, minor: number) =>
-    issueDate && moneyCell(isCancellation ? 0 - minor : minor);
+  const counted =
+    (sum: 'subtotalMinor' | 'taxMinor' | 'totalMinor') =>
+    (entry: InvoiceRow, { isCancellation }: Facts) =>
+      entry.issueDate && moneyCell(isCancellation ? 0 - entry[sum] : entry[sum]);
   const [invoice, cancellation] = [t('invoices.invoice'), t('invoices.void.entry')];
 
   return [
     [
       t('expenses.fields.date'),
-      ({ isCancellation, voidedAt, issueDate }) =>
+      ({ voidedAt, issueDate }, { isCancellation }) =>
         isCancellation && voidedAt ? format.dayOf(voidedAt, 'numeric') : day(issueDate),
     ],
-    [t('exports.columns.type'), entry => (entry.isCancellation ? cancellation : invoice)],
+    [t('exports.columns.type'), (_, facts) => (facts.isCancellation ? cancellation : invoice)],
     [t('exports.columns.number'), entry => entry.number],
     [t('clients.client'), entry => entry.particulars?.client.name],
     [t('invoices.fields.taxNumber'), entry => entry.particulars?.client.taxNumber],
-    [t('expenses.fields.net'), entry => counted(entry, entry.subtotalMinor)],
+    [t('expenses.fields.net'), counted('subtotalMinor')],
     [t('lines.taxRate.label'), entry => format.percent(entry.taxRate)],
-    [t('expenses.fields.tax'), entry => counted(entry, entry.taxMinor)],
-    [t('lines.total'), entry => counted(entry, entry.totalMinor)],
+    [t('expenses.fields.tax'), counted('taxMinor')],
+    [t('lines.total'), counted('totalMinor')],
     [t('exports.columns.currency'), () => format.currency],
     [t('invoices.fields.status'), entry => t(`invoices.status.${entry.status}`)],
     [t('invoices.fields.paid'), entry => moneyCell(entry.paidMinor)],
@@ -44,19 +52,18 @@ function columnsOf({
 
 async function* rowsOf(context: ExportContext) {
   const columns = columnsOf(context);
-  const rowOf = (entry: Entry) => columns.map(([, cellOf]) => cellOf(entry));
-  yield columns.map(([title]) => title);
+  yield headerOf(columns);
   for await (const batch of visibleBatches(context, invoices, 'issueDate', {
     issueDate: datesIn(context),
   })) {
     const inOrder = sortBy(batch, ({ issueDate, createdAt }) => issueDate + createdAt);
-    yield* inOrder.map(invoice => rowOf({ ...invoice, isCancellation: false }));
+    yield* inOrder.map(invoice => lineOf(columns, invoice, { isCancellation: false }));
   }
   // A draft that was voided has no amounts. Its row only accounts for its number.
   for await (const batch of visibleBatches(context, invoices, 'voidedAt', {
     voidedAt: instantsIn(context),
   })) {
-    yield* batch.map(invoice => rowOf({ ...invoice, isCancellation: true }));
+    yield* batch.map(invoice => lineOf(columns, invoice, { isCancellation: true }));
   }
 }
 

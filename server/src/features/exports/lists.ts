@@ -67,7 +67,7 @@ async function* listedClients(context: BusinessContext): AsyncGenerator<Listed> 
     for (const client of page) {
       const [first = {}, ...others] = sitesOf.get(client.id) ?? [];
       const archived = client.archived ? 'x' : null;
-      yield* [first, ...others].map(site => ({ ...client, ...site, archived }));
+      yield* [first, ...others].map(site => Object.assign({}, client, site, { archived }));
     }
   }
 }

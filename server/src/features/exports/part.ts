@@ -10,6 +10,7 @@ import type { Where } from '../../database/store';
 import type { MemberContext } from '../../records/context';
 import type { Owned, Resource } from '../../records/resource';
 import { listVisible } from '../../records/visibility';
+import type { CsvCell } from './csv';
 import type { ZipEntry } from './zip';
 
 const ROWS_A_BATCH = 500;
@@ -25,6 +26,18 @@ export interface ExportPart {
   permission: Permission;
   entries(context: ExportContext): AsyncIterable<ZipEntry> | Iterable<ZipEntry>;
 }
+
+/**
+ * `facts` is what a line says beyond its record. The two stay apart because V8 gives each copy
+ * of a record with more fields a hidden class of its own, which is 4 kB of lasting garbage a line.
+ */
+export type Column<Row, Facts> = [title: string, cellOf: (row: Row, facts: Facts) => CsvCell];
+
+export const headerOf = <Row, Facts>(columns: Column<Row, Facts>[]) =>
+  columns.map(([title]) => title);
+
+export const lineOf = <Row, Facts>(columns: Column<Row, Facts>[], row: Row, facts: Facts) =>
+  columns.map(([, cellOf]) => cellOf(row, facts));
 
 /** The condition on a column of calendar dates. */
 export const datesIn = ({ period }: ExportContext) => ({ [Op.between]: [period.from, period.to] });

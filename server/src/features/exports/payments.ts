@@ -1,51 +1,53 @@
 import { signedAmountOf } from '@vanclerk/core';
 import { invoices, type InvoiceRow } from '../invoices/model';
 import { payments, type PaymentRow } from '../payments/model';
-import { csvStream, moneyCell, type CsvCell } from './csv';
+import { csvStream, moneyCell } from './csv';
 import {
+  headerOf,
   instantsIn,
+  lineOf,
   visibleBatches,
   visibleById,
+  type Column,
   type ExportContext,
   type ExportPart,
 } from './part';
 
 /** A reversal is a row of its own, so that a period that was handed over never changes. */
-interface Entry extends PaymentRow {
+interface Facts {
   invoice: InvoiceRow | undefined;
   isReversal: boolean;
 }
 
-function columnsOf({
-  t,
-  format,
-}: ExportContext): [title: string, cellOf: (entry: Entry) => CsvCell][] {
-  const dayOf = ({ isReversal, reversedAt }: Entry, instant: string) =>
-    format.dayOf(isReversal && reversedAt ? reversedAt : instant, 'numeric');
-  const kindOf = ({ isRefund }: Entry) => (isRefund ? 'refund' : 'payment');
+function columnsOf({ t, format }: ExportContext): Column<PaymentRow, Facts>[] {
+  const dayOf =
+    (dated: 'receivedAt' | 'createdAt') =>
+    (entry: PaymentRow, { isReversal }: Facts) =>
+      format.dayOf((isReversal && entry.reversedAt) || entry[dated], 'numeric');
+  const kindOf = ({ isRefund }: PaymentRow) => (isRefund ? 'refund' : 'payment');
 
   return [
-    [t('expenses.fields.date'), entry => dayOf(entry, entry.receivedAt)],
+    [t('expenses.fields.date'), dayOf('receivedAt')],
     [
       t('exports.columns.type'),
-      entry => t(`payments.${entry.isReversal ? 'reversal' : kindOf(entry)}.name`),
+      (entry, { isReversal }) => t(`payments.${isReversal ? 'reversal' : kindOf(entry)}.name`),
     ],
-    [t('invoices.invoice'), entry => entry.invoice?.number],
-    [t('clients.client'), entry => entry.invoice?.particulars?.client.name],
+    [t('invoices.invoice'), (_, { invoice }) => invoice?.number],
+    [t('clients.client'), (_, { invoice }) => invoice?.particulars?.client.name],
     [
       t('payments.fields.amount'),
-      entry => moneyCell(signedAmountOf(entry) * (entry.isReversal ? -1 : 1)),
+      (entry, { isReversal }) => moneyCell(signedAmountOf(entry) * (isReversal ? -1 : 1)),
     ],
     [t('exports.columns.currency'), () => format.currency],
     [t('payments.fields.method'), entry => t(`payments.methods.${entry.method}`)],
     [t('payments.fields.reference'), entry => entry.externalRef],
-    [t('exports.columns.entered'), entry => dayOf(entry, entry.createdAt)],
+    [t('exports.columns.entered'), dayOf('createdAt')],
   ];
 }
 
 async function* rowsOf(context: ExportContext) {
   const columns = columnsOf(context);
-  yield columns.map(([title]) => title);
+  yield headerOf(columns);
   for (const dated of [
     context.period.by === 'date' ? 'receivedAt' : 'createdAt',
     'reversedAt',
@@ -59,12 +61,10 @@ async function* rowsOf(context: ExportContext) {
         batch.map(payment => payment.invoiceId),
       );
       for (const payment of batch) {
-        const entry = {
-          ...payment,
+        yield lineOf(columns, payment, {
           invoice: known.get(payment.invoiceId),
           isReversal: dated === 'reversedAt',
-        };
-        yield columns.map(([, cellOf]) => cellOf(entry));
+        });
       }
     }
   }
