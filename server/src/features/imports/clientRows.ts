@@ -89,11 +89,11 @@ export function readClient(cells: Cells, country: string): ListedClient {
     filled(given),
   );
   if (address) {
-    return { ...client, sites: [filled({ address, contactName, contactPhone, access })] };
+    return { sites: [filled({ address, contactName, contactPhone, access })], ...client };
   }
   // With no site to keep them on, these go into the notes.
   const allNotes = joined('\n', client.notes, joined(', ', contactName, contactPhone, access));
-  return { ...validate(rowSchema, filled({ ...client, notes: allNotes })), sites: [] };
+  return { sites: [], ...validate(rowSchema, filled(Object.assign(client, { notes: allNotes }))) };
 }
 
 const filled = <Given extends object>(given: Given) =>

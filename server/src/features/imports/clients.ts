@@ -74,7 +74,7 @@ export const clientImporter: Importer<ListedClient> = {
     function planSite(listed: ListedSite, clientId: string, namesakes: ClientRow[]): boolean {
       const site = namesakes.map(({ id }) => siteAt.get(siteKey(id, listed.address))).find(Boolean);
       if (!site) {
-        addedSites.set(siteKey(clientId, listed.address), { ...listed, clientId });
+        addedSites.set(siteKey(clientId, listed.address), { clientId, ...listed });
         return true;
       }
       const wanted = { ...listed, address: site.address };
@@ -90,9 +90,9 @@ export const clientImporter: Importer<ListedClient> = {
         const [client] = namesakes;
         const id = client?.id ?? randomUUID();
         const siteChanges = listedSites.filter(site => planSite(site, id, namesakes));
-        const values = { ...row, ...(siteChanges[0] ?? listedSites[0]) };
+        const values = Object.assign({}, row, siteChanges[0] ?? listedSites[0]);
         if (!client) {
-          added.push({ ...row, id });
+          added.push({ id, ...row });
           return { outcome: 'new', values, before: {} };
         }
         // Clients whom nothing tells apart keep their details, since the row could mean either.
@@ -110,11 +110,11 @@ export const clientImporter: Importer<ListedClient> = {
         await store.replaceMany(sites, [...changedSites.values()]);
         await store.createMany(
           clients,
-          added.map(client => ({ ...CLIENT_DEFAULTS, ...client, createdBy })),
+          added.map(client => ({ createdBy, ...CLIENT_DEFAULTS, ...client })),
         );
         await store.createMany(
           sites,
-          [...addedSites.values()].map(site => ({ ...SITE_DEFAULTS, ...site, createdBy })),
+          [...addedSites.values()].map(site => ({ createdBy, ...SITE_DEFAULTS, ...site })),
         );
       },
     };

@@ -21,7 +21,10 @@ export interface Plan<Item> {
   save(createdBy: string): Promise<void>;
 }
 
-/** All that differs between importing clients and importing parts. */
+/**
+ * All that differs between importing clients and importing parts. For each row, write
+ * `{ id, ...row }`: V8 gives every `{ ...row, id }` a hidden class of its own, which lingers.
+ */
 export interface Importer<Item> {
   identity: Identity<Item>;
   /** Gives what reads one row, and throws a refusal for a bad one. */

@@ -140,7 +140,7 @@ export const partImporter: Importer<PartPatch> = {
         }
         await store.createMany(
           parts,
-          added.map(part => ({ ...PART_DEFAULTS, ...part, createdBy })),
+          added.map(part => ({ createdBy, ...PART_DEFAULTS, ...part })),
         );
       },
     };

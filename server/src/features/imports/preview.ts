@@ -12,7 +12,7 @@ import {
 } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
 import { NOTHING_YET, type ImportRow } from './model';
-import { BATCH_ROWS, loadSheet, planRows, readRows, type BadRow, type Sheet } from './rows';
+import { BATCH_ROWS, planRows, readRows, type BadRow, type Sheet } from './rows';
 
 const SAMPLES_AN_OUTCOME = 50;
 const EXCERPT_LENGTH = 60;
@@ -54,8 +54,11 @@ function describe({ source, cells, refusal }: BadRow, t: Translate): BadImportRo
 }
 
 /** What confirming would do. It takes no lock, and writes nothing. */
-export async function previewOf(context: MemberContext, upload: ImportRow): Promise<ImportPreview> {
-  const sheet = await loadSheet(context, upload);
+export async function previewOf(
+  context: MemberContext,
+  upload: ImportRow,
+  sheet: Sheet,
+): Promise<ImportPreview> {
   const { good, bad } = identifiesRows(upload.columns)
     ? await readRows(context, upload, sheet)
     : { good: [], bad: [] as BadRow[] };

@@ -15,6 +15,7 @@ import { receiveFile, UPLOAD_LIMITS } from '../attachments/upload';
 import { changeImport, confirmImport, createImport, getOwnImport } from './actions';
 import { sheetKey } from './model';
 import { previewOf } from './preview';
+import { loadSheet, sheetOf } from './rows';
 import { readSheet } from './sheet';
 import { forgetImport, runImport } from './tasks';
 
@@ -46,7 +47,8 @@ export const importFeature: Feature = {
       );
       const key = sheetKey({ businessId: request.member.businessId, id });
       await services.files.write(key, Buffer.from(JSON.stringify(rows)));
-      return reply.code(201).send(await previewOf(...(await open(request, id))));
+      const [context, upload] = await open(request, id);
+      return reply.code(201).send(await previewOf(context, upload, sheetOf(upload, rows)));
     });
 
     const one = { tags, params, response: { 200: importSchema } };
@@ -61,7 +63,8 @@ export const importFeature: Feature = {
       await writeAsMember(request, IMPORT_PERMISSIONS[kind], context =>
         changeImport(context, id, request.body),
       );
-      return previewOf(...(await open(request, id)));
+      const [context, upload] = await open(request, id);
+      return previewOf(context, upload, await loadSheet(context, upload));
     });
 
     app.post('/imports/:id/confirm', { schema: one }, async request => {

@@ -28,17 +28,20 @@ export interface ListedRow {
 export type GoodRow = ListedRow & { item: object };
 export type BadRow = ListedRow & { refusal: Refusal };
 
+export const sheetOf = ({ hasHeadings }: ImportRow, all: SheetRow[]) => ({
+  headings: hasHeadings ? all[0]?.cells : undefined,
+  rows: all.slice(hasHeadings ? 1 : 0),
+});
+
+export type Sheet = ReturnType<typeof sheetOf>;
+
 export async function loadSheet({ services }: BusinessContext, upload: ImportRow) {
   const stored = await services.files.read(sheetKey(upload));
   if (!stored) {
     throw notFound();
   }
-  const rows = JSON.parse(stored.toString()) as SheetRow[];
-  const headings = upload.hasHeadings ? rows.shift()?.cells : undefined;
-  return { headings, rows };
+  return sheetOf(upload, JSON.parse(stored.toString()) as SheetRow[]);
 }
-
-export type Sheet = Awaited<ReturnType<typeof loadSheet>>;
 
 /** Runs a rule for one row, and notes the row as bad if the rule refuses it. */
 function tryRow({ source, cells }: ListedRow, bad: BadRow[], rule: () => void): void {
