@@ -55,12 +55,13 @@ export function useSendForm({ record, whenQueued, whenSent }: Sending, onDone: (
     }
   }
 
+  const unsent = mailing?.state === 'sent' ? null : mailing;
   // A withheld email may have been meant for another client.
-  const last = mailing?.state === 'withheld' ? null : mailing;
-  const unsent = last?.state === 'sent' ? null : last;
+  const to =
+    mailing?.state === 'withheld' ? client?.email : (unsent?.to ?? client?.email ?? mailing?.to);
   const form = useForm({
     initial: {
-      to: unsent?.to ?? client?.email ?? last?.to ?? '',
+      to: to ?? '',
       message: unsent?.message ?? '',
       keepsAddress: true,
     },
