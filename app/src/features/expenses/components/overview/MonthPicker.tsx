@@ -36,7 +36,7 @@ export function MonthPicker({ month, onPick }: MonthPickerProps) {
           label: format.date(firstDayOf(value), 'monthAndYear'),
           trailing: format.money(sumOf(byMonth.get(value) ?? [], signedAmountOf)),
         })),
-    [byMonth, format, thisMonth],
+    [byMonth, format, thisMonth, isOpen],
   );
   const face = {
     label: format.date(firstDayOf(month), isWide ? 'monthAndYear' : 'shortMonthAndYear'),
