@@ -5,7 +5,7 @@ import { readAs } from '@vanclerk/server/records/context';
 import { expect, test } from 'vitest';
 import { cash } from '../support/billing';
 import { applyAll, chattingTeam, OFFICE_ONLY, PRYING, say } from '../support/chat';
-import { addJob } from '../support/jobs';
+import { addJob, addPipe } from '../support/jobs';
 import { refusal, serverForFile } from '../support/serverForFile';
 
 const server = await serverForFile();
@@ -48,8 +48,9 @@ test('an addition is out of date once its job or invoice changes, but not throug
 test('a message that is sent again with its key gets the same reply', async () => {
   const { admin } = await chattingTeam(server);
   const send = () => admin.request('POST', '/chat', { text: LABOUR }, { 'idempotency-key': 'one' });
-  const first = (await send()).json();
-  expect((await send()).json()).toEqual(first);
+  const [first, meanwhile] = await Promise.all([send(), send()]);
+  expect(meanwhile.json()).toEqual(first.json());
+  expect((await send()).json()).toEqual(first.json());
   expect(await historyOf(admin)).toHaveLength(2);
 });
 
@@ -132,6 +133,35 @@ test('a technician is told nothing of invoices or of other people’s jobs', asy
   expect(told).toMatch(/Lee/);
   expect(told).not.toMatch(OFFICE_ONLY);
   expect(told).not.toMatch(new RegExp(`${otherJob.id}|${otherJob.clientId}|${invoice.id}`));
+});
+
+test('colleagues who share what they see keep to their own fields, and miss no change', async () => {
+  const { admin, dispatcher, technician, job } = await chattingTeam(server);
+  const colleague = await server.join(admin, 'technician', 'Tess Okafor');
+  const pipe = await addPipe(admin);
+  const told = async (member, text) => (await say(member, text)).text;
+  const [COST, WHEN] = ['what does copper pipe cost?', 'when is the lee job?'];
+  for (const member of [admin, dispatcher, technician, colleague]) {
+    await told(member, COST);
+  }
+
+  await admin.patch(`/parts/${pipe.id}`, { unitCostMinor: 777, unitPriceMinor: 3100 });
+  await admin.patch(`/jobs/${job.id}`, { title: 'Cylinder swap' });
+  for (const member of [admin, dispatcher]) {
+    expect(await told(member, COST)).toMatch(/31\.00.*7\.77/);
+    expect(await told(member, WHEN)).toMatch(/Cylinder/);
+  }
+  for (const member of [technician, colleague]) {
+    expect(await told(member, COST)).toMatch(/31\.00 before tax$/);
+  }
+  expect(await told(technician, WHEN)).toMatch(/Cylinder/);
+  expect(await told(colleague, WHEN)).not.toMatch(/Cylinder|J-0001/);
+
+  // Only the admin's message sees this client come, and only the dispatcher's sees her go.
+  const client = await admin.post('/clients', { name: 'Nora Brandt', phone: '(503) 555-0190' });
+  expect(await told(admin, 'what is the number of brandt?')).toMatch(/0190/);
+  await admin.delete(`/clients/${client.id}`);
+  expect(await told(dispatcher, 'what is the number of brandt?')).not.toMatch(/0190/);
 });
 
 test('a job that is taken from a technician leaves their history and their assistant', async () => {

@@ -1,18 +1,31 @@
 const NONE: ReadonlySet<never> = new Set();
 
-/** Sets of values by a key. */
-export class MultiMap<Value> {
-  private readonly sets = new Map<string, Set<Value>>();
+/** Sets of values by a key. Most keys, such as a job's number, have one value, which needs no set. */
+export class MultiMap<Value extends string | object> {
+  private readonly values = new Map<string, Value | Set<Value>>();
 
   add(key: string, value: Value): void {
-    this.sets.set(key, (this.sets.get(key) ?? new Set<Value>()).add(value));
+    const held = this.values.get(key);
+    if (held instanceof Set) {
+      held.add(value);
+    } else {
+      this.values.set(key, held === undefined ? value : new Set([held, value]));
+    }
   }
 
   delete(key: string, value: Value): void {
-    this.sets.get(key)?.delete(value);
+    const held = this.values.get(key);
+    if (held instanceof Set ? held.delete(value) && held.size === 0 : held === value) {
+      this.values.delete(key);
+    }
+  }
+
+  has(key: string): boolean {
+    return this.values.has(key);
   }
 
   get(key: string): ReadonlySet<Value> {
-    return this.sets.get(key) ?? NONE;
+    const held = this.values.get(key);
+    return held === undefined ? NONE : held instanceof Set ? held : new Set([held]);
   }
 }

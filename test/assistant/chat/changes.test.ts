@@ -144,7 +144,7 @@ test.each([
 test('a quoted job’s total grows only by the hours beyond its quote, which a technician never sees', async () => {
   const lastRowFor = async member => {
     const { world, say } = chatAs(member);
-    world.put('jobs', [{ ...world.jobs.get(idOf('boiler')), quoteId: idOf('quote') }]);
+    world.jobs.put([{ ...world.jobs.get(idOf('boiler')), quoteId: idOf('quote') }]);
     const { proposedActions } = await say('add 3 hours to okafor');
     return proposedActions[0].card.rows.at(-1);
   };

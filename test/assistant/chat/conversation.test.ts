@@ -78,10 +78,10 @@ test('a technician isn’t told what a part costs', async () => {
 
 test('the world follows its records', async () => {
   const { say, world } = chatAs('dana');
-  world.put('clients', [{ ...world.clients.get(idOf('okafor'))!, name: 'Ada Whitlock' }]);
+  world.clients.put([{ ...world.clients.get(idOf('okafor'))!, name: 'Ada Whitlock' }]);
   expect((await say('2 hours at okafor')).deeds).toEqual([]);
   expect((await say('add 2 hours at whitlock')).deeds).toMatchObject([{ job: 'boiler' }]);
-  world.drop('jobs', [idOf('boiler')]);
+  world.jobs.drop([idOf('boiler')]);
   expect((await say('add 2 hours at whitlock')).deeds).toEqual([]);
 });
 

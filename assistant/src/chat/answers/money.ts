@@ -19,7 +19,6 @@ import type { Span } from '../scan/span';
 import { isUnknown } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known } from '../world/records';
-import type { Shelves } from '../world/world';
 import { listing, periodIn, periodLabel, type Topic } from './answer';
 
 /** Those of the client or number that is asked about, or nothing if the question is about all. */
@@ -28,7 +27,6 @@ function papersAskedAbout<Name extends 'quotes' | 'invoices'>(
   name: Name,
   question: Span,
 ): Known[Name][] | undefined {
-  const shelves: Shelves = talk.world;
   if (question.names(name)) {
     return papersNamed(talk, name, question);
   }
@@ -36,7 +34,7 @@ function papersAskedAbout<Name extends 'quotes' | 'invoices'>(
     question.some(token => isUnknown(token) && token.from > 0 && /^\p{Lu}/u.test(token.text)) &&
     talk.member.language !== 'de';
   if (question.names('clients') || hasStranger) {
-    return shelves[name].ofClients([pickClient(talk, question)]);
+    return talk.world[name].ofClients([pickClient(talk, question)]);
   }
   const implied =
     question.has('it', 'this') && !question.has('who', 'total') ? impliedPapers(talk, name) : [];

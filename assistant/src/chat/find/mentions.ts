@@ -4,7 +4,7 @@ import type { Span } from '../scan/span';
 import { is, isUnlisted, type Token } from '../scan/token';
 import { LIKENESS, type Term } from '../world/nameIndex';
 import type { Known, WorldCollection } from '../world/records';
-import type { Shelves } from '../world/world';
+import type { World } from '../world/world';
 
 /** Words that stand together for one record, or for several that they fit equally well. */
 export interface Mention<Name extends WorldCollection> {
@@ -22,7 +22,7 @@ export const isPlainly = (token: Token, name: WorldCollection) =>
 // Every stage asks about the same few words. These live no longer than their message.
 const scoresByTerms = new WeakMap<Term[], ReadonlyMap<string, number>>();
 
-function scoresOf(world: Shelves, name: WorldCollection, token: Token) {
+function scoresOf(world: World, name: WorldCollection, token: Token) {
   const terms = token.names?.[name] ?? [];
   return remember(scoresByTerms, terms, () => {
     const scores = new Map<string, number>();
@@ -39,7 +39,7 @@ function scoresOf(world: Shelves, name: WorldCollection, token: Token) {
 
 /** Those of the records whose names the words fit best, if they fit any. */
 export function bestAmong<Name extends WorldCollection>(
-  world: Shelves,
+  world: World,
   name: Name,
   records: readonly Known[Name][],
   tokens: readonly Token[],
@@ -52,13 +52,13 @@ export function bestAmong<Name extends WorldCollection>(
 }
 
 const recordsWith = <Name extends WorldCollection>(
-  world: Shelves,
+  world: World,
   name: Name,
   ids: Iterable<string>,
 ) => Array.from(ids, id => world[name].get(id)).filter(record => record !== undefined);
 
 export function bestNamed<Name extends WorldCollection>(
-  world: Shelves,
+  world: World,
   name: Name,
   tokens: readonly Token[],
   isEligible: (record: Known[Name]) => boolean = () => true,
@@ -76,7 +76,7 @@ export function prefer<Item>(items: Item[], test: (item: Item) => unknown): Item
 
 /** Those of the records that the words name, unless they name none. */
 export function preferNamed<Name extends WorldCollection>(
-  world: Shelves,
+  world: World,
   name: Name,
   records: Known[Name][],
   tokens: readonly Token[],
@@ -91,7 +91,7 @@ const isInsideName = (token: Token) =>
   (token.kind === 'word' && token.key.length === 1 && !is(token, 'and'));
 
 function findMentions<Name extends WorldCollection>(
-  world: Shelves,
+  world: World,
   name: Name,
   run: readonly Token[],
 ) {
@@ -115,7 +115,7 @@ function findMentions<Name extends WorldCollection>(
 const mentionsByRun = new WeakMap<Token, Map<string, unknown>>();
 
 export function mentionsIn<Name extends WorldCollection>(
-  world: Shelves,
+  world: World,
   name: Name,
   span: Span,
 ): Mention<Name>[] {

@@ -1,7 +1,6 @@
 import type { Span } from '../scan/span';
 import type { Talk } from '../talk';
 import type { Known } from '../world/records';
-import type { Shelves } from '../world/world';
 import { bestNamed, prefer } from './mentions';
 import { clientsNamed, impliedClient } from './people';
 import { namesStranger, pickOne } from './pick';
@@ -10,17 +9,15 @@ type Paper = 'quotes' | 'invoices';
 
 /** The quotes or invoices named by their number, or by their client. */
 export function papersNamed<Name extends Paper>(talk: Talk, name: Name, span: Span): Known[Name][] {
-  const shelves: Shelves = talk.world;
   return span.names(name)
-    ? bestNamed(shelves, name, span.tokens)
-    : shelves[name].ofClients(clientsNamed(talk, span));
+    ? bestNamed(talk.world, name, span.tokens)
+    : talk.world[name].ofClients(clientsNamed(talk, span));
 }
 
 export function impliedPapers<Name extends Paper>(talk: Talk, name: Name): Known[Name][] {
-  const shelves: Shelves = talk.world;
-  const discussed = shelves[name].get(talk.memory?.subject?.[name]);
+  const discussed = talk.world[name].get(talk.memory?.subject?.[name]);
   const client = impliedClient(talk);
-  return discussed ? [discussed] : shelves[name].ofClients(client ? [client] : []);
+  return discussed ? [discussed] : talk.world[name].ofClients(client ? [client] : []);
 }
 
 export function pickPaper<Name extends Paper>(
@@ -29,9 +26,8 @@ export function pickPaper<Name extends Paper>(
   about: Span,
   suits: (paper: Known[Name]) => boolean,
 ): Known[Name] {
-  const shelves: Shelves = talk.world;
   return pickOne(talk, name, about, {
-    likely: () => shelves[name].all().filter(suits).reverse(),
+    likely: () => talk.world[name].all().filter(suits).reverse(),
     find(span) {
       const named = papersNamed(talk, name, span);
       const isUnnamed =

@@ -5,7 +5,6 @@ import type { Span } from '../scan/span';
 import { is, isUnknown, isUnlisted, names } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known, WorldCollection } from '../world/records';
-import type { Shelves } from '../world/world';
 
 const MOST_CHOICES = 6;
 
@@ -65,10 +64,9 @@ export function pickOne<Name extends WorldCollection>(
   about: Span,
   { find, implied, likely }: Search<Known[Name]>,
 ): Known[Name] {
-  const shelves: Shelves = talk.world;
   const slot = slotOf(name, about);
   const answer = talk.answers[slot];
-  const chosen = shelves[name].get(answer);
+  const chosen = talk.world[name].get(answer);
   const named = chosen ? [chosen] : find(about);
   const answered = answer && !chosen ? find(talk.scan(answer), named[0] && named) : [];
   const found = answered.length > 0 ? answered : named;

@@ -34,7 +34,7 @@ function rowsOf({ t, format }: Talk, values: Details, record: Details = {}) {
 
 function namesakeWarnings({ t, world }: Talk, collection: 'clients' | 'parts', name: string) {
   const shelf = world[collection];
-  const ids = [...shelf.names.idsWith(termsOf(name)[0] ?? '')];
+  const ids = [...shelf.names.idsWith(name.split(' ').flatMap(termsOf)[0] ?? '')];
   const isTaken = ids.some(id => fold(shelf.get(id)?.name ?? '') === fold(name));
   return isTaken ? [t('replies.warnings.namesake', { name })] : [];
 }

@@ -1,5 +1,4 @@
 import { MultiMap } from '../multiMap';
-import { remember } from '../remember';
 import { isWithinSlips, keysOf, singularsOf } from '../words/spelling';
 import { isThing, thingsIn } from '../words/trade';
 
@@ -17,11 +16,8 @@ const SHORTEST_PARTIAL = 5;
 export const codeOf = (text: string) =>
   `#${text.toLowerCase().replace(/[^\p{L}\d]|(?<!\d)0+(?=\d)/gu, '')}`;
 
-/** What a name can be found by. `known` spares the work for words that many names share. */
-export const termsOf = (name: string, known = new Map<string, string[]>()) =>
-  name.split(' ').flatMap(word => remember(known, word, () => termsOfWord(word)));
-
-function termsOfWord(word: string): string[] {
+/** What one word of a name can be found by. */
+export function termsOf(word: string): string[] {
   const parts = keysOf(word).filter(key => /[\p{L}\d]/u.test(key));
   // "O'Connor" is typed as one word too.
   const keys = [...new Set([...parts, parts.join('')])].filter(key => /\p{L}{2}|\d/u.test(key));
@@ -55,7 +51,7 @@ export class NameIndex {
   }
 
   has(term: string): boolean {
-    return this.ids.get(term).size > 0;
+    return this.ids.has(term);
   }
 
   /** The word itself, or its singular. */

@@ -1,4 +1,5 @@
-import type { Records } from '@vanclerk/core';
+import { pick, type Records } from '@vanclerk/core';
+import { remember } from '../remember';
 
 /** What the chat keeps of each record between messages. Anything else it looks up when it needs it. */
 // prettier-ignore
@@ -7,7 +8,7 @@ export const WORLD_FIELDS = {
   clients: ['id', 'name', 'phone', 'email', 'archived'],
   sites: ['id', 'clientId', 'address'],
   requests: ['id', 'clientId', 'siteId', 'description', 'status'],
-  quotes: ['id', 'number', 'clientId', 'status', 'totalMinor', 'validUntil'],
+  quotes: ['id', 'number', 'clientId', 'status', 'totalMinor'],
   jobs: [
     'id', 'number', 'clientId', 'siteId', 'title', 'status', 'assigneeIds', 'start', 'end',
     'plannedMinutes', 'quoteId', 'isInvoiced',
@@ -28,3 +29,20 @@ export type Known = {
     (typeof WORLD_FIELDS)[Name][number] & keyof Records[Name]
   >;
 };
+
+/** Fields whose values many records have in common. */
+const REPEATED = ['clientId', 'siteId', 'assigneeIds', 'title', 'status', 'dueDate'];
+
+/** Gives records only the chat's fields, and holds a value that they have in common once. */
+export function trimmerFor(name: WorldCollection) {
+  const repeated = WORLD_FIELDS[name]
+    .filter(field => REPEATED.includes(field))
+    .map(field => ({ field, seen: new Map<string, unknown>() }));
+  return (record: object) => {
+    const item = pick(record as Record<string, unknown>, WORLD_FIELDS[name]);
+    for (const { field, seen } of repeated) {
+      item[field] = remember(seen, String(item[field]), () => item[field]);
+    }
+    return item as Known[WorldCollection];
+  };
+}

@@ -1,8 +1,29 @@
+import { isOpenRequest } from '@vanclerk/core';
 import { MultiMap } from '../multiMap';
+import { remember } from '../remember';
 import { codeOf, NameIndex, termsOf } from './nameIndex';
 import type { Known, WorldCollection } from './records';
 
 const REQUEST_OPENING = 80;
+
+/** What a record is called, and the numbers that it is known by. */
+type Naming<Item> = (item: Item) => { name?: string; codes?: (string | null)[] };
+
+const NAMINGS: { [Name in WorldCollection]: Naming<Known[Name]> } = {
+  members: ({ name }) => ({ name }),
+  clients: ({ name }) => ({ name }),
+  sites: ({ address }) => ({ name: address }),
+  requests: ({ description }) => ({ name: description.slice(0, REQUEST_OPENING) }),
+  quotes: ({ number }) => ({ codes: [number] }),
+  jobs: ({ title, number }) => ({ name: title, codes: [number] }),
+  invoices: ({ number }) => ({ codes: [number] }),
+  parts: ({ name, sku, barcode }) => ({ name, codes: [sku, barcode] }),
+};
+
+/** Nothing is asked of a request once it is closed or has become a job. */
+const NEEDED: { [Name in WorldCollection]?: (item: Known[Name]) => boolean } = {
+  requests: isOpenRequest,
+};
 
 /** One collection's records, by id, by client and by the words that name them. */
 export class Shelf<Item extends { id: string; clientId?: string }> {
@@ -11,24 +32,36 @@ export class Shelf<Item extends { id: string; clientId?: string }> {
   private readonly byClient = new MultiMap<Item>();
   private listed: Item[] | undefined;
 
-  constructor(private readonly termsOf: (item: Item) => string[]) {}
+  constructor(
+    private readonly namingOf: Naming<Item>,
+    private readonly isNeeded: (item: Item) => boolean = () => true,
+  ) {}
 
-  put(item: Item): void {
-    this.drop(item.id);
-    this.byId.set(item.id, item);
-    this.names.add(item.id, this.termsOf(item));
-    if (item.clientId) {
-      this.byClient.add(item.clientId, item);
+  get size(): number {
+    return this.byId.size;
+  }
+
+  put(items: readonly Item[]): void {
+    this.drop(items.map(({ id }) => id));
+    const termsByWord = new Map<string, string[]>();
+    for (const item of items.filter(this.isNeeded)) {
+      this.byId.set(item.id, item);
+      this.names.add(item.id, this.termsOf(item, termsByWord));
+      if (item.clientId) {
+        this.byClient.add(item.clientId, item);
+      }
     }
   }
 
-  drop(id: string): void {
-    const item = this.byId.get(id);
-    this.listed = undefined;
-    if (item) {
-      this.byId.delete(id);
-      this.names.delete(id, this.termsOf(item));
-      this.byClient.delete(item.clientId ?? '', item);
+  drop(ids: readonly string[]): void {
+    for (const id of ids) {
+      const item = this.byId.get(id);
+      this.listed = undefined;
+      if (item) {
+        this.byId.delete(id);
+        this.names.delete(id, this.termsOf(item));
+        this.byClient.delete(item.clientId ?? '', item);
+      }
     }
   }
 
@@ -36,6 +69,7 @@ export class Shelf<Item extends { id: string; clientId?: string }> {
     return this.byId.get(id ?? '');
   }
 
+  /** In the order in which they were last put in. */
   all(): readonly Item[] {
     return (this.listed ??= [...this.byId.values()]);
   }
@@ -43,39 +77,20 @@ export class Shelf<Item extends { id: string; clientId?: string }> {
   ofClients(clients: readonly { id: string }[]): Item[] {
     return clients.flatMap(({ id }) => [...this.byClient.get(id)]);
   }
+
+  /** `termsByWord` spares the work for words that many names share. */
+  private termsOf(item: Item, termsByWord = new Map<string, string[]>()): string[] {
+    const { name = '', codes = [] } = this.namingOf(item);
+    const words = name.split(' ').map(word => remember(termsByWord, word, () => termsOf(word)));
+    return codes
+      .filter(code => code !== null)
+      .map(codeOf)
+      .concat(...words);
+  }
 }
 
-export type Shelves = { [Name in WorldCollection]: Shelf<Known[Name]> };
+export const createShelf = <Name extends WorldCollection>(name: Name) =>
+  new Shelf<Known[Name]>(NAMINGS[name], NEEDED[name]);
 
-const codes = (...given: (string | null)[]) => given.flatMap(code => (code ? codeOf(code) : []));
-
-/** The records that one member may see. Keep it between messages, and tell it what has changed. */
-export function createWorld() {
-  const known = new Map<string, string[]>();
-  const wordsOf = (name: string) => termsOf(name, known);
-  const shelves: Shelves = {
-    members: new Shelf(({ name }) => wordsOf(name)),
-    clients: new Shelf(({ name }) => wordsOf(name)),
-    sites: new Shelf(({ address }) => wordsOf(address)),
-    requests: new Shelf(({ description }) => wordsOf(description.slice(0, REQUEST_OPENING))),
-    quotes: new Shelf(({ number }) => codes(number)),
-    jobs: new Shelf(({ title, number }) => [...wordsOf(title), ...codes(number)]),
-    invoices: new Shelf(({ number }) => codes(number)),
-    parts: new Shelf(({ name, sku, barcode }) => [...wordsOf(name), ...codes(sku, barcode)]),
-  };
-  return {
-    ...shelves,
-    put<Name extends WorldCollection>(name: Name, changed: Iterable<Known[Name]>): void {
-      for (const record of changed) {
-        shelves[name].put(record);
-      }
-    },
-    drop(name: WorldCollection, ids: Iterable<string>): void {
-      for (const id of ids) {
-        shelves[name].drop(id);
-      }
-    },
-  };
-}
-
-export type World = ReturnType<typeof createWorld>;
+/** The records that one member may see. Keep its shelves between messages, and tell them what has changed. */
+export type World = { [Name in WorldCollection]: Shelf<Known[Name]> };

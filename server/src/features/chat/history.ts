@@ -104,6 +104,14 @@ const askedOf = ({ askedId, asked, memberId, createdAt }: ExchangeRow): ChatMess
 export const presentReply = async (context: MemberContext, row: ExchangeRow) =>
   replyOf(row, await appliedKeys(context, [row]));
 
+/** The reply to the message that was sent with that key, if one was. */
+export async function findReplyTo(context: MemberContext, idempotencyKey: string | null) {
+  const { store, member } = context;
+  const sent =
+    idempotencyKey && (await store.findOne(exchanges, { memberId: member.id, idempotencyKey }));
+  return sent ? presentReply(context, await getExchange(context, sent.id)) : undefined;
+}
+
 export async function presentMessages(context: MemberContext, rows: ExchangeRow[]) {
   const applied = await appliedKeys(context, rows);
   return rows.flatMap(row => [replyOf(row, applied), askedOf(row)]);

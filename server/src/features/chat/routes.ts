@@ -7,14 +7,21 @@ import {
   newChatMessageSchema,
 } from '@vanclerk/core';
 import * as z from 'zod';
-import { readAs } from '../../records/context';
+import { contextOf } from '../../records/context';
 import type { Feature } from '../../records/feature';
 import { pageQuerySchema } from '../../records/paging';
 import { idParamsSchema } from '../../records/routes';
 import { idempotencyKeyOf } from '../../records/write';
 import { interpret, keepExchange, situationOf } from './actions';
 import { closeIfOutdated } from './basis';
-import { getExchange, listExchanges, presentMessages, presentReply, replyOf } from './history';
+import {
+  findReplyTo,
+  getExchange,
+  listExchanges,
+  presentMessages,
+  presentReply,
+  replyOf,
+} from './history';
 import { exchanges } from './model';
 import { createWorlds } from './worlds';
 
@@ -61,20 +68,24 @@ export const chatFeature: Feature = {
     app.post('/chat', { schema: SCHEMAS.ask }, async (request, reply) => {
       const { member, body } = request;
       const idempotencyKey = idempotencyKeyOf(request);
-      const context = await readAs(services, member);
-      const earlier =
-        idempotencyKey &&
-        (await context.store.findOne(exchanges, { memberId: member.id, idempotencyKey }));
+      const context = contextOf(request);
+      const earlier = await findReplyTo(context, idempotencyKey);
       reply.code(201);
       if (earlier) {
-        return presentReply(context, await getExchange(context, earlier.id));
+        return earlier;
       }
       const turn = await withWorld(member, (snapshot, world) => interpret(snapshot, world, body));
-      return replyOf(await keepExchange(context, turn, idempotencyKey));
+      // A retry that was sent before the first try had its reply finds the key taken by now.
+      return keepExchange(context, turn, idempotencyKey).then(
+        exchange => replyOf(exchange),
+        async (error: Error) =>
+          (await findReplyTo(context, idempotencyKey)) ?? Promise.reject(error),
+      );
     });
 
-    app.get('/chat', { schema: SCHEMAS.history }, async ({ member, query, log }) => {
-      const context = await readAs(services, member);
+    app.get('/chat', { schema: SCHEMAS.history }, async request => {
+      const { member, query, log } = request;
+      const context = contextOf(request);
       const { rows, nextCursor } = await listExchanges(context, query);
       const items = await presentMessages(context, rows);
       // The world is built while the member types.
@@ -88,20 +99,20 @@ export const chatFeature: Feature = {
       })),
     );
 
-    app.post('/chat/:id/check', { schema: SCHEMAS.check }, async ({ member, params }) => {
-      const context = await readAs(services, member);
-      const exchange = await getExchange(context, params.id);
+    app.post('/chat/:id/check', { schema: SCHEMAS.check }, async request => {
+      const context = contextOf(request);
+      const exchange = await getExchange(context, request.params.id);
       return presentReply(context, await closeIfOutdated(context, exchange));
     });
 
-    app.patch('/chat/:id', { schema: SCHEMAS.close }, async ({ member, params, body }) => {
-      const context = await readAs(services, member);
-      const { id } = await getExchange(context, params.id);
-      return presentReply(context, await context.store.update(exchanges, id, body));
+    app.patch('/chat/:id', { schema: SCHEMAS.close }, async request => {
+      const context = contextOf(request);
+      const { id } = await getExchange(context, request.params.id);
+      return presentReply(context, await context.store.update(exchanges, id, request.body));
     });
 
-    app.delete('/chat', { schema: SCHEMAS.clear }, async ({ member }, reply) => {
-      const { store } = await readAs(services, member);
+    app.delete('/chat', { schema: SCHEMAS.clear }, async (request, reply) => {
+      const { store, member } = contextOf(request);
       await store.removeWhere(exchanges, { memberId: member.id });
       return reply.code(204).send();
     });
