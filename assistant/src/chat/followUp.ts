@@ -1,3 +1,4 @@
+import { GO_ON } from './question';
 import type { Span } from './scan/span';
 import { is, isGlue } from './scan/token';
 import type { Talk } from './talk';
@@ -35,10 +36,17 @@ function changesSubject(reply: Span): boolean {
   return isQuestion(reply) || (isPointed && (hasVerb || reply.some(token => token.minutes)));
 }
 
+const isAgreement = (reply: Span) =>
+  reply.has('yes', 'accepted') &&
+  reply.tokens.every(token => is(token, 'yes', 'accepted') || isGlue(token));
+
 /** What a message gives as the answer to the open question, if it is one. */
 export function answerTo(talk: Talk, question: OpenQuestion, reply: Span): string | undefined {
   if (talk.choice) {
     return question.choices.includes(talk.choice) ? talk.choice : undefined;
+  }
+  if (question.slot === GO_ON) {
+    return isAgreement(reply) ? GO_ON : undefined;
   }
   if (isWithdrawal(reply) || (!question.takesText && changesSubject(reply))) {
     return undefined;

@@ -14,6 +14,9 @@ export class Question extends Error {
   }
 }
 
+/** The slot, and the one answer, of the question whether to propose despite words that weren't placed. */
+export const GO_ON = 'goOn';
+
 // prettier-ignore
 type Missing =
   | 'hours' | 'quantity' | 'when' | 'time' | 'day' | 'note' | 'title' | 'description' | 'address'

@@ -1,6 +1,7 @@
 import { explain, Refusal } from '@vanclerk/core';
 import { answer } from './answers';
 import { changesOf } from './changes';
+import { askAboutLeftovers } from './check';
 import { examplesFor } from './examples';
 import { answerTo, isWithdrawal } from './followUp';
 import { propose } from './proposals';
@@ -33,7 +34,9 @@ async function interpret(talk: Talk, message: Span): Promise<Said> {
   }
   const { commands, isDenied } = understand(talk, message);
   if (commands.length > 0) {
-    const proposedActions = await propose(talk, await changesOf(talk, commands));
+    const changes = await changesOf(talk, commands);
+    askAboutLeftovers(talk, commands, changes);
+    const proposedActions = await propose(talk, changes);
     const count = proposedActions.length;
     return {
       text: talk.t(count ? 'replies.check' : 'replies.alreadySo', { count }),
@@ -46,16 +49,16 @@ async function interpret(talk: Talk, message: Span): Promise<Said> {
   // A few bare words, such as "fuel last month", ask too.
   const isTerse =
     (message.tokens.filter(isUnknown).length < 2 || message.has('owed', 'overdue')) &&
-    !message.has('greeting', 'thanks');
+    !message.has('greeting', 'thanks', 'put', 'add');
   return (isTerse ? await answer(talk, message) : undefined) ?? smallTalk(talk, message);
 }
 
 /** A question back or a refusal is a reply like any other. */
-function replyTo(interruption: unknown, talk: Talk, message: string): Said {
+function replyTo(interruption: unknown, talk: Talk): Said {
   if (interruption instanceof Question) {
     const { slot, takesText, choices } = interruption;
     const question = {
-      message,
+      message: talk.text,
       answers: talk.answers,
       slot,
       takesText,
@@ -80,10 +83,12 @@ export async function respond(turn: ChatTurn): Promise<ChatReply> {
   const typed = talk.scan(turn.text);
   const open = turn.memory?.question;
   const given = open && answerTo(talk, open, typed);
-  talk.answers = open && given ? { ...open.answers, [open.slot]: given } : {};
-  const message = open && given ? open.message : turn.text;
-  const said = await interpret(talk, given ? talk.scan(message) : typed).catch(interruption =>
-    replyTo(interruption, talk, message),
+  if (open && given) {
+    talk.answers = { ...open.answers, [open.slot]: given };
+    talk.text = open.message;
+  }
+  const said = await interpret(talk, given ? talk.scan(talk.text) : typed).catch(interruption =>
+    replyTo(interruption, talk),
   );
   const subject = Object.keys(talk.subject).length > 0 ? talk.subject : turn.memory?.subject;
   return { proposedActions: [], choices: [], links: [], memory: { subject }, ...said };

@@ -6,6 +6,7 @@ import type {
   ExpenseSum,
   Instant,
   JobBooks,
+  JobLine,
   Line,
   Member,
   NewChatMessage,
@@ -25,8 +26,8 @@ export interface SpendingQuery extends DateRange {
 
 /** What is too bulky to keep in the world. The ids asked for are always of records in it. */
 export interface LookUp {
-  /** A quote's or an invoice's lines, or a job's parts used. */
-  lines(of: 'quotes' | 'invoices' | 'jobs', id: string): Promise<Line[]>;
+  lines(of: 'quotes' | 'invoices', id: string): Promise<Line[]>;
+  partsUsed(jobId: string): Promise<JobLine[]>;
   /** Only asked for a member who may invoice. */
   books(jobId: string): Promise<JobBooks>;
   /** Of the expenses that the member may see, less refunds. */

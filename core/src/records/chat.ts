@@ -13,23 +13,23 @@ export const LINKED_ENTITIES = [
   'expenses',
 ] as const;
 
-export const ACTION_ENTITIES = [...LINKED_ENTITIES, 'jobLines', 'jobNotes', 'payments'] as const;
+const ACTION_ENTITIES = [...LINKED_ENTITIES, 'jobLines', 'jobNotes', 'payments'] as const;
 
 const recordRefSchema = z.strictObject({ entity: z.enum(LINKED_ENTITIES), recordId: field.id });
 
 const caption = { label: z.string(), detail: z.string().nullable() };
 
-export const chatLinkSchema = recordRefSchema.extend(caption);
+const chatLinkSchema = recordRefSchema.extend(caption);
 
 /** One answer to the assistant's question. `entity` is set where it is a record. */
-export const chatChoiceSchema = z.strictObject({
+const chatChoiceSchema = z.strictObject({
   value: z.string(),
   entity: z.enum(LINKED_ENTITIES).nullable(),
   ...caption,
 });
 
 /** What an action would do, already in the member's language. */
-export const actionCardSchema = z.strictObject({
+const actionCardSchema = z.strictObject({
   /** "Update job" */
   heading: z.string(),
   /** "J-0042 · Water heater swap" */
@@ -45,7 +45,7 @@ export const actionCardSchema = z.strictObject({
   opens: recordRefSchema,
 });
 
-export const actionSchema = z.strictObject({
+const actionSchema = z.strictObject({
   type: z.enum(['create', 'update']),
   entity: z.enum(ACTION_ENTITIES),
   /** The record to update. A new record's id is in its `patch`. */

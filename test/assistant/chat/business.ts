@@ -80,6 +80,7 @@ const SAMPLE: Sample = {
       client: 'fenwick',
       status: 'sent',
       validUntil: '2026-11-01',
+      site: 'fenwick site 1',
       lines: labour,
       taxRate: 0.2,
     },

@@ -32,6 +32,50 @@ test.each(LANGUAGES)(
   },
 );
 
+test.each([
+  ['job', '71 Orchard Way', idOf('fenwick site 1')],
+  ['request', 'orchard way', undefined],
+  ['job', 'the second', undefined],
+])(
+  'a new %s for a client with two sites asks where, and "%s" answers',
+  async (kind, text, choice) => {
+    const { say } = chatAs('priya');
+    expect(await say(`new ${kind} for fenwick: blocked drain`)).toMatchObject({
+      proposedActions: [],
+      choices: [{ label: '5 Canal Wharf' }, { label: '71 Orchard Way' }],
+    });
+    expect((await say(text, choice)).proposedActions).toMatchObject([
+      { patch: { siteId: 'fenwick site 1' } },
+    ]);
+  },
+);
+
+test.each([
+  ['named', 'new job for fenwick at orchard way: blocked drain', undefined, 1],
+  ['that of the job on screen', 'new job for fenwick: blocked drain', 'stopcock', 0],
+  ['the quote’s', 'fenwick accepted the quote, book it for friday 9am', undefined, 1],
+])('the site isn’t asked for if it is %s', async (_, text, onScreen, site) => {
+  const { proposedActions } = await chatAs('priya', { onScreen }).say(text);
+  expect(proposedActions.at(-1).patch.siteId).toBe(`fenwick site ${site}`);
+});
+
+test('a job that a message reopens can still be moved after a question', async () => {
+  const { say } = chatAs('dana');
+  await say('reopen the stopcock job and move it');
+  expect((await say('friday 9am')).deeds).toMatchObject([
+    { start: '2026-10-16T09:00' },
+    { status: 'in_progress' },
+  ]);
+});
+
+test.each(['pasa la ducha al viernes que hoy no puede', 'put kwame on the okafor job'])(
+  '"%s" gets neither a calendar’s refusal nor the job’s details',
+  async text => {
+    const reply = await chatAs('priya').say(text);
+    expect(reply.text).not.toMatch(/calendar|In progress/);
+  },
+);
+
 test('a new order, or "never mind", leaves the question behind', async () => {
   const { say } = chatAs('priya');
   await say('add labour to okafor');

@@ -13,8 +13,8 @@ import {
   sumOf,
 } from '@vanclerk/core';
 import { dotted, hoursOf, teamOf, timesOf, titleOf } from '../captions';
-import { jobStatusIn } from '../changes/work';
-import { impliedJob, jobsNamed, namesJob, pickJob } from '../find/jobs';
+import { jobStatusIn } from '../changes/status';
+import { impliedJob, isUnderway, jobsNamed, namesJob, pickJob } from '../find/jobs';
 import { clientsNamed, memberMentions } from '../find/people';
 import { namesStranger } from '../find/pick';
 import type { Span } from '../scan/span';
@@ -129,7 +129,7 @@ export const waitingJobs: Topic = (talk, question) => {
 
 async function usedOn(talk: Talk, job: Job): Promise<string> {
   const { t, format, lookUp } = talk;
-  const lines = await lookUp.lines('jobs', job.id);
+  const lines = await lookUp.partsUsed(job.id);
   const hours = addQuantities(...lines.flatMap(line => (line.kind === 'labour' ? line.qty : [])));
   const parts = lines.flatMap(line =>
     line.kind === 'labour' ? [] : `${format.quantity(line.qty)} × ${line.description}`,
@@ -222,9 +222,7 @@ export const schedule: Topic = (talk, question) => {
   const { start, end, period } = windowIn(talk, question);
   const booked = jobsBetween(theirs, start, end).filter(job => !wanted || job.status === wanted);
   const isNow = !hasTime && question.has('now', 'where');
-  const current = isNow
-    ? booked.filter(job => job.status === 'in_progress' || job.status === 'en_route')
-    : booked;
+  const current = isNow ? booked.filter(isUnderway) : booked;
   const jobs = question.has('first') ? current.slice(0, 1) : current;
   const team =
     question.has('who') &&

@@ -93,18 +93,15 @@ export const invoices: Topic = (talk, question) => {
     awaitsPayment,
   );
   if (only && !another) {
-    const [total, paid, balance] = [only.totalMinor, only.paidMinor, balanceOf(only)].map(minor =>
-      format.money(minor),
-    );
     return listing(
       talk,
       'invoices',
       [only],
       t('replies.invoice', {
         number: only.number ?? '',
-        total: total ?? '',
-        paid: paid ?? '',
-        balance: balance ?? '',
+        total: format.money(only.totalMinor),
+        paid: format.money(only.paidMinor),
+        balance: format.money(balanceOf(only)),
       }),
     );
   }

@@ -13,9 +13,9 @@ import { pickPaper } from '../find/papers';
 import { askFor, plainChoice } from '../question';
 import type { Span } from '../scan/span';
 import { METHODS } from '../understand/command';
+import { amountIn } from './amounts';
 import type { Reader } from './change';
 import { refuseImpossibleTime } from './times';
-import { amountIn } from './values';
 
 export const newInvoice: Reader = (talk, { about }) => {
   const job = pickJob(
@@ -60,7 +60,7 @@ export const newPayment: Reader = (talk, { span, about }) => {
     });
   const choices = RECORDED_METHODS.map(one => plainChoice(t(`payments.methods.${one}`)));
   const method = methodIn(span) ?? askFor(talk, 'method', span, methodIn, { choices });
-  const date = span.tokens.find(token => token.day)?.day?.behind ?? today;
+  const date = span.day?.behind ?? today;
   const received = date !== today && {
     receivedAt: fromWallClock({ date, time: '12:00' }, business.timeZone),
   };

@@ -23,10 +23,10 @@ interface Kinds {
   note: { job: Job; text: string };
   line: { job: Job; values: Omit<NewJobLine, 'jobId'> };
   job: { record: Job; values: JobPatch };
-  newJob: { values: NewJob; isSiteAssumed: boolean };
+  newJob: { values: NewJob };
   client: { record: Known['clients']; values: ClientPatch };
   newClient: { values: NewClient };
-  newRequest: { values: NewRequest; isSiteAssumed: boolean };
+  newRequest: { values: NewRequest };
   quote: { record: Known['quotes']; values: { status: QuoteStatus } };
   newQuote: { values: NewQuote & { lines: NewLine[] } };
   newInvoice: { job: Job };

@@ -5,7 +5,7 @@ import type { Span } from '../scan/span';
 import { is, isMark, isUnknown, isUnlisted, type Token } from '../scan/token';
 import { isSeparator } from '../understand/clauses';
 import type { Reader } from './change';
-import { asName, fromNameOn, isWording } from './values';
+import { asName, fromNameOn, isWording } from './freeText';
 
 const STREET_ENDING = /(strasse|str|weg|platz|gasse|allee)$/;
 

@@ -8,9 +8,10 @@ import type { Talk } from '../talk';
 import { METHODS } from '../understand/command';
 import { isWithinSlips, keysOf } from '../words/spelling';
 import { thingsIn } from '../words/trade';
+import { amountIn } from './amounts';
 import type { Reader } from './change';
+import { asName } from './freeText';
 import { refuseImpossibleTime } from './times';
-import { amountIn, asName } from './values';
 
 const SHORTEST_MISSPELT = 6;
 
@@ -131,7 +132,7 @@ export const newExpense: Reader = async (talk, { span, about }) => {
   const category =
     (rest.tokens.find(token => token.category) ?? shop)?.category ??
     span.tokens.find(token => token.category)?.category;
-  const date = span.tokens.find(token => token.day)?.day?.behind ?? talk.today;
+  const date = span.day?.behind ?? talk.today;
   const values = {
     vendor,
     amountMinor,

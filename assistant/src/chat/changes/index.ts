@@ -8,8 +8,9 @@ import { newExpense } from './expense';
 import { newJob, newRequest, reschedule } from './jobs';
 import { newPart, updatePart } from './parts';
 import { newQuote, setQuoteStatus } from './quotes';
+import { setJobStatus } from './status';
 import { assign } from './team';
-import { addLabour, addNote, addPart, setJobStatus } from './work';
+import { addLabour, addNote, addPart } from './work';
 
 const unsupported: Reader = () => {
   throw invalid('text', 'replies.unsupported');

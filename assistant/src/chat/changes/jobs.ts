@@ -1,5 +1,4 @@
 import { awaitsBooking, isOpenJob, isOpenRequest, JOB_DEFAULTS, summaryOf } from '@vanclerk/core';
-import { clientNameOf } from '../captions';
 import { isUnderway, pickJob } from '../find/jobs';
 import { bestAmong, bestNamed, prefer, preferNamed } from '../find/mentions';
 import { clientsNamed } from '../find/people';
@@ -10,10 +9,10 @@ import { is, isGlue, isUnlisted, isWhen, names, type Token } from '../scan/token
 import type { Talk } from '../talk';
 import type { Known } from '../world/records';
 import type { Change, Reader } from './change';
+import { freeText, fromOrderOn } from './freeText';
 import { clientOf, placeOf } from './place';
 import { membersIn, refuseClosed } from './team';
 import { formerTimes, refuseImpossibleTime, visitIn } from './times';
-import { freeText, fromOrderOn } from './values';
 
 const describedIn = (span: Span) =>
   span.tokens.filter(
@@ -48,7 +47,7 @@ function namesRequest(talk: Talk, span: Span): boolean {
 function bookingIn(talk: Talk, span: Span) {
   refuseImpossibleTime(span);
   const assigneeIds = membersIn(talk, span).map(({ id }) => id);
-  const preferredDate = span.tokens.find(token => token.day)?.day?.ahead;
+  const preferredDate = span.day?.ahead;
   return {
     ...(span.some(token => token.clock)
       ? visitIn(talk, span, JOB_DEFAULTS)
@@ -69,7 +68,7 @@ export const newJob: Reader = (talk, command) => {
       title: summaryOf(request),
       ...bookingIn(talk, span),
     };
-    return [{ kind: 'newJob', values, isSiteAssumed: false }];
+    return [{ kind: 'newJob', values }];
   }
   const { client, words } = clientOf(talk, command);
   // "Lee needs an appointment" books the job that waits for one.
@@ -93,8 +92,8 @@ export const newJob: Reader = (talk, command) => {
     (is(token, 'new') && [span.previous(token), span.next(token)].includes(noun)) ||
     (is(token, 'assign') && isBesideMember(token));
   const title = freeText(fromOrderOn(span, noun), isTaken) || askForText(talk, 'title', span);
-  const { place, isSiteAssumed } = placeOf(talk, client, span);
-  return [{ kind: 'newJob', values: { ...place, title, ...bookingIn(talk, span) }, isSiteAssumed }];
+  const place = placeOf(talk, client.id, span);
+  return [{ kind: 'newJob', values: { ...place, title, ...bookingIn(talk, span) } }];
 };
 
 /** "Book Lee in for a blocked drain" is a new job, unless Lee has an open one of that name. */
@@ -119,18 +118,9 @@ export function booksOtherWork(talk: Talk, span: Span): boolean {
 async function jobFromQuote(talk: Talk, quote: Known['quotes'], span: Span): Promise<Change[]> {
   const [line] = await talk.lookUp.lines('quotes', quote.id);
   const title = line ? summaryOf(line) : askForText(talk, 'title', span);
-  const { place, isSiteAssumed } = placeOf(
-    talk,
-    { id: quote.clientId, name: clientNameOf(talk, quote.clientId) },
-    span,
-  );
-  return [
-    {
-      kind: 'newJob',
-      values: { ...place, quoteId: quote.id, title, ...bookingIn(talk, span) },
-      isSiteAssumed,
-    },
-  ];
+  const { id: quoteId, clientId, siteId } = quote;
+  const place = siteId ? { clientId, siteId } : placeOf(talk, clientId, span);
+  return [{ kind: 'newJob', values: { ...place, quoteId, title, ...bookingIn(talk, span) } }];
 }
 
 /** The quote that was just discussed, if booking its client can only mean that work. */
@@ -178,7 +168,7 @@ export const newRequest: Reader = (talk, command) => {
       span.next(token, other => isGlue(other) || is(other, 'next')) === wanted);
   const description =
     freeText(fromOrderOn(span, noun), isTaken) || askForText(talk, 'description', span);
-  const { place, isSiteAssumed } = placeOf(talk, client, span);
+  const place = placeOf(talk, client.id, span);
   const values = { ...place, description, ...(wanted && { preferredDate: wanted.day?.ahead }) };
-  return [{ kind: 'newRequest', values, isSiteAssumed }];
+  return [{ kind: 'newRequest', values }];
 };

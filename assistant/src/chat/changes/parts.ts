@@ -2,12 +2,13 @@ import { addQuantities, fromPercent, multiply, type PartPatch } from '@vanclerk/
 import { partMentions, pickPart } from '../find/parts';
 import { askFor, askForText, plainChoice } from '../question';
 import type { Span } from '../scan/span';
-import { is, isGlue, isMark, isNumber, type Token } from '../scan/token';
+import { is, isGlue, isMark, isNumber, isSum, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import { clausesOf } from '../understand/clauses';
 import type { Known } from '../world/records';
+import { minorOf } from './amounts';
 import type { Reader } from './change';
-import { capitalised, fromNameOn, isSum, isWording, minorOf } from './values';
+import { capitalised, fromNameOn, isWording } from './freeText';
 
 const FIELDS = { cost: 'unitCostMinor', price: 'unitPriceMinor', stock: 'stockQty' } as const;
 
@@ -128,7 +129,7 @@ function newValue(
   const value = valueOf(talk, label, figure);
   const isTooBigForStep =
     label !== 'stock' && value > current / 2 && !is(before, 'by') && !isMark(before, '+-');
-  const isTarget = is(before, 'to', 'at', 'now') || is(span.next(figure), 'now') || isTooBigForStep;
+  const isTarget = is(before, 'to', 'now') || is(span.next(figure), 'now') || isTooBigForStep;
   return (isLess || isMore) && !isTarget ? addQuantities(current, sign * value) : value;
 }
 

@@ -1,16 +1,18 @@
-import { sortBy, type Place } from '@vanclerk/core';
+import type { Place } from '@vanclerk/core';
+import { clientNameOf } from '../captions';
 import { bestAmong, isPlainly } from '../find/mentions';
 import { clientMentions, pickClient, possibleClients } from '../find/people';
+import { pickOne } from '../find/pick';
 import { askForText } from '../question';
 import type { Span } from '../scan/span';
-import { is, isMark, touches, type Token } from '../scan/token';
+import { is, names, touches, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Command } from '../understand/command';
 import type { Known } from '../world/records';
 
 /** The client of a new record, and the words that name them. Free text may name others later. */
 export function clientOf(talk: Talk, { span, about }: Command) {
-  const head = span.before(span.tokens.find(token => isMark(token, ':')));
+  const head = span.before(span.colon);
   const addressed = possibleClients(talk, head).find(({ tokens }) =>
     is(head.previous(tokens[0]), 'for', 'title'),
   );
@@ -35,20 +37,30 @@ export function clientOf(talk: Talk, { span, about }: Command) {
   return { client, words: [...words, ...initials] };
 }
 
-/** Where the work is. Of several sites it takes the one named, or else the one last worked at, and says so. */
-export function placeOf(talk: Talk, client: Pick<Known['clients'], 'id' | 'name'>, span: Span) {
+/** Of several sites, the one that is named or that of the job on screen. Otherwise it asks. */
+function pickSite(talk: Talk, sites: Known['sites'][], span: Span) {
+  const { world, jobId } = talk;
+  const about = span.only(token => isPlainly(token, 'sites') || names(token, 'clients'));
+  const onScreen = sites.filter(({ id }) => id === world.jobs.get(jobId)?.siteId);
+  return pickOne(talk, 'sites', about, {
+    find(words) {
+      const named = words === about ? words.only(token => isPlainly(token, 'sites')) : words;
+      return (
+        [bestAmong(world, 'sites', sites, named.tokens), onScreen].find(found => found[0]) ?? sites
+      );
+    },
+  });
+}
+
+/** Where the work is. */
+export function placeOf(talk: Talk, clientId: string, span: Span): Place {
   const { world, newClient } = talk;
   const sites =
-    client.id === newClient?.client.id ? newClient.sites : world.sites.ofClients([client]);
-  const words = span.tokens.filter(token => isPlainly(token, 'sites'));
-  const [named, another] = sites[1] ? bestAmong(world, 'sites', sites, words) : sites;
-  const [latest] = sortBy(world.jobs.ofClients([client]), job => job.start ?? '', 'descending');
-  const siteId = named?.id ?? latest?.siteId ?? sites[0]?.id;
-  const place: Place = siteId
-    ? { clientId: client.id, siteId }
-    : {
-        clientId: client.id,
-        site: { id: talk.newId(), address: askForText(talk, 'address', span, client.name) },
-      };
-  return { place, isSiteAssumed: sites.length > 1 && (!named || another !== undefined) };
+    clientId === newClient?.client.id ? newClient.sites : world.sites.ofClients([{ id: clientId }]);
+  const site = sites[1] ? pickSite(talk, sites, span) : sites[0];
+  if (site) {
+    return { clientId, siteId: site.id };
+  }
+  const address = askForText(talk, 'address', span, clientNameOf(talk, clientId));
+  return { clientId, site: { id: talk.newId(), address } };
 }

@@ -8,20 +8,22 @@ import { countOf, is, isGlue, isMark, isNumber, isUnlisted, type Token } from '.
 import type { Talk } from '../talk';
 import { isSentence, isSeparator } from '../understand/clauses';
 import { LIKENESS } from '../world/nameIndex';
+import { minorOf } from './amounts';
 import type { Reader } from './change';
+import { freeText } from './freeText';
 import { clientOf } from './place';
-import { freeText, minorOf } from './values';
 import { workedHours } from './work';
 
 const ANSWERS = ['declined', 'accepted', 'sent'] as const;
 
-const hasFigure = (item: Span) => item.some(token => isNumber(token) || token.minutes);
 const hasWords = (item: Span) =>
   item.some(
     token =>
       token.minutes ||
       (!isGlue(token) && !isNumber(token) && !is(token, 'each', 'unit', 'price', 'rate')),
   );
+
+const isTotal = (item: Span) => !hasWords(item.only(token => !is(token, 'total')));
 
 /** "Supply and fit a boiler, 1200" is one line, though it has a comma and an "and". */
 function itemsIn(span: Span): Span[] {
@@ -30,7 +32,7 @@ function itemsIn(span: Span): Span[] {
     const last = items.at(-1);
     const [first] = piece.trim(token => isGlue(token) && !is(token, 'a')).tokens;
     const isCounted = isNumber(first) || first?.minutes;
-    const isWhole = last && (hasFigure(last) || (last.names('parts') && last.has('a')));
+    const isWhole = last && (last.hasFigure || (last.names('parts') && last.has('a')));
     if (last && (!hasWords(piece) || (!isWhole && !isCounted))) {
       items[items.length - 1] = last.plus(piece);
     } else if (
@@ -44,11 +46,13 @@ function itemsIn(span: Span): Span[] {
       items.push(piece);
     }
   }
-  return items.filter(
-    (item, at) =>
-      hasFigure(item) ||
-      (freeText(item, () => false) && !(at > 0 && isSentence(item) && !item.names('parts'))),
-  );
+  return items
+    .filter((item, at) => at === 0 || !isTotal(item))
+    .filter(
+      (item, at) =>
+        item.hasFigure ||
+        (freeText(item, () => false) && !(at > 0 && isSentence(item) && !item.names('parts'))),
+    );
 }
 
 function figuresOf(item: Span, sizes: readonly Token[]) {
@@ -93,7 +97,10 @@ function lineOf(talk: Talk, item: Span): NewLine {
     mention?.records[0] &&
     (!price ||
       (item.tokens.every(
-        token => !isUnlisted(token) || token.isGuess || mention.tokens.includes(token),
+        token =>
+          !isUnlisted(token) ||
+          is(token, 'each', 'unit', 'price') ||
+          mention.tokens.includes(token),
       ) &&
         mention.tokens.some(token => likenessOf(token, 'parts') > LIKENESS.translated)));
   if (isPart) {
@@ -106,9 +113,11 @@ function lineOf(talk: Talk, item: Span): NewLine {
       unitPriceMinor: stated ?? unitPriceMinor,
     };
   }
+  // In "2 taps at 45 with 10% discount" the 45 is no discount, and the 10% is left to be asked about.
+  const percentOff = price && item.has('discount') && item.tokens.find(token => token.percent);
   const description = freeText(
     item,
-    token => token === price || token === count || is(token, 'each', 'times'),
+    token => [price, count, percentOff].includes(token) || is(token, 'each', 'times'),
   );
   const unitPriceMinor =
     stated ??
@@ -119,7 +128,7 @@ function lineOf(talk: Talk, item: Span): NewLine {
     kind: 'text',
     description,
     qty,
-    unitPriceMinor: item.has('discount') ? -unitPriceMinor : unitPriceMinor,
+    unitPriceMinor: item.has('discount') && !percentOff ? -unitPriceMinor : unitPriceMinor,
   };
 }
 

@@ -6,7 +6,7 @@ import { pickOne } from '../find/pick';
 import type { Span } from '../scan/span';
 import { is, isGlue, isUnknown, isWhen, type Token } from '../scan/token';
 import type { Talk } from '../talk';
-import { clausesOf } from '../understand/clauses';
+import { clauseWith } from '../understand/clauses';
 import { VERBS } from '../understand/command';
 import type { Sense } from '../words/senses';
 import type { Known } from '../world/records';
@@ -38,7 +38,7 @@ export function membersIn(talk: Talk, span: Span) {
 
 /** In "Tom is on a course, send Inés" Tom is named only as the reason. */
 function isExcused(span: Span, word: Token): boolean {
-  const clause = clausesOf(span).find(({ tokens }) => tokens.includes(word)) ?? span;
+  const clause = clauseWith(word, span);
   return (
     span.without(clause.tokens).names('members') &&
     !span.has('add', 'joins', 'also', 'stays') &&

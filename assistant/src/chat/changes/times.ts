@@ -82,7 +82,7 @@ function wishIn(span: Span) {
         ),
       );
   return {
-    date: span.tokens.find(token => token.day)?.day?.ahead,
+    date: span.day?.ahead,
     clock: start?.clock ?? (bare === undefined ? undefined : inWorkingHours(bare)),
     untilClock: start?.untilClock ?? clocks.find(isEnd)?.clock,
     minutes: span.tokens.find(token => token.minutes)?.minutes,

@@ -1,66 +1,20 @@
-import {
-  addQuantities,
-  canMoveJob,
-  invalid,
-  isOpenJob,
-  JOB_STEPS,
-  type JobStatus,
-} from '@vanclerk/core';
-import { isUnderway, pickJob, pickJobs } from '../find/jobs';
+import { addQuantities, invalid, isOpenJob } from '@vanclerk/core';
+import { isUnderway, pickJob } from '../find/jobs';
 import { likenessOf, prefer } from '../find/mentions';
 import { partsUsedIn, pickPart, type PartMention } from '../find/parts';
-import { askFor, askForText, plainChoice } from '../question';
+import { askFor, askForText } from '../question';
 import type { Span } from '../scan/span';
-import { countOf, is, isGlue, isNumber, isUnknown, isUnlisted, type Token } from '../scan/token';
-import type { Sense } from '../words/senses';
+import { countOf, is, isNumber, isUnlisted, type Token } from '../scan/token';
 import { LIKENESS } from '../world/nameIndex';
+import { minorOf } from './amounts';
 import type { Reader } from './change';
-import { minorOf } from './values';
-
-/** Of two that are named, the first here is meant: "arrived and finished". */
-const STATUSES: [Sense, JobStatus][] = [
-  ['cancel', 'cancelled'],
-  ['reopen', 'in_progress'],
-  ['done', 'completed'],
-  ['started', 'in_progress'],
-  ['enRoute', 'en_route'],
-  ['scheduled', 'scheduled'],
-];
-
-export function jobStatusIn(span: Span): JobStatus | undefined {
-  const [first, second] = span.tokens.filter(token => !isGlue(token));
-  // "Done 2 hours at Lee's" says what was done, not that the job is.
-  const stated = span.only(
-    token =>
-      !(token === first && second?.minutes && span.next(first) === second) &&
-      !(
-        is(token, 'started') && span.some(other => other.minutes && is(span.previous(other), 'in'))
-      ) &&
-      !(is(token, 'away') && span.names('members')) &&
-      !(token.isGuess && (span.some(isUnknown) || is(span.previous(token), 'the', 'a', 'of'))) &&
-      !(
-        is(token, 'done') &&
-        (span.has('tomorrow', 'inTwoDays') ||
-          (span.some(other => other.weekday !== undefined) && span.some(other => other.clock)))
-      ) &&
-      !(span.next(token, isGlue)?.untilClock && !span.has('labour')) &&
-      !(is(span.previous(token), 'from') && span.has('to')),
-  );
-  if (span.has('declined') && span.has('job') && !span.has('quote', 'done')) {
-    return 'cancelled';
-  }
-  const latest = stated.tokens.findLast(token => is(token, 'started', 'enRoute'));
-  return STATUSES.find(([sense]) =>
-    sense === 'started' ? is(latest, sense) : stated.has(sense),
-  )?.[1];
-}
 
 /** Time spent on the work, unlike "in 20 minutes" or "an hour late". */
 export function workedMinutes(span: Span): number | undefined {
   const isWorked = (token: Token) =>
-    !is(span.previous(token), 'ago') &&
+    !is(span.previous(token), 'ago', 'toGo') &&
     !(is(span.previous(token), 'in') && !span.has('put', 'add', 'done')) &&
-    !is(span.next(token, ['of']), 'ago', 'later', 'earlier', 'overdue');
+    !is(span.next(token, ['of']), 'ago', 'later', 'earlier', 'overdue', 'toGo');
   const lengths = span.tokens.filter(token => token.minutes !== undefined && isWorked(token));
   const [length] = prefer(lengths, token => span.before(token).has('put', 'add'));
   const { clock = 0, untilClock } = span.tokens.find(token => token.untilClock) ?? {};
@@ -168,19 +122,5 @@ export const addPart: Reader = (talk, { span, about }) => {
         ...(price && !mentions[1] && { unitPriceMinor: minorOf(talk, price) }),
       },
     };
-  });
-};
-
-export const setJobStatus: Reader = (talk, { span, about }) => {
-  const stated = jobStatusIn(span);
-  const jobs = span.has('reopen')
-    ? pickJobs(talk, about, ({ status }) => status === 'completed')
-    : pickJobs(talk, about, isOpenJob, stated === 'completed' ? isUnderway : undefined);
-  return jobs.map(record => {
-    const choices = JOB_STEPS.filter(step => canMoveJob(record, step, talk.member.role)).map(step =>
-      plainChoice(talk.t(`jobs.status.${step}`)),
-    );
-    const status = stated ?? askFor(talk, 'status', span, jobStatusIn, { choices });
-    return { kind: 'job', record, values: { status } };
   });
 };

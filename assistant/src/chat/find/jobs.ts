@@ -83,7 +83,7 @@ function jobsWithoutClient(talk: Talk, span: Span, suits: JobTest): Job[] {
     );
   }
   const owner = memberMentions(talk, span)[0]?.records[0] ?? (span.has('me') ? member : undefined);
-  const day = span.tokens.find(token => token.day)?.day?.ahead;
+  const day = span.day?.ahead;
   const isNext = span.has('next');
   if (!span.has('job') || !(day || isNext || span.some(token => token.clock))) {
     return [];

@@ -33,11 +33,7 @@ export const namesStranger = (span: Span) =>
     return isUnknown(token) && !span.has('this') && (isIntroduced || isSubject);
   });
 
-export const choicesOf = <Name extends WorldCollection>(
-  talk: Talk,
-  name: Name,
-  records: Known[Name][],
-) =>
+const choicesOf = <Name extends WorldCollection>(talk: Talk, name: Name, records: Known[Name][]) =>
   records.slice(0, MOST_CHOICES).map((record): ChatChoice => ({
     value: record.id,
     entity: LINKED_ENTITIES.find(entity => entity === name) ?? null,

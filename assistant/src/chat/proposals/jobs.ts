@@ -67,7 +67,7 @@ export const job: Proposer<'job'> = (talk, { record, values }) => {
   };
 };
 
-export const newJob: Proposer<'newJob'> = (talk, { values, isSiteAssumed }) => {
+export const newJob: Proposer<'newJob'> = (talk, { values }) => {
   const { t, format, member, now } = talk;
   const { write, id } = creating(talk, 'jobs', newJobSchema, values);
   const made = {
@@ -86,15 +86,12 @@ export const newJob: Proposer<'newJob'> = (talk, { values, isSiteAssumed }) => {
         row(t('jobs.fields.preferredDate'), format.date(values.preferredDate, 'long')),
       values.assigneeIds && row(t('jobs.fields.team'), teamOf(talk, values.assigneeIds)),
     ],
-    warnings: [
-      ...(isSiteAssumed ? [t('replies.warnings.site')] : []),
-      ...bookingWarnings(talk, made, true),
-    ],
+    warnings: bookingWarnings(talk, made, true),
     opens: opening('jobs', made),
   };
 };
 
-export const newRequest: Proposer<'newRequest'> = (talk, { values, isSiteAssumed }) => {
+export const newRequest: Proposer<'newRequest'> = (talk, { values }) => {
   const { t, format } = talk;
   const { write, id } = creating(talk, 'requests', newRequestSchema, values);
   return {
@@ -106,7 +103,6 @@ export const newRequest: Proposer<'newRequest'> = (talk, { values, isSiteAssumed
       values.preferredDate &&
         row(t('jobs.fields.preferredDate'), format.date(values.preferredDate, 'long')),
     ],
-    warnings: isSiteAssumed ? [t('replies.warnings.site')] : [],
     opens: opening('requests', { id }),
   };
 };

@@ -62,10 +62,7 @@ export const line: Proposer<'line'> = async (talk, change, earlier) => {
   const { t, format, world, lookUp } = talk;
   const { job, values } = change;
   const { write } = creating(talk, 'jobLines', newJobLineSchema, { ...values, jobId: job.id });
-  const before = [
-    ...(await lookUp.lines('jobs', job.id)),
-    ...linesAddedBy(talk, earlier, job.id),
-  ] as JobLine[];
+  const before = [...(await lookUp.partsUsed(job.id)), ...linesAddedBy(talk, earlier, job.id)];
   const quote = world.quotes.get(job.quoteId);
   const quoted = quote ? await lookUp.lines('quotes', quote.id) : [];
   const added = lineOf(talk, change, before.length);

@@ -227,6 +227,10 @@ function readQualifiedWeekday(at: Cursor): Piece | undefined {
   }
   const date =
     other.day && [other.day.ahead, other.day.behind].find(one => weekdayOf(one) === weekday);
+  // "To Friday, today she is out" is two days.
+  if (!date && last > 1 && is(other, 'today', 'tomorrow', 'yesterday')) {
+    return undefined;
+  }
   return other.day && [last + 1, date ? exactly(date) : { isImpossible: true }];
 }
 

@@ -1,5 +1,5 @@
 import { currencyExponent, parseDecimal, type Format } from '@vanclerk/core';
-import { countOf, is, isMark, isNumber, joinPieces, touches } from './token';
+import { countOf, is, isMark, isNumber, isUnlisted, joinPieces, touches } from './token';
 import type { Cursor, Piece, Token } from './token';
 
 // prettier-ignore
@@ -19,7 +19,8 @@ export function sumOfNumberWords(numbers: readonly number[]): number {
       rest = number === 100 ? (rest || 1) * number : rest + number;
     }
   }
-  return thousands + rest;
+  // Enough "hundred"s make infinity, which no schema could refuse as too large.
+  return Math.min(thousands + rest, Number.MAX_SAFE_INTEGER);
 }
 
 const spelt = (token: Token | undefined) => (token?.kind === 'word' ? token.value : undefined);
@@ -116,6 +117,15 @@ function readMeasure(at: Cursor): Piece | undefined {
   const value = is(second, 'currency') ? countOf(first) : first?.value;
   if (value === undefined || !second) {
     return undefined;
+  }
+  // "3e étage" is a floor, unlike "3e chez Brico".
+  if (
+    second.key === 'e' &&
+    touches(first, second) &&
+    /^\d$/.test(first?.text ?? '') &&
+    isUnlisted(third)
+  ) {
+    return [2, { ordinal: value }];
   }
   if (is(second, 'currency')) {
     const gap = is(third, 'with') ? 1 : 0;

@@ -1,6 +1,6 @@
 import type { Sense } from '../words/senses';
 import type { WorldCollection } from '../world/records';
-import { is, isGlue, isNumber, names, type Token } from './token';
+import { is, isGlue, isMark, isNumber, names, type Token } from './token';
 
 type Test = (token: Token) => boolean;
 type Skip = Test | Sense[];
@@ -28,6 +28,20 @@ export class Span {
 
   get numbers() {
     return this.tokens.filter(isNumber);
+  }
+
+  /** The first day that it names. */
+  get day() {
+    return this.tokens.find(token => token.day)?.day;
+  }
+
+  get colon() {
+    return this.tokens.find(token => isMark(token, ':'));
+  }
+
+  /** It has a number, or a length of time. */
+  get hasFigure(): boolean {
+    return this.some(token => isNumber(token) || token.minutes);
   }
 
   has(...senses: Sense[]): boolean {

@@ -50,6 +50,9 @@ export const names = (token: Maybe, ...collections: WorldCollection[]) =>
 export const isNumber = (token: Maybe): token is Token & { value: number } =>
   token?.value !== undefined;
 
+/** It has a currency, or two decimals. */
+export const isSum = ({ isMoney, text }: Token) => isMoney || /\d[.,'’]\d\d$/.test(text);
+
 /** Its number, where "a" counts as one. */
 export const countOf = (token: Maybe) => token?.value ?? (is(token, 'a') ? 1 : undefined);
 

@@ -89,6 +89,9 @@ export const clausesOf = (message: Span) =>
     .flatMap(splitRunOn)
     .flatMap(splitAfterDenial);
 
+export const clauseWith = (token: Token, span: Span) =>
+  clausesOf(span).find(({ tokens }) => tokens.includes(token)) ?? span;
+
 /** "invoice Lee and Price" once for each of them. */
 export function forEachSubject(talk: Talk, span: Span): Span[] {
   const codes = span.tokens.filter(

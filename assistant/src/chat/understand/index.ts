@@ -3,10 +3,11 @@ import type { Span } from '../scan/span';
 import type { Talk } from '../talk';
 import { forEachSubject, refuseOverlong } from './clauses';
 import type { Command } from './command';
-import { isTakenBack, withCorrection, withoutContrasts } from './mood';
+import { isTakenBack } from './mood';
 import { findNote } from './note';
 import { reportsCall } from './openIntents';
 import { passagesOf } from './passages';
+import { withAbsences, withCorrection, withoutContrasts } from './rereadings';
 
 /** In "20 minutes here and 10 there, so put half an hour" the first figures only explain the order. */
 function isExplanation({ intent, span, about }: Command, later: Command): boolean {
@@ -35,7 +36,7 @@ export function understand(talk: Talk, message: Span): { commands: Command[]; is
   if (isTakenBack(earlier)) {
     return { commands: [], isDenied: true };
   }
-  const passages = passagesOf(talk, withoutContrasts(withCorrection(earlier)));
+  const passages = passagesOf(talk, withAbsences(withoutContrasts(withCorrection(earlier))));
   const [only, another] = passages;
   if (only && !another && !only.intents[0] && !note && reportsCall(only.span)) {
     return {

@@ -1,4 +1,4 @@
-import { jobStatusIn } from '../changes/work';
+import { jobStatusIn } from '../changes/status';
 import type { Span } from '../scan/span';
 import { is } from '../scan/token';
 import type { Talk } from '../talk';

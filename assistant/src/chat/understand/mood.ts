@@ -1,17 +1,8 @@
 import type { Span } from '../scan/span';
-import {
-  is,
-  isGlue,
-  isMark,
-  isNumber,
-  isUnknown,
-  isUnlisted,
-  names,
-  type Token,
-} from '../scan/token';
+import { is, isGlue, isMark, isUnknown, isUnlisted, type Token } from '../scan/token';
 import type { Sense } from '../words/senses';
 import { clausesOf } from './clauses';
-import { METHODS, VERBS } from './command';
+import { VERBS } from './command';
 
 const ASKING: Sense[] = ['what', 'who', 'howMuch', 'howMany'];
 const OPENING: Sense[] = [...ASKING, 'whatFirst', 'when', 'where', 'show'];
@@ -29,7 +20,7 @@ export function isQuestion(message: Span): boolean {
     message.has(...VERBS.filter(verb => verb !== 'assign'), 'new', 'note', 'request') ||
     (message.has('yetToDo') && message.has('assign') && message.has('team')) ||
     message.some(token => isMark(token, ':'));
-  const hasFigure = message.some(token => isNumber(token) || token.minutes);
+  const { hasFigure } = message;
   if (is(opener, ...OPENING)) {
     const isReport = is(opener, 'place')
       ? hasFigure || message.has('use', 'done')
@@ -71,69 +62,6 @@ export function isQuestion(message: Span): boolean {
     is(token, 'who') && isUnlisted(message.previous(token)) && message.next(token);
   return (
     message.some(token => is(token, ...ASKING) && !isRelative(token)) && !hasOrder && !hasFigure
-  );
-}
-
-function kindOfValue(token: Token | undefined) {
-  const kinds = [
-    token?.day,
-    token?.clock,
-    token?.minutes ?? token?.value,
-    is(token, ...METHODS),
-    names(token, 'members'),
-    names(token, 'clients'),
-  ];
-  return kinds.findIndex(Boolean);
-}
-
-/** In "Friday, not Thursday" the "not" takes back one value rather than the whole order. */
-export function withoutContrasts(message: Span): Span {
-  const dropped = new Set<Token>();
-  const tokens = message.tokens.map(token => {
-    const value = is(token, 'not')
-      ? message.next(token, other => isGlue(other) && other.kind !== 'mark')
-      : undefined;
-    const kind = kindOfValue(value);
-    if (
-      !value ||
-      kind < 0 ||
-      !message.some(other => other !== value && kindOfValue(other) === kind)
-    ) {
-      return token;
-    }
-    if (!names(value, 'members')) {
-      dropped.add(value);
-    }
-    return { ...token, senses: [names(value, 'members') ? 'swap' : 'filler'] as const };
-  });
-  return message.of(tokens.filter(token => !dropped.has(token)));
-}
-
-/** In "2 hours, sorry, I mean 3" the later value stands in for the earlier. */
-export function withCorrection(message: Span): Span {
-  const standsAlone = (token: Token) =>
-    isMark(message.previous(token), isMark(message.next(token), ',') ? ',.…' : '.…');
-  const word = message.tokens.findLast(
-    token =>
-      (is(token, 'correction') || (token.key === 'no' && standsAlone(token))) &&
-      kindOfValue(message.next(token, isGlue)) >= 0,
-  );
-  const value = word && message.next(word, isGlue);
-  const kind = kindOfValue(value);
-  const wrong = message.before(word).tokens.findLast(token => kindOfValue(token) === kind);
-  if (!value || !wrong || kind < 0) {
-    return message;
-  }
-  const minutes =
-    wrong.minutes && isNumber(value)
-      ? value.value * (wrong.minutes < 60 && value.value >= 5 ? 1 : 60)
-      : undefined;
-  const right = minutes ? { ...wrong, minutes } : { ...value, from: wrong.from, to: wrong.to };
-  const aside = message
-    .after(message.previous(value, token => isGlue(token) || is(token, 'correction', 'not')))
-    .before(message.next(value));
-  return message.of(
-    message.without(aside.tokens).tokens.map(token => (token === wrong ? right : token)),
   );
 }
 

@@ -115,7 +115,7 @@ function recordsSomethingElse(trigger: Token, head: Span, text: Span, opener?: T
 
 /** "dog in the garden at Lee's, put that in the notes" */
 function noteBefore(talk: Talk, earlier: Span, order: Span): Command {
-  const colon = earlier.tokens.find(token => isMark(token, ':'));
+  const { colon } = earlier;
   const text = earlier.after(colon).trim(token => token.kind === 'mark' || is(token, 'and'));
   return {
     intent: 'addNote',

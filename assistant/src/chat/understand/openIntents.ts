@@ -1,10 +1,19 @@
 import { isOpenQuote } from '@vanclerk/core';
-import { isSum } from '../changes/values';
+
 import { isPlainly } from '../find/mentions';
 import { papersNamed } from '../find/papers';
 import { clientsNamed } from '../find/people';
 import type { Span } from '../scan/span';
-import { is, isGlue, isMark, isNumber, isUnknown, isUnlisted, type Token } from '../scan/token';
+import {
+  is,
+  isGlue,
+  isMark,
+  isNumber,
+  isSum,
+  isUnknown,
+  isUnlisted,
+  type Token,
+} from '../scan/token';
 import type { Talk } from '../talk';
 import type { Sense } from '../words/senses';
 import { METHODS, VERBS, type OpenIntent } from './command';
@@ -152,9 +161,10 @@ const newQuote: Sign = (clause, talk) => {
   const isAnswered =
     clause.has('accepted', 'declined', 'sent', 'yes', 'cancel', 'delete', 'mark', 'status') ||
     (!namesClient(clause) && clause.has('open', 'unanswered', 'draft'));
-  const isPriced = clause.some(token => isNumber(token) || token.minutes);
   const hasOpenOne =
-    !isPriced && !clause.has('for') && papersNamed(talk, 'quotes', clause).some(isOpenQuote);
+    !clause.hasFigure &&
+    !clause.has('for') &&
+    papersNamed(talk, 'quotes', clause).some(isOpenQuote);
   const isExisting =
     noun && (is(clause.previous(noun, isUnlisted), 'the') || hasOpenOne) && !clause.has('create');
   return (

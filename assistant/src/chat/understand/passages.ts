@@ -2,10 +2,11 @@ import { booksOtherWork } from '../changes/jobs';
 import { namesSubject } from '../find/jobs';
 import { partsUsedIn } from '../find/parts';
 import type { Span } from '../scan/span';
-import { is, isGlue, isMark, isUnknown } from '../scan/token';
+import { is, isGlue, isUnknown } from '../scan/token';
 import type { Talk } from '../talk';
 import { clausesOf } from './clauses';
 import { VERBS, type Intent, type OpenIntent, type Passage } from './command';
+import { inLightOf } from './ellipses';
 import { intentsOf, isForecast } from './intents';
 import { isDenied, isOpeningDenied } from './mood';
 import { introduced, openIntentOf } from './openIntents';
@@ -22,8 +23,8 @@ const DETAILS: Record<OpenIntent, Intent[]> = {
   newExpense: ['newPayment', 'reschedule', 'updatePart'],
 };
 
-function passageOf(talk: Talk, span: Span): Passage {
-  const colon = span.tokens.find(token => isMark(token, ':'));
+export function passageOf(talk: Talk, span: Span): Passage {
+  const { colon } = span;
   const opening = openIntentOf(talk, span.before(colon)) ?? (colon && openIntentOf(talk, span));
   if (opening) {
     const { intent, sign } = opening;
@@ -118,37 +119,6 @@ function join(talk: Talk, first: Passage, second: Passage): Passage {
     isDenied: lead.isDenied && !putsRight(second.span, first),
     intents: lead.intents.every(intent => intents.includes(intent)) ? intents : lead.intents,
   };
-}
-
-/** A clause without a verb of its own may only carry on the one before it. */
-function inLightOf(talk: Talk, last: Passage | undefined, next: Passage): Passage {
-  const { span } = next;
-  if (
-    !last?.intents[0] ||
-    last.open ||
-    span.has(...VERBS, 'use', 'expense', 'spent') ||
-    span.some(token => token.category)
-  ) {
-    return next;
-  }
-  // "Lee paid by cheque, namely 60 euros"
-  if (
-    next.open === 'newExpense' &&
-    last.intents[0] === 'newPayment' &&
-    last.span.names('clients', 'invoices')
-  ) {
-    return { span, intents: [], isDenied: false };
-  }
-  // "Ready to bill, go ahead" accepts no quote.
-  if (next.intents[0] === 'setQuoteStatus' && !span.has('quote') && !namesSubject(talk, span)) {
-    return { span, intents: [], isDenied: false };
-  }
-  // "Stock count: valves 6, traps 20"
-  if (next.intents[0] === 'addPart' && last.intents[0] === 'updatePart' && !span.names('clients')) {
-    const wording = last.span.only(token => is(token, 'stock', 'price', 'cost', 'restock'));
-    return { ...next, span: span.trim().plus(wording), intents: ['updatePart'] };
-  }
-  return next;
 }
 
 export function passagesOf(talk: Talk, message: Span): Passage[] {

@@ -1,9 +1,11 @@
-import { jobsNamed } from '../find/jobs';
+import { jobStatusIn } from '../changes/status';
+import { jobsNamed, namesSubject } from '../find/jobs';
 import { isPlainly } from '../find/mentions';
-import { is, isUnknown, isWhen, names } from '../scan/token';
+import { is, isGlue, isUnknown, isUnlisted, isWhen, names } from '../scan/token';
 import type { Talk } from '../talk';
 import { isSentence } from './clauses';
-import { METHODS, type Intent, type Passage } from './command';
+import { METHODS, VERBS, type Intent, type Passage } from './command';
+import { namesClient } from './signs/sign';
 
 const ON_A_JOB: Intent[] = ['addLabour', 'addPart', 'setJobStatus', 'reschedule', 'assign'];
 
@@ -35,7 +37,47 @@ const explainsMove = ({ span }: Passage, order: Passage) =>
   span.some(token => token.clock) &&
   (isSentence(span) || span.has('isIt')) &&
   !span.has('move', 'book', 'put', 'change', 'until', 'ends', 'longer', 'done', 'now') &&
-  !span.some(token => isPlainly(token, 'clients'));
+  !namesClient(span);
+
+/** "Move it to Friday, Tom has the dentist at 3", "cancel it, he is away until the 20th" */
+function givesReason({ span, intents }: Passage, order: Passage): boolean {
+  const [first] = span.trim().tokens;
+  const verb = first && span.next(first);
+  const isOfMember =
+    names(first, 'members') &&
+    (isUnknown(verb) ||
+      span.has('away') ||
+      (isGlue(verb) && (span.after(verb).some(isUnlisted) || span.has('job'))));
+  const isReasonFor =
+    jobStatusIn(order.span) === 'cancelled'
+      ? isSentence(span)
+      : isOfMember &&
+        (order.intents.includes('reschedule')
+          ? order.span.some(isWhen)
+          : order.intents.includes('assign') && intents.includes('reschedule'));
+  return (
+    isReasonFor &&
+    span.some(isWhen) &&
+    !span.has(...VERBS, 'joins', 'swap', 'wants') &&
+    !namesClient(span)
+  );
+}
+
+/** "On my way, 20 minutes" */
+const givesArrival = (talk: Talk, { span, intents }: Passage, order: Passage) =>
+  jobStatusIn(order.span) === 'en_route' &&
+  intents.length === 1 &&
+  (intents[0] === 'addLabour' || intents[0] === 'reschedule') &&
+  !span.has(...VERBS, 'labour') &&
+  !namesSubject(talk, span);
+
+/** "…and tell Tom" puts nobody on the job. */
+const asksToInform = ({ span, open }: Passage, order: Passage) =>
+  !open &&
+  order.intents.some(intent => ON_A_JOB.includes(intent) || intent === 'newJob') &&
+  span.has('inform') &&
+  span.names('members') &&
+  !span.some(token => is(token, ...VERBS) && !is(token, 'inform'));
 
 /** "Paid 100, still owes 74.60" */
 const statesBalance = ({ span }: Passage, order: Passage) =>
@@ -47,4 +89,6 @@ const statesBalance = ({ span }: Passage, order: Passage) =>
 
 /** A clause that only comments on the order before it, whose values it mustn't replace. */
 export const isRemark = (talk: Talk, clause: Passage, order: Passage) =>
-  addsNothing(talk, clause, order) || explainsMove(clause, order) || statesBalance(clause, order);
+  addsNothing(talk, clause, order) ||
+  givesArrival(talk, clause, order) ||
+  [explainsMove, givesReason, asksToInform, statesBalance].some(test => test(clause, order));

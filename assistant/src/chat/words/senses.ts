@@ -10,7 +10,7 @@ export const GLUE = [
 // prettier-ignore
 type Mood =
   | 'not' | 'unsure' | 'neverMind' | 'greeting' | 'thanks' | 'help' | 'wants' | 'yetToDo' | 'called'
-  | 'correction'
+  | 'correction' | 'except'
   | 'what' | 'whatFirst' | 'who' | 'when' | 'where' | 'howMuch' | 'howMany' | 'show';
 
 // prettier-ignore
@@ -24,7 +24,8 @@ type Time =
   | 'today' | 'tomorrow' | 'inTwoDays' | 'yesterday' | 'twoDaysAgo' | 'day' | 'week' | 'month'
   | 'year' | 'next' | 'last' | 'ago' | 'nth' | 'onDay' | 'oClock' | 'morning' | 'afternoon' | 'noon'
   | 'halfPast' | 'halfTo' | 'quarterPast' | 'quarterTo' | 'minus' | 'until' | 'between' | 'later'
-  | 'earlier' | 'longer' | 'ends' | 'sameTime' | 'first' | 'since' | 'date' | 'within' | 'pause';
+  | 'earlier' | 'longer' | 'ends' | 'sameTime' | 'first' | 'since' | 'date' | 'within' | 'pause'
+  | 'toGo';
 
 // prettier-ignore
 type Thing =
@@ -37,7 +38,7 @@ type Thing =
 type Verb =
   | 'new' | 'create' | 'add' | 'put' | 'mark' | 'change' | 'rename' | 'remove' | 'delete' | 'jot'
   | 'use' | 'move' | 'book' | 'convert' | 'assign' | 'joins' | 'swap' | 'only' | 'away' | 'send'
-  | 'stays' | 'bill' | 'paid' | 'received' | 'spent' | 'raise' | 'lower' | 'restock';
+  | 'stays' | 'bill' | 'paid' | 'received' | 'spent' | 'raise' | 'lower' | 'restock' | 'refund' | 'inform';
 
 // prettier-ignore
 type State =

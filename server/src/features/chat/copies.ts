@@ -7,7 +7,7 @@ import {
   type Shelf,
   type WorldCollection,
 } from '@vanclerk/assistant/chat';
-import { COLLECTIONS, pick, reachOf, visibleFields, type Role } from '@vanclerk/core';
+import { COLLECTIONS, reachOf, visibleFields, type Role } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
 import { cursorSchema } from '../../records/cursor';
 import { findPage, pageQuerySchema } from '../../records/paging';

@@ -7,7 +7,7 @@ import {
   signedAmountOf,
   sumOf,
   type ExpenseSum,
-  type Line,
+  type JobLine,
 } from '@vanclerk/core';
 import { literal } from 'sequelize';
 import type { Search } from '../../database/store';
@@ -64,19 +64,17 @@ async function partsUsed(context: MemberContext, jobId: string) {
     where: { jobId },
     order: ['createdAt', 'id'],
   });
-  return present(context, jobLines, rows) as Line[];
+  return present(context, jobLines, rows) as JobLine[];
 }
 
 /** Checks the member's rights itself, so that no mistake of the interpreter's can show them more. */
 export const lookUpAs = (context: MemberContext): LookUp => ({
   async lines(of, id) {
-    if (of === 'jobs') {
-      return partsUsed(context, id);
-    }
     const record =
       of === 'quotes' ? getVisible(context, quotes, id) : getVisible(context, invoices, id);
     return (await record).lines;
   },
+  partsUsed: jobId => partsUsed(context, jobId),
   books(jobId) {
     assertCan(context.member.role, 'invoices.manage');
     return readBooks(context, jobId);

@@ -14,7 +14,7 @@ const isAboutInvoice = (span: Span) => span.has('invoice') || span.names('invoic
 export const unsupported: Test = clause => {
   const deletes = clause.has('delete') && !clause.names('members');
   const voids =
-    clause.has('cancel', 'remove') &&
+    clause.some(token => is(token, 'cancel', 'remove') && !is(token, 'create')) &&
     (isAboutInvoice(clause) || clause.has('payment')) &&
     !clause.has('paid', ...METHODS);
   const sends =

@@ -1,5 +1,6 @@
+import { jobStatusIn } from '../../changes/status';
 import { shiftIn } from '../../changes/times';
-import { jobStatusIn, workedMinutes } from '../../changes/work';
+import { workedMinutes } from '../../changes/work';
 import { namesJob, namesSubject } from '../../find/jobs';
 import { partsUsedIn } from '../../find/parts';
 import { memberMentions } from '../../find/people';

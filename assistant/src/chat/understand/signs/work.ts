@@ -1,4 +1,5 @@
-import { jobStatusIn, workedMinutes } from '../../changes/work';
+import { jobStatusIn } from '../../changes/status';
+import { workedMinutes } from '../../changes/work';
 import { partsUsedIn } from '../../find/parts';
 import { isNumber, isUnknown } from '../../scan/token';
 import type { Test } from './sign';

@@ -140,6 +140,8 @@ export const work: Vocabulary = {
       privat (bezahlt|gezahlt), gepostet, gelatzt, einkaufen, berappt, verauslagt, ausglegt`,
     raise: 'erhöh*, anheb*, rauf, hoch, teurer, hochsetzen, aufstock*',
     lower: 'senk*, reduzier*, runter, billiger, günstiger, verringer*, rabatt, weniger',
+    refund: 'erstattet, erstattung, gutschrift, zurückgegeben, zurückzahl*, retour*, geplatzt',
+    inform: 'informier*, benachrichtig*, (sag|gib) … bescheid, bescheid (geben|sagen)',
     restock: `geliefert, lieferung, wareneingang, nachgefüllt, eingetroffen, einlagern,
       eingelagert, zugang, reingekommen, nachschub, ins lager`,
     scheduled: 'auf geplant, status geplant, als geplant',

@@ -79,6 +79,7 @@ export const grammar: Vocabulary = {
       (will|ll|should) be (done|finished), (will|ll) (finish|invoice|accept|start),
       thinking it over, how (do|can) (i|we|you), how to, supposed to, remind me, about to,
       half done, why, considering, (shell|hell|theyll) pay, still thinking, yet to, whether`,
+    except: 'except, apart from, other than, all but',
     neverMind: `never mind, nevermind, nvm, forget (it|that|about it), leave it, scrap that,
       scratch that, ignore that, stop, neither, none, nope, nah, no wait`,
     greeting: `hi, hello, hey, hiya, good (morning|afternoon|evening|night), how are you,
@@ -144,6 +145,7 @@ export const grammar: Vocabulary = {
     earlier: 'earlier, sooner, forward, forwards, early',
     longer: 'longer, extend*, overrun*, run* over, stretch',
     ends: 'end, ends, end time, finish time, finishes, to finish',
+    toGo: 'left, remaining, to go',
     sameTime: 'same (time|slot|hour|hours|times)',
   },
 };

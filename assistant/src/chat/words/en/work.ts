@@ -137,6 +137,8 @@ export const work: Vocabulary = {
       splashed out, expensed, laid out, blew`,
     raise: 'up, raise, increase*, bump, hike, dearer, price up, up to, (going|gone|goes|went) up',
     lower: 'down, lower, reduce*, decrease*, cut, drop, cheaper, discount, down to',
+    refund: 'refund*, returned, credit note, money back, bounced',
+    inform: 'tell, notify, inform, warn, let … know',
     restock: 'restock*, deliver*, received, came in, arrived, book in, booked in, got in, top up',
     scheduled: 'scheduled, not started',
     enRoute: `en route, enroute, on route, omw, otw, on (my|the|our|his|her) way, on way, heading,

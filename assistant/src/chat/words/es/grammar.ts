@@ -73,6 +73,7 @@ export const grammar: Vocabulary = {
     unsure: `si, quizá, quizás, tal vez, a lo mejor, igual, casi, puede que, probablemente,
       (va|van) a (pagar|aceptar), pagará, pagarán, pensando, cómo (se|puedo|hago), por qué,
       recuérdame, en cuanto, a punto de, terminaré, acabaré`,
+    except: 'excepto, salvo, aparte de',
     neverMind: `déjalo, olvídalo, olvida, da igual, no importa, nada nada, ninguno, mejor no,
       no espera`,
     greeting: `hola, buenas, buenos días, buenas (tardes|noches), qué tal, adiós,
@@ -134,6 +135,7 @@ export const grammar: Vocabulary = {
     earlier: 'antes, más (temprano|pronto), adelant*',
     longer: 'alarg*, prolong*, amplí*, extiend*',
     ends: 'fin, hora de fin, terminará, acabará, (que|) (termine|acabe) a las',
+    toGo: 'queda, quedan, restante*',
     sameTime: '(a la|) misma hora, mismo horario',
   },
 };

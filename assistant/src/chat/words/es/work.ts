@@ -133,6 +133,8 @@ export const work: Vocabulary = {
       pillado`,
     raise: 'sube, súbe(le|lo|la), subir, subido, subió, aument*, increment*, suben, subimos',
     lower: 'baja, bája(le|lo|la), bajar, bajado, rebaj*, reduc*, descuento, bajan, bajamos, bajó',
+    refund: 'devol*, devuel*, reembolsado, sin fondos',
+    inform: 'avisa, avísale, avisar, informa',
     restock: `repon*, reposición, (han|) (llegado|entrado), llegaron, entraron, entran, recibid*,
       recibimos, entrada, pedido`,
     scheduled: '(a|como|en|estado) (programado|planificado|agendado)',

@@ -73,6 +73,7 @@ export const grammar: Vocabulary = {
       au cas où, (va|vont|doit|veut|compte) (payer|régler|accepter|signer), paiera, payera,
       réglera, hésite*, réfléchi*, comment (on|je|faire), pourquoi, rappelle-moi de, quasi,
       quasiment, finirai, je me demande`,
+    except: 'sauf, à part, hormis, excepté',
     neverMind: `laisse tomber, laissez tomber, oublie, oubliez, tant pis, non merci, stop, laisse,
       ah non, euh non`,
     greeting: `bonjour, bjr, salut, slt, coucou, bonsoir, (comment|) ça va,
@@ -137,6 +138,7 @@ export const grammar: Vocabulary = {
     earlier: 'plus tôt, avanc*',
     longer: 'prolong*, rallong*, allong*, plus longtemps',
     ends: 'fin, finira, finir, heure de fin, terminera',
+    toGo: 'reste, restent, restant*',
     sameTime: '(à la|) même heure, (même|mêmes) (horaire|horaires|créneau|heures)',
   },
 };

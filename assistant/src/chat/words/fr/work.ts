@@ -126,6 +126,8 @@ export const work: Vocabulary = {
       jai payé, claqué, lâché, (j'en|jen) ai eu pour, avancé de ma poche, tanké, fait le gaz`,
     raise: 'augment*, monte, hausse, majore*, grimpe*, montent',
     lower: 'baiss*, diminu*, rédui*, descend*, remise',
+    refund: 'remboursé, remboursement, retourné, retournés, rejeté, sans provision',
+    inform: 'préviens, prévenir, prévenez, avertis, informe',
     restock: `réappro*, livré*, livraison, reçu, reçus, réception*, rentré, rentrés, arrivage,
       réassort`,
     scheduled: 'statut planifié, en planifié, à planifié',

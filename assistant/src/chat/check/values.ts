@@ -1,0 +1,121 @@
+import { isPlainly } from '../find/mentions';
+import { clockOf, inWorkingHours, timeOf } from '../scan/times';
+import { is, isGlue, isNumber, isSum, isUnlisted, names, type Token } from '../scan/token';
+import { isSeparator } from '../understand/clauses';
+import { isForeignMoney } from '../words/currencies';
+import type { WorldCollection } from '../world/records';
+import type { Trait } from './facts';
+import type { Setting, Test } from './setting';
+
+const WITH_FIGURES: Trait[] = [
+  'line',
+  'payment',
+  'newExpense',
+  'newQuote',
+  'newInvoice',
+  'part',
+  'newPart',
+  'start',
+];
+
+/** "The Lee one", and a cheque's number. */
+const NO_AMOUNT = /^(one|0\d+|\d{6,})$/;
+
+/** A line's total may be a cent off its unit price times its quantity. */
+const isAmong = (numbers: number[], value: number) =>
+  numbers.some(other => Math.abs(other - value) < 0.05);
+
+const spareNumber: Test = (token, { talk, facts, clause, isAside }) => {
+  if (!isNumber(token) || !facts.has(...WITH_FIGURES)) {
+    return false;
+  }
+  if (token.isMoney && isForeignMoney(token.key, talk.business.currency)) {
+    return true;
+  }
+  const clock = clockOf(token);
+  const [before, after] = [clause.previous(token, isGlue), clause.next(token, isGlue)];
+  const isUsed =
+    isAmong(facts.numbers, token.value) ||
+    (clock !== undefined &&
+      facts.has('start') &&
+      facts.times.includes(timeOf(inWorkingHours(clock))));
+  const isOfOtherKind =
+    token.clock !== undefined ||
+    NO_AMOUNT.test(token.key) ||
+    is(before, 'tax', 'number') ||
+    is(after, 'tax', 'day', 'week', 'month', 'year');
+  // "45 litres of diesel", "…, it has 3 floors" and "in room 2" only describe. "…and 4 clips" doesn't.
+  const lead = clause.before(token).tokens.filter(other => !isSeparator(other, clause));
+  const isDescriptive =
+    facts.has('newExpense') ||
+    (isAside && lead[0]) ||
+    (isUnlisted(lead.at(-1)) &&
+      !names(lead.at(-1), 'clients') &&
+      is(lead.at(-2), 'in', 'place', 'the'));
+  return !isUsed && !isOfOtherKind && (isSum(token) || !isDescriptive);
+};
+
+const sparePercentage: Test = ({ percent }, { facts }) =>
+  percent && !facts.has('taxRate', 'part', 'payment');
+
+const spareDuration: Test = ({ minutes }, { facts, isAside }) =>
+  minutes &&
+  !isAside &&
+  facts.has(...WITH_FIGURES) &&
+  !facts.has('newExpense') &&
+  !facts.minutes.includes(Math.round(minutes));
+
+const spareContact: Test = ({ kind }, { facts }) =>
+  (kind === 'email' || kind === 'digits') && facts.has('phone', 'email');
+
+const spareTime: Test = ({ clock }, { facts }) =>
+  clock !== undefined && facts.has('start') && !facts.times.includes(timeOf(clock));
+
+/** Beside a new team or a cancellation, a day says which job is meant. */
+const spareDay: Test = (token, { talk: { today }, facts, isAside }) => {
+  const { day: named, period } = token;
+  const isUsed = facts.dates.some(date =>
+    period
+      ? date >= period.from && date <= period.to
+      : date === named?.ahead || date === named?.behind,
+  );
+  const isAhead = period ? period.to > today || !is(token, 'week') : named && named.ahead > today;
+  const saysWhichJob =
+    !isAside && (facts.has('assigneeIds') || facts.statuses.includes('cancelled'));
+  return isAhead && !isUsed && (facts.has('start') || saysWhichJob);
+};
+
+function isOtherRecord(token: Token, name: WorldCollection, { talk, facts }: Setting) {
+  const isUsed = Object.entries(token.names ?? {}).some(([collection, terms]) =>
+    terms.some(({ term }) =>
+      facts.ids.some(id => talk.world[collection as WorldCollection].names.idsWith(term).has(id)),
+    ),
+  );
+  return (token.kind === 'code' ? token.names?.[name] : isPlainly(token, name)) && !isUsed;
+}
+
+const spareName: Test = (token, setting) => {
+  const { facts, clause, isAside } = setting;
+  const rivals: (WorldCollection | false)[] = [
+    !facts.has('client', 'newClient', 'part', 'newPart') && 'clients',
+    facts.has('newExpense') && token === clause.tokens[0] && 'members',
+    facts.has('part') && 'parts',
+    facts.has('line') && 'quotes',
+    facts.has('line', 'payment') && 'invoices',
+  ];
+  return (
+    !isAside && rivals.some(collection => collection && isOtherRecord(token, collection, setting))
+  );
+};
+
+const TESTS = [
+  spareNumber,
+  sparePercentage,
+  spareDuration,
+  spareContact,
+  spareTime,
+  spareDay,
+  spareName,
+];
+
+export const isSpareValue: Test = (token, setting) => TESTS.some(test => test(token, setting));
