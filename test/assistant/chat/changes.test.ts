@@ -68,6 +68,7 @@ const ORDERS: [string, ...object[]][] = [
   ['omw to anna, eta 20 mins', { do: 'set_job_status', job: 'shower', status: 'en_route' }],
   ['köhler donnerstag 9 uhr, ca 3 stunden', moved('roof', '10-15T09:00', '10-15T12:00')],
   ['2 hours at okafor and 1 at pavel', labour(2), { job: 'radiator', hours: 1 }],
+  ['koehler jeudi à 9h pour 3h', moved('roof', '10-15T09:00', '10-15T12:00')],
   ['2h chez okafor, 3e étage', { ...labour(2), unitPriceMinor: 6000 }],
   ['BT-32 vk um 2 erhöhen', { part: 'trap', unitPriceMinor: 1100 }],
   ['saca la factura de fenwick', { do: 'create_invoice', job: 'stopcock' }],
@@ -101,6 +102,11 @@ test.each([
   'move the shower to 31 november 9am',
 ])('"%s" proposes nothing', async text => {
   expect((await chatAs('dana').say(text)).proposedActions).toEqual([]);
+});
+
+test('a technician who says when they arrived isn’t trying to move the job', async () => {
+  const { deeds } = await chatAs('tess').say('got to okafor at half 7, stick 3 hours on it');
+  expect(deeds).toMatchObject([labour(3)]);
 });
 
 test('a number too large to hold is refused like any large one', async () => {

@@ -14,6 +14,7 @@ test.each([
   ['spent 40 euros on diesel at moorside fuels', '40 euros'],
   ['tess spent 30 on diesel at moorside fuels', 'tess'],
   ['invoice fenwick for 500', '500'],
+  ['köhler monday 2 hours', 'monday'],
   ['invoice fenwick but not the labour', 'not'],
   ['quote okafor 2 taps at 45 with 10% discount', '10%'],
   ['add 2 hours to the okafor quote', 'quote'],

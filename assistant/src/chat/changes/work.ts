@@ -23,9 +23,15 @@ export function workedMinutes(span: Span): number | undefined {
     untilClock && span.has('labour', 'use') && !span.has('move', 'change', 'book')
       ? untilClock - clock
       : undefined;
+  // "Thursday at 9 for 2 hours"
+  const isSlot =
+    length &&
+    is(span.previous(length), 'for') &&
+    span.some(token => token.day && !is(token, 'today', 'yesterday', 'twoDaysAgo')) &&
+    !span.has('me', 'use', 'add', 'jot', 'last');
   const isBooking =
     span.some(token => token.clock && !isNumber(token) && token !== length) &&
-    span.has('book', 'move', 'tomorrow', 'new') &&
+    (span.has('book', 'move', 'tomorrow', 'new') || isSlot) &&
     !span.has('labour');
   return isAway || isBooking ? undefined : (length?.minutes ?? byClock);
 }

@@ -82,7 +82,10 @@ const spareDay: Test = (token, { talk: { today }, facts, isAside }) => {
   const isAhead = period ? period.to > today || !is(token, 'week') : named && named.ahead > today;
   const saysWhichJob =
     !isAside && (facts.has('assigneeIds') || facts.statuses.includes('cancelled'));
-  return isAhead && !isUsed && (facts.has('start') || saysWhichJob);
+  // Hours for a job that has yet to begin weren't worked last Thursday.
+  const mayBeBooking =
+    named && !isAside && facts.has('line') && facts.dates.every(date => date > today);
+  return isAhead && !isUsed && (facts.has('start') || saysWhichJob || mayBeBooking);
 };
 
 function isOtherRecord(token: Token, name: WorldCollection, { talk, facts }: Setting) {

@@ -1,6 +1,7 @@
 import { jobStatusIn } from '../changes/status';
 import { jobsNamed, namesSubject } from '../find/jobs';
 import { isPlainly } from '../find/mentions';
+import type { Span } from '../scan/span';
 import { is, isGlue, isUnknown, isUnlisted, isWhen, names } from '../scan/token';
 import type { Talk } from '../talk';
 import { isSentence } from './clauses';
@@ -39,28 +40,28 @@ const explainsMove = ({ span }: Passage, order: Passage) =>
   !span.has('move', 'book', 'put', 'change', 'until', 'ends', 'longer', 'done', 'now') &&
   !namesClient(span);
 
-/** "Move it to Friday, Tom has the dentist at 3", "cancel it, he is away until the 20th" */
-function givesReason({ span, intents }: Passage, order: Passage): boolean {
-  const [first] = span.trim().tokens;
-  const verb = first && span.next(first);
-  const isOfMember =
-    names(first, 'members') &&
-    (isUnknown(verb) ||
-      span.has('away') ||
-      (isGlue(verb) && (span.after(verb).some(isUnlisted) || span.has('job'))));
-  const isReasonFor =
-    jobStatusIn(order.span) === 'cancelled'
-      ? isSentence(span)
-      : isOfMember &&
-        (order.intents.includes('reschedule')
-          ? order.span.some(isWhen)
-          : order.intents.includes('assign') && intents.includes('reschedule'));
-  return (
-    isReasonFor &&
-    span.some(isWhen) &&
-    !span.has(...VERBS, 'joins', 'swap', 'wants') &&
-    !namesClient(span)
-  );
+/** It has a day or a time, but no order and no client of its own. */
+const onlyMentionsTime = (span: Span) =>
+  span.some(isWhen) && !span.has(...VERBS, 'joins', 'swap', 'wants') && !namesClient(span);
+
+/** "Cancel it, he is away until the 20th" */
+const explainsCancellation = ({ span, intents }: Passage, order: Passage) =>
+  jobStatusIn(order.span) === 'cancelled' &&
+  intents.every(intent => intent === 'reschedule') &&
+  isSentence(span) &&
+  onlyMentionsTime(span);
+
+/** "Move it to Friday, Tom has the dentist at 3" */
+function excusesMember({ span, intents }: Passage, order: Passage): boolean {
+  const [member, verb] = span.trim().tokens;
+  const isElsewhere =
+    isUnknown(verb) ||
+    span.has('away') ||
+    (isGlue(verb) && (span.after(verb).some(isUnlisted) || span.has('job')));
+  const wouldMove = order.intents.includes('reschedule')
+    ? order.span.some(isWhen)
+    : order.intents.includes('assign') && intents.includes('reschedule');
+  return names(member, 'members') && isElsewhere && wouldMove && onlyMentionsTime(span);
 }
 
 /** "On my way, 20 minutes" */
@@ -91,4 +92,6 @@ const statesBalance = ({ span }: Passage, order: Passage) =>
 export const isRemark = (talk: Talk, clause: Passage, order: Passage) =>
   addsNothing(talk, clause, order) ||
   givesArrival(talk, clause, order) ||
-  [explainsMove, givesReason, asksToInform, statesBalance].some(test => test(clause, order));
+  [explainsMove, explainsCancellation, excusesMember, asksToInform, statesBalance].some(test =>
+    test(clause, order),
+  );

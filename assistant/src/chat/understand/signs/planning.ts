@@ -1,3 +1,4 @@
+import { can } from '@vanclerk/core';
 import { jobStatusIn } from '../../changes/status';
 import { shiftIn } from '../../changes/times';
 import { workedMinutes } from '../../changes/work';
@@ -26,14 +27,18 @@ function movesTo(whens: Token[], clause: Span, talk: Talk): boolean {
     is(clause.previous(token, ['the', 'next']), 'to', 'until', 'ends'),
   );
   // "Start Lee at 3" is a plan from the office, and a report from whoever is there.
+  const plans = can(talk.member.role, 'jobs.write');
   if (jobStatusIn(clause) === 'in_progress') {
-    const isReport = clause.has('me') || talk.member.role === 'technician';
+    const isReport = clause.has('me') || !plans;
     return clause.has('move', 'change') || isAhead || (hasTime && !isReport);
   }
   if (clause.names('members') && !hasTime) {
     return isTarget || clause.has('book');
   }
-  const isOnlyTime = (hasTime || isTarget || clause.has('sameTime')) && !clause.some(isUnknown);
+  const isOnlyTime =
+    (plans || isAhead) &&
+    (hasTime || isTarget || clause.has('sameTime')) &&
+    !clause.some(isUnknown);
   const isWholeBooking = isAhead && hasTime && namesJob(talk, clause) && !clause.has('me');
   return (
     clause.has('move', 'book', 'change', 'longer', 'ends', 'put', 'mark') ||
