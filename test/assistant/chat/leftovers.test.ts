@@ -45,6 +45,13 @@ test.each([
   expect((await chatAs('dana').say(text)).deeds).toHaveLength(1);
 });
 
+test('a break isn’t taken for the hours worked', async () => {
+  const { text } = await chatAs('tess').say(
+    'estuve de 8 a 12 en okafor con media hora de pausa, apunta las horas',
+  );
+  expect(text).toContain('“8 a 12”');
+});
+
 test.each(LANGUAGES)('a tap shows what was understood (%s)', async language => {
   const { say } = chatAs('dana', { language });
   const [{ label, value }] = (await say(HALF_READ)).choices;

@@ -58,12 +58,16 @@ const spareNumber: Test = (token, { talk, facts, clause, isAside }) => {
 const sparePercentage: Test = ({ percent }, { facts }) =>
   percent && !facts.has('taxRate', 'part', 'payment');
 
-const spareDuration: Test = ({ minutes }, { facts, isAside }) =>
-  minutes &&
-  !isAside &&
-  facts.has(...WITH_FIGURES) &&
-  !facts.has('newExpense') &&
-  !facts.minutes.includes(Math.round(minutes));
+const spareDuration: Test = ({ minutes, clock = 0, untilClock }, { facts, isAside }) => {
+  const length = untilClock && facts.has('line') ? untilClock - clock : minutes;
+  return (
+    length &&
+    !isAside &&
+    facts.has(...WITH_FIGURES) &&
+    !facts.has('newExpense') &&
+    !facts.minutes.includes(Math.round(length))
+  );
+};
 
 const spareContact: Test = ({ kind }, { facts }) =>
   (kind === 'email' || kind === 'digits') && facts.has('phone', 'email');
