@@ -125,12 +125,8 @@ export type Format = ReturnType<typeof buildFormat>;
 
 const REGION_FIELDS = ['language', 'country', 'currency', 'timeZone'] as const;
 
-let latest: Format | undefined;
+const formatOfRegion = cached((region: string) => buildFormat(JSON.parse(region)));
 
 /** Writes and reads numbers and dates the way one member expects them. */
-export function createFormat(region: Region): Format {
-  if (!latest || REGION_FIELDS.some(name => latest?.[name] !== region[name])) {
-    latest = buildFormat(pick(region, REGION_FIELDS));
-  }
-  return latest;
-}
+export const createFormat = (region: Region): Format =>
+  formatOfRegion(JSON.stringify(pick(region, REGION_FIELDS)));

@@ -94,7 +94,6 @@ export const particularsSchema = z.object({
   language: field.language,
   country: z.string(),
   currency: z.string(),
-  taxName: text,
   taxWording: text,
   paymentInstructions: text,
 });

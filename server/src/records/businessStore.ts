@@ -65,7 +65,7 @@ export class BusinessStore {
     const { businessId, now } = this;
     const rows = all.map(
       ({ id = randomUUID(), createdAt = now, ...values }) =>
-        ({ ...values, id, businessId, createdAt }) as Owned as Row,
+        Object.assign(values, { id, businessId, createdAt }) as Owned as Row,
     );
     await this.store.insert(table, rows);
     return this.stamp(table, rows);

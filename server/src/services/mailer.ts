@@ -8,6 +8,8 @@ export interface Mail {
   /** Shown in place of the name in MAIL_FROM, whose address stays. */
   senderName?: string;
   replyTo?: string;
+  /** The same on every try, so that a mailbox can tell a repeat. */
+  messageId?: string;
   subject: string;
   text: string;
   attachments?: { filename: string; content: Buffer; contentType: string }[];

@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { amountToCharge, assertCan, Refusal, shift, translator } from '@vanclerk/core';
 import type { FastifyRequest } from 'fastify';
 import { Op } from 'sequelize';
-import { readAs, type BusinessContext, type MemberContext } from '../../records/context';
+import { contextOf, type BusinessContext, type MemberContext } from '../../records/context';
 import { getVisible } from '../../records/visibility';
 import { writeAsMember } from '../../records/write';
 import { detailsOnIssue, issueInvoice } from '../invoices/issue';
@@ -84,7 +84,7 @@ export async function startCheckout(
   invoiceId: string,
 ): Promise<CheckoutRow> {
   assertCan(request.member.role, 'invoices.manage');
-  const reading = await readAs(request.server.services, request.member);
+  const reading = contextOf(request);
   const before = await getVisible(reading, invoices, invoiceId);
   const sealedKey = await keyToChargeWith(reading);
   const usable = await usableCheckout(reading, before, sealedKey);

@@ -1,6 +1,5 @@
 import { assertCan, cardKeySchema, cardSessionSchema, cardSetupSchema } from '@vanclerk/core';
 import * as z from 'zod';
-import { readAs } from '../../records/context';
 import type { Feature } from '../../records/feature';
 import { idParamsSchema } from '../../records/routes';
 import { writeAsMember } from '../../records/write';
@@ -30,8 +29,7 @@ export const cardFeature: Feature = {
 
     app.get(SETUP_PATH, { schema: { tags, response: { 200: cardSetupSchema } } }, async request => {
       assertCan(request.member.role, 'business.manage');
-      const { business } = await readAs(services, request.member);
-      return { hasGateway: services.cardGateway !== null, hasKey: business.takesCards };
+      return { hasGateway: services.cardGateway !== null, hasKey: request.business.takesCards };
     });
 
     app.put(

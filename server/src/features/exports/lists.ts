@@ -10,7 +10,7 @@ import {
 } from '@vanclerk/core';
 import { literal } from 'sequelize';
 import * as z from 'zod';
-import { readAs, todayOf, type BusinessContext } from '../../records/context';
+import { contextOf, todayOf, type BusinessContext } from '../../records/context';
 import type { Routes } from '../../records/feature';
 import type { Owned, Resource } from '../../records/resource';
 import { requireSignedLink, signedLink } from '../../services/signing';
@@ -89,9 +89,10 @@ const tags = ['exports'];
 export const listLinkRoutes: Routes = async app => {
   const response = { 200: z.object({ url: z.string(), name: z.string(), mime: z.string() }) };
   for (const kind of IMPORT_KINDS) {
-    app.get(`/exports/${kind}`, { schema: { tags, response } }, async ({ member }) => {
+    app.get(`/exports/${kind}`, { schema: { tags, response } }, async request => {
+      const { member } = request;
       assertCan(member.role, IMPORT_PERMISSIONS[kind]);
-      const date = todayOf(await readAs(app.services, member));
+      const date = todayOf(contextOf(request));
       return {
         url: signedLink(app.services, `/exports/${kind}.csv`, { memberId: member.id }),
         name: translator(member.language)(`imports.${kind}.fileName`, { date }),

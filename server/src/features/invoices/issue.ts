@@ -33,7 +33,6 @@ export async function partiesAndTax(
     language: client.language ?? business.locale,
     country: business.country,
     currency: business.currency,
-    taxName: tax?.name ?? null,
     taxWording: tax?.wording ?? null,
   };
 }

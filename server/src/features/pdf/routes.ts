@@ -1,6 +1,6 @@
 import { assertCan, COLLECTIONS, field, pathOf, PDF } from '@vanclerk/core';
 import * as z from 'zod';
-import { readAs, type BusinessContext, type MemberContext } from '../../records/context';
+import { contextOf, type BusinessContext, type MemberContext } from '../../records/context';
 import type { Feature } from '../../records/feature';
 import type { Owned, Resource } from '../../records/resource';
 import { idParamsSchema } from '../../records/routes';
@@ -36,9 +36,13 @@ export const pdfFeature: Feature = {
         params: idParamsSchema,
         response: { 200: z.object({ url: z.string(), name: z.string() }) },
       };
-      app.get(`${path}/:id/pdf`, { schema }, async ({ member, params: { id } }) => {
+      app.get(`${path}/:id/pdf`, { schema }, async request => {
+        const {
+          member,
+          params: { id },
+        } = request;
         assertCan(member.role, COLLECTIONS[collection].read);
-        const paper = await readPaper(await readAs(services, member), id);
+        const paper = await readPaper(contextOf(request), id);
         const url = signedLink(services, `/pdfs${path}/${id}`, { memberId: member.id });
         return { url, name: pdfNameOf(paper) };
       });

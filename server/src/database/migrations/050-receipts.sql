@@ -1,0 +1,1 @@
+CREATE INDEX ON attachments (expense_id);
