@@ -61,7 +61,8 @@ export class Sender {
             retry: () => pass === this.latestPass,
             retryDelay,
             networkMode: 'always',
-            gcTime: 0,
+            // It is also how often a waiting pass is looked at, so 0 would spin while offline.
+            gcTime: 10_000,
           })
           .execute(undefined),
       ),
