@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { awaitsReview } from '@vanclerk/core';
+import { awaitsReview, sumOf } from '@vanclerk/core';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useCollection, useIsOnline, useMember } from '../../services/workspace';
@@ -16,10 +17,16 @@ import {
 import { colors, radii, sizes, spacing } from '../../theme';
 import { screensFor } from './screens';
 import { openSection, sectionOf, SECTIONS, type Section } from './sections';
-import { TopBarItem } from './TopBarItem';
+import { roomForItem, TopBarItem } from './TopBarItem';
 
-/** From this width the two buttons have their labels, and seven sections fit beside them. */
+/** From this width the two buttons have their labels. */
 const ROOMY = 1380;
+
+/** For the drafts' count and the chevron of "More". */
+const MARKS_WIDTH = 56;
+
+/** What the logo and the buttons take, until the bar has been measured. */
+const USUAL_ENDS_WIDTH = 560;
 
 /** The desktop's navigation. `current` is the name of the screen in view. */
 export function TopBar({ current }: { current: string | undefined }) {
@@ -27,7 +34,8 @@ export function TopBar({ current }: { current: string | undefined }) {
   const navigation = useNavigation();
   const member = useMember();
   const isOnline = useIsOnline();
-  const { width } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
+  const [room, setRoom] = useState(width - USUAL_ENDS_WIDTH);
   const draftCount = useCollection('drafts').all.filter(awaitsReview).length;
 
   const screens = screensFor(member.role);
@@ -37,8 +45,14 @@ export function TopBar({ current }: { current: string | undefined }) {
     count: name === 'Drafts' ? draftCount : 0,
     onPress: () => openSection(navigation, name),
   });
-  const items = SECTIONS.filter(name => sectionOf(screens, name)).map(itemFor);
-  const overflow = items.splice(width >= 1240 ? 7 : 4);
+  const more = t('navigation.sections.More');
+  const spare = room - roomForItem(more, fontScale) - MARKS_WIDTH;
+  const all = SECTIONS.filter(name => sectionOf(screens, name)).map(itemFor);
+  const items = all.filter(
+    (_, index) =>
+      sumOf(all.slice(0, index + 1), ({ label }) => roomForItem(label, fontScale)) <= spare,
+  );
+  const overflow = all.slice(items.length);
   const assistant = {
     icon: 'sparkles',
     label: t('navigation.askAssistant'),
@@ -57,16 +71,21 @@ export function TopBar({ current }: { current: string | undefined }) {
       <Text variant="title" style={styles.name}>
         Vanclerk
       </Text>
-      <Row role="navigation" gap="xs" grow>
+      <Row
+        role="navigation"
+        gap="xs"
+        grow
+        onLayout={event => setRoom(event.nativeEvent.layout.width)}
+      >
         {items.map(item => (
           <TopBarItem key={item.label} {...item} />
         ))}
         <ActionMenu
-          title={t('navigation.sections.More')}
+          title={more}
           actions={overflow}
           renderTrigger={open => (
             <TopBarItem
-              label={t('navigation.sections.More')}
+              label={more}
               isActive={overflow.some(item => item.isActive)}
               opensMenu
               onPress={open}

@@ -10,6 +10,13 @@ interface TopBarItemProps {
   onPress(): void;
 }
 
+const PADDING = spacing.md + 2;
+const LETTER_WIDTH = 8.8;
+
+/** The room that an item takes, reckoned generously so that it is known before it is drawn. */
+export const roomForItem = (label: string, fontScale: number) =>
+  label.length * LETTER_WIDTH * fontScale + 2 * PADDING + spacing.xs;
+
 export function TopBarItem({ label, isActive, count = 0, opensMenu, onPress }: TopBarItemProps) {
   const tone = isActive ? 'inverse' : 'secondary';
   return (
@@ -35,7 +42,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 6,
     minHeight: sizes.touch,
-    paddingHorizontal: spacing.md + 2,
+    paddingHorizontal: PADDING,
     borderRadius: radii.button,
   },
   active: { backgroundColor: colors.brand },

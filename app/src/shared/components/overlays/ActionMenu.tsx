@@ -1,20 +1,17 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
-import type { Action } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
 import { Text } from '../ui/Text';
+import { AnchoredMenu, type MenuAction } from './AnchoredMenu';
+import { Layer } from './Layer';
 import { Sheet } from './Sheet';
 import { useCloseThen } from './useCloseThen';
 
-export interface MenuAction extends Action {
-  subtitle?: string;
-  destructive?: boolean;
-  disabled?: boolean;
-}
+export type { MenuAction };
 
 interface ActionMenuProps {
   title?: string;
@@ -24,10 +21,11 @@ interface ActionMenuProps {
   renderTrigger?(open: () => void): ReactNode;
 }
 
-/** A button and the sheet of actions that it opens. Without actions it draws nothing. */
+/** A button and its actions: a sheet on a phone, a menu on a desktop. Without any it draws nothing. */
 export function ActionMenu({ title, actions, renderTrigger }: ActionMenuProps) {
   const { t } = useTranslation();
   const isWide = useIsWide();
+  const anchor = useRef<View>(null);
   const [visible, setVisible] = useState(false);
   const open = () => setVisible(true);
   const close = () => setVisible(false);
@@ -37,46 +35,50 @@ export function ActionMenu({ title, actions, renderTrigger }: ActionMenuProps) {
     return null;
   }
 
+  const name = title ?? t('common.moreActions');
+  const layer = { visible, onClose: close, onDismiss };
   return (
     <>
-      {renderTrigger?.(open) ?? (
-        <IconButton
-          icon="ellipsis-horizontal"
-          variant={isWide ? 'outlined' : 'plain'}
-          label={t('common.moreActions')}
-          onPress={open}
-        />
+      <View ref={anchor} collapsable={false}>
+        {renderTrigger?.(open) ?? (
+          <IconButton
+            icon="ellipsis-horizontal"
+            variant={isWide ? 'outlined' : 'plain'}
+            label={t('common.moreActions')}
+            onPress={open}
+          />
+        )}
+      </View>
+      {isWide ? (
+        <Layer {...layer} clear label={name}>
+          <AnchoredMenu anchor={anchor} actions={offered} onChoose={closeThen} />
+        </Layer>
+      ) : (
+        <Sheet {...layer} title={name}>
+          <View>
+            {offered.map(({ label, icon, subtitle, destructive, disabled, onPress }) => (
+              <ListRow
+                key={label}
+                position="plain"
+                chevron={false}
+                leading={icon && <IconTile icon={icon} tone={destructive ? 'brand' : 'slate'} />}
+                title={
+                  destructive ? (
+                    <Text variant="label" tone="brand">
+                      {label}
+                    </Text>
+                  ) : (
+                    label
+                  )
+                }
+                subtitle={subtitle}
+                disabled={disabled}
+                onPress={() => closeThen(onPress)}
+              />
+            ))}
+          </View>
+        </Sheet>
       )}
-      <Sheet
-        visible={visible}
-        title={title ?? t('common.moreActions')}
-        width={420}
-        onClose={close}
-        onDismiss={onDismiss}
-      >
-        <View>
-          {offered.map(({ label, icon, subtitle, destructive, disabled, onPress }) => (
-            <ListRow
-              key={label}
-              position="plain"
-              chevron={false}
-              leading={icon && <IconTile icon={icon} tone={destructive ? 'brand' : 'slate'} />}
-              title={
-                destructive ? (
-                  <Text variant="label" tone="brand">
-                    {label}
-                  </Text>
-                ) : (
-                  label
-                )
-              }
-              subtitle={subtitle}
-              disabled={disabled}
-              onPress={() => closeThen(onPress)}
-            />
-          ))}
-        </View>
-      </Sheet>
     </>
   );
 }

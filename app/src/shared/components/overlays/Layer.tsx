@@ -10,6 +10,8 @@ import { ButtonsStretch } from '../ui/Button';
 interface LayerProps {
   visible: boolean;
   label: string;
+  /** Leaves the app undimmed, as under a menu. */
+  clear?: boolean;
   /** Asked for by Escape, Android's Back, or a tap beside the content. */
   onClose(): void;
   /** Called once it has gone, also when it was unmounted while open. */
@@ -18,7 +20,7 @@ interface LayerProps {
 }
 
 /** A modal over the dimmed app. It measures its own safe area, as it covers banner and tab bar. */
-export function Layer({ visible, label, onClose, onDismiss, children }: LayerProps) {
+export function Layer({ visible, label, clear, onClose, onDismiss, children }: LayerProps) {
   return (
     <Modal
       transparent
@@ -30,7 +32,7 @@ export function Layer({ visible, label, onClose, onDismiss, children }: LayerPro
       onRequestClose={() => onClose()}
     >
       <SafeAreaProvider>
-        <Scrim onGone={onDismiss} />
+        <Scrim clear={clear} onGone={onDismiss} />
         <KeyboardSafe>
           <View
             onStartShouldSetResponder={() => true}
@@ -51,10 +53,10 @@ export function Layer({ visible, label, onClose, onDismiss, children }: LayerPro
 }
 
 /** A modal keeps its children until it has left the screen, on every platform. */
-function Scrim({ onGone }: { onGone?(): void }) {
+function Scrim({ clear, onGone }: { clear?: boolean; onGone?(): void }) {
   const reportGone = useEffectEvent(() => onGone?.());
   useEffect(() => () => reportGone(), []);
-  const opacity = useEased(1, 0);
+  const opacity = useEased(clear ? 0 : 1, 0);
   return <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, { opacity }]} />;
 }
 
