@@ -10,6 +10,7 @@ import {
 } from '../../../shared/components';
 import type { Form } from '../../../shared/forms';
 import { useClientsByName } from '../hooks/useClientsByName';
+import { useClientSearchWords } from '../hooks/useClientSearchWords';
 import { useNamesakeHint } from '../hooks/useNamesakeHint';
 import { usePlace, type PlaceValues } from '../hooks/usePlace';
 
@@ -18,30 +19,35 @@ interface ClientFieldProps extends Partial<BaseFieldProps> {
   siteOptional?: boolean;
 }
 
-function useClientOptions(chosenId: string | null) {
+/** While closed, the field needs the name of one client, and not of thousands. */
+function useClientOptions(chosenId: string | null, isOpen: boolean) {
   const clients = useClientsByName();
+  const chosen = useCollection('clients').get(chosenId);
   const sites = useCollection('sites');
+  const wordsOf = useClientSearchWords();
   return useMemo(
     () =>
-      clients
-        .filter(({ id, archived }) => !archived || id === chosenId)
-        .map(({ id, name, phone, email }) => ({
-          value: id,
-          label: name,
+      (isOpen ? clients : [chosen ?? []].flat())
+        .filter(client => !client.archived || client.id === chosen?.id)
+        .map(client => ({
+          value: client.id,
+          label: client.name,
           subtitle: sites
-            .where('clientId', id)
+            .where('clientId', client.id)
             .map(({ address }) => address)
             .join(' · '),
-          keywords: [phone, email].join(' '),
+          keywords: wordsOf(client).join(' '),
         })),
-    [clients, sites, chosenId],
+    [isOpen, clients, chosen, sites, wordsOf],
   );
 }
 
 export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
   const { t } = useTranslation();
   const place = usePlace();
-  const options = useClientOptions(form.values.clientId);
+  const [isOpen, setIsOpen] = useState(false);
+  const options = useClientOptions(form.values.clientId, isOpen);
+  const hasClients = useClientsByName().some(({ archived }) => !archived);
   const namesakeHint = useNamesakeHint(form.values.client?.name);
   const [wasAskedFor, setWasAskedFor] = useState(false);
   const optional = (label: string) => t('common.optional', { label });
@@ -67,8 +73,9 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
         {...form.field('clientId')}
         label={t('clients.client')}
         {...look}
-        searchable={options.length > 0}
+        searchable={hasClients}
         options={options}
+        onToggle={setIsOpen}
         emptyMessage={t('clients.empty.title')}
         onChange={clientId =>
           clientId !== form.values.clientId && change(place.initial({ clientId }))
@@ -87,7 +94,7 @@ export function ClientField({ form, siteOptional, ...look }: ClientFieldProps) {
         kind="name"
         autoFocus={wasAskedFor}
         trailing={
-          options.length > 0 && (
+          hasClients && (
             <IconButton
               icon="people-outline"
               variant="muted"

@@ -1,5 +1,5 @@
 import type { Client } from '@vanclerk/core';
-import { useCallback, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCan, useCollection } from '../../../services/workspace';
 import { type Column } from '../../../shared/components';
@@ -11,6 +11,7 @@ import { ClientCell } from '../components/ClientCell';
 import { ClientRow } from '../components/ClientRow';
 import { useBalances } from '../hooks/useBalances';
 import { useClientsByName } from '../hooks/useClientsByName';
+import { useClientSearchWords } from '../hooks/useClientSearchWords';
 import { useWhereabouts } from '../hooks/useWhereabouts';
 
 export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
@@ -19,24 +20,13 @@ export function ClientsScreen({ navigation }: ScreenProps<'Clients'>) {
   const mayWrite = useCan('clients.write');
   const seesMoney = useCan('invoices.manage');
   const items = useClientsByName();
-  const sites = useCollection('sites');
+  const wordsOf = useClientSearchWords();
   const activeCount = useCollection('clients').where('archived', false).length;
   const hasArchived = activeCount < items.length;
   const balances = useBalances();
   const whereaboutsOf = useWhereabouts();
   const owedBy = ({ id }: Client) => (balances.has(id) ? money(balances.get(id) ?? 0) : undefined);
 
-  const wordsOf = useCallback(
-    ({ id, name, email, phone }: Client) => [
-      name,
-      email,
-      phone,
-      // A number is found however it was spaced.
-      phone?.replace(/\D/g, ''),
-      ...sites.where('clientId', id).flatMap(site => [site.address, site.contactName]),
-    ],
-    [sites],
-  );
   const filters = useMemo(() => {
     const filter = (value: 'all' | 'owing' | 'archived', test: ListFilter<Client>['test']) => ({
       value,
