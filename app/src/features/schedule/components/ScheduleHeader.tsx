@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { addDays, startOfWeek, suggestedStart } from '@vanclerk/core';
+import { addDays, startOfWeek, suggestedStart, type CalendarDate } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useDevice } from '../../../services/device';
 import { useToday } from '../../../services/workspace';
 import {
   Button,
   DateField,
   Header,
   HeaderAction,
+  Icon,
   IconButton,
   Row,
   Segmented,
@@ -15,11 +17,38 @@ import {
 } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import type { Schedule } from '../hooks/useSchedule';
 import { WeekStrip } from './WeekStrip';
 
 const VIEWS = ['day', 'week'] as const;
+const CHEVRON = 18;
+const FROM_WIDTH = { wholeMonth: 375, dateField: 600 };
+
+/** A date field where there is room for one, and else a chevron after the month. */
+function DateJump({ date, onChange }: { date: CalendarDate; onChange(date: CalendarDate): void }) {
+  const { t } = useTranslation();
+  const { locale } = useFormat();
+  const { DateTimeInput } = useDevice();
+  const jump = {
+    label: t('schedule.goTo'),
+    value: date,
+    onChange: (day: string | null) => day && onChange(day),
+  };
+  return useWindowDimensions().width >= FROM_WIDTH.dateField ? (
+    <Stack style={styles.date}>
+      <DateField {...jump} />
+    </Stack>
+  ) : (
+    <View style={styles.overTitle}>
+      <DateTimeInput {...jump} mode="date" locale={locale}>
+        <Row justify="end" style={styles.jump}>
+          <Icon name="chevron-down" size={CHEVRON} tone="secondary" />
+        </Row>
+      </DateTimeInput>
+    </View>
+  );
+}
 
 interface ScheduleHeaderProps {
   schedule: Schedule;
@@ -35,6 +64,7 @@ export function ScheduleHeader({
   const format = useFormat();
   const isWide = useIsWide();
   const today = useToday();
+  const { width, fontScale } = useWindowDimensions();
 
   const step = isWide ? view : 'week';
   const arrow = (direction: 'previous' | 'next') => (
@@ -50,6 +80,7 @@ export function ScheduleHeader({
     />
   );
   const goToday = { label: t('common.today'), onPress: () => onChange({ date: today }) };
+  const dateJump = <DateJump date={date} onChange={day => onChange({ date: day })} />;
   const newJob = () =>
     navigation.navigate('JobForm', {
       start: suggestedStart({ preferredDate: date }, new Date(), format.timeZone),
@@ -67,10 +98,16 @@ export function ScheduleHeader({
 
   if (!isWide) {
     const isAway = startOfWeek(date) !== startOfWeek(today);
+    const isTight = isAway || width < FROM_WIDTH.wholeMonth * fontScale;
     return (
       <Header
-        title={format.date(date, isAway ? 'shortMonth' : 'month')}
-        beside={isAway && <IconButton {...goToday} icon="today-outline" />}
+        title={format.date(date, isTight ? 'shortMonth' : 'month')}
+        beside={
+          <>
+            {dateJump}
+            {isAway && <IconButton {...goToday} icon="today-outline" />}
+          </>
+        }
         actions={actions}
       >
         <Row gap="none" style={styles.strip}>
@@ -92,13 +129,7 @@ export function ScheduleHeader({
       beside={
         <>
           {arrow('previous')}
-          <Stack style={styles.date}>
-            <DateField
-              label={t('schedule.goTo')}
-              value={date}
-              onChange={day => day && onChange({ date: day })}
-            />
-          </Stack>
+          {dateJump}
           {arrow('next')}
           <Button {...goToday} variant="secondary" />
         </>
@@ -111,4 +142,7 @@ export function ScheduleHeader({
 const styles = StyleSheet.create({
   strip: { marginHorizontal: -spacing.lg },
   date: { width: 150 },
+  // The chevron's touch area reaches back over the month's name.
+  overTitle: { marginLeft: -sizes.control },
+  jump: { width: sizes.control + CHEVRON, height: sizes.touch },
 });
