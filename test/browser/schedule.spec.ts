@@ -1,5 +1,6 @@
 import { fromWallClock } from '@vanclerk/core';
 import { DESKTOP, expect, test } from './support/fixtures';
+import { button } from './support/page';
 
 const [TUESDAY, WEDNESDAY] = ['2031-03-11', '2031-03-12'];
 const at = (date, time) => fromWallClock({ date, time }, 'America/New_York');
@@ -31,8 +32,6 @@ async function plannedDay(server) {
   return { dispatcher, marco, tess, heater, pump, stored };
 }
 
-const card = (page, name) => page.getByRole('button', { name });
-
 async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };
@@ -53,31 +52,31 @@ test.describe('on a desktop', () => {
       y: (await centreOf(page.getByText(member))).y,
     });
     async function drag(name, to) {
-      await card(page, name).hover();
+      await button(page, name).hover();
       await page.mouse.down();
       await page.mouse.move(to.x, to.y, { steps: 8 });
       await page.mouse.up();
     }
 
-    await drag('Water heater swap', await cell('Tess Okafor', 'Wed 12'));
+    await drag(/^Water heater swap/, await cell('Tess Okafor', 'Wed 12'));
     await stored(heater).toMatchObject({
       start: at(WEDNESDAY, '08:00'),
       end: at(WEDNESDAY, '10:00'),
       assigneeIds: [tess.member.id],
     });
     await expect(page.getByRole('dialog')).toBeHidden();
-    await card(page, 'Undo').click();
+    await button(page, 'Undo').click();
     await stored(heater).toMatchObject({ start: heater.start, assigneeIds: [marco.member.id] });
 
-    await drag('Sump pump check', await cell('Marco Ruiz', 'Tue 11'));
+    await drag(/^Sump pump check/, await cell('Marco Ruiz', 'Tue 11'));
     await stored(pump).toMatchObject({
       status: 'scheduled',
       start: at(TUESDAY, '10:00'),
       end: at(TUESDAY, '11:00'),
     });
 
-    await drag('Noisy boiler', await cell('Tess Okafor', 'Wed 12'));
-    await expect(card(page, /Noisy boiler, Grace Lee, Tess Okafor/)).toBeVisible();
+    await drag(/^Noisy boiler/, await cell('Tess Okafor', 'Wed 12'));
+    await expect(button(page, /Noisy boiler, Grace Lee, Tess Okafor/)).toBeVisible();
 
     await drag(
       /^Water heater swap/,
@@ -95,18 +94,18 @@ test('a finger drags a job into a conflict, which is flagged, saved, and seen by
 }) => {
   const { dispatcher, marco, tess, heater, stored } = await plannedDay(server);
   await signIn(tess, `schedule?date=${TUESDAY}`, otherPage);
-  await expect(card(otherPage, 'Furnace check')).toBeVisible();
+  await expect(button(otherPage, /^Furnace check/)).toBeVisible();
   await expect(otherPage.getByText(/Marco Ruiz|Unscheduled/)).toHaveCount(0);
   await signIn(dispatcher, `schedule?date=${TUESDAY}`);
 
-  const from = await centreOf(card(page, 'Water heater swap'));
-  const over = await centreOf(card(page, 'Furnace check'));
+  const from = await centreOf(button(page, /^Water heater swap/));
+  const over = await centreOf(button(page, /^Furnace check/));
   const to = { x: (from.x + over.x) / 2, y: over.y };
   const browser = await page.context().newCDPSession(page);
   const touch = (type, ...touchPoints) =>
     browser.send('Input.dispatchTouchEvent', { type, touchPoints });
   await touch('touchStart', from);
-  await expect(card(page, 'Water heater swap')).not.toHaveCSS('opacity', '1');
+  await expect(button(page, /^Water heater swap/)).not.toHaveCSS('opacity', '1');
   await expect(page.getByText('Water heater swap')).toHaveCount(2);
   for (const share of [0.3, 0.6, 1]) {
     await touch('touchMove', {
@@ -122,19 +121,19 @@ test('a finger drags a job into a conflict, which is flagged, saved, and seen by
     start: at(TUESDAY, '09:00'),
     assigneeIds: [tess.member.id],
   });
-  await expect(card(otherPage, /Water heater swap.*double-booked/)).toBeVisible();
+  await expect(button(otherPage, /Water heater swap.*double-booked/)).toBeVisible();
 
-  await card(page, /^Water heater swap/).tap();
-  await card(page, /Tess Okafor$/).tap();
+  await button(page, /^Water heater swap/).tap();
+  await button(page, /Tess Okafor$/).tap();
   await page.getByRole('checkbox', { name: 'Marco Ruiz' }).tap();
-  await card(page, 'Done').tap();
+  await button(page, 'Done').tap();
   await page.getByLabel('Start time').fill('07:00');
-  await card(page, 'Save').tap();
+  await button(page, 'Save').tap();
 
   await stored(heater).toMatchObject({
     end: at(TUESDAY, '09:00'),
     assigneeIds: [tess.member.id, marco.member.id],
   });
-  await expect(card(page, /^Water heater swap/)).toHaveCount(2);
+  await expect(button(page, /^Water heater swap/)).toHaveCount(2);
   await expect(page.getByText('Tess is double-booked')).toBeHidden();
 });

@@ -1,7 +1,6 @@
 import { newEmail } from '../support/testServer';
 import { expect, test } from './support/fixtures';
-
-const press = (page, name) => page.getByRole('button', { name }).last().click();
+import { button, tap } from './support/page';
 
 test('acceptance check 11: after switching to German, all menus are in German', async ({
   page,
@@ -10,12 +9,12 @@ test('acceptance check 11: after switching to German, all menus are in German', 
 }) => {
   await signIn(await server.business(), 'settings');
 
-  await press(page, /^Language/);
+  await tap(page, /^Language/);
   await page.getByRole('radio', { name: 'Deutsch' }).click();
 
   await expect(page.getByRole('heading', { name: 'Einstellungen' })).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Abmelden' })).toBeVisible();
-  await press(page, 'Zurück');
+  await expect(button(page, 'Abmelden')).toBeVisible();
+  await tap(page, 'Zurück');
   await expect(page.getByRole('navigation').getByRole('link')).toHaveText([
     /Heute/,
     /Planung/,
@@ -24,7 +23,7 @@ test('acceptance check 11: after switching to German, all menus are in German', 
   ]);
   await page.getByRole('link', { name: 'Mehr' }).click();
   for (const name of ['Kunden', 'Anfragen', 'Angebote', 'Aufträge', 'Rechnungen', 'Entwürfe']) {
-    await expect(page.getByRole('button', { name: new RegExp(`^${name}`) })).toBeVisible();
+    await expect(button(page, new RegExp(`^${name}`))).toBeVisible();
   }
 });
 
@@ -37,26 +36,26 @@ test('an admin invites, withdraws, sets a role and removes a member', async ({
   const email = newEmail();
   await signIn(admin, 'settings');
 
-  await press(page, /^Invite$/);
+  await tap(page, 'Invite');
   await page.getByLabel('Name', { exact: true }).fill('Noor Aziz');
   await page.getByLabel('Email').fill(email);
-  await press(page, 'Send invitation');
+  await tap(page, 'Send invitation');
   expect((await server.mailTo(email)).subject).toContain('Brightwell');
-  await press(page, email);
-  await press(page, 'Withdraw invitation');
+  await tap(page, new RegExp(email));
+  await tap(page, 'Withdraw invitation');
   await expect(page.getByText(email)).toBeHidden();
 
-  await press(page, 'Marco Ruiz');
-  await press(page, 'Role, Technician');
+  await tap(page, /Marco Ruiz/);
+  await tap(page, 'Role, Technician');
   await page.getByRole('radio', { name: 'Dispatcher' }).click();
-  await press(page, 'Save');
+  await tap(page, 'Save');
   await expect
     .poll(() => admin.get(`/members/${technician.member.id}`))
     .toMatchObject({ role: 'dispatcher' });
 
-  await press(page, 'Priya Raman');
-  await press(page, 'Remove from team');
-  await press(page, /^Remove$/);
+  await tap(page, /Priya Raman/);
+  await tap(page, 'Remove from team');
+  await tap(page, 'Remove');
   await expect(page.getByText('2 members')).toBeVisible();
 });
 
@@ -68,14 +67,14 @@ test('an admin adds a tax rate and an hourly rate, and is asked before losing a 
   const admin = await server.business();
   await signIn(admin, 'settings/rates');
 
-  await press(page, 'Add rate');
+  await tap(page, 'Add rate');
   await page.getByLabel('Rate', { exact: true }).fill('14,975');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByLabel('Hourly rate').fill('85');
-  await press(page, 'Back');
-  await press(page, 'Keep editing');
-  await press(page, 'Save');
+  await tap(page, 'Back');
+  await tap(page, 'Keep editing');
+  await tap(page, 'Save');
 
   await expect
     .poll(async () => (await admin.get('/businesses')).items)
@@ -94,26 +93,26 @@ test('a person accepts a second business and switches between the two', async ({
   await other.post('/invites', { email: own.email, name: 'Dana W.', role: 'technician' });
   await signIn(own, 'settings');
 
-  await press(page, 'Switch business');
-  await press(page, 'Accept');
-  await press(page, /Switch business.*Pike Electrical/);
-  await press(page, /^Brightwell/);
+  await tap(page, /^Switch business/);
+  await tap(page, 'Accept');
+  await tap(page, /Switch business.*Pike Electrical/);
+  await tap(page, /^Brightwell/);
 
-  await expect(page.getByRole('button', { name: /Business details.*Brightwell/ })).toBeVisible();
+  await expect(button(page, /Business details.*Brightwell/)).toBeVisible();
 });
 
 test('signing out with unsent work warns first', async ({ page, context, server, signIn }) => {
   await signIn(await server.business(), 'settings');
-  await press(page, 'Expense categories');
+  await tap(page, /^Expense categories/);
   await context.setOffline(true);
   await page.getByLabel('New category').fill('Training');
   await page.keyboard.press('Enter');
   await expect(page.getByText('0 expenses')).toBeVisible();
-  await press(page, 'Back');
+  await tap(page, 'Back');
 
-  await press(page, 'Sign out');
+  await tap(page, 'Sign out');
   await expect(page.getByText('1 change hasn’t been sent yet')).toBeVisible();
-  await press(page, 'Sign out');
+  await tap(page, 'Sign out');
 
-  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(button(page, 'Send code')).toBeVisible();
 });
