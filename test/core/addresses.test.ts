@@ -1,5 +1,5 @@
 import { mailLink, mapsLink, phoneLink } from '@vanclerk/app/src/features/clients/links';
-import { splitAddress } from '@vanclerk/core';
+import { shortAddress, splitAddress } from '@vanclerk/core';
 import { expect, test } from 'vitest';
 
 test.each([
@@ -10,6 +10,18 @@ test.each([
   ['The Old Mill', 'The Old Mill', ''],
 ])('%j is named by its street', (address, street, rest) => {
   expect(splitAddress(address)).toEqual({ street, rest });
+});
+
+test.each([
+  ['40 Mill Road, Flat 2, Eastfield', '40 Mill Road, Flat 2'],
+  ['Flat 2\n40 Mill Road\nEastfield', 'Flat 2, 40 Mill Road'],
+  ['5 Canal St, #4, Stockton', '5 Canal St, #4'],
+  ['12, rue des Lilas, Bât. B, 3e étage, 69003 Lyon', '12, rue des Lilas, Bât. B, 3e étage'],
+  ['Domstraße 4, 2. OG links, 50668 Köln', 'Domstraße 4, 2. OG links'],
+  ['Calle Mayor, 5, 3º B, 28013 Madrid', 'Calle Mayor, 5, 3º B'],
+  ['218 Alder Street, Flatbush', '218 Alder Street'],
+])('in a list, %j keeps its flat and leaves its town out', (address, short) => {
+  expect(shortAddress(address)).toBe(short);
 });
 
 test('maps get the coordinates where there are any, and else the address as text', () => {

@@ -122,6 +122,17 @@ describe('what a job bills', () => {
     expect(subtotalMinor).toBe(115000 + 42000 + 4800 + 24000 + 12636);
   });
 
+  test('free text that was quoted and then used is billed once, and its cost is missed', () => {
+    const heater = price => item('Water heater', 1, price, { kind: 'text', partId: null });
+    const books = booksWith({
+      quote: { taxRate: 0, lines: [heater(115000)] },
+      used: [heater(null)],
+    });
+    expect(wording(bill(books).lines)).toEqual(['1 Water heater']);
+    expect(amountToBill(books)).toBeNull();
+    expect(marginOf(books).partsWithoutCost).toBe(1);
+  });
+
   test('its margin is the same before and after invoicing, and counts no part twice', () => {
     const books = heaterJob();
     const margin = {

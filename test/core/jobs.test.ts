@@ -9,10 +9,13 @@ import {
   isUnfinishedBefore,
   JOB_DEFAULTS,
   JOB_STATUSES,
+  jobFromSources,
   jobsOnDay,
+  lacksTeam,
   minutesBetween,
   nextJobStatus,
   overlapsWith,
+  quoteToConvert,
   Refusal,
   ROLES,
   shift,
@@ -212,10 +215,75 @@ describe('overlaps', () => {
   });
 });
 
+test('a completed job keeps its time', () => {
+  expect(() => changed(booked({ status: 'completed' }), { start: null, end: null })).toThrow(
+    'jobs.rules.keepsTime',
+  );
+});
+
+test('a booked, open job lacks a team when nobody on it is still a member', () => {
+  const jobs = [
+    { assigneeIds: [] },
+    { assigneeIds: ['gone'] },
+    { assigneeIds: ['gone', 'tess'] },
+    { status: 'completed' },
+    { start: null, end: null },
+  ];
+  expect(jobs.filter(job => lacksTeam(booked(job), id => id === 'tess'))).toEqual(jobs.slice(0, 2));
+});
+
+describe('a job from a quote', () => {
+  test.each([
+    [['sent', 'accepted'], 'accepted'],
+    [['draft', 'sent', 'declined'], 'sent'],
+    [['sent', 'sent'], undefined],
+    [['draft'], undefined],
+  ])('of a request’s quotes %j it takes: %s', (statuses, taken) => {
+    expect(quoteToConvert(statuses.map((status): any => ({ status })))?.status).toBe(taken);
+  });
+
+  test.each([
+    [[2, 1.5], 210],
+    [[0.1], 15],
+    [[40], 600],
+    [[], null],
+  ])('%j hours of labour plan %s minutes', (hours, minutes) => {
+    const lines = [
+      { kind: 'text', description: 'Heater', qty: 2 },
+      ...hours.map(qty => ({ kind: 'labour', qty })),
+    ];
+    expect(jobFromSources(undefined, { lines } as any).plannedMinutes).toBe(minutes);
+  });
+
+  test('one that no longer fits into today is offered tomorrow morning', () => {
+    const startFor = plannedMinutes =>
+      suggestedStart({ preferredDate: null, plannedMinutes }, now, OHIO);
+    expect([420, 480].map(startFor)).toEqual([hour(1), hour(22)]);
+  });
+});
+
 describe('used lines against the quote', () => {
-  const pipe = (qty, billing = 'auto') => ({ kind: 'part', partId: 'pipe', qty, billing });
-  const labour = (qty, billing = 'auto') => ({ kind: 'labour', partId: null, qty, billing });
-  const text = qty => ({ kind: 'text', partId: null, qty, billing: 'auto' });
+  const pipe = (qty, billing = 'auto') => ({
+    kind: 'part',
+    partId: 'pipe',
+    description: 'Pipe',
+    qty,
+    billing,
+  });
+  const labour = (qty, billing = 'auto') => ({
+    kind: 'labour',
+    partId: null,
+    description: 'Labour',
+    qty,
+    billing,
+  });
+  const text = (description, qty = 1) => ({
+    kind: 'text',
+    partId: null,
+    description,
+    qty,
+    billing: 'auto',
+  });
   const count = (used, quoted) =>
     countAgainstQuote(
       used.map((line, id) => ({ ...line, id, createdAt: hour(id) })),
@@ -240,8 +308,20 @@ describe('used lines against the quote', () => {
     ]);
   });
 
-  test('free text matches nothing on the quote', () => {
-    expect(count([text(1)], [text(1)])).toEqual([[0, 0, 1]]);
+  test.each([
+    ['the same words', text('water  heater 50 gal', 2), text('Water heater, 50 gal'), [1, 0, 1]],
+    ['a part that was quoted in words', pipe(1), text('pipe'), [1, 0, 0]],
+    ['words for a quoted part', text('pipe'), pipe(1), [1, 0, 0]],
+    ['other words', text('Valve'), text('Heater'), [0, 0, 1]],
+    ['another part of that name', { ...pipe(1), partId: 'other' }, pipe(1), [0, 0, 1]],
+    [
+      'a second discount',
+      text('Discount'),
+      { ...text('Discount'), unitPriceMinor: -500 },
+      [0, 0, 1],
+    ],
+  ])('free text: %s', (_name, used, quoted, shares) => {
+    expect(count([used], [quoted])).toEqual([shares]);
   });
 
   test('every line is counted whole, and the quote is never overdrawn', () => {

@@ -1,7 +1,7 @@
 import { layOutDay } from '@vanclerk/app/src/features/schedule/layout/day';
 import { layOutWeek } from '@vanclerk/app/src/features/schedule/layout/week';
-import { fromWallClock, teamAfterMove } from '@vanclerk/core';
-import { expect, test } from 'vitest';
+import { firstFreeStart, fromWallClock, teamAfterMove } from '@vanclerk/core';
+import { expect, onTestFinished, test, vi } from 'vitest';
 
 const ZONE = 'Europe/Paris';
 /** An hour is 100 wide. */
@@ -68,6 +68,8 @@ test('a job of several days shows on each, and keeps its time of day when moved 
 });
 
 test('a job from the tray takes the first gap that is long enough', () => {
+  vi.setSystemTime(at('03-01 10:00'));
+  onTestFinished(() => void vi.useRealTimers());
   const week = board(
     layOutWeek,
     '03-08',
@@ -83,6 +85,18 @@ test('a job from the tray takes the first gap that is long enough', () => {
     at('03-08 11:00'),
     at('03-08 15:00'),
   ]);
+});
+
+test.each([
+  ['03-08 06:30', '03-08 08:00'],
+  ['03-08 10:00', '03-08 11:00'],
+  ['03-08 12:20', '03-08 15:00'],
+  ['03-08 19:10', '03-08 20:00'],
+  ['03-09 10:00', '03-08 08:00'],
+])('at %s, a job dropped on March 8 starts at %s', (now, start) => {
+  const waiting = { start: null, end: null, plannedMinutes: null };
+  const booked = [job('a', '03-08 14:00', '03-08 15:00')];
+  expect(firstFreeStart(waiting, '2027-03-08', booked, at(now), ZONE)).toBe(at(start));
 });
 
 test.each([

@@ -82,6 +82,41 @@ describe('making a job', () => {
     expect((await admin.post('/jobs', { quoteId: quote.id })).id).not.toBe(job.id);
   });
 
+  test('an accepted quote joins its request’s open job, and after a finished visit gets its own', async () => {
+    const admin = await server.business();
+    for (const [status, joins] of [
+      ['scheduled', true],
+      ['completed', false],
+    ]) {
+      const { id: requestId } = await admin.post('/requests', { ...PLACE, description: 'Leak' });
+      const job = await admin.post('/jobs', { requestId, status, ...today('08:00', '09:00') });
+      const { id: quoteId } = await admin.post('/quotes', { requestId, lines: LINES });
+      await admin.patch(`/quotes/${quoteId}`, { status: 'accepted' });
+
+      expect(await admin.get(`/jobs/${job.id}`)).toMatchObject({ quoteId: joins ? quoteId : null });
+      expect((await admin.post('/jobs', { quoteId })).id === job.id).toBe(joins);
+    }
+  });
+
+  test('a second conversion fills in what the job never had, and the rest becomes a note', async () => {
+    const { admin, technician } = await server.team();
+    const { id: requestId } = await admin.post('/requests', { ...PLACE, description: 'Leak' });
+    const { id } = await admin.post('/jobs', { requestId });
+    const booking = { ...today('11:00', '13:00'), assigneeIds: [technician.member.id] };
+    const convert = more => admin.post('/jobs', { requestId, title: 'Leak', ...booking, ...more });
+    expect(await convert({})).toMatchObject({ id, status: 'scheduled', ...booking });
+
+    const later = { title: 'Burst pipe', start: null, end: null, assigneeIds: [] };
+    await admin.patch(`/jobs/${id}`, later);
+    expect(await convert({ id })).toMatchObject(later);
+    expect(await itemsOf(admin, '/job-notes')).toEqual([]);
+
+    expect(await convert({ notes: 'Ring first.' })).toMatchObject({ id, ...later, notes: 'Leak' });
+    expect(await itemsOf(admin, '/job-notes')).toMatchObject([
+      { jobId: id, text: expect.stringMatching(/:\n.*11:00.*1:00.*\nMarco Ruiz\nRing first\.$/) },
+    ]);
+  });
+
   test('a declined quote makes no job', async () => {
     const admin = await server.business();
     const quote = await admin.post('/quotes', { ...PLACE, lines: LINES, status: 'declined' });

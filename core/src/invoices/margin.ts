@@ -30,7 +30,8 @@ export function marginOf(books: JobBooks) {
     marginMinor,
     /** Of what it brings in, to the whole percent. */
     marginRate: revenueMinor > 0 ? Math.round((marginMinor / revenueMinor) * 100) / 100 + 0 : null,
-    partsWithoutCost: parts.filter(line => line.kind === 'part' && line.unitCostMinor === null)
+    /** Free text counts too, unless it is a discount. */
+    partsWithoutCost: parts.filter(line => line.unitCostMinor === null && lineTotal(line) >= 0)
       .length,
   };
 }

@@ -65,7 +65,7 @@ function createTally() {
 
 /**
  * What was billed counts first against the line that it was billed from, then against any other of
- * the same part, or of labour. So a line that is removed and entered anew isn't billed again.
+ * the same part or words, or of labour. So a line that is removed and entered anew isn't billed again.
  */
 function unbilledExtras({ used, quote }: JobBooks, billed: readonly InvoiceLine[]) {
   const byLine = createTally();
@@ -74,9 +74,9 @@ function unbilledExtras({ used, quote }: JobBooks, billed: readonly InvoiceLine[
     const { kind, id, qty } = line.source;
     if (kind === 'extra') {
       byLine.add(id, settledBy(line));
-      byItem.add(quotedAs(line) ?? id, settledBy(line));
+      byItem.add(quotedAs(line), settledBy(line));
     } else if (kind === 'quote' && line.qty > qty) {
-      byItem.add(quotedAs(line) ?? id, addQuantities(line.qty, -qty));
+      byItem.add(quotedAs(line), addQuantities(line.qty, -qty));
     }
   }
 
@@ -84,11 +84,11 @@ function unbilledExtras({ used, quote }: JobBooks, billed: readonly InvoiceLine[
     .filter(({ extraQty }) => extraQty > 0)
     .map(({ line, extraQty }) => {
       const own = byLine.take(line.id, extraQty);
-      byItem.take(quotedAs(line) ?? line.id, own);
+      byItem.take(quotedAs(line), own);
       return { line, open: addQuantities(extraQty, -own) };
     })
     .flatMap(({ line, open }) => {
-      const qty = open && addQuantities(open, -byItem.take(quotedAs(line) ?? line.id, open));
+      const qty = open && addQuantities(open, -byItem.take(quotedAs(line), open));
       return qty > 0 ? lineFrom('extra', { ...line, qty }) : [];
     });
 }

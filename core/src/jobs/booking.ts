@@ -16,6 +16,11 @@ export const USUAL_VISIT_MINUTES = 120;
 
 export const WORKING_DAY = { from: '08:00', until: '18:00' };
 
+const minutesUntilEvening = (fullHour: string) =>
+  (parseInt(WORKING_DAY.until, 10) - parseInt(fullHour, 10)) * 60;
+
+export const WORKING_DAY_MINUTES = minutesUntilEvening(WORKING_DAY.from);
+
 export interface TimeWindow {
   start: Instant;
   end: Instant;
@@ -38,6 +43,10 @@ export const isBooked = <Item extends Pick<Job, 'start' | 'end'>>(
 /** It waits in the schedule's tray: it is new, or it needs another visit. */
 export const awaitsBooking = (job: Bookable) => isOpenJob(job) && job.start === null;
 
+/** It has a time, and nobody who is still on the team is going. */
+export const lacksTeam = (job: Bookable, isActive: (memberId: string) => boolean) =>
+  isOpenJob(job) && isBooked(job) && !job.assigneeIds.some(isActive);
+
 /** The job's visit if it began then: as long as it is booked for, or was planned to be. */
 export function visitFrom(
   start: Instant,
@@ -47,20 +56,25 @@ export function visitFrom(
   return { start, end: shift(start, minutes || USUAL_VISIT_MINUTES, 'minute') };
 }
 
-/** The morning of the day wanted, or else the next full working hour. */
+export function nextFullHour(now: Instant | Date, timeZone: string) {
+  const { date, time } = toWallClock(shift(now, 1, 'hour'), timeZone);
+  return { date, time: `${time.slice(0, 2)}:00` };
+}
+
+type Wish = Pick<Job, 'preferredDate'> & Partial<Pick<Job, 'plannedMinutes'>>;
+
+/** The morning of the day wanted, or else the next full working hour that leaves time for the job. */
 export function suggestedStart(
-  { preferredDate: wanted }: Pick<Job, 'preferredDate'>,
+  { preferredDate: wanted, plannedMinutes }: Wish,
   now: Instant | Date,
   timeZone: string,
 ): Instant {
-  const { date, time } = toWallClock(shift(now, 1, 'hour'), timeZone);
-  const earliest = time < WORKING_DAY.until ? date : addDays(date, 1);
+  const { date, time } = nextFullHour(now, timeZone);
+  const needed = Math.min(plannedMinutes ?? 60, WORKING_DAY_MINUTES);
+  const earliest = needed <= minutesUntilEvening(time) ? date : addDays(date, 1);
   const day = wanted && wanted > earliest ? wanted : earliest;
   const isUnderway = day === date && time > WORKING_DAY.from;
-  return fromWallClock(
-    { date: day, time: isUnderway ? `${time.slice(0, 2)}:00` : WORKING_DAY.from },
-    timeZone,
-  );
+  return fromWallClock({ date: day, time: isUnderway ? time : WORKING_DAY.from }, timeZone);
 }
 
 export const dayWindow = (date: CalendarDate, timeZone: string): TimeWindow =>

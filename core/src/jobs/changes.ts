@@ -1,7 +1,6 @@
 import { minutesBetween, noLaterThan, type Instant } from '../dates/zone';
-import type { Job, Member, Quote, ServiceRequest } from '../records/collections';
+import type { Job, Member } from '../records/collections';
 import type { JobPatch, JobStatus } from '../records/job';
-import { summaryOf } from '../requests';
 import type { Role } from '../rules/permissions';
 import { invalid } from '../rules/refusal';
 import { isBooked } from './booking';
@@ -50,7 +49,12 @@ export function effectsOnJob(
   const standing = start || !patch.status ? job.status : statusWith({ start, end }, job.status);
   checkJobMove({ ...job, status: standing }, wanted, role);
   const status = statusWith({ start, end }, wanted);
-  const keepsLength = isBooked(job) && !start && patch.plannedMinutes === undefined;
+  const losesTime = isBooked(job) && !start;
+  // Without one it would be neither on the board nor in its tray.
+  if (losesTime && status === 'completed') {
+    throw invalid('start', 'jobs.rules.keepsTime');
+  }
+  const keepsLength = losesTime && patch.plannedMinutes === undefined;
   return {
     ...(keepsLength && { plannedMinutes: minutesBetween(job.start, job.end) || null }),
     ...((patch.status || status !== job.status) && { status }),
@@ -76,19 +80,4 @@ export const changeOfJob = <Patch extends JobPatch>(
 export function defaultAssigneeIds(members: readonly Pick<Member, 'id' | 'active'>[]): string[] {
   const active = members.filter(member => member.active);
   return active.length === 1 ? active.map(({ id }) => id) : [];
-}
-
-/** What a job takes over from the request or the quote that it is made from. */
-export function jobFromSources(request: ServiceRequest | undefined, quote: Quote | undefined) {
-  const subject = request ?? quote?.lines[0];
-  return {
-    requestId: request?.id ?? null,
-    quoteId: quote?.id ?? null,
-    clientId: quote?.clientId ?? request?.clientId,
-    siteId: quote?.siteId ?? request?.siteId,
-    title: subject && summaryOf(subject),
-    notes: request?.description ?? '',
-    orderReference: request?.orderReference ?? null,
-    preferredDate: request?.preferredDate ?? null,
-  };
 }

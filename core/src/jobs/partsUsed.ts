@@ -6,6 +6,7 @@ import type { Line } from '../records/line';
 import { can } from '../rules/permissions';
 import { invalid } from '../rules/refusal';
 import { sortBy } from '../sortBy';
+import { fold } from '../text/fold';
 
 interface LineSources {
   part: Pick<Part, 'name' | 'unitPriceMinor' | 'unitCostMinor'> | undefined;
@@ -13,6 +14,9 @@ interface LineSources {
   /** How many lines the job has already. */
   lineCount: number;
 }
+
+/** Until the business sets its hourly rate, labour waits for a price rather than being free. */
+export const labourPriceAt = (rateMinor: number | undefined) => rateMinor || null;
 
 /** A new line of parts used, named and priced from its part or as labour. */
 export function valuesOfJobLine(input: NewJobLine, { part, labour, lineCount }: LineSources) {
@@ -27,8 +31,7 @@ export function valuesOfJobLine(input: NewJobLine, { part, labour, lineCount }: 
   if (!description) {
     throw invalid('description', 'validation.required');
   }
-  // Until the business sets its rate, labour waits for a price rather than being free.
-  const usualPrice = kind === 'labour' ? labour.rateMinor || null : part?.unitPriceMinor;
+  const usualPrice = kind === 'labour' ? labourPriceAt(labour.rateMinor) : part?.unitPriceMinor;
   return {
     jobId: input.jobId,
     kind,
@@ -55,27 +58,42 @@ export interface CountedLine<Used = JobLine> {
   extraQty: number;
 }
 
-/** What lines have in common if they count against each other: their part, or being labour. */
-export const quotedAs = ({ kind, partId }: Pick<Line, 'kind' | 'partId'>) =>
-  kind === 'labour' ? kind : partId;
+type Named = Pick<Line, 'kind' | 'partId' | 'description'>;
+
+const wordingOf = ({ description }: Named) =>
+  `"${fold(description)
+    .replace(/[\s,.]+/g, ' ')
+    .trim()}"`;
+
+/** What lines have in common if they count against each other: being labour, their part, or their words. */
+export const quotedAs = (line: Named) =>
+  line.kind === 'labour' ? line.kind : (line.partId ?? wordingOf(line));
 
 /**
  * Lines use up the quote's quantity of their part, or its labour hours, in the order in which
- * they were added. A line that is marked as extra uses up none.
+ * they were added. Free text on either side goes by its words. A line that is marked as extra uses
+ * up none, and a discount is never used up.
  */
 export function countAgainstQuote<Used extends JobLine>(
   used: readonly Used[],
-  quoteLines: readonly Pick<Line, 'kind' | 'partId' | 'qty'>[] = [],
+  quoteLines: readonly Omit<Line, 'id'>[] = [],
 ): CountedLine<Used>[] {
-  const left = new Map<string | null, number>();
-  for (const line of quoteLines.filter(quotedAs)) {
+  const left = new Map<string, number>();
+  const byWording = new Map<string, Named>();
+  for (const line of quoteLines.filter(({ unitPriceMinor }) => (unitPriceMinor ?? 0) >= 0)) {
+    byWording.set(wordingOf(line), line);
     left.set(quotedAs(line), addQuantities(left.get(quotedAs(line)) ?? 0, line.qty));
   }
+  function keyOf(line: Named) {
+    const namesake = !left.has(quotedAs(line)) && byWording.get(wordingOf(line));
+    return quotedAs(namesake && [line.kind, namesake.kind].includes('text') ? namesake : line);
+  }
   return sortBy(used, line => line.createdAt + line.id).map(line => {
-    const available = left.get(quotedAs(line)) ?? 0;
+    const key = keyOf(line);
+    const available = left.get(key) ?? 0;
     const quotedQty = line.billing === 'extra' ? 0 : Math.min(available, line.qty);
     const rest = addQuantities(line.qty, -quotedQty);
-    left.set(quotedAs(line), addQuantities(available, -quotedQty));
+    left.set(key, addQuantities(available, -quotedQty));
     return line.billing === 'included'
       ? { line, quotedQty, includedQty: rest, extraQty: 0 }
       : { line, quotedQty, includedQty: 0, extraQty: rest };

@@ -22,6 +22,10 @@ const finishedJobs = defineIndex('jobs', {
 
 const jobsByEnd = defineIndex('jobs', { sortKeyOf: job => job.end ?? '', order: 'descending' });
 
+export const jobsByQuote = defineIndex('jobs', {
+  groupsOf: job => (job.quoteId ? [job.quoteId] : []),
+});
+
 /** Open jobs, then finished ones, latest first. */
 export const openJobsFirst = oncePer((jobs: Collection<Job>) =>
   jobs.listed(openJobs).concat(jobs.listed(finishedJobs)),

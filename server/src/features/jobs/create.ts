@@ -7,7 +7,6 @@ import {
   reviseQuote,
   type NewJob,
 } from '@vanclerk/core';
-import { Op } from 'sequelize';
 import type { MemberContext } from '../../records/context';
 import { getReferenced } from '../../records/visibility';
 import { attachments } from '../attachments/model';
@@ -15,17 +14,13 @@ import { takeNumber } from '../businesses/numbering';
 import { withPlace } from '../clients/place';
 import { confirmDraft } from '../drafts/confirm';
 import { members } from '../members/model';
-import { quotes, type QuoteRow } from '../quotes/model';
-import { requests, type RequestRow } from '../requests/model';
+import { quotes } from '../quotes/model';
+import { requests } from '../requests/model';
 import { settleRequest } from '../requests/status';
+import { convertAgain, findConverted, type Sources } from './converted';
 import { createJobLine } from './lines';
 import { jobs, type JobRow } from './model';
 import { checkAssignable, stampClients } from './team';
-
-interface Sources {
-  request?: RequestRow;
-  quote?: QuoteRow;
-}
 
 async function getSources(context: MemberContext, input: NewJob): Promise<Sources> {
   const quote = input.quoteId
@@ -39,22 +34,6 @@ async function getSources(context: MemberContext, input: NewJob): Promise<Source
     throw invalid('quoteId', 'jobs.rules.quoteDeclined');
   }
   return { request, quote };
-}
-
-/**
- * Converting twice makes one job, unless that one was cancelled. A request's job takes the first
- * quote that is converted after it; each further quote is other work, with a job of its own.
- */
-async function findConverted({ store }: MemberContext, { request, quote }: Sources) {
-  const find = (where: Partial<JobRow>) =>
-    store.findOne(jobs, { ...where, status: { [Op.ne]: 'cancelled' } });
-  if (!quote) {
-    return request && find({ requestId: request.id });
-  }
-  const job =
-    (await find({ quoteId: quote.id })) ??
-    (request && (await find({ requestId: request.id, quoteId: null, isInvoiced: false })));
-  return job && store.update(jobs, job.id, { quoteId: quote.id });
 }
 
 async function insertJob(
@@ -108,9 +87,10 @@ const attachWorkOrder = ({ store }: MemberContext, job: JobRow, id: string) =>
 async function convertToJob(context: MemberContext, input: NewJob): Promise<JobRow> {
   const { store } = context;
   const { request, quote } = await getSources(context, input);
-  const job =
-    (await findConverted(context, { request, quote })) ??
-    (await insertJob(context, input, { request, quote }));
+  const found = await findConverted(context, { request, quote });
+  const job = found
+    ? await convertAgain(context, found, input, { request, quote })
+    : await insertJob(context, input, { request, quote });
   if (quote) {
     await store.update(quotes, quote.id, reviseQuote(quote, { status: 'accepted' }, context.now));
   }

@@ -10,6 +10,7 @@ import { todayOf, type MemberContext } from '../../records/context';
 import { getReferenced } from '../../records/visibility';
 import { takeNumber } from '../businesses/numbering';
 import { withClient } from '../clients/place';
+import { joinRequestsJob } from '../jobs/converted';
 import { jobs } from '../jobs/model';
 import { requests } from '../requests/model';
 import { settleRequest } from '../requests/status';
@@ -35,6 +36,9 @@ export async function createQuote(context: MemberContext, { lines = [], ...input
     createdBy: member.id,
   });
   await settleRequest(context, quote.requestId);
+  if (quote.status === 'accepted') {
+    await joinRequestsJob(context, quote);
+  }
   return quote;
 }
 
@@ -54,6 +58,9 @@ export async function updateQuote(
     validUntil,
     lines: lines && (await resolveLines(context, lines)),
   };
+  if (status === 'accepted' && quote.status !== status) {
+    await joinRequestsJob(context, quote);
+  }
   return context.store.update(quotes, quote.id, reviseQuote(quote, changes, context.now));
 }
 

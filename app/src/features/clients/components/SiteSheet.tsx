@@ -39,7 +39,7 @@ export function SiteSheet({ clientId, site, onClose }: SiteSheetProps) {
       title={t(site ? 'clients.site.edit' : 'clients.site.new')}
       onClose={() => askToLeave(onClose)}
       footer={
-        <FormFooter form={form} label={t('clients.site.save')}>
+        <FormFooter form={form}>
           {site && !hasWork && (
             <Button variant="danger" label={t('common.delete')} onPress={() => remove.run(site)} />
           )}

@@ -37,7 +37,7 @@ function ClientForm({ client, onSaved }: { client?: Client; onSaved(id: string):
     <RecordScreen
       width="narrow"
       title={t(client ? 'clients.edit' : 'clients.new')}
-      footer={<FormFooter form={form} label={t('clients.save')} />}
+      footer={<FormFooter form={form} />}
     >
       <Section icon="person-outline" title={t('clients.contact')} gap="md">
         <TextField

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { partsOnReceipt, sourceIdsOf, type Expense, type InvoiceLine } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection, useWrites } from '../../../services/workspace';
@@ -12,9 +13,10 @@ const IN_PARTS = { billing: 'in_parts' } as const;
 /** What to look at before a draft goes out. */
 export function DraftNotices({ invoice, billing, onEdit }: OpenInvoice & { onEdit(): void }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const writes = useWrites();
   const parts = useCollection('parts');
-  const { job, expenses, used } = billing.books;
+  const { business, job, expenses, used } = billing.books;
 
   const setLines = useAction((lines: InvoiceLine[]) => billing.edit(invoice, { lines }));
   const countAsParts = useAction(async (expense: Expense) => {
@@ -26,6 +28,7 @@ export function DraftNotices({ invoice, billing, onEdit }: OpenInvoice & { onEdi
     await writes.update('expenses', expense, { splits, ...(expense.jobId === job.id && IN_PARTS) });
   });
 
+  const lacking = (['address', 'paymentInstructions'] as const).filter(name => !business[name]);
   const unpriced = invoice.lines.filter(line => line.unitPriceMinor === null);
   const billed = sourceIdsOf(invoice.lines, 'expense');
   const doubled = expenses
@@ -41,6 +44,17 @@ export function DraftNotices({ invoice, billing, onEdit }: OpenInvoice & { onEdi
           title={t('invoices.unpriced', { count: unpriced.length })}
           message={firstFew(unpriced, line => line.description)}
           action={{ label: t('invoices.setPrices'), onPress: onEdit }}
+        />
+      )}
+      {lacking[0] && (
+        <Notice
+          tone="amber"
+          title={t(`invoices.lacks.${lacking[1] ? 'both' : lacking[0]}`)}
+          message={t('invoices.lacks.message')}
+          action={{
+            label: t('invoices.lacks.action'),
+            onPress: () => navigation.navigate('BusinessDetails'),
+          }}
         />
       )}
       {doubled.map(({ expense, alike }) => (

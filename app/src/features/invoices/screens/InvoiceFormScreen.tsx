@@ -65,7 +65,11 @@ function InvoiceEditor({ open, navigation }: ScreenProps<'InvoiceForm'> & { open
               lines={form.values.lines}
               onAdd={lines => form.set('lines', lines)}
             />
-            <LineEditor form={form} sourceOf={line => sourceOf(line, open.billing.books)} />
+            <LineEditor
+              form={form}
+              clientId={invoice.clientId}
+              sourceOf={line => sourceOf(line, open.billing.books)}
+            />
           </>
         }
         right={

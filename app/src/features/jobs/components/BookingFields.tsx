@@ -1,7 +1,6 @@
-import { isOpenJob, sortBy, toWallClock, visitFrom, type Job } from '@vanclerk/core';
+import { isBooked, isOpenJob, sortBy, toWallClock, visitFrom, type Job } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import {
-  Avatar,
   DateField,
   FieldRow,
   MultiSelectField,
@@ -13,8 +12,8 @@ import {
 } from '../../../shared/components';
 import type { Form } from '../../../shared/forms';
 import { useFormat } from '../../../shared/hooks/useFormat';
-import { useTeam } from '../../team';
 import { instantOf, type JobValues, type Moment } from '../hooks/useJobForm';
+import { useTeamOptions } from '../hooks/useTeamOptions';
 import { OverlapWarning } from './OverlapWarning';
 
 const TIMINGS = ['booked', 'now', 'later'] as const;
@@ -49,7 +48,6 @@ export function BookingFields({ form, job }: { form: Form<JobValues>; job: Job |
   const { t } = useTranslation();
   const format = useFormat();
   const { timeZone } = format;
-  const { active, nameOf } = useTeam();
   const { timing, assigneeIds, plannedMinutes } = form.values;
   const start = instantOf(form.values.start, timeZone);
   const end = instantOf(form.values.end, timeZone);
@@ -65,7 +63,10 @@ export function BookingFields({ form, job }: { form: Form<JobValues>; job: Job |
     }
   }
 
-  const timings = TIMINGS.filter(value => value !== 'now' || !job || isOpenJob(job));
+  const isOpen = !job || isOpenJob(job);
+  // A finished job keeps its time, or can do without if it never had one.
+  const offered = { booked: true, now: isOpen, later: isOpen || !isBooked(job) };
+  const timings = TIMINGS.filter(value => offered[value]);
   const minuteChoices = new Set(
     plannedMinutes ? [...USUAL_MINUTES, plannedMinutes] : USUAL_MINUTES,
   );
@@ -73,22 +74,23 @@ export function BookingFields({ form, job }: { form: Form<JobValues>; job: Job |
     value,
     label: t('jobs.parts.hours', { hours: format.hours(value) }),
   }));
-  // Someone who has left the team can still be taken off the job.
-  const memberIds = new Set([...active.map(({ id }) => id), ...(job?.assigneeIds ?? [])]);
   const visit = {
     booked: { start, end },
     now: visitFrom(new Date().toISOString(), unbooked),
     later: unbooked,
   }[timing];
+  const team = useTeamOptions(job, visit);
 
   return (
     <>
-      <Segmented
-        label={t('jobs.fields.when')}
-        options={timings.map(value => ({ value, label: t(`jobs.form.timing.${value}`) }))}
-        value={timing}
-        onChange={value => form.set('timing', value)}
-      />
+      {timings.length > 1 && (
+        <Segmented
+          label={t('jobs.fields.when')}
+          options={timings.map(value => ({ value, label: t(`jobs.form.timing.${value}`) }))}
+          value={timing}
+          onChange={value => form.set('timing', value)}
+        />
+      )}
       {timing === 'booked' ? (
         <>
           <MomentFields {...form.field('start')} edge="start" onChange={moveStart} />
@@ -121,11 +123,7 @@ export function BookingFields({ form, job }: { form: Form<JobValues>; job: Job |
         {...form.field('assigneeIds')}
         label={t('jobs.fields.team')}
         placeholder={t('jobs.unassigned')}
-        options={[...memberIds].map(id => ({
-          value: id,
-          label: nameOf(id),
-          leading: <Avatar name={nameOf(id)} />,
-        }))}
+        options={team}
       />
       <OverlapWarning
         job={{ ...visit, id: job?.id ?? '', status: job?.status ?? 'scheduled', assigneeIds }}

@@ -1,4 +1,4 @@
-import { awaitsBooking, JOB_STEPS, type Job } from '@vanclerk/core';
+import { awaitsBooking, JOB_STEPS, joinFilled, type Job } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useCollection } from '../../../services/workspace';
@@ -21,6 +21,16 @@ import { useJobWords } from '../hooks/useJobWords';
 import { OverlapWarning } from './OverlapWarning';
 import { TeamAvatars } from './TeamAvatars';
 
+/** A phone's header may cut a longer title off. */
+const LONGEST_WHOLE_TITLE = 28;
+
+function instructionsOf({ title, notes }: Job): string {
+  if (title.length <= LONGEST_WHOLE_TITLE) {
+    return notes === title ? '' : notes;
+  }
+  return notes.startsWith(title) ? notes : joinFilled([title, notes], '\n');
+}
+
 /** What someone at the wheel needs first: how far along, where, when, who, and what to do. */
 export function JobSummary({ job }: { job: Job }) {
   const { t } = useTranslation();
@@ -29,6 +39,7 @@ export function JobSummary({ job }: { job: Job }) {
   const { windowOf } = useJobWords();
   const site = useCollection('sites').get(job.siteId);
   const step = JOB_STEPS.findIndex(status => status === job.status);
+  const instructions = instructionsOf(job);
   const needsAnotherVisit = awaitsBooking(job) && job.status !== 'unscheduled';
 
   return (
@@ -48,7 +59,7 @@ export function JobSummary({ job }: { job: Job }) {
             subtitle={job.assigneeIds.map(nameOf).join(', ') || t('jobs.unassigned')}
             trailing={<TeamAvatars ids={job.assigneeIds} size={32} />}
           />
-          {job.notes && job.notes !== job.title ? (
+          {instructions ? (
             <>
               <Divider />
               <Row gap="md" align="start" style={styles.instructions}>
@@ -56,7 +67,7 @@ export function JobSummary({ job }: { job: Job }) {
                 <Stack gap="none" grow>
                   <Text variant="label">{t('jobs.fields.instructions')}</Text>
                   <Text variant="small" tone="secondary" selectable>
-                    {job.notes}
+                    {instructions}
                   </Text>
                 </Stack>
               </Row>

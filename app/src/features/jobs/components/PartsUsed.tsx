@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   countAgainstQuote,
+  labourPriceAt,
   mayChangeJobLine,
   type Job,
   type JobLine,
@@ -32,7 +33,7 @@ export function PartsUsed({ job, lines }: { job: Job; lines: readonly JobLine[] 
     begin({
       kind: 'labour',
       description: t('jobs.labour', { lng: business.locale }),
-      unitPriceMinor: business.labourRateMinor || null,
+      unitPriceMinor: labourPriceAt(business.labourRateMinor),
     });
 
   return (

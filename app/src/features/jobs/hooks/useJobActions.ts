@@ -5,6 +5,7 @@ import {
   changeOfJob,
   isBooked,
   isOpenJob,
+  lacksTeam,
   nextJobStatus,
   suggestedStart,
   visitFrom,
@@ -15,6 +16,7 @@ import { useTranslation } from 'react-i18next';
 import { useBusiness, useCan, useIsOnline, useMember } from '../../../services/workspace';
 import { useConfirm, useToast, type MenuAction } from '../../../shared/components';
 import { useAction } from '../../../shared/hooks/useAction';
+import { useTeam } from '../../team';
 import { useJobWrites } from './useJobWrites';
 
 const STEP_ICONS = {
@@ -32,7 +34,8 @@ export function useJobActions(job: Job) {
   const confirm = useConfirm();
   const toast = useToast();
   const writes = useJobWrites();
-  const { role } = useMember();
+  const { id: memberId, role } = useMember();
+  const { isActive } = useTeam();
   const { timeZone } = useBusiness();
   const isOffice = useCan('jobs.write');
   const mayReopen = useCan('jobs.reopen');
@@ -80,9 +83,9 @@ export function useJobActions(job: Job) {
 
   async function remove() {
     if (await ask('delete')) {
-      navigation.goBack();
       await writes.remove(job);
       toast(t('jobs.done.deleted'));
+      navigation.goBack();
     }
   }
 
@@ -93,14 +96,21 @@ export function useJobActions(job: Job) {
       start: suggestedStart(job, new Date(), timeZone),
     });
   const needsTime = isOffice && awaitsBooking(job);
-  const nextStep = needsTime ? null : nextJobStatus(job);
-  const skips = (['in_progress', 'completed'] as const).filter(
-    step => isOpenJob(job) && mayMove(step) && step !== (needsTime ? 'in_progress' : nextStep),
-  );
+  // "On my way" is for those who go. The office has it in the menu, out of reach of a stray tap.
+  const plansOnly =
+    needsTime || (isOffice && isOpenJob(job) && !job.assigneeIds.includes(memberId));
+  const nextStep = plansOnly ? null : nextJobStatus(job);
+  const steps: Step[] = needsTime ? ['completed'] : ['en_route', 'in_progress', 'completed'];
+  const skips = steps.filter(step => isOpenJob(job) && mayMove(step) && step !== nextStep);
 
-  const next: MenuAction | null = needsTime
+  const plan: MenuAction = needsTime
     ? { icon: 'calendar-outline', label: t('jobs.actions.schedule'), onPress: book }
-    : nextStep && stepTo(nextStep);
+    : {
+        icon: 'person-add-outline',
+        label: t(lacksTeam(job, isActive) ? 'jobs.actions.assign' : 'schedule.reassign'),
+        onPress: edit,
+      };
+  const next = plansOnly ? plan : nextStep && stepTo(nextStep);
   const menu: (MenuAction | false)[] = [
     isOffice && { icon: 'create-outline', label: t('jobs.edit'), onPress: edit },
     needsTime && {

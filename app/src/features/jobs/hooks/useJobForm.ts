@@ -16,6 +16,8 @@ import {
   type Job,
 } from '@vanclerk/core';
 import isEqual from 'fast-deep-equal';
+import { useState } from 'react';
+import { v4 as newId } from 'uuid';
 import { useBusiness, useCollection } from '../../../services/workspace';
 import { useAsOpened, useForm } from '../../../shared/forms';
 import type { Routes } from '../../../shared/navigation';
@@ -66,9 +68,10 @@ function timesOf(values: JobValues, job: Job | undefined, timeZone: string) {
 export function useJobForm(
   current: Job | undefined,
   params: Routes['JobForm'],
-  onSaved: (id: string) => void,
+  onSaved: (id: string, wasMadeMeanwhile: boolean) => void,
 ) {
   const job = useAsOpened(current);
+  const [id] = useState(() => job?.id ?? newId());
   const writes = useJobWrites();
   const place = usePlace();
   const { timeZone } = useBusiness();
@@ -112,8 +115,8 @@ export function useJobForm(
       });
     },
     save: input =>
-      job ? writes.update(job, input) : writes.create({ ...input, requestId, quoteId }),
-    onSaved,
+      job ? writes.update(job, input) : writes.create({ ...input, id, requestId, quoteId }),
+    onSaved: savedId => onSaved(savedId, savedId !== id),
   });
-  return { form, keepsClient: Boolean(requestId || quoteId || known.isInvoiced) };
+  return { form, quote, keepsClient: Boolean(requestId || quoteId || known.isInvoiced) };
 }

@@ -1,4 +1,10 @@
-import { awaitsBooking, isUnfinishedBefore, JOB_STATUSES, type Job } from '@vanclerk/core';
+import {
+  awaitsBooking,
+  isUnfinishedBefore,
+  JOB_STATUSES,
+  lacksTeam,
+  type Job,
+} from '@vanclerk/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBusiness, useCollection, useToday } from '../../../services/workspace';
@@ -12,7 +18,7 @@ export function useJobList() {
   const today = useToday();
   const { timeZone } = useBusiness();
   const jobs = useCollection('jobs');
-  const { nameOf } = useTeam();
+  const { nameOf, isActive } = useTeam();
   const { clientOf, addressOf } = useJobWords();
 
   const wordsOf = useCallback(
@@ -26,8 +32,13 @@ export function useJobList() {
     ],
     [clientOf, addressOf, nameOf],
   );
+  const isUnassigned = useCallback((job: Job) => lacksTeam(job, isActive), [isActive]);
+  const hasUnassigned = jobs.listed(openJobs).some(isUnassigned);
   const filters = useMemo(
     () => [
+      ...(hasUnassigned
+        ? [{ value: 'unassigned', label: t('jobs.list.unassigned'), test: isUnassigned }]
+        : []),
       ...JOB_STATUSES.map(value => ({
         value,
         label: t(`jobs.status.${value}`),
@@ -39,7 +50,7 @@ export function useJobList() {
         test: isUnfinishedBefore(today, timeZone),
       },
     ],
-    [t, today, timeZone],
+    [t, today, timeZone, hasUnassigned, isUnassigned],
   );
 
   return {

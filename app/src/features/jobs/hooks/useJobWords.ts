@@ -1,4 +1,4 @@
-import { isBooked, splitAddress, type Job } from '@vanclerk/core';
+import { isBooked, shortAddress, type Job } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
@@ -34,7 +34,7 @@ export function useJobWords() {
       labelOf: (job: Job) => (job.number ? `${job.number} · ${job.title}` : job.title),
       clientOf: (job: Job) => clients.get(job.clientId)?.name ?? '',
       addressOf,
-      streetOf: (job: Job) => splitAddress(addressOf(job)).street,
+      streetOf: (job: Job) => shortAddress(addressOf(job)),
       dayOf,
       momentOf,
       windowOf,

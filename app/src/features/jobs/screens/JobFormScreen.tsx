@@ -1,7 +1,9 @@
+import { isOpenQuote } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
-import { Section, TextField, useToast } from '../../../shared/components';
+import { Notice, Section, TextField, useToast } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
+import { useFormat } from '../../../shared/hooks/useFormat';
 import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { PlaceFields } from '../../clients';
 import { BookingFields } from '../components/BookingFields';
@@ -10,8 +12,13 @@ import { useJobForm } from '../hooks/useJobForm';
 export function JobFormScreen({ navigation, route: { params } }: ScreenProps<'JobForm'>) {
   const { t } = useTranslation();
   const toast = useToast();
+  const { money } = useFormat();
   const job = useCollection('jobs').get(params?.id);
-  const { form, keepsClient } = useJobForm(job, params, id => {
+  const { form, quote, keepsClient } = useJobForm(job, params, (id, wasMadeMeanwhile) => {
+    if (wasMadeMeanwhile) {
+      toast(t('jobs.madeTwice.toast'), { tone: 'error' });
+      return navigation.replace('Job', { id, tab: 'notes' });
+    }
     toast(t('common.saved'));
     return job ? navigation.goBack() : navigation.replace('Job', { id });
   });
@@ -29,6 +36,9 @@ export function JobFormScreen({ navigation, route: { params } }: ScreenProps<'Jo
       subtitle={job?.number ?? undefined}
       footer={<FormFooter form={form} />}
     >
+      {quote && isOpenQuote(quote) && (
+        <Notice banner message={t('jobs.form.acceptsQuote', { total: money(quote.totalMinor) })} />
+      )}
       <Section icon="construct-outline" title={t('jobs.form.work')} gap="md">
         <PlaceFields form={form} lockClient={keepsClient} />
         <TextField

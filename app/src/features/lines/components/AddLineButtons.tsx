@@ -1,19 +1,29 @@
+import { labourPriceAt } from '@vanclerk/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBusiness } from '../../../services/workspace';
+import { useBusiness, useCollection } from '../../../services/workspace';
 import { Button, Row } from '../../../shared/components';
 import { PartPicker } from '../../parts';
 import type { LineList } from '../hooks/useLineList';
 
 const LOOK = { icon: 'add', variant: 'link', size: 'pill' } as const;
 
-export function AddLineButtons({ onAdd }: { onAdd: LineList['add'] }) {
+interface AddLineButtonsProps {
+  clientId: string | null;
+  onAdd: LineList['add'];
+}
+
+export function AddLineButtons({ clientId, onAdd }: AddLineButtonsProps) {
   const { t } = useTranslation();
-  const { labourRateMinor } = useBusiness();
+  const { labourRateMinor, locale } = useBusiness();
   const [isPicking, setIsPicking] = useState(false);
-  // Without a rate in Settings the price is left to fill in, rather than being free.
-  const labour = { description: t('lines.labourPerHour'), unitPriceMinor: labourRateMinor || null };
-  const discount = { description: t('lines.sorts.discount') };
+  // It is the client who reads the lines.
+  const lng = useCollection('clients').get(clientId)?.language ?? locale;
+  const labour = {
+    description: t('lines.labourPerHour', { lng }),
+    unitPriceMinor: labourPriceAt(labourRateMinor),
+  };
+  const discount = { description: t('lines.sorts.discount', { lng }) };
 
   return (
     <>

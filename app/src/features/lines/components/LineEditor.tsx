@@ -14,12 +14,14 @@ const MOST_LINES_UNFOLDED = 15;
 
 interface LineEditorProps<Values extends LineValues> {
   form: Form<Values>;
+  clientId: string | null;
   /** Where a line came from, in a few words. */
   sourceOf?(line: Values['lines'][number]): string | undefined;
 }
 
 /** The section of a quote's or an invoice's form that edits its lines, with live totals. */
 export function LineEditor<Values extends LineValues>({
+  clientId,
   sourceOf,
   ...props
 }: LineEditorProps<Values>) {
@@ -64,7 +66,7 @@ export function LineEditor<Values extends LineValues>({
           {t('lines.full', { max: LIMITS.lines })}
         </Text>
       ) : (
-        <AddLineButtons onAdd={list.add} />
+        <AddLineButtons clientId={clientId} onAdd={list.add} />
       )}
       <LineTotals lines={lines.map(figuresOf)} taxRate={orZero(taxRate)} />
     </Section>

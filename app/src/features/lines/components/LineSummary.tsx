@@ -1,4 +1,4 @@
-import { lineTotal, type Line } from '@vanclerk/core';
+import { joinFilled, lineTotal, type Line } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { Badge, KeyValue } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
@@ -22,7 +22,7 @@ export function LineSummary({
     <KeyValue
       variant="item"
       label={line.description}
-      detail={qty === 1 ? undefined : `${count} × ${price}`}
+      detail={qty === 1 ? undefined : joinFilled([count, price], ' × ')}
       note={source}
       value={
         price ? format.money(lineTotal(line)) : <Badge tone="amber" label={t('lines.noPrice')} />

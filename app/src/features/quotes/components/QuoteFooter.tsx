@@ -12,9 +12,12 @@ interface QuoteFooterProps {
 }
 
 /** The next step for a quote in each status. */
-export function QuoteFooter({ quote: { status }, job, actions, onSend }: QuoteFooterProps) {
+export function QuoteFooter({ quote, job, actions, onSend }: QuoteFooterProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Its email is on its way. Should that fail, the notice above offers another try.
+  const status =
+    quote.status === 'draft' && quote.mailing?.state === 'queued' ? 'sent' : quote.status;
   const accept = {
     label: t('quotes.accept'),
     busy: actions.accept.busy,

@@ -1,4 +1,4 @@
-import { joinFacts, splitAddress, summaryOf, type Quote } from '@vanclerk/core';
+import { joinFacts, shortAddress, summaryOf, type Quote } from '@vanclerk/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCollection } from '../../../services/workspace';
@@ -22,7 +22,7 @@ export function useQuoteWords() {
         number ? t('quotes.numbered', { number }) : t('quotes.unnumbered'),
       /** Grace Lee · 218 Alder Street */
       placeOf: (place: Pick<Quote, 'clientId' | 'siteId'>) =>
-        joinFacts([clientOf(place), splitAddress(addressOf(place)).street]),
+        joinFacts([clientOf(place), shortAddress(addressOf(place))]),
       /** What it is for, going by its request or its first line. */
       subjectOf: ({ requestId, lines }: Quote) =>
         summaryOf(requests.get(requestId) ?? lines[0] ?? { description: '' }),

@@ -1,6 +1,7 @@
 import {
   blankQuote,
   completeLines,
+  jobAwaitingQuote,
   reviseQuote,
   settledRequestStatus,
   type NewQuote,
@@ -9,6 +10,7 @@ import {
 } from '@vanclerk/core';
 import { v4 as newId } from 'uuid';
 import {
+  changing,
   useBusiness,
   useCollection,
   useToday,
@@ -25,6 +27,7 @@ export function useQuoteWrites() {
   const place = usePlace();
   const requests = useCollection('requests');
   const quotes = useCollection('quotes');
+  const jobs = useCollection('jobs');
   const blank = blankQuote(useBusiness(), useToday());
 
   function requestEffects(requestId: string | null | undefined, hasQuote: boolean): Effect[] {
@@ -35,6 +38,11 @@ export function useQuoteWrites() {
     const hasJob = request.status === 'converted';
     const status = settledRequestStatus(request.status, { hasQuote, hasJob });
     return [{ collection: 'requests', id: request.id, kind: 'update', values: { status } }];
+  }
+
+  function acceptanceEffects({ id, requestId }: Quote): Effect[] {
+    const job = requestId && jobAwaitingQuote(jobs.where('requestId', requestId));
+    return job ? [changing('jobs', job.id, { quoteId: id })] : [];
   }
 
   const previewOf = ({ lines = [], siteId = null, ...input }: NewQuote) =>
@@ -61,7 +69,10 @@ export function useQuoteWrites() {
         'quotes',
         quote,
         { status },
-        { preview: reviseQuote(quote, { status }, now()) },
+        {
+          preview: reviseQuote(quote, { status }, now()),
+          also: status === 'accepted' ? acceptanceEffects(quote) : [],
+        },
       ),
 
     remove(quote: Quote) {

@@ -7,6 +7,7 @@ import {
   DateField,
   FieldRow,
   Section,
+  Text,
   useToast,
 } from '../../../shared/components';
 import { FormFooter, useLeaveGuard } from '../../../shared/forms';
@@ -51,6 +52,7 @@ function QuoteEditor({ navigation, quote, source, keepsClient }: QuoteEditorProp
   const toast = useToast();
   const isWide = useIsWide();
   const { titleOf, placeOf } = useQuoteWords();
+  const request = useCollection('requests').get(source.requestId);
   const form = useQuoteForm(quote, source, (id, isSending) => {
     const params = isSending ? ({ id, sheet: 'send' } as const) : { id };
     if (!isSending) {
@@ -63,6 +65,13 @@ function QuoteEditor({ navigation, quote, source, keepsClient }: QuoteEditorProp
   const { status = 'draft' } = quote ?? {};
   const { clientId, siteId } = form.values;
   const asksClientFirst = !isWide && !source.clientId;
+  const asked = request?.clientId === clientId && (
+    <Section icon="chatbox-outline" title={t('requests.request')}>
+      <Text tone="secondary" selectable>
+        {request.description}
+      </Text>
+    </Section>
+  );
   const client = (
     <Section icon="person-outline" title={t('clients.client')}>
       <PlaceFields form={form} siteOptional lockClient={keepsClient} />
@@ -93,11 +102,13 @@ function QuoteEditor({ navigation, quote, source, keepsClient }: QuoteEditorProp
           <>
             <QuoteSteps status={status} />
             {asksClientFirst && client}
-            <LineEditor form={form} />
+            {!isWide && asked}
+            <LineEditor form={form} clientId={clientId} />
           </>
         }
         right={
           <>
+            {isWide && asked}
             {isWide && client}
             <Section icon="calculator-outline" title={t('quotes.terms')}>
               <FieldRow>

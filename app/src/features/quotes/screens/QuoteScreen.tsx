@@ -5,7 +5,7 @@ import { ActionMenu, Columns, HeaderAction, Section, Stack } from '../../../shar
 import { MissingRecord, RecordScreen, type ScreenProps } from '../../../shared/navigation';
 import { PlaceSection } from '../../clients';
 import { MailingNotice, usePdf } from '../../delivery';
-import { JobRow, useJobWords } from '../../jobs';
+import { JobRow, jobsByQuote, useJobWords } from '../../jobs';
 import { LineItems } from '../../lines';
 import { RequestRow } from '../../requests';
 import { QuoteFooter } from '../components/QuoteFooter';
@@ -32,7 +32,7 @@ function QuoteDetail({ quote, navigation, route }: ScreenProps<'Quote'> & { quot
   const actions = useQuoteActions(quote);
   const pdf = usePdf(quote);
   const request = useCollection('requests').get(quote.requestId);
-  const jobs = useCollection('jobs').where('quoteId', quote.id);
+  const jobs = useCollection('jobs').listed(jobsByQuote, quote.id);
   const send = () => navigation.setParams({ sheet: 'send' });
 
   const headerActions = (

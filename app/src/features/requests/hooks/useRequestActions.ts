@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { chosenRequestStatus, sortBy, type ServiceRequest } from '@vanclerk/core';
+import { chosenRequestStatus, quoteToConvert, sortBy, type ServiceRequest } from '@vanclerk/core';
 import { useTranslation } from 'react-i18next';
 import { useCollection, useWrites } from '../../../services/workspace';
 import { useToast } from '../../../shared/components';
@@ -19,7 +19,7 @@ export function useRequestActions(request: ServiceRequest) {
     'descending',
   );
   const jobs = useCollection('jobs').where('requestId', requestId);
-  const accepted = quotes.find(({ status }) => status === 'accepted');
+  const quoteId = quoteToConvert(quotes)?.id;
 
   function setStatus(wanted: 'new' | 'closed') {
     const outcome = { hasQuote: quotes.length > 0, hasJob: jobs.length > 0 };
@@ -50,9 +50,8 @@ export function useRequestActions(request: ServiceRequest) {
     ),
     edit: () => navigation.navigate('RequestForm', { id: requestId }),
     createQuote: () => navigation.navigate('QuoteForm', { requestId }),
-    // From the accepted quote, so that the job is billed at the agreed price.
-    createJob: () =>
-      navigation.navigate('JobForm', accepted ? { quoteId: accepted.id } : { requestId }),
+    // From its quote, so that the job is billed at the price that the client was given.
+    createJob: () => navigation.navigate('JobForm', quoteId ? { quoteId } : { requestId }),
   };
 }
 

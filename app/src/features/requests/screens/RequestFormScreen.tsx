@@ -36,7 +36,7 @@ function RequestForm({
     <RecordScreen
       width="narrow"
       title={t(request ? 'requests.edit' : 'requests.new')}
-      footer={<FormFooter form={form} label={t('requests.save')} />}
+      footer={<FormFooter form={form} />}
     >
       <Section icon="person-outline" title={t('clients.client')}>
         <PlaceFields

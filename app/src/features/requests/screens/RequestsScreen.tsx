@@ -1,4 +1,4 @@
-import { REQUEST_STATUSES, splitAddress, summaryOf, type ServiceRequest } from '@vanclerk/core';
+import { REQUEST_STATUSES, shortAddress, summaryOf, type ServiceRequest } from '@vanclerk/core';
 import { useCallback, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { defineIndex, useCollection } from '../../../services/workspace';
@@ -46,7 +46,7 @@ export function RequestsScreen({ navigation }: ScreenProps<'Requests'>) {
   const columns: Column<ServiceRequest>[] = [
     { title: t('requests.request'), render: summaryOf, flex: 4, strong: true },
     { title: t('clients.client'), render: one => <ClientCell name={clientOf(one)} />, flex: 4 },
-    { title: t('clients.site.label'), render: one => splitAddress(addressOf(one)).street, flex: 3 },
+    { title: t('clients.site.label'), render: one => shortAddress(addressOf(one)), flex: 3 },
     { title: t('requests.fields.preferredDate'), render: dayWantedOf, width: 124 },
     { title: t('requests.fields.received'), render: one => shortDayOf(one.createdAt), width: 110 },
     {

@@ -6,6 +6,7 @@ import { Avatar, IconTile, Text } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import { colors, sizes, spacing } from '../../../theme';
+import { useTeam } from '../../team';
 import type { BoardRow } from '../layout/board';
 
 export const NAME_COLUMN_WIDTH = 128;
@@ -15,6 +16,8 @@ function RowHeadView({ row, name, period }: { row: BoardRow; name: string; perio
   const { t } = useTranslation();
   const format = useFormat();
   const isWide = useIsWide();
+  const { isActive } = useTeam();
+  const hasLeft = row.memberId !== null && !isActive(row.memberId);
   const size = isWide ? 36 : 24;
   const minutes = sumOf(row.jobs, ({ start, end }) =>
     minutesBetween(
@@ -22,23 +25,29 @@ function RowHeadView({ row, name, period }: { row: BoardRow; name: string; perio
       end > period.end ? period.end : end,
     ),
   );
-  const hours = format.hours(minutes);
+  const load =
+    row.jobs.length > 0
+      ? t('schedule.load', { count: row.jobs.length, hours: format.hours(minutes) })
+      : t('schedule.free');
 
   return (
     <View style={[styles.row, { top: row.top, height: row.height }]}>
       <View style={isWide ? styles.beside : styles.above}>
-        {row.memberId ? (
+        {row.memberId && !hasLeft ? (
           <Avatar name={name} size={size} />
         ) : (
-          <IconTile icon="help" tone="amber" round size={size} />
+          <IconTile
+            icon={hasLeft ? 'person-remove-outline' : 'help'}
+            tone="amber"
+            round
+            size={size}
+          />
         )}
         <Text variant="smallLabel" numberOfLines={1} style={styles.name}>
           {name}
         </Text>
-        <Text variant="caption" tone="muted" style={!isWide && styles.load}>
-          {row.jobs.length > 0
-            ? t('schedule.load', { count: row.jobs.length, hours })
-            : t('schedule.free')}
+        <Text variant="caption" tone={hasLeft ? 'warning' : 'muted'} style={!isWide && styles.load}>
+          {hasLeft ? t('team.hasLeft') : load}
         </Text>
       </View>
     </View>

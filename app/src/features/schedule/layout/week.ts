@@ -64,7 +64,7 @@ export function layOutWeek(
       return {
         start: from
           ? sameTimeAfter(from.job.start, daysBetween(from.date, day.key), timeZone)
-          : firstFreeStart(visit, day.key, day.among(row.jobs), timeZone),
+          : firstFreeStart(visit, day.key, day.among(row.jobs), new Date().toISOString(), timeZone),
         ...spanIn(day),
         top,
         height: row.top + row.height - GAP - top,

@@ -5,6 +5,7 @@ const teamOf = oncePer((members: Collection<Member>) => {
   const nameOf = (id: string | null | undefined) => members.get(id)?.name ?? '';
   return {
     active: sortBy(members.where('active', true), member => fold(member.name)),
+    isActive: (id: string) => members.get(id)?.active ?? false,
     nameOf,
     firstNameOf: (id: string | null | undefined) => nameOf(id).split(' ')[0] ?? '',
   };
