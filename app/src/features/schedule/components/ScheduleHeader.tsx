@@ -23,7 +23,7 @@ import { WeekStrip } from './WeekStrip';
 
 const VIEWS = ['day', 'week'] as const;
 const CHEVRON = 18;
-const FROM_WIDTH = { wholeMonth: 375, dateField: 600 };
+const FROM_WIDTH = { wholeMonth: 390, dateField: 600 };
 
 /** A date field where there is room for one, and else a chevron after the month. */
 function DateJump({ date, onChange }: { date: CalendarDate; onChange(date: CalendarDate): void }) {
