@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { phoneOf } from '../support/phoneForTest';
-import { anyPhoto } from '../support/samples';
+import { anyPhoto, readDraft } from '../support/samples';
 import { serverForFile } from '../support/serverForFile';
 import { eventually } from '../support/testServer';
 
@@ -11,9 +11,8 @@ async function startOffline() {
   const { phone, app } = await phoneOf(server, admin);
   phone.isOffline = true;
 
-  async function shoot(content = undefined) {
+  async function shoot(content = undefined, input: any = { kind: 'capture' }) {
     const bytes = content ?? (await anyPhoto()).bytes;
-    const input: any = { kind: 'capture' };
     phone.temporaryFiles.set('shot', bytes);
     const files = [{ uri: 'shot', name: 'photo.jpg', mime: 'image/jpeg', size: bytes.length }];
     return app.writes.create('attachments', input, {
@@ -86,4 +85,17 @@ test('a receipt shot offline becomes a draft, though the app is killed and opene
     return (await reopened.shows('drafts'))[0].status !== 'processing';
   });
   expect(await reopened.shows('drafts')).toMatchObject([{ ...input, status: 'ready' }]);
+});
+
+test('a receipt goes out by itself once its expense has turned out to be a colleague’s', async () => {
+  const { admin, phone, app, shoot } = await startOffline();
+  const { id: draftId, fields } = await readDraft(admin);
+  const receipt = await shoot(undefined, { expenseId: await app.addExpense({ draftId }) });
+  const theirs = { draftId, vendor: 'Theirs', date: fields.date, amountMinor: 1 };
+  const { id } = await admin.post('/expenses', theirs);
+
+  phone.isOffline = false;
+  await eventually(() => app.sync.queue.entries.length === 0);
+
+  expect(await admin.get(`/expenses/${id}`)).toMatchObject({ attachmentId: receipt });
 });

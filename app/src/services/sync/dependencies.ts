@@ -13,7 +13,7 @@ const needs = (later: Entry, earlier: Entry) =>
   earlier.effects.some(({ id, kind }) => kind === 'create' && idsNamedBy(later).has(id));
 
 /** Their order matters: it names a record that the earlier one changes, or deletes one named there. */
-export function follows(later: Entry, earlier: Entry): boolean {
+function follows(later: Entry, earlier: Entry): boolean {
   const [subject] = later.effects;
   return (
     earlier.effects.some(({ id }) => idsNamedBy(later).has(id)) ||

@@ -2,7 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { i18n } from '@vanclerk/core';
 import { ApiError, isVerdict, unexplained } from '../api/errors';
 import type { Send } from '../api/http';
-import { firstSendable, follows } from './dependencies';
+import { firstSendable } from './dependencies';
 import { asSent, inState, isUpload, withIdReplaced, type Entry } from './entry';
 import type { MemberStorage } from './memberStorage';
 import type { Queue } from './queue';
@@ -73,15 +73,17 @@ export class Sender {
     const { queue } = this.options;
     const nextDue = () =>
       firstSendable(queue.entries, entry => LANES[lane](entry) && entry.dueAt <= Date.now());
+    const nextInOtherLane = () => firstSendable(queue.entries, entry => !LANES[lane](entry))?.id;
     if (this.isStopped || !firstSendable(queue.entries, LANES[lane])) {
       return;
     }
     // Another copy of the app may have sent them while this one waited for the lane.
     await queue.load();
     for (let entry = nextDue(); entry && !this.isStopped; entry = nextDue()) {
+      const before = nextInOtherLane();
       await this.deliver(entry);
-      // It may have been what an entry in the other lane was waiting for.
-      if (firstSendable(queue.entries, other => !LANES[lane](other) && follows(other, entry))) {
+      // It may have been what an entry there was waiting for.
+      if ((nextInOtherLane() ?? before) !== before) {
         void this.wake();
       }
     }
