@@ -11,6 +11,27 @@ function totalOf(rows: string, setting?: Setting) {
 }
 
 describe('a total', () => {
+  test.each(['Total  2 125.50', 'Summe  2 125,50', 'Valve  2 125.50\nTotal  2 125.50'])(
+    'that may begin with a count is offered both ways: %s',
+    rows => {
+      const { fields, evidence } = slip(rows);
+      expect(fields.amountMinor).toBe(212550);
+      expect(evidence.amountMinor).toMatchObject({
+        doubt: 'several_candidates',
+        alternatives: [{ value: 12550 }],
+      });
+    },
+  );
+
+  test.each([
+    ['Valve  100.00\nHose  25.50\nTotal  2 125.50', 12550],
+    ['Total  2 125.50\nCash  130.00\nChange  4.50', 12550],
+    ['Boiler  2 000.00\nFlue  125.50\nTotal  2 125.50', 212550],
+    ['Total HT  1 000,00\nTVA 20%  200,00\nTotal TTC  1 200,00', 120000],
+  ])('that may begin with a count is settled by the sums: %s', (rows, total) => {
+    expect(totalOf(rows)).toEqual([total, null]);
+  });
+
   test('is sure, and placed on the page, when net and tax make it', () => {
     const { addsUp, evidence } = read('Bramley\fSubtotal  40.00\nTax        2.90\nTotal     42.90');
     const [topLeft, , bottomRight] = evidence.amountMinor!.box!;

@@ -53,6 +53,10 @@ test.each([
   'Shell Beach Hardware',
   'Morrison Timber Ltd',
   'Staples & Sons',
+  "Wendy's Welding",
+  'Darty Serrurerie',
+  'Hofer Schlosserei',
+  'Soriana Cerrajeros',
 ])('%s is not the chain whose name it shares', name => {
   expect(vendorOf(`^${name}`)).toEqual([name, null]);
 });
@@ -60,8 +64,13 @@ test.each([
 test.each([
   ['Morrisons Daily', 'Morrisons'],
   ['Esso Tankstelle', 'Esso'],
+  ['Screwfix Harrogate', 'Screwfix'],
 ])('%s is a branch of %s', (branch, chain) => {
   expect(vendorOf(`^${branch}`)).toEqual([chain, null]);
+});
+
+test("a chain's web address shows that a longer name is its branch", () => {
+  expect(vendorOf('^Wickes Harrogate', 'www.wickes.co.uk')).toEqual(['Wickes', null]);
 });
 
 test("a name a letter away from a chain's is offered both ways, unless the document settles it", () => {

@@ -1,10 +1,11 @@
 import { nameKeyOf } from '@vanclerk/core';
+import { cellOf } from '../layout/neighbours';
 import { confidenceOf, partOf, spanOf, trimmed, type Row, type Span } from '../layout/span';
 import { findCategoryWords } from '../words/categories';
-import { CHAIN_CATEGORIES, findChains } from '../words/chains';
+import { CHAIN_CATEGORIES, findBranchWords, findChains, isSharedName } from '../words/chains';
 import { hasKind, type Term } from '../words/lexicon';
 import { findHeadingWords } from '../words/parties';
-import { lettersAndDigits, likeness } from '../words/spelling';
+import { countLetters, lettersAndDigits, likeness, withoutTerms } from '../words/spelling';
 import { WEB_ADDRESS } from './addresses';
 import { bareName, nameIn, type Name } from './names';
 
@@ -46,6 +47,24 @@ function chainsIn(cell: Span): Name[] {
       isIntroduced: hasKind(findHeadingWords(cell.text), 'greeting'),
       isChain: true,
     }));
+}
+
+/**
+ * The whole of "Wendy's Welding": more follows the chain's name than a kind of branch or its own
+ * trade, and the web address isn't the chain's.
+ */
+export function longerNameAt(printed: Span, chain: string, rows: Row[]): Span | undefined {
+  const name = nameIn(spanOf(printed.row, printed.start, cellOf(printed).end));
+  const rest = name.text.slice(printed.text.length);
+  const ownTrade = findCategoryWords(rest).filter(
+    ({ kind }) => kind === CHAIN_CATEGORIES.get(chain),
+  );
+  const other = withoutTerms(rest, ownTrade);
+  const added = bareName(withoutTerms(other, findBranchWords(other)));
+  const goesOn = /^ [\p{Lu}&]/u.test(rest) && countLetters(added) > 2;
+  return isSharedName(chain) && goesOn && !domainsIn(rows).includes(lettersAndDigits(chain))
+    ? name
+    : undefined;
 }
 
 /** Whether a chain's name is printed somewhere with no wrong letter. */

@@ -13,6 +13,8 @@ export interface Figure extends Span {
   isGuess: boolean;
   /** Where "450" was taken for 4.50: its value if no mark was lost after all. */
   valueIfWhole?: number;
+  /** Of "2 125.50": its value if the 2 is a count, and not its thousands. */
+  valueIfCounted?: number;
 }
 
 const START = String.raw`(?<!\d|\d[.,:/])`;
@@ -28,6 +30,8 @@ const THREE_DECIMALS = pattern(String.raw`(${GROUPED}|\d{1,7})[.,](\d\d)(\d)?`);
 /** "12 50" or "12:50", where OCR lost the decimal mark. */
 const UNMARKED = pattern(String.raw`(\d{1,4})[ :;'-](\d\d)`);
 const WHOLE = pattern(String.raw`(${GROUPED}|[1-9]\d{0,6})`);
+
+const AFTER_COUNT = /(?<=^\d+ )[1-9].*/;
 
 const SUM_ROLES: (Role | null)[] = ['grandTotal', 'total', 'due', 'subtotal', 'cash', 'change'];
 
@@ -48,9 +52,13 @@ function figuresOf(row: Row, shape: RegExp): Figure[] {
     const [, whole = '', cents, mils] = match;
     const span = spanOfMatch(row, match);
     const { start, end } = span;
+    const valueOf = (units: string) =>
+      Number(units.replace(/\D/g, '')) * 100 + (Number(cents) || 0) + Number(mils ?? 0) / 10;
+    const afterCount = AFTER_COUNT.exec(whole)?.[0];
     return {
       ...span,
-      value: Number(whole.replace(/\D/g, '')) * 100 + (Number(cents) || 0) + Number(mils ?? 0) / 10,
+      value: valueOf(whole),
+      valueIfCounted: afterCount ? valueOf(afterCount) : undefined,
       isNegative: isMarkedNegative(
         text.slice(Math.max(0, start - 8), start),
         text.slice(end, end + 8),

@@ -23,15 +23,15 @@ export function chooseMoney(
     spans: candidate.spans,
     addsUp: !!(candidate.signs.netPlusTax || candidate.signs.cashLessChange),
   });
-  const asWhole = total.printings
-    .slice(0, 1)
-    .flatMap(({ valueIfWhole }) =>
-      valueIfWhole ? { value: minorUnits(valueIfWhole, currency), spans: total.spans } : [],
-    );
+  const doubt = doubtOfTotal(total, rivals, findings, workings);
+  const [printed] = total.printings;
+  const rereadings = [printed?.valueIfWhole, doubt && printed?.valueIfCounted].flatMap(value =>
+    value ? { value: minorUnits(value, currency), spans: total.spans } : [],
+  );
   const amountMinor = {
     ...optionOf(total),
-    doubt: doubtOfTotal(total, rivals, findings, workings),
-    alternatives: [...asWhole, ...rivals.map(optionOf)].slice(0, MOST_ALTERNATIVES),
+    doubt,
+    alternatives: [...rereadings, ...rivals.map(optionOf)].slice(0, MOST_ALTERNATIVES),
   };
   return { total, choices: { amountMinor, ...chooseTax(total, findings, currency) } };
 }

@@ -1,10 +1,10 @@
-import { LIMITS } from '@vanclerk/core';
-import { isSpelledOut } from '../candidates/brands';
+import { LIMITS, type Doubt } from '@vanclerk/core';
+import { isSpelledOut, longerNameAt } from '../candidates/brands';
 import { bareName, nameIn } from '../candidates/names';
 import { readsAsSlogan } from '../evidence/nameWording';
 import { weighSpellings } from '../evidence/spellings';
 import { cellOf } from '../layout/neighbours';
-import { isAmong, type Row } from '../layout/span';
+import { isAmong, type Row, type Span } from '../layout/span';
 import { distinct, type Candidate } from '../weigh';
 import { CHAIN_CATEGORIES } from '../words/chains';
 import { findLegalForms } from '../words/parties';
@@ -31,8 +31,13 @@ const tidied = ({ value, spans }: Option<string>) =>
   );
 
 /** A logo or a web address may spell out only a part of a name that is printed whole. */
-function fullestFirst(candidates: Candidate<string>[]): Candidate<string>[] {
+function fullestFirst(candidates: Candidate<string>[], rows: Row[]): Candidate<string>[] {
   const [best] = candidates;
+  if (best?.spans[0] && CHAIN_CATEGORIES.has(best.value)) {
+    const longer = longerNameAt(best.spans[0], best.value, rows);
+    const own = candidates.find(({ value, score }) => value === longer?.text && score >= NAME.sure);
+    return own ? [own, ...candidates] : candidates;
+  }
   const part = bareName(best?.value ?? '');
   const whole = candidates
     .slice(1, 4)
@@ -44,9 +49,7 @@ function fullestFirst(candidates: Candidate<string>[]): Candidate<string>[] {
     );
   const isCutFromIt = whole?.spans.length === 1 && isAmong(best?.spans ?? [], whole.spans);
   const isPart = isCutFromIt || countWords(best?.value ?? '') === 1;
-  return whole && isPart && !CHAIN_CATEGORIES.has(best?.value ?? '')
-    ? [whole, ...candidates]
-    : candidates;
+  return whole && isPart ? [whole, ...candidates] : candidates;
 }
 
 /** Takes the spelling that a photographed document bears out best, and doubts a weak one. */
@@ -78,19 +81,24 @@ function bestSpelled(name: Choice<string>, rows: Row[]): Choice<string> {
   };
 }
 
-/** What is a letter away from a chain's name may be another firm's, read right. */
-function doubtedIfMended(chain: Choice<string>, rows: Row[]): Choice<string> {
-  const [printed] = chain.spans.map(span => nameIn(cellOf(span)));
-  if (!printed || isSpelledOut(chain.value, rows)) {
-    return chain;
-  }
+function offering(printed: Span, chain: Choice<string>, doubt: Doubt): Choice<string> {
   const asRead = { value: printed.text, spans: [printed] };
   const alternatives = [{ ...asRead, value: tidied(asRead) }, ...chain.alternatives];
   return {
     ...chain,
-    doubt: chain.doubt ?? 'hard_to_read',
+    doubt: chain.doubt ?? doubt,
     alternatives: distinct(alternatives, ({ value }) => value).slice(0, MOST_ALTERNATIVES),
   };
+}
+
+/** What is a letter away from a chain's name, or goes on after it, may be another firm's. */
+function doubtedIfOther(chain: Choice<string>, rows: Row[]): Choice<string> {
+  const [printed] = chain.spans;
+  if (printed?.row.isScanned && !isSpelledOut(chain.value, rows)) {
+    return offering(nameIn(cellOf(printed)), chain, 'hard_to_read');
+  }
+  const longer = printed && longerNameAt(printed, chain.value, rows);
+  return longer ? offering(longer, chain, 'several_candidates') : chain;
 }
 
 /** Takes the likeliest name. Another spelling of it is offered, but is no cause for doubt. */
@@ -99,7 +107,7 @@ export function chooseName(
   rows: Row[],
 ): Choice<string> | undefined {
   const names = distinct(
-    fullestFirst(candidates)
+    fullestFirst(candidates, rows)
       .slice(0, 12)
       .map(name => ({ ...name, value: tidied(name) })),
     name => bareName(name.value),
@@ -119,8 +127,8 @@ export function chooseName(
     ...choice,
     doubt: amongOthers?.doubt ?? firstDoubt({ unconfirmed: readsAsSlogan(choice.value) }),
   };
-  if (!name.spans.some(span => span.row.isScanned)) {
-    return name;
+  if (CHAIN_CATEGORIES.has(name.value)) {
+    return doubtedIfOther(name, rows);
   }
-  return CHAIN_CATEGORIES.has(name.value) ? doubtedIfMended(name, rows) : bestSpelled(name, rows);
+  return name.spans.some(span => span.row.isScanned) ? bestSpelled(name, rows) : name;
 }

@@ -13,6 +13,13 @@ const SLACK = 5;
 const isNetPlusTax = ({ signs }: TotalCandidate) =>
   signs.netPlusTax && signs.fitsTaxRate && signs.captioned > 0.3 && !signs.ofOneRate;
 
+/** "Total 2 125.50". A lone line that is printed the same way settles nothing. */
+const mayHoldCount = ({ printings, signs }: TotalCandidate, lineCount: number) =>
+  printings.length > 0 &&
+  printings.every(printing => printing.valueIfCounted) &&
+  !(signs.netPlusTax || signs.fitsTaxRate || signs.cashLessChange || signs.paid > 0) &&
+  !(signs.sumOfColumn || (signs.sumOfItems && lineCount > 1));
+
 /** A total is sure when a second witness bears it out, and nothing as strong speaks against it. */
 export function doubtOfTotal(
   total: TotalCandidate,
@@ -50,7 +57,9 @@ export function doubtOfTotal(
     sums_disagree: isFree || exceedsUnexplained || (!holdsItsTax && isNoneOf(workings.netPlusTax)),
     payment_disagrees:
       !isWellAttested && isNoneOf([...workings.cashLessChange, ...printedAs('card')]),
-    several_candidates: rivals.some(rival => total.score - rival.score < CLEAR_LEAD),
+    several_candidates:
+      mayHoldCount(total, items.length) ||
+      rivals.some(rival => total.score - rival.score < CLEAR_LEAD),
     hard_to_read:
       isConjecture ||
       (isAlone && (confidenceOf(printings) < LEGIBLE.amount || printings[0]?.isGuess !== false)),

@@ -84,9 +84,19 @@ const corrects = (right: TotalCandidate, misread: TotalCandidate) =>
   witnessesOf(right) > 1 &&
   (right.signs.netPlusTax || right.signs.cashLessChange || right.signs.paid === 1);
 
+/** "2 125.50" is a count and 125.50 where the sums come to that, and not to 2,125.50. */
+function withoutCount(printing: Printing, workings: Workings): Printing {
+  const { value, valueIfCounted } = printing;
+  const isReached = (sum: number) =>
+    [workings.itemSum, ...workings.netPlusTax, ...workings.cashLessChange].includes(sum);
+  return valueIfCounted && isReached(valueIfCounted) && !isReached(value)
+    ? { ...printing, value: valueIfCounted, valueIfCounted: undefined }
+    : printing;
+}
+
 /** Ranks the printed amounts, and those that the arithmetic gives, as the document's total. */
 export function weighTotals(findings: Findings, workings: Workings): TotalCandidate[] {
-  const all = printingsOf(findings);
+  const all = printingsOf(findings).map(printing => withoutCount(printing, workings));
   const taxesOf = taxWeigher(findings);
   const [printSignsOf, sumSignsOf] = [
     printSignsFor(all, findings),

@@ -47,5 +47,29 @@ export const CHAIN_CATEGORIES = new Map(
 
 const names = Object.fromEntries([...CHAIN_CATEGORIES.keys()].map(name => [name, name]));
 
+/** Names of people, places and things. A coined one, such as IKEA, is the chain's whatever follows. */
+const SHARED = `Menards, Grainger, True Value, RONA, Wickes, Jewson, Wolseley, Howdens, Bunnings,
+  Lapeyre, Bauhaus, Hornbach, Hellweg, Lagerhaus, Würth, Shell, Chevron, Valero, Speedway, Avia,
+  Aral, Boels, Subway, Chipotle, Popeyes, Greggs, Nordsee, Staples, Best Buy, Currys, Ryman, Darty,
+  La Poste, Kroger, Safeway, Albertsons, Meijer, Wegmans, Morrisons, Coles, SPAR, Carrefour, Denner,
+  Rossmann, Hofer, Soriana`
+  .split(',')
+  .map(name => name.trim());
+
+/** Whether another firm may be called that too. */
+export const isSharedName = (chain: string) => chain.endsWith("'s") || SHARED.includes(chain);
+
+/** What chains add to their own names. */
+export const findBranchWords = lexicon({
+  en: {
+    branch: `store, stores, superstore, supercenter, supercentre, supermarket, supermarkets, market,
+      warehouse, wholesale, express, extra, metro, local, daily, station, service station,
+      restaurant, pharmacy`,
+  },
+  fr: { branch: 'magasin, supermarché, hypermarché, city, contact, drive, relais' },
+  de: { branch: 'filiale, markt, center, nord, süd' },
+  es: { branch: 'tienda, sucursal, supermercado, supermercados, estación de servicio' },
+});
+
 /** A term's kind is the chain's name, which is the same in every language. */
 export const findChains = lexicon({ en: names, fr: {}, de: {}, es: {} }, 7);
