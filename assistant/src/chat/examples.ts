@@ -3,13 +3,12 @@ import type { ChatTurn } from './turn';
 
 const MOST_EXAMPLES = 5;
 
+interface Situation extends Pick<ChatTurn, 'member' | 'now' | 'jobId'> {
+  world: Pick<ChatTurn['world'], 'jobs' | 'clients' | 'invoices' | 'parts'>;
+}
+
 /** Things to write that fit the member's role, and name their own records. */
-export function examplesFor({
-  member,
-  world,
-  jobId,
-  now,
-}: Pick<ChatTurn, 'member' | 'business' | 'now' | 'world' | 'jobId'>): string[] {
+export function examplesFor({ member, world, jobId, now }: Situation): string[] {
   const t = translator(member.language);
   const nameOf = (record: { clientId: string } | undefined) =>
     world.clients.get(record?.clientId)?.name;

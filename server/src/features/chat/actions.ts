@@ -13,20 +13,6 @@ import { exchanges, type ExchangeRow } from './model';
 /** After a longer pause, taking "it" for the last record discussed would be a guess. */
 const MEMORY_MINUTES = 30;
 
-/** Who is asking, where and when: all as that member may see it. */
-export async function situationOf(context: MemberContext, world: World, jobId?: string | null) {
-  if (jobId) {
-    await getReferenced(context, jobs, jobId, 'jobId');
-  }
-  return {
-    member: pick(context.member, ['id', 'role', 'language']),
-    business: present(context, businesses, [context.business])[0] as Business,
-    now: context.now,
-    world,
-    jobId,
-  };
-}
-
 /** The exchange that this message carries on from, unless it opens a new subject. */
 async function findPrevious(context: MemberContext, { choice, jobId }: NewChatMessage) {
   const [last] = (await listExchanges(context, {}, 1)).rows;
@@ -39,11 +25,16 @@ async function findPrevious(context: MemberContext, { choice, jobId }: NewChatMe
 
 /** Only reads. */
 export async function interpret(context: MemberContext, world: World, message: NewChatMessage) {
-  const situation = await situationOf(context, world, message.jobId);
+  if (message.jobId) {
+    await getReferenced(context, jobs, message.jobId, 'jobId');
+  }
   const previous = await findPrevious(context, message);
   const reply = await respond({
     ...message,
-    ...situation,
+    member: pick(context.member, ['id', 'role', 'language']),
+    business: present(context, businesses, [context.business])[0] as Business,
+    now: context.now,
+    world,
     memory: previous?.memory,
     lookUp: lookUpAs(context),
     newId: randomUUID,

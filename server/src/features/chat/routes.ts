@@ -1,4 +1,3 @@
-import { examplesFor } from '@vanclerk/assistant/chat';
 import {
   assertCan,
   chatMessagePatchSchema,
@@ -6,14 +5,16 @@ import {
   field,
   newChatMessageSchema,
 } from '@vanclerk/core';
+import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { contextOf } from '../../records/context';
 import type { Feature } from '../../records/feature';
 import { pageQuerySchema } from '../../records/paging';
 import { idParamsSchema } from '../../records/routes';
 import { idempotencyKeyOf } from '../../records/write';
-import { interpret, keepExchange, situationOf } from './actions';
+import { interpret, keepExchange } from './actions';
 import { closeIfOutdated } from './basis';
+import { findExamples } from './examples';
 import {
   findReplyTo,
   getExchange,
@@ -65,6 +66,11 @@ export const chatFeature: Feature = {
     const withWorld = createWorlds(services);
     app.addHook('preHandler', async ({ member }) => assertCan(member.role, 'chat.use'));
 
+    /** It is built while the member types. */
+    function prepareWorld({ member, log }: FastifyRequest): void {
+      withWorld(member, async () => {}).catch(error => log.warn(error.message));
+    }
+
     app.post('/chat', { schema: SCHEMAS.ask }, async (request, reply) => {
       const { member, body } = request;
       const idempotencyKey = idempotencyKeyOf(request);
@@ -84,20 +90,21 @@ export const chatFeature: Feature = {
     });
 
     app.get('/chat', { schema: SCHEMAS.history }, async request => {
-      const { member, query, log } = request;
       const context = contextOf(request);
-      const { rows, nextCursor } = await listExchanges(context, query);
+      const { rows, nextCursor } = await listExchanges(context, request.query);
       const items = await presentMessages(context, rows);
-      // The world is built while the member types.
-      withWorld(member, async () => {}).catch(error => log.warn(error.message));
+      // An empty chat asks for its examples next, which the building would slow down.
+      if (items.length > 0) {
+        prepareWorld(request);
+      }
       return { items, nextCursor };
     });
 
-    app.get('/chat/examples', { schema: SCHEMAS.examples }, ({ member, query }) =>
-      withWorld(member, async (context, world) => ({
-        examples: examplesFor(await situationOf(context, world, query.jobId)),
-      })),
-    );
+    app.get('/chat/examples', { schema: SCHEMAS.examples }, async request => {
+      const examples = await findExamples(contextOf(request), request.query.jobId);
+      prepareWorld(request);
+      return { examples };
+    });
 
     app.post('/chat/:id/check', { schema: SCHEMAS.check }, async request => {
       const context = contextOf(request);
