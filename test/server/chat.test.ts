@@ -45,6 +45,26 @@ test('an addition is out of date once its job or invoice changes, but not throug
   expect(await closedAs(payment)).toBe('outdated');
 });
 
+test('examples name the member’s own records, or the job on screen', async () => {
+  const { admin, technician, job } = await chattingTeam(server);
+  const examplesOf = async (member, query = '') =>
+    (await member.get(`/chat/examples${query}`)).examples;
+  const { name } = await addPipe(admin);
+  expect(await examplesOf(admin)).toContain('Omar Haddad paid in full by transfer');
+  expect(await examplesOf(technician)).toEqual(
+    expect.arrayContaining(['Add 2 hours labour for Grace Lee', `How many ${name} are in stock?`]),
+  );
+  expect(await examplesOf(technician, `?jobId=${job.id}`)).toContain('This job is done');
+});
+
+test('a new caller’s client and request are accepted by their routes', async () => {
+  const { admin } = await chattingTeam(server);
+  const reply = await say(admin, 'Nadia Voss called, 503 555 0199, tap drips at 14 Birch Lane');
+  const [client, request] = (await applyAll(admin, reply)).map(answer => answer.json());
+  expect(client.name).toBe('Nadia Voss');
+  expect(request).toMatchObject({ clientId: client.id, description: 'Tap drips' });
+});
+
 test('a message that is sent again with its key gets the same reply', async () => {
   const { admin } = await chattingTeam(server);
   const send = () => admin.request('POST', '/chat', { text: LABOUR }, { 'idempotency-key': 'one' });

@@ -15,6 +15,26 @@ test.each([
   ['tess spent 30 on diesel at moorside fuels', 'tess'],
   ['invoice fenwick for 500', '500'],
   ['köhler monday 2 hours', 'monday'],
+  ['waited 2 hours at okafor', 'waited'],
+  ['attendu 2h chez okafor', 'attendu'],
+  ['bei okafor 2 Stunden gewartet', 'gewartet'],
+  ['esperé 2 horas en okafor', 'esperé'],
+  ['okafor leaked for 2 hours', 'leaked'],
+  ['okafor is a 4 hour job', 'job'],
+  ['faut compter 3h pour okafor', 'faut compter'],
+  ['okafor rang about the 3 hours', 'rang'],
+  ['okafor was 5 hours not 4', 'not'],
+  ['okafor soll um 18 Uhr fertig sein', 'soll um 18 Uhr'],
+  ['okafor lo termino después de comer', 'después de comer'],
+  ['fenwick should pay 100 by transfer', 'should'],
+  ['fenwick doit passer déposer un chèque de 100', 'doit'],
+  ['fenwick tiene que pagar 100 por transferencia', 'tiene que'],
+  ['le chèque de 100 de fenwick est revenu impayé', 'impayé'],
+  ['fenwick accepted the quote but only 1 room', 'only'],
+  ['give the radiator to tess and steve', 'steve'],
+  ['facture fenwick et envoie-la', 'envoie'],
+  ['siphon kostet bei brandl 12', 'brandl'],
+  ['okafor called, 503 555 0177, pump is dead, wants tuesday', 'tuesday'],
   ['invoice fenwick but not the labour', 'not'],
   ['quote okafor 2 taps at 45 with 10% discount', '10%'],
   ['add 2 hours to the okafor quote', 'quote'],
@@ -35,6 +55,9 @@ test.each([
 test.each([
   '2 hours on okafor, the boiler is 25 years old',
   '2 bottle traps in room 4 at okafor',
+  'add 2 hours waiting to okafor',
+  'finished okafor at 9.30',
+  'new job for okafor weekly check monday 9am',
   '2 hours missing on okafor, add them',
   'move the shower from thursday 9am to monday 8am',
   'put the bottle trap price up by 0.50',
@@ -43,6 +66,17 @@ test.each([
   'note for okafor: 3 or 4 radiators, except on friday',
 ])('"%s" needs no question', async text => {
   expect((await chatAs('dana').say(text)).deeds).toHaveLength(1);
+});
+
+test.each([
+  ['new job for okafor every monday 9am flush pump', 'Flush pump'],
+  ['nouveau chantier okafor tous les lundis 9h rinçage pompe', 'Rinçage pompe'],
+  ['neuer Auftrag okafor montags 9 Uhr Pumpe spülen', 'Pumpe spülen'],
+  ['nuevo trabajo okafor cada lunes a las 9 purgar bomba', 'Purgar bomba'],
+])('"%s" says that a job can’t repeat, and offers one visit', async (text, contains) => {
+  const { say } = chatAs('dana');
+  expect(await say(text)).toMatchObject({ text: expect.stringContaining('repeat'), deeds: [] });
+  expect((await say('yes')).deeds).toMatchObject([{ contains, start: '2026-10-19T09:00' }]);
 });
 
 test('a break isn’t taken for the hours worked', async () => {

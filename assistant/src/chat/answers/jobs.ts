@@ -15,6 +15,7 @@ import {
 import { dotted, hoursOf, teamOf, timesOf, titleOf } from '../captions';
 import { jobStatusIn } from '../changes/status';
 import { impliedJob, isUnderway, jobsNamed, namesJob, pickJob } from '../find/jobs';
+import { prefer } from '../find/mentions';
 import { clientsNamed, memberMentions } from '../find/people';
 import { namesStranger } from '../find/pick';
 import type { Span } from '../scan/span';
@@ -222,7 +223,7 @@ export const schedule: Topic = (talk, question) => {
   const { start, end, period } = windowIn(talk, question);
   const booked = jobsBetween(theirs, start, end).filter(job => !wanted || job.status === wanted);
   const isNow = !hasTime && question.has('now', 'where');
-  const current = isNow ? booked.filter(isUnderway) : booked;
+  const current = isNow ? prefer(booked, isUnderway) : booked;
   const jobs = question.has('first') ? current.slice(0, 1) : current;
   const team =
     question.has('who') &&

@@ -2,28 +2,27 @@ import { invalid, type ClientPatch } from '@vanclerk/core';
 import { clientMentions, pickClient } from '../find/people';
 import { askFor, askForText } from '../question';
 import type { Span } from '../scan/span';
-import { is, isMark, isUnknown, isUnlisted, type Token } from '../scan/token';
+import { is, isCapitalised, isMark, isUnknown, isUnlisted, type Token } from '../scan/token';
+import type { Talk } from '../talk';
 import { isSeparator } from '../understand/clauses';
 import type { Reader } from './change';
 import { asName, fromNameOn, isWording } from './freeText';
 
 const STREET_ENDING = /(strasse|str|weg|platz|gasse|allee)$/;
 
-function contactIn(span: Span): ClientPatch {
+export function contactIn(span: Span): ClientPatch {
   const [phone, email] = (['digits', 'email'] as const).map(
     kind => span.tokens.findLast(token => token.kind === kind)?.text,
   );
   return { ...(phone && { phone }), ...(email && { email }) };
 }
 
-const isCapitalised = (token: Token) => token.from > 0 && /^\p{Lu}/u.test(token.text);
-
 /** A capital shows that "La" or "Will" belongs to the name. */
 const trimName = (span: Span) =>
   span.trim(
     token =>
       (isWording(token) || is(token, 'new', 'name', 'rename', 'change', 'called')) &&
-      !(isCapitalised(token) && !is(token, 'name', 'title', 'polite')),
+      !(token.from > 0 && isCapitalised(token) && !is(token, 'name', 'title', 'polite')),
   );
 
 const beginsAddress = (token: Token) =>
@@ -53,19 +52,24 @@ function clientIn(span: Span) {
   return { name, ...contactIn(span), ...(address && { address }) };
 }
 
-export const newClient: Reader = (talk, { span }) => {
-  const named = (words: Span) => (clientIn(words).name ? clientIn(words) : undefined);
-  const { address, ...details } = {
-    ...clientIn(span),
-    ...(named(span) ?? askFor(talk, 'clientName', span, named, { takesText: true })),
-  };
+/** The rest of the message may be about this client. */
+export function addClient(talk: Talk, details: ClientPatch & { name: string }, address?: string) {
   const id = talk.newId();
   const sites = address ? [{ id: talk.newId(), address }] : [];
   talk.newClient = {
     client: { id, phone: null, email: null, archived: false, ...details },
     sites: sites.map(site => ({ ...site, clientId: id })),
   };
-  return [{ kind: 'newClient', values: { id, ...details, ...(address && { sites }) } }];
+  return { kind: 'newClient' as const, values: { id, ...details, ...(address && { sites }) } };
+}
+
+export const newClient: Reader = (talk, { span }) => {
+  const named = (words: Span) => (clientIn(words).name ? clientIn(words) : undefined);
+  const { address, ...details } = {
+    ...clientIn(span),
+    ...(named(span) ?? askFor(talk, 'clientName', span, named, { takesText: true })),
+  };
+  return [addClient(talk, details, address)];
 };
 
 /** What follows "to" or "is now called", or else has capitals. */

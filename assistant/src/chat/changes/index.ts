@@ -2,6 +2,7 @@ import { assertCan, invalid, type Permission } from '@vanclerk/core';
 import type { Talk } from '../talk';
 import type { Command, Intent } from '../understand/command';
 import { newInvoice, newPayment } from './billing';
+import { newCaller } from './caller';
 import type { Change, Reader } from './change';
 import { newClient, updateClient } from './clients';
 import { newExpense } from './expense';
@@ -26,6 +27,7 @@ const READERS: Record<Intent, [Reader, Permission]> = {
   assign: [assign, 'jobs.write'],
   newJob: [newJob, 'jobs.write'],
   newClient: [newClient, 'clients.write'],
+  newCaller: [newCaller, 'clients.write'],
   updateClient: [updateClient, 'clients.write'],
   newRequest: [newRequest, 'requests.add'],
   newQuote: [newQuote, 'quotes.manage'],

@@ -12,7 +12,7 @@ import type { Change, Reader } from './change';
 import { freeText, fromOrderOn } from './freeText';
 import { clientOf, placeOf } from './place';
 import { membersIn, refuseClosed } from './team';
-import { formerTimes, refuseImpossibleTime, visitIn } from './times';
+import { formerTimes, refuseImpossibleTime, saysItRepeats, visitIn } from './times';
 
 const describedIn = (span: Span) =>
   span.tokens.filter(
@@ -87,6 +87,7 @@ export const newJob: Reader = (talk, command) => {
     words.includes(token) ||
     isWhen(token) ||
     token.minutes !== undefined ||
+    saysItRepeats(token, span) ||
     names(token, 'members') ||
     is(token, 'morning', 'afternoon', 'next', 'until', 'between', 'unscheduled', 'polite') ||
     (is(token, 'new') && [span.previous(token), span.next(token)].includes(noun)) ||
@@ -149,26 +150,37 @@ export const reschedule: Reader = (talk, { span, about }) => {
   return [{ kind: 'job', record: job, values: visitIn(talk, wanted, job) }];
 };
 
-export const newRequest: Reader = (talk, command) => {
-  const { span } = command;
+/** `words` say whose it is, and stay out of its description. */
+export function requestFor(
+  talk: Talk,
+  clientId: string,
+  span: Span,
+  words: (Token | undefined)[],
+): Change {
   refuseImpossibleTime(span);
-  const { client, words } = clientOf(talk, command);
-  const days = span.tokens.filter(
-    token => token.day && token.day.ahead >= talk.today && !is(span.previous(token), 'since'),
-  );
+  const days = span
+    .without(words)
+    .tokens.filter(
+      token => token.day && token.day.ahead >= talk.today && !is(span.previous(token), 'since'),
+    );
   const wanted = prefer(days, token => span.before(token).has('wants')).at(-1);
   const noun = span.find('request');
   const isTaken = (token: Token) =>
     token === noun ||
     token === wanted ||
-    (is(token, 'called') && words.some(word => span.next(word, isGlue) === token)) ||
+    (is(token, 'called') && words.some(word => word && span.next(word, isGlue) === token)) ||
     words.includes(token) ||
     (is(token, 'new') && [span.previous(token), span.next(token)].includes(noun)) ||
     (is(token, 'wants', 'next') &&
       span.next(token, other => isGlue(other) || is(other, 'next')) === wanted);
   const description =
     freeText(fromOrderOn(span, noun), isTaken) || askForText(talk, 'description', span);
-  const place = placeOf(talk, client.id, span);
+  const place = placeOf(talk, clientId, span);
   const values = { ...place, description, ...(wanted && { preferredDate: wanted.day?.ahead }) };
-  return [{ kind: 'newRequest', values }];
+  return { kind: 'newRequest', values };
+}
+
+export const newRequest: Reader = (talk, command) => {
+  const { client, words } = clientOf(talk, command);
+  return [requestFor(talk, client.id, command.span, words)];
 };

@@ -12,7 +12,7 @@ import {
 import { askFor } from '../question';
 import type { Span } from '../scan/span';
 import { clockOf, inWorkingHours, timeOf } from '../scan/times';
-import { countOf, is, isGlue, isUnknown, isWhen, type Token } from '../scan/token';
+import { countOf, is, isGlue, isNumber, isUnknown, isWhen, type Token } from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known } from '../world/records';
 
@@ -27,6 +27,15 @@ export function refuseImpossibleTime(span: Span): void {
   if (!impossible.isEmpty) {
     throw invalid('start', { key: 'replies.impossibleTime', values: { text: impossible.text } });
   }
+}
+
+/** "Every Monday", "every 2 weeks", "weekly". A "weekly check" is only a title. */
+export function saysItRepeats(token: Token, span: Span): boolean {
+  const next = span.next(token, other => isNumber(other) || other.ordinal !== undefined);
+  return is(token, 'every')
+    ? next?.weekday !== undefined || is(next, 'day', 'week', 'month', 'year', 'morning')
+    : is(token, 'repeats') &&
+        (token.day ? !is(next, 'job') : !next || isGlue(next) || isWhen(next));
 }
 
 /** "an hour later", "back two days", "30 minutes longer" */

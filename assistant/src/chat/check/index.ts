@@ -1,4 +1,5 @@
 import type { Change } from '../changes/change';
+import { saysItRepeats } from '../changes/times';
 import { GO_ON, plainChoice, Question } from '../question';
 import type { Span } from '../scan/span';
 import { is, isUnknown, type Token } from '../scan/token';
@@ -15,6 +16,7 @@ const MOST_QUOTED = 3;
 
 const isComment = (clause: Span) =>
   !clause.has('except') &&
+  !is(clause.trim(token => token.kind === 'mark' || is(token, 'and')).tokens[0], 'only') &&
   (isSentence(clause.only(token => !is(token, 'and'))) ||
     clause.has('isIt', 'away') ||
     clause.some(isUnknown));
@@ -28,7 +30,7 @@ function leftoversIn(talk: Talk, span: Span, facts: Facts): Span[] {
     : clauses;
   return clauses.flatMap(clause => {
     const isAside = orders.length > 0 && !orders.includes(clause) && isComment(clause);
-    const setting = { talk, facts, clause, isAside, isOrdered };
+    const setting = { talk, facts, span, clause, isAside, isOrdered };
     const isExplained = (token: Token) =>
       isInText(token) || !(isSpareValue(token, setting) || isAtOdds(token, setting));
     const leftover = clause.trim(isExplained);
@@ -53,10 +55,15 @@ export function askAboutLeftovers(
   const leftovers = new Set(
     [...spans].flatMap(span => leftoversIn(talk, span, facts)).map(({ text }) => text),
   );
-  if (leftovers.size > 0) {
-    const text = [...leftovers].slice(0, MOST_QUOTED).join(' … ');
-    throw new Question(GO_ON, talk.t('replies.leftOver', { text }), [
-      plainChoice(talk.t('replies.goOn'), GO_ON),
-    ]);
+  const text = [...leftovers].slice(0, MOST_QUOTED).join(' … ');
+  const repeats =
+    facts.has('newJob', 'start') &&
+    [...spans].some(span => span.some(token => saysItRepeats(token, span)));
+  const doubts = [
+    repeats && talk.t('replies.noRepeats'),
+    text && talk.t('replies.leftOver', { text }),
+  ].filter(Boolean);
+  if (doubts.length > 0) {
+    throw new Question(GO_ON, doubts.join(' '), [plainChoice(talk.t('replies.goOn'), GO_ON)]);
   }
 }

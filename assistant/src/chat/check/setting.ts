@@ -6,6 +6,8 @@ import type { Facts } from './facts';
 export interface Setting {
   talk: Talk;
   facts: Facts;
+  /** The whole command, of which `clause` is a part. */
+  span: Span;
   clause: Span;
   /** The clause only comments on an order: "…, the boiler is 20 years old". */
   isAside: boolean;

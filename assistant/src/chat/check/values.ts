@@ -1,6 +1,17 @@
+import { toWallClock } from '@vanclerk/core';
 import { isPlainly } from '../find/mentions';
+import { isUnknownPerson } from '../find/pick';
 import { clockOf, inWorkingHours, timeOf } from '../scan/times';
-import { is, isGlue, isNumber, isSum, isUnlisted, names, type Token } from '../scan/token';
+import {
+  is,
+  isGlue,
+  isNumber,
+  isSum,
+  isUnknown,
+  isUnlisted,
+  names,
+  type Token,
+} from '../scan/token';
 import { isSeparator } from '../understand/clauses';
 import { isForeignMoney } from '../words/currencies';
 import type { WorldCollection } from '../world/records';
@@ -20,6 +31,9 @@ const WITH_FIGURES: Trait[] = [
 
 /** "The Lee one", and a cheque's number. */
 const NO_AMOUNT = /^(one|0\d+|\d{6,})$/;
+
+/** Unlike "but" or "because", which share its sense. */
+const PLAIN_AND = /^(and|et|und|y|&|\+)$/;
 
 /** A line's total may be a cent off its unit price times its quantity. */
 const isAmong = (numbers: number[], value: number) =>
@@ -75,6 +89,20 @@ const spareContact: Test = ({ kind }, { facts }) =>
 const spareTime: Test = ({ clock }, { facts }) =>
   clock !== undefined && facts.has('start') && !facts.times.includes(timeOf(clock));
 
+/** What starts or ends at a time that is still to come is a plan, whatever its tense seems to be. */
+const timeAhead: Test = (token, { talk: { now, today, business }, facts, clause }) => {
+  const isReport =
+    facts.statuses.some(status => status === 'completed' || status === 'in_progress') &&
+    clause.has('done', 'started') &&
+    (clause.day?.behind ?? today) >= today;
+  const clock = token.clock ?? (is(token, 'afternoon') ? 12 * 60 : 0);
+  return (
+    isReport &&
+    (timeOf(clock) > toWallClock(now, business.timeZone).time ||
+      (is(token, 'later') && !is(token, 'overdue') && !isGlue(token)))
+  );
+};
+
 /** Beside a new team or a cancellation, a day says which job is meant. */
 const spareDay: Test = (token, { talk: { today }, facts, isAside }) => {
   const { day: named, period } = token;
@@ -89,7 +117,7 @@ const spareDay: Test = (token, { talk: { today }, facts, isAside }) => {
   // Hours for a job that has yet to begin weren't worked last Thursday.
   const mayBeBooking =
     named && !isAside && facts.has('line') && facts.dates.every(date => date > today);
-  return isAhead && !isUsed && (facts.has('start') || saysWhichJob || mayBeBooking);
+  return isAhead && !isUsed && (facts.has('start', 'client') || saysWhichJob || mayBeBooking);
 };
 
 function isOtherRecord(token: Token, name: WorldCollection, { talk, facts }: Setting) {
@@ -115,14 +143,41 @@ const spareName: Test = (token, setting) => {
   );
 };
 
+/** An unknown word mostly does no harm. In these places it may alter who or what is meant. */
+const spareWord: Test = (token, { facts, span, clause, isOrdered }) => {
+  if (!isUnknown(token)) {
+    return false;
+  }
+  // "Tess and Steve"
+  const isTeammate = (['previous', 'next'] as const).some(side => {
+    const link = span[side](token);
+    return link && PLAIN_AND.test(link.key) && names(span[side](link), 'members');
+  });
+  // "Costs 52 at Brandl"
+  const isVendor = is(clause.previous(token), 'place') && !is(clause.previous(token), 'of');
+  // "Leaked for 2 hours"
+  const governsHours =
+    clause.next(token, ['for', 'since'])?.minutes &&
+    !clause.has('labour') &&
+    !clause.before(token).hasFigure;
+  return (
+    (facts.has('assigneeIds') && isTeammate) ||
+    (facts.has('client') && isUnknownPerson(token, clause)) ||
+    (facts.has('part') && facts.has('unitPriceMinor') && isVendor) ||
+    (facts.has('line') && !isOrdered && governsHours)
+  );
+};
+
 const TESTS = [
   spareNumber,
   sparePercentage,
   spareDuration,
   spareContact,
   spareTime,
+  timeAhead,
   spareDay,
   spareName,
+  spareWord,
 ];
 
 export const isSpareValue: Test = (token, setting) => TESTS.some(test => test(token, setting));

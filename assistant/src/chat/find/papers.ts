@@ -3,7 +3,7 @@ import type { Talk } from '../talk';
 import type { Known } from '../world/records';
 import { bestNamed, prefer } from './mentions';
 import { clientsNamed, impliedClient } from './people';
-import { namesStranger, pickOne } from './pick';
+import { meansAnother, pickOne } from './pick';
 
 type Paper = 'quotes' | 'invoices';
 
@@ -31,7 +31,7 @@ export function pickPaper<Name extends Paper>(
     find(span) {
       const named = papersNamed(talk, name, span);
       const isUnnamed =
-        !named[0] && span === about && !namesStranger(span) && !span.names('clients');
+        !named[0] && span === about && !meansAnother(talk, span) && !span.names('clients');
       const papers = isUnnamed ? impliedPapers(talk, name) : named;
       return prefer(
         prefer(papers, paper => !('status' in paper && paper.status === 'void')),

@@ -2,7 +2,15 @@ import { LINKED_ENTITIES, type ChatChoice } from '@vanclerk/core';
 import { captionOf } from '../captions';
 import { Question, slotOf } from '../question';
 import type { Span } from '../scan/span';
-import { is, isUnknown, isUnlisted, names } from '../scan/token';
+import {
+  is,
+  isCapitalised,
+  isNumber,
+  isUnknown,
+  isUnlisted,
+  names,
+  type Token,
+} from '../scan/token';
 import type { Talk } from '../talk';
 import type { Known, WorldCollection } from '../world/records';
 
@@ -32,6 +40,39 @@ export const namesStranger = (span: Span) =>
     const isSubject = is(after, 'job') || (!before && is(after, 'done', 'cancel'));
     return isUnknown(token) && !span.has('this') && (isIntroduced || isSubject);
   });
+
+/** "Omar Haddad", "haddad's", "haddad has rung", where no record has that name. */
+export function isUnknownPerson(token: Token, span: Span): boolean {
+  const [before, after] = [span.previous(token), span.next(token)];
+  const isNameWord = (word?: Token) =>
+    isUnlisted(word) && isCapitalised(word) && !names(word, 'parts');
+  const verb = span.next(token, ['filler', 'isIt', 'at', 'we', 'it']);
+  const acts = after?.key === 's' || is(verb, 'called', 'wants', 'paid', 'accepted', 'declined');
+  return (
+    isUnknown(token) &&
+    !is(before, 'the', 'a') &&
+    (acts || (isNameWord(token) && [before, after].some(isNameWord)))
+  );
+}
+
+/** Any unknown word may be a name, unless it is counted or has an article. */
+function mayBeName(token: Token, span: Span): boolean {
+  const lead = span.previous(token, isUnlisted);
+  return isUnknown(token) && !isNumber(lead) && !is(lead, 'the', 'a', 'some', 'unit');
+}
+
+/**
+ * Whether a message may be about someone other than the record at hand. Less will do to drop the one
+ * just discussed than the one on screen.
+ */
+export const meansAnother = ({ jobId, newClient }: Talk, span: Span) =>
+  namesStranger(span) ||
+  (!newClient &&
+    !span.has('this') &&
+    span.some(
+      token =>
+        isUnknownPerson(token, span) || (!jobId && !span.has('it') && mayBeName(token, span)),
+    ));
 
 const choicesOf = <Name extends WorldCollection>(talk: Talk, name: Name, records: Known[Name][]) =>
   records.slice(0, MOST_CHOICES).map((record): ChatChoice => ({
@@ -66,7 +107,8 @@ export function pickOne<Name extends WorldCollection>(
   const named = chosen ? [chosen] : find(about);
   const answered = answer && !chosen ? find(talk.scan(answer), named[0] && named) : [];
   const found = answered.length > 0 ? answered : named;
-  const isStranger = found.length === 0 && namesStranger(about);
+  const isStranger =
+    found.length === 0 && (implied ? meansAnother(talk, about) : namesStranger(about));
   const [record = isStranger ? undefined : implied, another] = found;
   if (record && !another) {
     talk.answers[slot] = record.id;
@@ -83,5 +125,8 @@ export function pickOne<Name extends WorldCollection>(
   const text = [reason, talk.t(`replies.which.${name as WorldCollection}`)]
     .filter(Boolean)
     .join(' ');
-  throw new Question(slot, text, choicesOf(talk, name, another ? found : (likely?.() ?? [])));
+  const offered = another
+    ? found
+    : [...new Set([...(implied ? [implied] : []), ...(likely?.() ?? [])])];
+  throw new Question(slot, text, choicesOf(talk, name, offered));
 }

@@ -173,7 +173,8 @@ function readRelativeDay(at: Cursor, { today }: Calendar): Piece | undefined {
   const behind = addDays(today, -((weekdayOf(today) - weekday + 7) % 7 || 7));
   const isPast = is(at(-1), 'last') || is(at(1), 'last');
   const length = is(at(1), 'next', 'last') && !is(at(2), 'week') ? 2 : 1;
-  return [length, { weekday, day: { ahead: isPast ? behind : ahead, behind } }];
+  const senses = at(0)?.senses.filter(sense => sense === 'repeats') ?? [];
+  return [length, { weekday, senses, day: { ahead: isPast ? behind : ahead, behind } }];
 }
 
 function readPeriod(at: Cursor, { today }: Calendar): Piece | undefined {

@@ -1,4 +1,5 @@
 import type { Sense } from '../words/senses';
+import { keysOf } from '../words/spelling';
 import { codeOf, type NameIndex, type Term } from '../world/nameIndex';
 import type { WorldCollection } from '../world/records';
 import type { World } from '../world/world';
@@ -107,12 +108,44 @@ function namesOfListed(token: Token, [before, after]: (Token | undefined)[], wor
   });
 }
 
+const spellingOf = (words: Token[]) => words.map(({ key }) => key.replaceAll(' ', '')).join('');
+
+/** The words around a "no" that repeat a name with it, such as "No heat" or "Boiler won't start". */
+function nameAround(tokens: Token[], at: number, name: string): Token[] {
+  const whole = keysOf(name).join('');
+  const fits = (from: number, to: number) => whole.includes(spellingOf(tokens.slice(from, to)));
+  let [from, to] = [at, at + 1];
+  while (to < tokens.length && fits(from, to + 1)) {
+    to += 1;
+  }
+  while (from > 0 && fits(from - 1, to)) {
+    from -= 1;
+  }
+  const run = tokens.slice(from, to);
+  const words = run.filter(token => !isGlue(token));
+  // "Boiler not done" shares only its beginning with "Boiler not firing".
+  const goesOn = words.at(-1) !== tokens[at] || spellingOf(run) === whole;
+  return goesOn && words.some(isUnlisted) ? words : [];
+}
+
+const wordsOfNegativeNames = (tokens: Token[], { jobs, clients, parts }: World) =>
+  tokens.flatMap((token, at) =>
+    (is(token, 'not') ? [jobs, clients, parts] : [])
+      .flatMap(shelf => shelf.namesWith(spellingOf([token])))
+      .flatMap(name => nameAround(tokens, at, name)),
+  );
+
 /** Notes on each word which records' names it could be from. */
 export function addNames(tokens: Token[], world: World): Token[] {
   const coded = joinPieces(tokens, at => readNumbered(at) ?? readPartCode(at, world.parts.names));
+  const inNames = new Set(wordsOfNegativeNames(coded, world));
   return coded.map((token, at) => {
     if (token.kind !== 'word' || token.key.length < 2) {
       return token;
+    }
+    if (inNames.has(token)) {
+      const word = { ...token, key: spellingOf([token]), senses: [] };
+      return { ...word, names: namesOfUnlisted(word, world) };
     }
     // "Cobre" is copper after "de", though it is a verb too.
     if (

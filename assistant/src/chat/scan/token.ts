@@ -72,6 +72,8 @@ export const isUnlisted = (token: Maybe) =>
 export const isUnknown = (token: Maybe) =>
   isUnlisted(token) && token?.key.length !== 1 && !token?.names && !token?.isGuess;
 
+export const isCapitalised = (token: Maybe) => /^\p{Lu}/u.test(token?.text ?? '');
+
 export const touches = (left: Maybe, right: Maybe) => left !== undefined && left.to === right?.from;
 
 /** How many tokens make a piece, and what it means. */

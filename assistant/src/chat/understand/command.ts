@@ -8,7 +8,8 @@ export type OpenIntent =
 // prettier-ignore
 export type Intent =
   | OpenIntent | 'addNote' | 'addLabour' | 'addPart' | 'setJobStatus' | 'reschedule' | 'assign'
-  | 'updateClient' | 'setQuoteStatus' | 'newInvoice' | 'newPayment' | 'updatePart' | 'unsupported';
+  | 'updateClient' | 'setQuoteStatus' | 'newInvoice' | 'newPayment' | 'updatePart' | 'newCaller'
+  | 'unsupported';
 
 /** One or more clauses that belong together. */
 export interface Passage {

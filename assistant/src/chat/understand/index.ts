@@ -1,3 +1,4 @@
+import { reportsNewCaller } from '../changes/caller';
 import { jobsNamed, namesSubject } from '../find/jobs';
 import type { Span } from '../scan/span';
 import type { Talk } from '../talk';
@@ -7,7 +8,7 @@ import { isTakenBack } from './mood';
 import { findNote } from './note';
 import { reportsCall } from './openIntents';
 import { passagesOf } from './passages';
-import { withAbsences, withCorrection, withoutContrasts } from './rereadings';
+import { reread } from './rereadings';
 
 /** In "20 minutes here and 10 there, so put half an hour" the first figures only explain the order. */
 function isExplanation({ intent, span, about }: Command, later: Command): boolean {
@@ -36,7 +37,10 @@ export function understand(talk: Talk, message: Span): { commands: Command[]; is
   if (isTakenBack(earlier)) {
     return { commands: [], isDenied: true };
   }
-  const passages = passagesOf(talk, withAbsences(withoutContrasts(withCorrection(earlier))));
+  if (!note && reportsNewCaller(talk, message)) {
+    return { commands: [{ intent: 'newCaller', span: message, about: message }], isDenied: false };
+  }
+  const passages = passagesOf(talk, reread(earlier));
   const [only, another] = passages;
   if (only && !another && !only.intents[0] && !note && reportsCall(only.span)) {
     return {

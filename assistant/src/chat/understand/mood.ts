@@ -65,8 +65,12 @@ export function isQuestion(message: Span): boolean {
   );
 }
 
+/** A short Spanish message can pass for French, where "no" is short for a number. */
+const isPlainNo = (token: Token, clause: Span) =>
+  token.key === 'no' && is(token, 'number') && !/\d/.test(clause.text);
+
 export const isDenied = (clause: Span) =>
-  clause.some(token => is(token, 'not', 'unsure') && !token.isGuess);
+  clause.some(token => (is(token, 'not', 'unsure') && !token.isGuess) || isPlainNo(token, clause));
 
 /** Free text may say "not" without denying anything: "new request, boiler not firing". */
 export function isOpeningDenied(clause: Span, sign: Token): boolean {

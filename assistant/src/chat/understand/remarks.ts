@@ -19,9 +19,11 @@ function addsNothing(talk: Talk, { span, intents }: Passage, order: Passage): bo
       names(token, 'members') ||
       isPlainly(token, 'parts'),
   );
+  const mayBeTeammate = names(order.span.tokens.at(-1), 'members') && !span.trim().tokens[1];
   return (
     !intents[0] &&
     !givesValue &&
+    !mayBeTeammate &&
     span.some(isUnknown) &&
     !span.has('joins', 'also', 'morning', 'afternoon') &&
     order.intents.some(intent => ON_A_JOB.includes(intent)) &&

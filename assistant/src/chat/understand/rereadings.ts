@@ -1,7 +1,10 @@
 import type { Span } from '../scan/span';
 import { is, isGlue, isMark, isNumber, isWhen, names, type Token } from '../scan/token';
+import type { Sense } from '../words/senses';
 import { clauseWith } from './clauses';
 import { METHODS } from './command';
+
+const meaning = (token: Token, ...senses: Sense[]): Token => ({ ...token, senses });
 
 function kindOfValue(token: Token | undefined) {
   const kinds = [
@@ -16,7 +19,7 @@ function kindOfValue(token: Token | undefined) {
 }
 
 /** In "Friday, not Thursday" the "not" takes back one value rather than the whole order. */
-export function withoutContrasts(message: Span): Span {
+function withoutContrasts(message: Span): Span {
   const dropped = new Set<Token>();
   const tokens = message.tokens.map(token => {
     const value = is(token, 'not')
@@ -30,10 +33,13 @@ export function withoutContrasts(message: Span): Span {
     ) {
       return token;
     }
-    if (!names(value, 'members')) {
-      dropped.add(value);
+    if (names(value, 'members')) {
+      return meaning(token, 'swap');
     }
-    return { ...token, senses: [names(value, 'members') ? 'swap' : 'filler'] as const };
+    dropped.add(value);
+    return message.of([value]).hasFigure
+      ? meaning(token, 'filler', 'contrast')
+      : meaning(token, 'filler');
   });
   return message.of(tokens.filter(token => !dropped.has(token)));
 }
@@ -45,7 +51,7 @@ export const minutesLike = (earlier: Token | undefined, number: Token | undefine
     : undefined;
 
 /** In "2 hours, sorry, I mean 3" the later value stands in for the earlier. */
-export function withCorrection(message: Span): Span {
+function withCorrection(message: Span): Span {
   const standsAlone = (token: Token) =>
     isMark(message.previous(token), isMark(message.next(token), ',') ? ',.…' : '.…');
   const word = message.tokens.findLast(
@@ -70,7 +76,7 @@ export function withCorrection(message: Span): Span {
 }
 
 /** A job that "is off" is cancelled, but a member who is off is only away. */
-export function withAbsences(message: Span): Span {
+function withAbsences(message: Span): Span {
   function isSaidOfMember(word: Token): boolean {
     const clause = clauseWith(word, message);
     const subject = clause.previous(word, token => isGlue(token) || isWhen(token));
@@ -82,7 +88,30 @@ export function withAbsences(message: Span): Span {
   }
   return message.of(
     message.tokens.map(token =>
-      is(token, 'cancel') && isSaidOfMember(token) ? { ...token, senses: ['away'] } : token,
+      is(token, 'cancel') && isSaidOfMember(token) ? meaning(token, 'away') : token,
     ),
   );
 }
+
+/** "Make it finish at 6" and "it takes an hour more" move a job's end, and report no work. */
+function withEnds(message: Span): Span {
+  return message.of(
+    message.tokens.map(token => {
+      const clause = is(token, 'done', 'lasts') && clauseWith(token, message);
+      if (!clause) {
+        return token;
+      }
+      if (is(token, 'lasts')) {
+        return clause.has('more') && clause.some(other => other.minutes)
+          ? meaning(token, 'longer')
+          : token;
+      }
+      const isWanted = clause.before(token).has('change', 'move', 'create') && !clause.has('mark');
+      return isWanted && clause.next(token, isGlue)?.clock ? meaning(token, 'ends') : token;
+    }),
+  );
+}
+
+/** Settles the words whose sense depends on the rest of the message. */
+export const reread = (message: Span) =>
+  withEnds(withAbsences(withoutContrasts(withCorrection(message))));

@@ -10,7 +10,7 @@ export const GLUE = [
 // prettier-ignore
 type Mood =
   | 'not' | 'unsure' | 'neverMind' | 'greeting' | 'thanks' | 'help' | 'wants' | 'yetToDo' | 'called'
-  | 'correction' | 'except'
+  | 'correction' | 'contrast' | 'except' | 'ought'
   | 'what' | 'whatFirst' | 'who' | 'when' | 'where' | 'howMuch' | 'howMany' | 'show';
 
 // prettier-ignore
@@ -25,7 +25,7 @@ type Time =
   | 'year' | 'next' | 'last' | 'ago' | 'nth' | 'onDay' | 'oClock' | 'morning' | 'afternoon' | 'noon'
   | 'halfPast' | 'halfTo' | 'quarterPast' | 'quarterTo' | 'minus' | 'until' | 'between' | 'later'
   | 'earlier' | 'longer' | 'ends' | 'sameTime' | 'first' | 'since' | 'date' | 'within' | 'pause'
-  | 'toGo';
+  | 'toGo' | 'lasts' | 'waited' | 'every' | 'repeats';
 
 // prettier-ignore
 type Thing =

@@ -78,6 +78,12 @@ export class Shelf<Item extends { id: string; clientId?: string }> {
     return clients.flatMap(({ id }) => [...this.byClient.get(id)]);
   }
 
+  /** The different names that have that word in them. */
+  namesWith(term: string): string[] {
+    const items = [...this.names.idsWith(term)].flatMap(id => this.get(id) ?? []);
+    return [...new Set(items.map(item => this.namingOf(item).name ?? ''))];
+  }
+
   /** `termsByWord` spares the work for words that many names share. */
   private termsOf(item: Item, termsByWord = new Map<string, string[]>()): string[] {
     const { name = '', codes = [] } = this.namingOf(item);

@@ -74,7 +74,7 @@ export const work: Vocabulary = {
       to order, should take, reckon, expect, wants, want, (will|ll) take, shell, hell, theyll,
       promised, promises, plans to`,
     called: `called, rang, phoned, calling, rung, on the phone, reports, reported, reporting,
-      texted, got in touch, asking, messaged, asked, enquired, inquired, enquiring`,
+      texted, got in touch, asking, messaged, asked, enquired, inquired, enquiring, call from`,
     correction: `i mean, i meant, sorry, no wait, correction, make that, oops, actually, or rather,
       no, nah, no make (it|that), sorry make it, actually make (it|that), scratch that, meant`,
     just: 'just',
