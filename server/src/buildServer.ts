@@ -44,6 +44,8 @@ export async function buildServer(parts: ServerParts): Promise<FastifyInstance> 
   // The app's files, above, were compressed when they were built.
   await app.register(compress, {
     encodings: ['gzip'],
+    // Most syncs are a few packets, and aren't worth a compressor of their own.
+    threshold: 4096,
     zlibOptions: { level: 3 },
     globalDecompression: false,
   });

@@ -122,7 +122,8 @@ test('a technician’s first sync passes over colleagues’ records, and still d
 });
 
 test('a page is gzipped for a device that takes it', async () => {
-  const { admin } = await server.team();
+  const admin = await server.business();
+  await admin.post('/expenses', { ...EXPENSE, notes: 'A long story. '.repeat(400) });
 
   const { rawPayload } = await admin.request('GET', '/sync', undefined, {
     'accept-encoding': 'gzip',

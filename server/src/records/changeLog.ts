@@ -38,12 +38,15 @@ export async function logWrite({ store, business, now }: BusinessContext, origin
   if (changed.length === 0 && !origin.idempotencyKey) {
     return;
   }
+  const to = business.sequence + changed.length;
   await store.query(
     `WITH logged AS (
        INSERT INTO writes (id, business_id, member_id, idempotency_key, route, record_id, created_at)
        VALUES ($writeId, $businessId, $memberId, $idempotencyKey, $route, $recordId, $now)
      ), advanced AS (
-       UPDATE businesses SET sequence = $to, last_write_id = $writeId WHERE id = $businessId
+       UPDATE businesses
+       SET sequence = $to, latest_changes = latest_changes || $latest::jsonb, last_write_id = $writeId
+       WHERE id = $businessId
      )
      INSERT INTO changes (business_id, collection, record_id, first_sequence, sequence)
      SELECT $businessId, collection, id, $from + position, $from + position
@@ -53,7 +56,8 @@ export async function logWrite({ store, business, now }: BusinessContext, origin
       ...origin,
       now,
       from: business.sequence,
-      to: business.sequence + changed.length,
+      to,
+      latest: JSON.stringify(Object.fromEntries([...store.changed.keys()].map(name => [name, to]))),
       writeId: randomUUID(),
       collections: changed.map(change => change.collection),
       ids: changed.map(change => change.id),

@@ -53,6 +53,7 @@ export function foundBusiness(
         email: user.email,
         reclaimsTax: given.country !== 'US',
         sequence: 0,
+        latestChanges: {},
         lastWriteId: null,
         createdAt: services.clock(),
       },

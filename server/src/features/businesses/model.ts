@@ -1,9 +1,12 @@
+import type { CollectionName } from '@vanclerk/core';
 import { column } from '../../database/table';
 import { ownedColumns, type Resource, type Stored } from '../../records/resource';
 
 export interface BusinessRow extends Stored<'businesses'> {
   /** The last number given to a change in the feed. */
   sequence: number;
+  /** The same for each collection, so that a sync looks only at those with news. */
+  latestChanges: Partial<Record<CollectionName, number>>;
   lastWriteId: string | null;
 }
 
@@ -35,6 +38,7 @@ export const businesses: Resource<BusinessRow> = {
     nextInvoiceNumber: column.integer,
     takesCards: column.flag,
     sequence: column.integer,
+    latestChanges: column.json,
     lastWriteId: column.id,
   },
 };

@@ -1,7 +1,7 @@
-import { COLLECTION_NAMES, notFound, type FeedPage } from '@vanclerk/core';
+import { COLLECTION_NAMES, type FeedPage } from '@vanclerk/core';
 import type { MemberContext } from '../../records/context';
 import { toCursor } from '../../records/cursor';
-import { loadChanges, stretchAfter, type FeedScope } from './changes';
+import { changesAfter, type FeedScope } from './changes';
 import type { Position } from './position';
 
 const FOR_DEVICES: FeedScope = { collections: COLLECTION_NAMES, pageSize: 500 };
@@ -20,17 +20,10 @@ export async function readFeed(
 
   const start = { sequence: 0, firstSync: business.sequence, role: member.role, epoch: null };
   const from = resumed ?? start;
-  const stretch = await stretchAfter(context, from, scope);
-  if (!stretch) {
-    throw notFound();
-  }
-  if (!stretch.isReachable) {
+  const page = await changesAfter(context, from, scope);
+  if (!page) {
     return readFeed(context, undefined, scope);
   }
-  const next: Position = { ...from, sequence: stretch.upTo, epoch: stretch.lastWriteId };
-  return {
-    ...(await loadChanges(context, from, stretch)),
-    cursor: toCursor(next),
-    reset: !resumed,
-  };
+  const next: Position = { ...from, sequence: page.upTo, epoch: business.lastWriteId };
+  return { changes: page.changes, cursor: toCursor(next), hasMore: page.hasMore, reset: !resumed };
 }
