@@ -1,4 +1,5 @@
 // What a reader's child process runs. Importing it loads the models.
+import './processes/giveWay';
 import type { Reading } from '@vanclerk/core';
 import { interpret } from './interpret';
 import { placeText } from './placeText';
