@@ -66,3 +66,17 @@ test.each(INTENTS)(
     }
   },
 );
+
+test('a job made from a request takes that request’s quote, and its card says so', async () => {
+  const { admin, job } = await chattingTeam(server);
+  const place = { clientId: job.clientId, siteId: job.siteId };
+  const request = await admin.post('/requests', { ...place, description: 'Gutter overflows' });
+  const lines = [{ description: 'Clearing', qty: 1, unitPriceMinor: 9000 }];
+  const quote = await admin.post('/quotes', { requestId: request.id, lines, status: 'sent' });
+
+  const reply = await say(admin, 'turn the Lee request into a job');
+  const [made] = await applyAll(admin, reply);
+
+  expect(JSON.stringify(reply)).toContain(`${quote.number} · Accepted`);
+  expect(made.json()).toMatchObject({ requestId: request.id, quoteId: quote.id });
+});

@@ -27,7 +27,7 @@ export function jobFromSources(request: ServiceRequest | undefined, quote: Quote
 }
 
 /** Of a request's quotes, the one that its job is billed from: accepted, or else the only one sent. */
-export function quoteToConvert(quotes: readonly Quote[]): Quote | undefined {
+export function quoteToConvert<Item extends Pick<Quote, 'status'>>(quotes: readonly Item[]) {
   const [sent, another] = quotes.filter(({ status }) => status === 'sent');
   return quotes.find(({ status }) => status === 'accepted') ?? (another ? undefined : sent);
 }

@@ -1,4 +1,11 @@
-import { awaitsBooking, isOpenJob, isOpenRequest, JOB_DEFAULTS, summaryOf } from '@vanclerk/core';
+import {
+  awaitsBooking,
+  isOpenJob,
+  isOpenRequest,
+  JOB_DEFAULTS,
+  quoteToConvert,
+  summaryOf,
+} from '@vanclerk/core';
 import { isUnderway, pickJob } from '../find/jobs';
 import { bestAmong, bestNamed, prefer, preferNamed } from '../find/mentions';
 import { clientsNamed } from '../find/people';
@@ -61,8 +68,11 @@ export const newJob: Reader = (talk, command) => {
   if (span.has('request') || namesRequest(talk, span)) {
     const request = pickRequest(talk, span);
     const { id: requestId, clientId, siteId } = request;
+    const quotes = talk.world.quotes.ofClients([{ id: clientId }]);
+    const quote = quoteToConvert(quotes.filter(one => one.requestId === requestId));
     const values = {
       requestId,
+      ...(quote && { quoteId: quote.id }),
       clientId,
       siteId,
       title: summaryOf(request),

@@ -1,4 +1,11 @@
-import { divide, fromPercent, isOpenQuote, translator, type NewLine } from '@vanclerk/core';
+import {
+  divide,
+  labourPriceAt,
+  fromPercent,
+  isOpenQuote,
+  translator,
+  type NewLine,
+} from '@vanclerk/core';
 import { likenessOf } from '../find/mentions';
 import { pickPaper } from '../find/papers';
 import { partMentions, pickPart } from '../find/parts';
@@ -89,7 +96,7 @@ function lineOf(talk: Talk, item: Span): NewLine {
       kind: 'labour',
       description,
       qty,
-      unitPriceMinor: stated ?? (business.labourRateMinor || null),
+      unitPriceMinor: stated ?? labourPriceAt(business.labourRateMinor),
     };
   }
   // With a price of its own, only the part's very name means the part.

@@ -1,6 +1,7 @@
 import {
   changeOfJob,
   JOB_DEFAULTS,
+  joinFacts,
   jobPatchSchema,
   newJobNoteSchema,
   newJobSchema,
@@ -70,6 +71,7 @@ export const job: Proposer<'job'> = (talk, { record, values }) => {
 export const newJob: Proposer<'newJob'> = (talk, { values }) => {
   const { t, format, member, now } = talk;
   const { write, id } = creating(talk, 'jobs', newJobSchema, values);
+  const quote = talk.world.quotes.get(values.quoteId);
   const made = {
     ...JOB_DEFAULTS,
     ...changeOfJob(JOB_DEFAULTS, values, { role: member.role, now }),
@@ -85,6 +87,7 @@ export const newJob: Proposer<'newJob'> = (talk, { values }) => {
       values.preferredDate &&
         row(t('jobs.fields.preferredDate'), format.date(values.preferredDate, 'long')),
       values.assigneeIds && row(t('jobs.fields.team'), teamOf(talk, values.assigneeIds)),
+      quote && row(t('jobs.fields.quote'), joinFacts([quote.number, t('quotes.status.accepted')])),
     ],
     warnings: bookingWarnings(talk, made, true),
     opens: opening('jobs', made),

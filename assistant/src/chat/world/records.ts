@@ -8,7 +8,7 @@ export const WORLD_FIELDS = {
   clients: ['id', 'name', 'phone', 'email', 'archived'],
   sites: ['id', 'clientId', 'address'],
   requests: ['id', 'clientId', 'siteId', 'description', 'status'],
-  quotes: ['id', 'number', 'clientId', 'siteId', 'status', 'totalMinor'],
+  quotes: ['id', 'number', 'requestId', 'clientId', 'siteId', 'status', 'totalMinor'],
   jobs: [
     'id', 'number', 'clientId', 'siteId', 'title', 'status', 'assigneeIds', 'start', 'end',
     'plannedMinutes', 'quoteId', 'isInvoiced',
