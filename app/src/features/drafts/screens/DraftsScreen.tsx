@@ -1,12 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useCallback, useEffect } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { useIsWide } from '../../../shared/hooks/useIsWide';
 import type { ScreenProps } from '../../../shared/navigation';
 import { InboxList } from '../components/inbox/InboxList';
 import { ReviewDesk } from '../components/review/ReviewDesk';
 import { useInbox } from '../hooks/useInbox';
-
-const Desk = memo(ReviewDesk);
 
 export function DraftsScreen({ navigation, route: { params } }: ScreenProps<'Drafts'>) {
   const isWide = useIsWide();
@@ -25,13 +23,22 @@ export function DraftsScreen({ navigation, route: { params } }: ScreenProps<'Dra
     }
   }, [choose, id, chosenId]);
 
-  return id ? (
-    <Desk id={id} manually={false} onOpen={choose} onEnd={choose} />
-  ) : (
-    <InboxList
-      onOpen={(next, options) =>
-        navigation.navigate('Review', { id: next, ...(options?.manually && { enter: 'manually' }) })
-      }
-    />
+  // Not `memo`, inside which React 19.2 leaves the shortcuts' effect events stale.
+  const desk = useMemo(
+    () => id && <ReviewDesk id={id} manually={false} onOpen={choose} onEnd={choose} />,
+    [choose, id],
+  );
+
+  return (
+    desk || (
+      <InboxList
+        onOpen={(next, options) =>
+          navigation.navigate('Review', {
+            id: next,
+            ...(options?.manually && { enter: 'manually' }),
+          })
+        }
+      />
+    )
   );
 }
