@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -6,6 +7,8 @@ export default defineConfig({
     setupFiles: ['test/support/seedProperties.ts'],
     // Each file has a database of its own, and loading the server anew would cost each seconds.
     isolate: false,
+    // Many tests wait on other processes. More than four would use up PostgreSQL's connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -154,7 +154,7 @@ test('receipts taken offline outlive the app: one becomes a draft, and one enter
   const reopened = watch(await context.newPage());
   await reopened.clock.install({ time: Date.now() + 72 * 3600_000 });
   await reopened.goto('drafts');
-  await expect(button(reopened, /Harlow Hardware.*Ready/)).toBeVisible();
+  await expect(button(reopened, /\$105\.30.*Ready/)).toBeVisible();
   await expect
     .poll(() => itemsOf(admin, '/expenses'))
     .toMatchObject([{ vendor: 'Redfern Fuel', attachmentId: expect.any(String) }]);

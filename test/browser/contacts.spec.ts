@@ -5,6 +5,8 @@ import { expect, installed, test } from './support/fixtures';
 
 const CODE = '4006381333931';
 
+test.use({ serviceWorkers: 'allow' });
+
 test('the app, its scanner and its service worker contact nothing but their own server', async ({
   server,
   signIn,

@@ -13,6 +13,8 @@ const expensesOf = async caller =>
     .map(({ vendor, amountMinor }) => `${vendor} ${amountMinor}`)
     .sort();
 
+test.use({ serviceWorkers: 'allow' });
+
 test('an expense saved offline outlives its tab, and arrives on reconnect', async ({
   page,
   context,
