@@ -98,7 +98,7 @@ export function useJobActions(job: Job) {
   const needsTime = isOffice && awaitsBooking(job);
   // "On my way" is for those who go. The office has it in the menu, out of reach of a stray tap.
   const plansOnly =
-    needsTime || (isOffice && isOpenJob(job) && !job.assigneeIds.includes(memberId));
+    needsTime || (isOffice && job.status === 'scheduled' && !job.assigneeIds.includes(memberId));
   const nextStep = plansOnly ? null : nextJobStatus(job);
   const steps: Step[] = needsTime ? ['completed'] : ['en_route', 'in_progress', 'completed'];
   const skips = steps.filter(step => isOpenJob(job) && mayMove(step) && step !== nextStep);
