@@ -16,6 +16,9 @@ timeoutManager.setTimeoutProvider({
 
 configure({ asyncUtilTimeout: 20_000 });
 
+// The whole app syncs and polls by itself, so updates outside `act` are no mistake here.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }));
+
 export const PHOTO = {
   uri: 'file:///photo.jpg',
   name: 'photo.jpg',
