@@ -75,16 +75,21 @@ export class Store {
     lookups: [...Lookups<Rows>],
     replacements: Record<string, unknown>,
   ) {
-    const lists = lookups.map(({ table, where = true, fields = Object.keys(table.columns) }) => {
+    const selects = lookups.map(({ table, where = true, fields }, index) => {
       const attributes = this.model(table).getAttributes();
-      const columns = fields.map(name => `"${attributes[name]?.field}" AS "${name}"`);
-      return `(SELECT json_agg(found) FROM (SELECT ${columns.join()} FROM ${table.name} WHERE ${where}) AS found)`;
+      const columns = (fields ?? Object.keys(table.columns)).map(
+        name => `"${attributes[name]?.field}" AS "${name}"`,
+      );
+      return `SELECT ${index} AS lookup, to_json(found) AS record
+        FROM (SELECT ${columns.join()} FROM ${table.name} WHERE ${where}) AS found`;
     });
-    const [answer] = await this.sequelize.query<{ lists: (object[] | null)[] }>(
-      `SELECT json_build_array(${lists.join()}) AS lists`,
+    const found = await this.sequelize.query<{ lookup: number; record: object }>(
+      selects.join(' UNION ALL '),
       { replacements, type: QueryTypes.SELECT, transaction: this.transaction },
     );
-    return lookups.map(({ table }, index) => toRows(table, answer?.lists[index] ?? [])) as {
+    const recordsOf = (index: number) =>
+      found.filter(({ lookup }) => lookup === index).map(({ record }) => record);
+    return lookups.map(({ table }, index) => toRows(table, recordsOf(index))) as {
       [Index in keyof Rows]: Rows[Index][];
     };
   }

@@ -22,9 +22,13 @@ const schema = {
   },
 };
 
+/** As strings, a first sync's pages pile up by the hundred before V8 collects them. */
+const asBytes = async (_request: unknown, _reply: unknown, json: unknown) =>
+  Buffer.from(String(json));
+
 export const syncFeature: Feature = {
   async memberRoutes(app) {
-    app.get('/sync', { schema, logLevel: 'warn' }, request =>
+    app.get('/sync', { schema, logLevel: 'warn', onSend: asBytes }, request =>
       readFeed(contextOf(request), request.query.cursor),
     );
   },
