@@ -1,5 +1,6 @@
 import { isOpenJob } from '@vanclerk/core';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useToday } from '../../../services/workspace';
 import { Text } from '../../../shared/components';
@@ -60,6 +61,7 @@ export function Canvas({
   now,
   onPressJob,
 }: CanvasProps) {
+  const { t } = useTranslation();
   const today = useToday();
   const isWide = useIsWide();
   const words = useJobWords();
@@ -97,6 +99,7 @@ export function Canvas({
             isTall={isWide}
             isOnTimeline={layout.view === 'day'}
             words={words}
+            t={t}
             onPress={onPressJob}
           />
         )),

@@ -1,6 +1,6 @@
-import { joinFilled, type JobStatus } from '@vanclerk/core';
+import { DAY_MS, joinFilled, type JobStatus } from '@vanclerk/core';
+import type { TFunction } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon, Row, Text, Touchable, type IconName } from '../../../shared/components';
 import { useFormat } from '../../../shared/hooks/useFormat';
@@ -24,7 +24,9 @@ interface JobBlockProps extends Block {
   isTall: boolean;
   /** Its place on the board says when it is. */
   isOnTimeline: boolean;
+  /** These two are handed in, since their hooks are too slow for a hundred blocks. */
   words: ReturnType<typeof useJobWords>;
+  t: TFunction;
   onPress(id: string): void;
 }
 
@@ -34,17 +36,17 @@ function JobBlockView({
   isTall,
   isOnTimeline,
   words,
+  t,
   onPress,
   ...block
 }: JobBlockProps) {
-  const { t } = useTranslation();
   const format = useFormat();
   const drag = useDrag();
   const { job, left, top, width, height } = block;
   const isLifted = useDragState(state => state.dragged?.job?.id === job.id);
   const { fill, text, border } = tones[JOB_TONES[job.status]];
 
-  const isWithinDay = Date.parse(job.end) - Date.parse(job.start) < 86_400_000;
+  const isWithinDay = Date.parse(job.end) - Date.parse(job.start) < DAY_MS;
   const times = isWithinDay ? format.timeRange(job.start, job.end) : words.windowOf(job);
   const client = words.clientOf(job);
   const name = [

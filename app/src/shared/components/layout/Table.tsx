@@ -100,6 +100,7 @@ export function Table<Item>({
     <FlatList
       {...VIRTUALISED}
       initialNumToRender={header ? ROWS_UNDER_HEADER : VIRTUALISED.initialNumToRender}
+      windowSize={2}
       data={rows}
       keyExtractor={row => (row === TITLES ? 'titles' : keyOf(row))}
       renderItem={drawnOnce((item: Item | typeof TITLES, index) =>

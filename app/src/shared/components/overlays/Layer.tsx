@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Animated, Modal, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { colors } from '../../../theme';
@@ -21,6 +21,14 @@ interface LayerProps {
 
 /** A modal over the dimmed app. It measures its own safe area, as it covers banner and tab bar. */
 export function Layer({ visible, label, clear, onClose, onDismiss, children }: LayerProps) {
+  // A form has many sheets, and most are never opened.
+  const [wasOpened, setWasOpened] = useState(visible);
+  if (!wasOpened) {
+    if (visible) {
+      setWasOpened(true);
+    }
+    return null;
+  }
   return (
     <Modal
       transparent

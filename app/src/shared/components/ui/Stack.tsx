@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing, type Space } from '../../../theme';
+import { sheetOf } from './sheetOf';
 
 const ALIGN = {
   start: 'flex-start',
@@ -29,11 +30,10 @@ export function Stack({ gap = 'sm', padding, align, justify, grow, style, ...res
     <View
       {...rest}
       style={[
-        // Apart, so that a style can override one of the two in a browser as well.
-        { rowGap: spacing[gap], columnGap: spacing[gap] },
-        padding && { padding: spacing[padding] },
-        align && { alignItems: ALIGN[align] },
-        justify && { justifyContent: JUSTIFY[justify] },
+        gaps[gap],
+        padding && paddings[padding],
+        align && aligned[align],
+        justify && justified[justify],
         grow && styles.grow,
         style,
       ]}
@@ -44,6 +44,12 @@ export function Stack({ gap = 'sm', padding, align, justify, grow, style, ...res
 export function Row({ wrap, align = 'center', style, ...rest }: StackProps & { wrap?: boolean }) {
   return <Stack {...rest} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
+
+// Apart, so that a style can override one of the two in a browser as well.
+const gaps = sheetOf(spacing, gap => ({ rowGap: gap, columnGap: gap }));
+const paddings = sheetOf(spacing, padding => ({ padding }));
+const aligned = sheetOf(ALIGN, alignItems => ({ alignItems }));
+const justified = sheetOf(JUSTIFY, justifyContent => ({ justifyContent }));
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

@@ -8,6 +8,7 @@ import {
   type TextTone,
   type TextVariant,
 } from '../../../theme';
+import { sheetOf } from './sheetOf';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -38,7 +39,6 @@ export function Text({
   ...rest
 }: TextProps) {
   const isNested = useContext(IsNested);
-  const ink = color ?? (tone && textTones[tone]);
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
@@ -46,8 +46,9 @@ export function Text({
       style={[
         !isNested && styles.base,
         variant && variants[variant],
-        ink !== undefined && { color: ink },
-        weight && { fontWeight: fontWeights[weight] },
+        tone && inks[tone],
+        weight && weights[weight],
+        color !== undefined && { color },
         align && { textAlign: align },
         grow && styles.grow,
         style,
@@ -68,6 +69,8 @@ export function TextSlot({ children, ...look }: TextProps): ReactNode {
 }
 
 const variants = StyleSheet.create(typography);
+const inks = sheetOf(textTones, color => ({ color }));
+const weights = sheetOf(fontWeights, fontWeight => ({ fontWeight }));
 
 const styles = StyleSheet.create({
   base: { ...typography.body, color: textTones.default, flexShrink: 1 },
