@@ -18,6 +18,8 @@ export type NewRow<Row extends Owned> = Omit<NoInfer<Row>, keyof Owned> & {
  */
 export class BusinessStore {
   readonly changed = new Map<CollectionName, Set<string>>();
+  /** Records that have been found one at a time, and so need no second look to be known. */
+  readonly found = new Set<string>();
   private readonly store: Store;
   private readonly businessId: string;
   private readonly now: Instant;
@@ -28,12 +30,18 @@ export class BusinessStore {
     this.now = now;
   }
 
-  findAll<Row extends Owned>(table: Table<Row>, search: Search<Row> = {}): Promise<Row[]> {
-    return this.store.findAll(table, { ...search, where: this.scoped(search.where) });
+  async findAll<Row extends Owned>(table: OwnedTable<Row>, search: Search<Row> = {}) {
+    const rows = await this.store.findAll(table, { ...search, where: this.scoped(search.where) });
+    const [only, another] = rows;
+    if (only && !another && table.collection) {
+      this.found.add(only.id);
+    }
+    return rows;
   }
 
-  findOne<Row extends Owned>(table: Table<Row>, where: Where<Row>): Promise<Row | undefined> {
-    return this.store.findOne(table, this.scoped(where));
+  async findOne<Row extends Owned>(table: Table<Row>, where: Where<Row>) {
+    const [row] = await this.findAll(table, { where, limit: 1 });
+    return row;
   }
 
   findTogether<Rows extends unknown[]>(

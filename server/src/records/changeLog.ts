@@ -87,7 +87,8 @@ export async function wasDeleted<Row extends Owned>(
 export async function assertKnownIds({ store }: BusinessContext, input: Record<string, unknown>) {
   const named = Object.entries(input)
     .filter(([name, value]) => value && /Ids?$/.test(name) && !input[name.replace(/Ids?$/, '')])
-    .flatMap(([name, value]) => [value].flat().map(id => ({ name, id })));
+    .flatMap(([name, value]) => [value].flat().map(id => ({ name, id })))
+    .filter(({ id }) => !store.found.has(String(id)));
   if (named.length === 0) {
     return;
   }

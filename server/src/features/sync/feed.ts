@@ -4,7 +4,7 @@ import { toCursor } from '../../records/cursor';
 import { changesAfter, type FeedScope } from './changes';
 import type { Position } from './position';
 
-const FOR_DEVICES: FeedScope = { collections: COLLECTION_NAMES, pageSize: 500 };
+const FOR_DEVICES: FeedScope = { collections: COLLECTION_NAMES, pageSize: 300 };
 
 /** The next page of what has changed, as this member may see it. */
 export async function readFeed(
