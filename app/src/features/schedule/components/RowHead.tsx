@@ -18,7 +18,7 @@ function RowHeadView({ row, name, period }: { row: BoardRow; name: string; perio
   const isWide = useIsWide();
   const { isActive } = useTeam();
   const hasLeft = row.memberId !== null && !isActive(row.memberId);
-  const size = isWide ? 36 : 24;
+  const size = isWide && row.memberId ? 36 : 24;
   const minutes = sumOf(row.jobs, ({ start, end }) =>
     minutesBetween(
       start < period.start ? period.start : start,
@@ -43,7 +43,11 @@ function RowHeadView({ row, name, period }: { row: BoardRow; name: string; perio
             size={size}
           />
         )}
-        <Text variant="smallLabel" numberOfLines={1} style={styles.name}>
+        <Text
+          variant="smallLabel"
+          numberOfLines={isWide && !row.memberId ? 2 : 1}
+          style={styles.name}
+        >
           {name}
         </Text>
         <Text variant="caption" tone={hasLeft ? 'warning' : 'muted'} style={!isWide && styles.load}>
