@@ -1,7 +1,6 @@
 import {
   settlementOf,
   type Business,
-  type Expense,
   type Invoice,
   type Job,
   type JobBooks,
