@@ -16,13 +16,8 @@ const MONTHS_RANKED = 12;
 
 function rankedCategories(byMonth: ReadonlyMap<string, readonly Expense[]>): string[] {
   const latest = sortBy([...byMonth], ([month]) => month).slice(-MONTHS_RANKED);
-  const sums = new Map<string, number>();
-  for (const [category, sum] of latest.flatMap(([, ofMonth]) => [
-    ...totalsOf(ofMonth).byCategory,
-  ])) {
-    sums.set(category, (sums.get(category) ?? 0) + sum.totalMinor);
-  }
-  return sortBy([...sums], ([, sum]) => -sum).map(([category]) => category);
+  const { byCategory } = expenseTotalsOf(latest.flatMap(([, ofMonth]) => ofMonth));
+  return sortBy([...byCategory], ([, sum]) => -sum.totalMinor).map(([category]) => category);
 }
 
 const arrange = oncePer((expenses: Collection<Expense>) => {
